@@ -1,0 +1,26 @@
+const { format } = require('node:util');
+const { configure } = require('@testing-library/react-native');
+
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+require('react-native-reanimated').setUpTests();
+
+configure({ asyncUtilTimeout: 10_000 });
+
+// React recovers from render errors and only logs them, so a logged error fails the test.
+let consoleErrorSpy;
+
+beforeEach(() => {
+  consoleErrorSpy = jest.spyOn(console, 'error').mockImplementation(() => {});
+});
+
+afterEach(() => {
+  const messages = consoleErrorSpy.mock.calls.map((callArguments) => format(...callArguments));
+  consoleErrorSpy.mockRestore();
+  expect(messages).toEqual([]);
+});
