@@ -1,0 +1,14 @@
+import factory
+
+from accounts.models import User
+
+PASSWORD = "correct-horse-battery"
+
+
+class UserFactory(factory.django.DjangoModelFactory):
+    class Meta:
+        model = User
+
+    email = factory.Sequence(lambda index: f"learner{index}@example.com")
+    email_confirmed = True
+    password = factory.django.Password(PASSWORD)

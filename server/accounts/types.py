@@ -1,0 +1,10 @@
+from rest_framework.request import Request
+
+from accounts.models import DeviceToken, User
+
+
+class AuthenticatedRequest(Request):
+    """The type of `request` in a view that has the default `IsAuthenticated` permission."""
+
+    user: User
+    auth: DeviceToken

@@ -1,0 +1,34 @@
+from django.conf import settings
+from django.db import models
+
+
+class Store(models.TextChoices):
+    APPLE = "apple"
+    GOOGLE = "google"
+
+
+class EntitlementStatus(models.TextChoices):
+    ACTIVE = "active"
+    EXPIRED = "expired"
+    REVOKED = "revoked"
+
+
+class EntitlementSource(models.TextChoices):
+    STORE = "store"
+
+
+class Entitlement(models.Model):
+    """The server's mirror of one store purchase, held by one account at a time."""
+
+    user = models.ForeignKey(
+        settings.AUTH_USER_MODEL, on_delete=models.CASCADE, related_name="entitlements"
+    )
+    product_id = models.CharField(max_length=200)
+    status = models.CharField(choices=EntitlementStatus)
+    expires_at = models.DateTimeField(null=True, blank=True)
+    source = models.CharField(choices=EntitlementSource, default=EntitlementSource.STORE)
+    store = models.CharField(choices=Store)
+    updated_at = models.DateTimeField(auto_now=True)
+
+    def __str__(self) -> str:
+        return f"{self.product_id} ({self.status})"

@@ -1,0 +1,14 @@
+import factory
+
+from accounts.tests.factories import UserFactory
+from billing.models import Entitlement, EntitlementStatus, Store
+
+
+class EntitlementFactory(factory.django.DjangoModelFactory):
+    class Meta:
+        model = Entitlement
+
+    user = factory.SubFactory(UserFactory)
+    product_id = "premium_yearly"
+    status = EntitlementStatus.ACTIVE
+    store = Store.APPLE

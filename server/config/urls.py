@@ -1,0 +1,14 @@
+from django.contrib import admin
+from django.urls import include, path
+
+from common.views import HealthView
+
+urlpatterns = [
+    path("health", HealthView.as_view()),
+    path("", include("billing.urls")),
+    path("admin/", admin.site.urls),
+]
+
+handler400 = "common.views.handle_bad_request"
+handler404 = "common.views.handle_not_found"
+handler500 = "common.views.handle_server_error"
