@@ -1,0 +1,81 @@
+import { useMemo, type ReactElement } from 'react';
+import type { TextStyle } from 'react-native';
+import Markdown, { MarkdownIt, type RenderRules } from 'react-native-markdown-display';
+
+import {
+  fontFamilies,
+  spacing,
+  typography,
+  type ColorName,
+  type Palette,
+} from '../constants/theme';
+import { useTheme } from '../hooks/useTheme';
+import { MarkdownListItem } from './MarkdownListItem';
+
+// An allowlist: links, images and HTML stay plain text, so content cannot open or load an address.
+const parser = MarkdownIt('zero').enable([
+  'emphasis',
+  'escape',
+  'heading',
+  'list',
+  'newline',
+  'table',
+]);
+
+const rules: RenderRules = {
+  list_item: (node, children, [list]) => (
+    <MarkdownListItem
+      key={node.key}
+      marker={
+        list?.type === 'ordered_list' ? `${Number(list.attributes.start ?? 1) + node.index}.` : '•'
+      }
+    >
+      {children}
+    </MarkdownListItem>
+  ),
+};
+
+interface Props {
+  children: string;
+  color?: ColorName;
+  /** Colour of text between double asterisks. */
+  strongColor?: ColorName;
+}
+
+export function MarkdownText({
+  children,
+  color = 'textSecondary',
+  strongColor = 'text',
+}: Props): ReactElement {
+  const { colors } = useTheme();
+  const style = useMemo(
+    () => createMarkdownStyles(colors, color, strongColor),
+    [colors, color, strongColor],
+  );
+  return (
+    <Markdown markdownit={parser} rules={rules} style={style}>
+      {children}
+    </Markdown>
+  );
+}
+
+function createMarkdownStyles(
+  colors: Palette,
+  color: ColorName,
+  strongColor: ColorName,
+): Record<string, TextStyle> {
+  const heading = { ...typography.bodyStrong, color: colors.text };
+  return {
+    body: { ...typography.body, color: colors[color], gap: spacing.sm },
+    paragraph: { marginTop: 0, marginBottom: 0 },
+    strong: { fontFamily: fontFamilies.semiBold, fontWeight: 'normal', color: colors[strongColor] },
+    bullet_list: { gap: spacing.sm },
+    ordered_list: { gap: spacing.sm },
+    heading1: heading,
+    heading2: heading,
+    heading3: heading,
+    heading4: heading,
+    table: { borderColor: colors.border },
+    tr: { borderColor: colors.border },
+  };
+}

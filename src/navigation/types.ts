@@ -1,0 +1,77 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type LockedItem =
+  { kind: 'case' | 'sheet'; id: string } | { kind: 'vignettes' | 'questions' };
+
+/** `code` is set when a mail link opened the screen. */
+export interface MailCodeParams {
+  email?: string;
+  code?: string;
+}
+
+export type HomeStackParams = {
+  Home: undefined;
+  Progress: undefined;
+  Settings: undefined;
+};
+
+export type CasesStackParams = { CaseLibrary: undefined };
+
+export type FlashStackParams = { FlashStart: undefined };
+
+export type SheetsStackParams = {
+  SheetList: undefined;
+  SheetDetail: { sheetId: string };
+};
+
+export type QuizStackParams = { QuizStart: undefined };
+
+export type TabParams = {
+  HomeTab: NavigatorScreenParams<HomeStackParams> | undefined;
+  CasesTab: NavigatorScreenParams<CasesStackParams> | undefined;
+  FlashTab: NavigatorScreenParams<FlashStackParams> | undefined;
+  SheetsTab: NavigatorScreenParams<SheetsStackParams> | undefined;
+  QuizTab: NavigatorScreenParams<QuizStackParams> | undefined;
+};
+
+export type RootStackParams = {
+  // Signed out
+  SignIn: undefined;
+  SignUp: { email: string };
+  ForgotPassword: { email: string };
+  // Signed out or signed in
+  VerifyCode: MailCodeParams | undefined;
+  ResetPassword: MailCodeParams | undefined;
+  // Signed in
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  CasePlayer: { caseId: string };
+  CaseDebrief: { attemptId: string };
+  FlashRun: { sessionId: string };
+  FlashSummary: { sessionId: string };
+  QuizRun: { attemptId: string };
+  QuizResults: { attemptId: string };
+  SheetDetail: SheetsStackParams['SheetDetail'];
+  Paywall: { lockedItem?: LockedItem } | undefined;
+};
+
+/** An action that a stack cannot handle bubbles up, so a screen also reaches the outer routes. */
+export type RouteParams = RootStackParams &
+  TabParams &
+  HomeStackParams &
+  CasesStackParams &
+  FlashStackParams &
+  SheetsStackParams &
+  QuizStackParams;
+
+export type ScreenProps<RouteName extends keyof RouteParams> = NativeStackScreenProps<
+  RouteParams,
+  RouteName
+>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- types useNavigation()
+    interface RootParamList extends RootStackParams {}
+  }
+}
