@@ -1,0 +1,20 @@
+import { addDays } from 'date-fns/addDays';
+
+import type { Entitlement } from '../schemas/api';
+import type { ContentItem } from './content';
+
+/** A subscription may renew while the phone is offline, so a cached expiry is not final. */
+const OFFLINE_GRACE_DAYS = 7;
+
+export function hasPremiumAccess(entitlements: readonly Entitlement[], now: Date): boolean {
+  return entitlements.some(
+    ({ status, expiresAt }) =>
+      status === 'active' && (expiresAt === null || now < addDays(expiresAt, OFFLINE_GRACE_DAYS)),
+  );
+}
+
+export function lockPremiumItems(items: readonly ContentItem[]): ContentItem[] {
+  return items.map((item) =>
+    'premium' in item && item.premium && !item.locked ? { ...item, locked: true } : item,
+  );
+}

@@ -1,0 +1,72 @@
+import { create, isAxiosError, isCancel } from 'axios';
+import type { AxiosInstance, AxiosResponse } from 'axios';
+import { z } from 'zod';
+
+import { ApiError } from '../../domain/apiError';
+import type { AppServices } from '../appServices';
+
+const REQUEST_TIMEOUT_MS = 10_000;
+
+const errorBodySchema = z.object({
+  code: z.string(),
+  message: z.string(),
+  fields: z.record(z.string(), z.array(z.string())).optional(),
+});
+
+interface HttpClientOptions {
+  getToken?: () => string | undefined;
+  /** Aborts every request of this client, present and future. */
+  signal?: AbortSignal;
+  /** Called on a 401, unless the token was replaced while the request was in flight. */
+  onUnauthorized?: () => void;
+  onReachability?: (isReachable: boolean) => void;
+}
+
+function createApiError(response: AxiosResponse | undefined): ApiError {
+  if (!response) return new ApiError({ code: 'offline', message: 'No response.' }, null);
+  // A reverse proxy answers with its own error page.
+  const body = errorBodySchema.safeParse(response.data).data ?? {
+    code: 'server_error',
+    message: `HTTP status ${response.status} without an error body.`,
+  };
+  return new ApiError(body, response.status);
+}
+
+/** Creates a client that rejects with ApiError, which holds no token, address or request text. */
+export function createHttpClient(
+  { apiUrl, httpAdapter }: Pick<AppServices, 'apiUrl' | 'httpAdapter'>,
+  { getToken, signal, onUnauthorized, onReachability }: HttpClientOptions = {},
+): AxiosInstance {
+  const client = create({
+    baseURL: apiUrl,
+    adapter: httpAdapter,
+    timeout: REQUEST_TIMEOUT_MS,
+    signal,
+  });
+
+  function getAuthorization(): string | undefined {
+    const token = getToken?.();
+    return token && `Bearer ${token}`;
+  }
+
+  client.interceptors.request.use((config) => {
+    config.headers.Authorization = getAuthorization();
+    return config;
+  });
+
+  client.interceptors.response.use(
+    (response) => {
+      onReachability?.(true);
+      return response;
+    },
+    (error: unknown) => {
+      if (isCancel(error) || !isAxiosError(error)) throw error;
+      onReachability?.(error.response !== undefined);
+      const usedCurrentToken = error.config?.headers.Authorization === getAuthorization();
+      if (error.response?.status === 401 && usedCurrentToken) onUnauthorized?.();
+      throw createApiError(error.response);
+    },
+  );
+
+  return client;
+}

@@ -1,0 +1,99 @@
+import { createStore } from 'zustand/vanilla';
+import type { StoreApi } from 'zustand/vanilla';
+
+import { openRecordRepository } from '../db/recordRepository';
+import type { RecordRepository } from '../db/recordRepository';
+import type { RecordByKind } from '../domain/sync/recordEntry';
+import { queueChange, queueDeletion } from '../domain/sync/transitions';
+import type { RecordKind } from '../schemas/api';
+import { createRecordApi } from '../services/api/recordApi';
+import { getPendingEntries, syncRecords } from '../services/sync/recordSync';
+import type { SessionContext } from './sessionContext';
+
+export interface RecordActions extends Pick<RecordRepository, 'getRecord' | 'getRecords'> {
+  /** Stores the record with a new `updatedAt`, and sends it in the background. */
+  saveRecord<Kind extends RecordKind>(kind: Kind, record: RecordByKind[Kind]): void;
+  /** A note is deleted by saving it with empty text. */
+  deleteRecord(kind: Exclude<RecordKind, 'notes'>, id: string): void;
+}
+
+export interface QueueStatus {
+  pendingCount: number;
+  /** Changes that the server refused. They stay on the phone. */
+  rejectedCount: number;
+  /** True while a change exists only in memory. */
+  hasStorageFailure: boolean;
+}
+
+export interface RecordState extends QueueStatus {
+  isSyncing: boolean;
+  /** False on a new phone until the first pull has arrived. */
+  hasHistory: boolean;
+  actions: RecordActions;
+  requestSync: () => void;
+  retryRejected: () => void;
+  flushWrites: () => Promise<void>;
+}
+
+/** The store notifies on every change of a record, so `actions.getRecords` works in a selector. */
+export async function openRecordStore(context: SessionContext): Promise<StoreApi<RecordState>> {
+  const { userId, services, database, client, createTask } = context;
+  const repository = await openRecordRepository(database, userId);
+  const api = createRecordApi(client);
+
+  function getQueueStatus(): QueueStatus {
+    const pendingCount = getPendingEntries(repository).length;
+    return {
+      pendingCount,
+      rejectedCount: repository.getUnsyncedEntries().length - pendingCount,
+      hasStorageFailure: repository.hasWriteFailure(),
+    };
+  }
+
+  return createStore<RecordState>((set) => {
+    repository.subscribe(() => set(getQueueStatus()));
+
+    const requestSync = createTask(async () => {
+      set({ isSyncing: true });
+      try {
+        await syncRecords({ api, repository, createId: services.createId });
+        set({ hasHistory: true });
+        if (getPendingEntries(repository).length > 0) requestSync();
+      } finally {
+        set({ isSyncing: false });
+      }
+    });
+
+    const actions: RecordActions = {
+      getRecord: repository.getRecord,
+      getRecords: repository.getRecords,
+      saveRecord(kind, record) {
+        const previous = repository.getEntry(kind, record.id);
+        repository.setEntries([queueChange(kind, record, previous, services.getCurrentTime())]);
+        requestSync();
+      },
+      deleteRecord(kind, id) {
+        repository.setEntries([queueDeletion(kind, id)]);
+        requestSync();
+      },
+    };
+
+    function retryRejected(): void {
+      const rejectedEntries = repository
+        .getUnsyncedEntries()
+        .filter((entry) => entry.syncState === 'rejected');
+      repository.setEntries(rejectedEntries.map((entry) => ({ ...entry, syncState: 'pending' })));
+      requestSync();
+    }
+
+    return {
+      ...getQueueStatus(),
+      isSyncing: false,
+      hasHistory: repository.getCursor() !== null,
+      actions,
+      requestSync,
+      retryRejected,
+      flushWrites: repository.flushWrites,
+    };
+  });
+}
