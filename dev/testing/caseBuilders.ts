@@ -265,3 +265,14 @@ export function buildCaseAttempt(overrides: Partial<CaseAttempt> = {}): CaseAtte
     ...overrides,
   };
 }
+
+/** The default case with some fields of some options replaced. */
+export function buildCaseWithOptions(
+  overridesByOptionId: Record<string, Partial<CaseOption>>,
+): CaseDetail {
+  const nodes = buildCaseDetail().nodes.map((node) => ({
+    ...node,
+    options: node.options.map((option) => ({ ...option, ...overridesByOptionId[option.id] })),
+  }));
+  return buildCaseDetail({ nodes });
+}

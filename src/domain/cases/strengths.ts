@@ -1,0 +1,70 @@
+import type { CaseOption, DiagnosisOption } from '../../schemas/api';
+import { findWrongDiagnosis, getHypothesisPath } from './evidence';
+import { filterChosen, getNode } from './flow';
+import type { AttemptState } from './flow';
+import { findChosenDisposition, getMissedKeyItems } from './remarks';
+import { getInvestigationCost } from './scoring';
+
+const MAX_STRENGTH_COUNT = 3;
+
+export type Strength =
+  | { type: 'hypothesisRevised'; diagnosis: DiagnosisOption }
+  | { type: 'mustNotMissCovered'; diagnoses: DiagnosisOption[] }
+  | { type: 'completeHistory' }
+  | { type: 'targetedTests'; cost: number; budget: number }
+  | { type: 'acceptedDisposition'; option: CaseOption }
+  | { type: 'targetedExam' };
+
+/** True when the learner chose no useless option of `step` and at least half of the useful ones. */
+function isTargeted(state: AttemptState, step: 'exam' | 'investigation'): boolean {
+  const { options } = getNode(state.clinicalCase, step);
+  const chosen = filterChosen(options, state.chosenIds);
+  const usefulCount = options.filter(({ isUseful }) => isUseful).length;
+  return chosen.every(({ isUseful }) => isUseful) && chosen.length >= usefulCount / 2;
+}
+
+function checkHypothesisRevised(state: AttemptState): Strength | null {
+  const stage = getHypothesisPath(state).findLast(({ diagnosis }) => !diagnosis.isCorrect);
+  if (!stage || findWrongDiagnosis(state)) return null;
+  return { type: 'hypothesisRevised', diagnosis: stage.diagnosis };
+}
+
+function checkMustNotMissCovered({ clinicalCase, attempt }: AttemptState): Strength | null {
+  const diagnoses = clinicalCase.diagnoses.filter(({ mustNotMiss }) => mustNotMiss);
+  const isCovered = diagnoses.every(({ id }) => attempt.differentials.includes(id));
+  return diagnoses.length > 0 && isCovered ? { type: 'mustNotMissCovered', diagnoses } : null;
+}
+
+function checkCompleteHistory(state: AttemptState): Strength | null {
+  return getMissedKeyItems(state).length === 0 ? { type: 'completeHistory' } : null;
+}
+
+function checkTargetedTests(state: AttemptState): Strength | null {
+  if (!isTargeted(state, 'investigation')) return null;
+  const cost = getInvestigationCost(state.clinicalCase, state.chosenIds);
+  return { type: 'targetedTests', cost, budget: state.clinicalCase.costBudget };
+}
+
+function checkAcceptedDisposition(state: AttemptState): Strength | null {
+  const option = findChosenDisposition(state);
+  return option?.isUseful ? { type: 'acceptedDisposition', option } : null;
+}
+
+function checkTargetedExam(state: AttemptState): Strength | null {
+  return isTargeted(state, 'exam') ? { type: 'targetedExam' } : null;
+}
+
+const RULES_BY_IMPORTANCE = [
+  checkHypothesisRevised,
+  checkMustNotMissCovered,
+  checkCompleteHistory,
+  checkTargetedTests,
+  checkAcceptedDisposition,
+  checkTargetedExam,
+];
+
+/** At most `MAX_STRENGTH_COUNT` things that went well in a completed attempt. */
+export function getStrengths(state: AttemptState): Strength[] {
+  const strengths = RULES_BY_IMPORTANCE.flatMap((checkRule) => checkRule(state) ?? []);
+  return strengths.slice(0, MAX_STRENGTH_COUNT);
+}
