@@ -28,7 +28,14 @@ function createPhoneProject(platform) {
   };
 }
 
+// Checks the starter library's own files. Every other test has its own fixtures.
+const libraryProject = {
+  displayName: 'library',
+  testMatch: ['**/*.library.test.ts'],
+  roots: ['<rootDir>/dev'],
+};
+
 module.exports = {
-  projects: [createPhoneProject('ios'), createPhoneProject('android')],
+  projects: [createPhoneProject('ios'), createPhoneProject('android'), libraryProject],
   testTimeout: 60_000,
 };
