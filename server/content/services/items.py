@@ -1,0 +1,77 @@
+"""Writes to sheets, vignettes, questions and topics. A published one is served as stored."""
+
+from collections.abc import Sequence
+from typing import TypeVar
+
+from django.db import transaction
+from django.db.models import Q, QuerySet
+from django.utils import timezone
+
+from content.models import Case, CaseOption, HistoryTopic, Publishable
+from content.publication.item_checks import find_item_problems
+from content.publication.problems import Problem, PublicationError
+from realtime.services import notify_all_users
+
+ItemT = TypeVar("ItemT", bound=Publishable)
+
+
+@transaction.atomic
+def save_items(model: type[ItemT], items: Sequence[ItemT]) -> int:
+    """Insert or replace `items` and return how many changed. The others keep `updated_at`."""
+    fields = [
+        field.attname
+        for field in model._meta.concrete_fields
+        if not field.primary_key and field.name != "updated_at"
+    ]
+    stored_rows = model._default_manager.filter(pk__in=[item.pk for item in items])
+    stored_values = {pk: values for pk, *values in stored_rows.values_list("pk", *fields)}
+    changed_items = [
+        item
+        for item in items
+        if stored_values.get(item.pk) != [getattr(item, field) for field in fields]
+    ]
+    model._default_manager.bulk_create(
+        changed_items,
+        batch_size=500,
+        update_conflicts=True,
+        unique_fields=["pk"],
+        update_fields=[*fields, "updated_at"],
+    )
+    if any(item.published for item in changed_items):
+        notify_all_users("content")
+    return len(changed_items)
+
+
+@transaction.atomic
+def publish_items(items: QuerySet[ItemT]) -> None:
+    """Publish all of `items`, or raise `PublicationError` and publish none."""
+    drafts = list(items.filter(published=False).select_for_update(of=["self"]))
+    if problems := [problem for draft in drafts for problem in find_item_problems(draft)]:
+        raise PublicationError(problems)
+    _set_published(items.filter(pk__in=[draft.pk for draft in drafts]), published=True)
+
+
+@transaction.atomic
+def unpublish_items(items: QuerySet[ItemT]) -> None:
+    """Withdraw `items` of any kind, or raise `PublicationError` for topics that are in use."""
+    if items.model is HistoryTopic:
+        problems = [
+            Problem(topic, "published", f"The published case “{case}” uses this topic.")
+            for topic in items
+            for case in select_cases_using_topic(topic.pk).filter(published=True)[:1]
+        ]
+        if problems:
+            raise PublicationError(problems)
+    _set_published(items, published=False)
+
+
+def select_cases_using_topic(topic_id: str) -> QuerySet[Case]:
+    return Case.objects.filter(
+        Q(pk__in=CaseOption.objects.filter(topic=topic_id).values("node__case"))
+        | Q(pk__in=Case.objects.filter(default_topics=topic_id).values("pk"))
+    )
+
+
+def _set_published(items: QuerySet[ItemT], *, published: bool) -> None:
+    if items.exclude(published=published).update(published=published, updated_at=timezone.now()):
+        notify_all_users("content")

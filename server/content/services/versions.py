@@ -1,0 +1,68 @@
+from datetime import timedelta
+from uuid import UUID
+
+from django.db import transaction
+from django.db.models import Exists, OuterRef
+from django.utils import timezone
+
+from content.models import Case, CaseImage, CaseVersion
+from content.publication.case_checks import find_case_problems
+from content.publication.case_text import list_case_languages
+from content.publication.drafts import CaseDraft, load_case_draft
+from content.publication.problems import PublicationError
+from content.publication.snapshots import serialize_case_body, serialize_case_metadata
+from progress.models import CaseAttempt
+from realtime.services import notify_all_users
+
+# An attempt that was started offline may reach the server long after its version was superseded.
+VERSION_RETENTION = timedelta(days=90)
+
+
+@transaction.atomic
+def publish_case(case_id: UUID) -> CaseVersion:
+    """Freeze and serve the case's draft, or raise `PublicationError`.
+
+    A draft that equals the latest version publishes that version again.
+    """
+    case = Case.objects.select_for_update().get(pk=case_id)
+    draft = load_case_draft(case_id)
+    if problems := find_case_problems(draft):
+        raise PublicationError(problems)
+    version = _freeze_draft(draft)
+    case.latest_version = version
+    case.published = True
+    case.has_unpublished_changes = False
+    case.save()
+    notify_all_users("content")
+    return version
+
+
+def _freeze_draft(draft: CaseDraft) -> CaseVersion:
+    case, previous = draft.case, draft.case.latest_version
+    languages = list_case_languages(draft)
+    content = {
+        "premium": case.premium,
+        "metadata": {language: serialize_case_metadata(case, language) for language in languages},
+        "body": {language: serialize_case_body(draft, language) for language in languages},
+    }
+    if previous:
+        if all(getattr(previous, field) == value for field, value in content.items()):
+            return previous
+        previous.superseded_at = timezone.now()
+        previous.save(update_fields=["superseded_at"])
+    version = case.versions.create(number=previous.number + 1 if previous else 1, **content)
+    version.images.set(option.image for option in draft.options if option.image)
+    return version
+
+
+def delete_unused_versions() -> None:
+    """Delete old versions that no attempt refers to, then the images that nothing shows."""
+    attempts = CaseAttempt.objects.filter(
+        case_id=OuterRef("case_id"), case_version=OuterRef("number")
+    )
+    CaseVersion.objects.filter(
+        ~Exists(attempts), superseded_at__lt=timezone.now() - VERSION_RETENTION
+    ).only("pk").delete()
+    for image in CaseImage.objects.filter(versions=None, options=None):
+        image.delete()
+        image.file.delete(save=False)
