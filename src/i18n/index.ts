@@ -14,10 +14,7 @@ declare module 'i18next' {
 }
 
 /** Each language's name in that language. */
-export const languageOptions: { value: Language; label: string }[] = [
-  { value: 'en', label: 'English' },
-  { value: 'fr', label: 'Français' },
-];
+export const languageNames: Record<Language, string> = { en: 'English', fr: 'Français' };
 
 export function createI18n(language: Language): i18n {
   const instance = createInstance();

@@ -18,7 +18,6 @@ export const errors = {
     email_taken: 'This address already has an account. Sign in instead.',
     password_too_short: 'Use at least 8 characters.',
     password_too_common: 'That password is too easy to guess.',
-    password_too_similar: 'That password is too close to your e-mail or name.',
     password_entirely_numeric: 'Use more than digits.',
   },
 };

@@ -1,7 +1,15 @@
+import { account } from './account';
+import { caseLibrary } from './caseLibrary';
 import { common } from './common';
 import { errors } from './errors';
+import { settings } from './settings';
+import { sheets } from './sheets';
 
 export const en = {
+  account,
+  caseLibrary,
   common,
   errors,
+  settings,
+  sheets,
 };

@@ -20,7 +20,6 @@ export const errors: Translation<typeof english> = {
     email_taken: 'Un compte existe déjà pour cette adresse. Connectez-vous.',
     password_too_short: 'Utilisez au moins 8 caractères.',
     password_too_common: 'Ce mot de passe est trop facile à deviner.',
-    password_too_similar: 'Ce mot de passe ressemble trop à votre e-mail ou à votre nom.',
     password_entirely_numeric: 'N’utilisez pas uniquement des chiffres.',
   },
 };

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet, View } from 'react-native';
+
+import { brandShadow, radii, spacing } from '../../constants/theme';
+import { usePreferences } from '../../hooks/usePreferences';
+import { languageNames } from '../../i18n';
+import { AppText } from '../AppText';
+import { Chip } from '../Chip';
+import { Row } from '../Row';
+
+export function SignInHeader(): ReactElement {
+  const { t } = useTranslation();
+  const { language, updatePreferences } = usePreferences();
+  const otherLanguage = language === 'en' ? 'fr' : 'en';
+
+  return (
+    <View style={styles.header}>
+      <Row spaceBetween style={styles.logoRow}>
+        <View style={styles.logoShadow}>
+          <Image
+            aria-hidden
+            source={require('../../../assets/splash-icon.png')}
+            style={styles.logo}
+          />
+        </View>
+        <Chip
+          icon="language"
+          label={languageNames[otherLanguage]}
+          onPress={() => updatePreferences({ language: otherLanguage })}
+        />
+      </Row>
+      <AppText role="heading" variant="hero">
+        {t('common.appName')}
+      </AppText>
+      <AppText variant="lead" color="textSecondary">
+        {t('account.signIn.tagline')}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.xs, paddingTop: spacing.xxl, paddingBottom: spacing.lg },
+  logoRow: { marginBottom: spacing.lg },
+  logoShadow: { borderRadius: radii.prominent, boxShadow: brandShadow },
+  logo: { width: 64, height: 64 },
+});

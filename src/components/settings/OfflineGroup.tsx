@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useOfflineDownload } from '../../hooks/useOfflineDownload';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { Icon } from '../Icon';
+import { ProgressBar } from '../ProgressBar';
+import { SettingsGroup } from './SettingsGroup';
+import { SettingsRow } from './SettingsRow';
+
+export function OfflineGroup(): ReactElement {
+  const { t } = useTranslation();
+  const { isSyncing, syncNow } = useSyncStatus();
+  const { status, completedCount, totalCount, startDownload } = useOfflineDownload();
+  const statusMessage = t(`settings.download.${status}`, { completedCount, totalCount });
+  const hasFailed = status === 'offline' || status === 'error';
+
+  return (
+    <SettingsGroup title={t('settings.offline')}>
+      <SettingsRow
+        icon="cloud-download-outline"
+        label={t('settings.download.label')}
+        description={hasFailed ? undefined : statusMessage}
+        error={hasFailed ? statusMessage : null}
+        loading={status === 'running'}
+        trailing={status === 'done' ? <Icon name="checkmark-circle" color="success" /> : undefined}
+        onPress={startDownload}
+      >
+        {status === 'running' && (
+          <ProgressBar progress={completedCount / Math.max(totalCount, 1)} label={statusMessage} />
+        )}
+      </SettingsRow>
+      <SettingsRow
+        icon="sync-outline"
+        label={t('settings.sync.now')}
+        loading={isSyncing}
+        onPress={syncNow}
+      />
+    </SettingsGroup>
+  );
+}

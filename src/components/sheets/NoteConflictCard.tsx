@@ -1,0 +1,65 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MAX_NOTE_LENGTH } from '../../domain/sheets';
+import { useSheetNote } from '../../hooks/useSheetNote';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { ConfirmationSheet } from '../ConfirmationSheet';
+
+interface Props {
+  sheetId: string;
+}
+
+/** Shows the other text after two devices changed the note. Renders nothing without a conflict. */
+export function NoteConflictCard({ sheetId }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const { note, conflictingNote, updateNote } = useSheetNote(sheetId);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  if (!conflictingNote) return null;
+  const mergedNote = `${note}\n\n${conflictingNote}`.trim();
+
+  function discardConflictingNote(): void {
+    setIsConfirmingDiscard(false);
+    updateNote({ conflictingNote: null });
+  }
+
+  return (
+    <Card tone="warning">
+      <AppText variant="bodyStrong" color="warning">
+        {t('sheets.conflict.title')}
+      </AppText>
+      <AppText variant="caption" color="textSecondary">
+        {t('sheets.conflict.message')}
+      </AppText>
+      <AppText selectable>{conflictingNote}</AppText>
+      {mergedNote.length <= MAX_NOTE_LENGTH ? (
+        <Button
+          icon="add"
+          label={t('sheets.conflict.append')}
+          onPress={() => updateNote({ note: mergedNote, conflictingNote: null })}
+        />
+      ) : (
+        <AppText variant="caption" color="warning">
+          {t('sheets.conflict.tooLong')}
+        </AppText>
+      )}
+      <Button
+        variant="text"
+        label={t('sheets.conflict.discard')}
+        onPress={() => setIsConfirmingDiscard(true)}
+      />
+      <ConfirmationSheet
+        visible={isConfirmingDiscard}
+        destructive
+        title={t('sheets.conflict.discardTitle')}
+        message={t('sheets.conflict.discardMessage')}
+        confirmLabel={t('common.actions.delete')}
+        onConfirm={discardConflictingNote}
+        onCancel={() => setIsConfirmingDiscard(false)}
+      />
+    </Card>
+  );
+}

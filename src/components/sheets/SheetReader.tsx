@@ -1,0 +1,122 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type NativeScrollEvent, type TextInput } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import type { TonedIcon } from '../../constants/icons';
+import { spacing } from '../../constants/theme';
+import { sheetSectionNames, type SheetSectionName } from '../../domain/sheets';
+import { createThemedStyles } from '../../hooks/useTheme';
+import type { Sheet } from '../../schemas/api';
+import { Chip } from '../Chip';
+import { ChipBar } from '../ChipBar';
+import { IconButton } from '../IconButton';
+import { MarkdownText } from '../MarkdownText';
+import { ProvenanceFooter } from '../ProvenanceFooter';
+import { Screen } from '../Screen';
+import { TitleBar } from '../TitleBar';
+import { BookmarkButton } from './BookmarkButton';
+import { NoteEditor } from './NoteEditor';
+import { SheetSection } from './SheetSection';
+import { SheetTitle } from './SheetTitle';
+
+const JUMP_BAR_CHILD_INDEX = 1;
+
+const sectionIcons: Record<SheetSectionName, TonedIcon> = {
+  pathophysiology: { icon: 'bulb', tone: 'info' },
+  keyPoints: { icon: 'key', tone: 'brand' },
+  redFlags: { icon: 'flag', tone: 'danger' },
+  courseOfAction: { icon: 'footsteps', tone: 'success' },
+};
+
+interface Props {
+  sheet: Sheet;
+  onBack: () => void;
+}
+
+export function SheetReader({ sheet, onBack }: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const animated = !useReducedMotion();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const noteInputRef = useRef<TextInput>(null);
+  const sectionTopsRef = useRef(new Map<SheetSectionName, number>());
+  const [jumpBarHeight, setJumpBarHeight] = useState(0);
+  const [activeSection, setActiveSection] = useState<SheetSectionName>('pathophysiology');
+
+  function getScrollOffset(name: SheetSectionName): number {
+    return (sectionTopsRef.current.get(name) ?? 0) - jumpBarHeight;
+  }
+
+  function updateActiveSection({ contentOffset }: NativeScrollEvent): void {
+    const reachedSection = sheetSectionNames.findLast(
+      (name) => getScrollOffset(name) <= contentOffset.y + spacing.xxl,
+    );
+    setActiveSection(reachedSection ?? 'pathophysiology');
+  }
+
+  return (
+    <Screen
+      scrollRef={scrollRef}
+      stickyHeaderIndices={[JUMP_BAR_CHILD_INDEX]}
+      onScroll={(event) => updateActiveSection(event.nativeEvent)}
+      header={
+        <TitleBar
+          onBack={onBack}
+          actions={
+            <>
+              <IconButton
+                icon="create-outline"
+                label={t('sheets.note.write')}
+                onPress={() => noteInputRef.current?.focus()}
+              />
+              <BookmarkButton sheetId={sheet.id} />
+            </>
+          }
+        />
+      }
+    >
+      <SheetTitle sheet={sheet} />
+      <View>
+        <View
+          style={styles.jumpBar}
+          onLayout={(event) => setJumpBarHeight(event.nativeEvent.layout.height)}
+        >
+          <ChipBar>
+            {sheetSectionNames.map((name) => (
+              <Chip
+                key={name}
+                label={t(`sheets.sections.${name}`)}
+                selected={name === activeSection}
+                onPress={() => scrollRef.current?.scrollTo({ y: getScrollOffset(name), animated })}
+              />
+            ))}
+          </ChipBar>
+        </View>
+      </View>
+      {sheetSectionNames.map((name) => (
+        <SheetSection
+          key={name}
+          {...sectionIcons[name]}
+          title={t(`sheets.sections.${name}`)}
+          onLayout={(event) => sectionTopsRef.current.set(name, event.nativeEvent.layout.y)}
+        >
+          <MarkdownText>{sheet[name]}</MarkdownText>
+        </SheetSection>
+      ))}
+      <NoteEditor sheetId={sheet.id} inputRef={noteInputRef} />
+      <ProvenanceFooter item={sheet} title={sheet.title} />
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  jumpBar: {
+    marginHorizontal: -spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
+    backgroundColor: colors.background,
+  },
+}));

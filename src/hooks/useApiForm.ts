@@ -1,0 +1,76 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  useForm,
+  type DefaultValues,
+  type FieldValues,
+  type Path,
+  type UseFormReturn,
+} from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+
+import { ApiError } from '../domain/apiError';
+import { translateError } from '../i18n/errorMessages';
+
+interface ApiFormOptions<Input, Output> {
+  schema: z.ZodType<Output, Input>;
+  defaultValues: DefaultValues<Input>;
+  onSubmit: (values: Output) => Promise<unknown>;
+}
+
+interface ApiForm<Input extends FieldValues, Output> extends Pick<
+  UseFormReturn<Input, unknown, Output>,
+  'control' | 'getValues' | 'setFocus'
+> {
+  isSubmitting: boolean;
+  /** A failure that belongs to no field. */
+  errorMessage: string | undefined;
+  submitForm: () => void;
+}
+
+/** A form validated by `schema`, which shows each API error beside the field that caused it. */
+export function useApiForm<Input extends FieldValues, Output extends FieldValues>({
+  schema,
+  defaultValues,
+  onSubmit,
+}: ApiFormOptions<Input, Output>): ApiForm<Input, Output> {
+  const { t } = useTranslation();
+  const { control, formState, getValues, handleSubmit, setError, setFocus } = useForm<
+    Input,
+    unknown,
+    Output
+  >({ resolver: zodResolver(schema), defaultValues });
+  const { isSubmitting, errors } = formState;
+
+  async function submitValues(values: Output): Promise<void> {
+    try {
+      await onSubmit(values);
+    } catch (error) {
+      const fieldErrors = Object.entries(getFieldErrorCodes(error)).filter(
+        ([name]) => name in values,
+      );
+      for (const [name, [code]] of fieldErrors) setError(name as Path<Input>, { message: code });
+      if (fieldErrors.length === 0) setError('root', { message: translateError(t, error) });
+    }
+  }
+
+  function submitForm(): void {
+    if (!isSubmitting) void handleSubmit(submitValues)();
+  }
+
+  return {
+    control,
+    getValues,
+    setFocus,
+    isSubmitting,
+    errorMessage: errors.root?.message,
+    submitForm,
+  };
+}
+
+function getFieldErrorCodes(error: unknown): Record<string, string[]> {
+  if (!(error instanceof ApiError)) return {};
+  if (error.code === 'invalid_credentials') return { password: [error.code] };
+  if (error.code === 'invalid_code') return { code: [error.code] };
+  return error.fields;
+}

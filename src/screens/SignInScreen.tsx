@@ -1,0 +1,100 @@
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { FormField } from '../components/account/FormField';
+import { SignInHeader } from '../components/account/SignInHeader';
+import { AppText } from '../components/AppText';
+import { Button } from '../components/Button';
+import { Notice } from '../components/Notice';
+import { Row } from '../components/Row';
+import { Screen } from '../components/Screen';
+import { SegmentedControl } from '../components/SegmentedControl';
+import { spacing } from '../constants/theme';
+import { useAccount } from '../hooks/useAccount';
+import { useApiForm } from '../hooks/useApiForm';
+import type { ScreenProps } from '../navigation/types';
+import { signInFormSchema } from '../schemas/accountForms';
+
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
+  const { t } = useTranslation();
+  const { notice, dismissNotice, signIn, requestMagicLink } = useAccount();
+  const form = useApiForm({
+    schema: signInFormSchema,
+    defaultValues: { method: 'password', email: '', password: '' },
+    onSubmit: async ({ method, email, password }) => {
+      if (method === 'password') return signIn({ email, password });
+      await requestMagicLink({ email });
+      navigation.navigate('VerifyCode', { email });
+    },
+  });
+  const { value: method, onChange: setMethod } = useController({
+    control: form.control,
+    name: 'method',
+  }).field;
+  const usesPassword = method === 'password';
+
+  return (
+    <Screen>
+      <SignInHeader />
+      {notice && notice !== 'passwordRemoved' && (
+        <Notice tone="info" message={t(`account.notices.${notice}`)} onDismiss={dismissNotice} />
+      )}
+      <SegmentedControl
+        label={t('account.signIn.method')}
+        options={[
+          { value: 'link', label: t('account.signIn.linkMethod') },
+          { value: 'password', label: t('account.fields.password') },
+        ]}
+        value={method}
+        onChange={setMethod}
+      />
+      <FormField
+        control={form.control}
+        name="email"
+        kind="email"
+        label={t('account.fields.email')}
+        hint={usesPassword ? undefined : t('account.signIn.linkHint')}
+        onNext={usesPassword ? () => form.setFocus('password') : undefined}
+        onSubmit={form.submitForm}
+      />
+      {usesPassword && (
+        <FormField
+          control={form.control}
+          name="password"
+          kind="password"
+          label={t('account.fields.password')}
+          onSubmit={form.submitForm}
+        />
+      )}
+      {!!form.errorMessage && <Notice tone="danger" message={form.errorMessage} />}
+      <Button
+        label={t(usesPassword ? 'account.signIn.submit' : 'account.signIn.sendLink')}
+        loading={form.isSubmitting}
+        onPress={form.submitForm}
+        style={styles.submit}
+      />
+      {usesPassword && (
+        <Button
+          variant="text"
+          label={t('account.signIn.forgotPassword')}
+          onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
+        />
+      )}
+      <Row wrap gap="xs" style={styles.signUp}>
+        <AppText color="textSecondary">{t('account.signIn.newHere')}</AppText>
+        <Button
+          variant="text"
+          label={t('account.signUp.title')}
+          onPress={() => navigation.navigate('SignUp', { email: form.getValues('email') })}
+        />
+      </Row>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  submit: { marginTop: spacing.xs },
+  signUp: { marginTop: 'auto', justifyContent: 'center' },
+});
