@@ -47,7 +47,7 @@ class User(AbstractBaseUser, PermissionsMixin):
     id = models.UUIDField(primary_key=True, default=uuid.uuid4, editable=False)
     email = models.EmailField(unique=True)
     email_confirmed = models.BooleanField(default=False)
-    display_name = models.CharField(max_length=MAX_DISPLAY_NAME_LENGTH, null=True, blank=True)  # noqa: DJ001
+    display_name = models.CharField(max_length=MAX_DISPLAY_NAME_LENGTH, null=True, blank=True)
     level = models.CharField(choices=Level, default=Level.STUDENT)
     language = models.CharField(choices=Language, default=Language.ENGLISH)
     diagnostics_opt_in = models.BooleanField(default=True)
@@ -88,8 +88,8 @@ class CodePurpose(models.TextChoices):
 class EmailCode(models.Model):
     """One request for a single-use code.
 
-    The row is a pending mail while `sent_at` is null. The task that sends the mail generates the
-    code, so the database and the broker never hold it in clear.
+    The row is a pending mail while `send_after` is set. The task that sends the mail generates
+    the code, so the database and the broker never hold it in clear.
     """
 
     email = models.EmailField(db_index=True)
@@ -98,7 +98,7 @@ class EmailCode(models.Model):
     is_sign_up = models.BooleanField(default=False)
     digest = models.CharField(max_length=64, blank=True)
     failure_count = models.PositiveSmallIntegerField(default=0)
-    sent_at = models.DateTimeField(null=True)
+    send_after = models.DateTimeField(null=True, default=timezone.now)
     expires_at = models.DateTimeField()
 
     def __str__(self) -> str:

@@ -1,5 +1,6 @@
 from django.conf import settings
 from django.db import models
+from django.utils import timezone
 
 
 class Store(models.TextChoices):
@@ -32,3 +33,11 @@ class Entitlement(models.Model):
 
     def __str__(self) -> str:
         return f"{self.product_id} ({self.status})"
+
+    @property
+    def effective_status(self) -> str:
+        """`status`, which reads as expired from `expires_at` on, before the store says so."""
+        has_lapsed = self.expires_at is not None and self.expires_at <= timezone.now()
+        if self.status == EntitlementStatus.ACTIVE and has_lapsed:
+            return EntitlementStatus.EXPIRED
+        return self.status

@@ -4,6 +4,8 @@ from drf_spectacular.openapi import AutoSchema
 from drf_spectacular.utils import inline_serializer
 from rest_framework import serializers
 
+PARTIAL_COMPONENTS = {"ErrorBody", "ScoreByStep"}
+
 ERROR_BODY = inline_serializer(
     "ErrorBody",
     {
@@ -33,6 +35,10 @@ class ErrorAwareSchema(AutoSchema):
 def require_response_properties(result: dict[str, Any], **_context: Any) -> dict[str, Any]:
     """Mark every response property as required, including those that are optional on input."""
     for name, schema in result["components"]["schemas"].items():
-        if "properties" in schema and not name.endswith("Request") and name != "ErrorBody":
+        if (
+            "properties" in schema
+            and not name.endswith("Request")
+            and name not in PARTIAL_COMPONENTS
+        ):
             schema["required"] = sorted(schema["properties"])
     return result

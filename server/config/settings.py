@@ -52,6 +52,7 @@ INSTALLED_APPS = [
     "common",
     "accounts",
     "billing",
+    "content",
     "progress",
     "realtime",
 ]
@@ -87,10 +88,11 @@ CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}
 # Database and files
 
 DATABASE_URL = env.str("DATABASE_URL")
+DATABASE_POOL_SIZE = env.int("DATABASE_POOL_SIZE", default=8)
 DATABASES = {"default": {**env.db_url_config(DATABASE_URL), "CONN_HEALTH_CHECKS": True}}
 DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     "min_size": 1,
-    "max_size": env.int("DATABASE_POOL_SIZE", default=10),
+    "max_size": DATABASE_POOL_SIZE,
     "timeout": 8,
 }
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
@@ -113,6 +115,8 @@ AUTH_PASSWORD_VALIDATORS = [
     {"NAME": "django.contrib.auth.password_validation.NumericPasswordValidator"},
 ]
 LOGIN_REDIRECT_URL = "admin:index"
+# Ten requests each for a lecture hall of 300 behind one IP address.
+SIGN_IN_LIMIT_PER_IP_ADDRESS = env.int("SIGN_IN_LIMIT_PER_IP_ADDRESS", default=3000)
 
 # Mail
 
@@ -151,6 +155,12 @@ SPECTACULAR_SETTINGS = {
     "ENUM_NAME_OVERRIDES": {
         "Language": "common.choices.Language",
         "Specialty": "common.choices.Specialty",
+        "CaseStep": "content.models.Step",
+        "EvidenceDirection": "content.models.Direction",
+        "Level": "accounts.models.Level",
+        "AttemptStatus": "progress.models.AttemptStatus",
+        "HypothesisStep": "progress.models.HypothesisStep",
+        "RecordKind": "progress.models.RecordKind",
         "EntitlementStatus": "billing.models.EntitlementStatus",
         "EntitlementSource": "billing.models.EntitlementSource",
     },
@@ -160,18 +170,38 @@ SPECTACULAR_SETTINGS = {
     ],
 }
 
+# Logging
+
+LOGGING = {
+    "version": 1,
+    "disable_existing_loggers": False,
+    "formatters": {
+        "redacting": {
+            "class": "common.logging.RedactingFormatter",
+            "format": "%(asctime)s %(levelname)s %(name)s %(message)s",
+        },
+    },
+    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "redacting"}},
+    "root": {"handlers": ["console"], "level": "WARNING"},
+    # The access log already lists 4xx responses.
+    "loggers": {"django.request": {"level": "ERROR"}},
+}
+
 # Background jobs
 
 CELERY_BROKER_URL = "sqla+postgresql+psycopg://" + DATABASE_URL.partition("://")[2]
+CELERY_BROKER_TRANSPORT_OPTIONS = {"pool_pre_ping": True, "pool_size": 2}
 CELERY_RESULT_BACKEND = "django-db"
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_TASK_STORE_ERRORS_EVEN_IF_IGNORED = True
 CELERY_WORKER_HIJACK_ROOT_LOGGER = False
+CELERY_WORKER_REDIRECT_STDOUTS = False
 CELERY_BEAT_SCHEDULE = {
     task: {"task": task, "schedule": interval}
     for task, interval in {
         "accounts.tasks.send_pending_code_mails": timedelta(seconds=30),
         "accounts.tasks.delete_expired_rows": timedelta(minutes=15),
+        "content.tasks.delete_unused_case_versions": timedelta(days=1),
         "common.tasks.delete_consumed_messages": timedelta(hours=1),
     }.items()
 }

@@ -5,7 +5,10 @@ from common.views import HealthView
 
 urlpatterns = [
     path("health", HealthView.as_view()),
+    path("", include("accounts.urls")),
     path("", include("billing.urls")),
+    path("", include("progress.urls")),
+    path("", include("content.urls")),
     path("admin/", admin.site.urls),
 ]
 

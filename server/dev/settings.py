@@ -44,3 +44,6 @@ STORAGES = {
     **production.STORAGES,
     "staticfiles": {"BACKEND": "django.contrib.staticfiles.storage.StaticFilesStorage"},
 }
+
+if os.environ["EMAIL_URL"] == "consolemail://":
+    EMAIL_BACKEND = "dev.mail.TextConsoleBackend"

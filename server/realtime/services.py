@@ -13,10 +13,15 @@ Topic = Literal["content", "entitlements", "records"]
 
 NOTIFY_CHANNEL = "live_updates"
 ALL_USERS_GROUP = "all_users"
+CHECK_TOKEN_EVENT = {"type": "check.token"}
 
 
 def get_user_group(user_id: UUID) -> str:
     return f"user.{user_id}"
+
+
+def build_topic_event(topic: Topic) -> dict[str, str]:
+    return {"type": "send.topic", "topic": topic}
 
 
 def publish_event(group: str, event: dict[str, str]) -> None:
@@ -25,16 +30,15 @@ def publish_event(group: str, event: dict[str, str]) -> None:
         cursor.execute("SELECT pg_notify(%s, %s)", [NOTIFY_CHANNEL, payload])
 
 
-def notify_user(user_id: UUID, topic: Topic, *, origin_token_key: str = "") -> None:
-    """Tell the user's devices to refetch `topic`, except the one with `origin_token_key`."""
-    event = {"type": "send.topic", "topic": topic, "origin_token_key": origin_token_key}
-    publish_event(get_user_group(user_id), event)
+def notify_user(user_id: UUID, topic: Topic) -> None:
+    """Tell the user's devices to refetch `topic`."""
+    publish_event(get_user_group(user_id), build_topic_event(topic))
 
 
 def notify_all_users(topic: Topic) -> None:
-    publish_event(ALL_USERS_GROUP, {"type": "send.topic", "topic": topic})
+    publish_event(ALL_USERS_GROUP, build_topic_event(topic))
 
 
 def notify_tokens_revoked(user_id: UUID) -> None:
     """Make each of the user's sockets check its token, and close if it was revoked."""
-    publish_event(get_user_group(user_id), {"type": "check.token"})
+    publish_event(get_user_group(user_id), CHECK_TOKEN_EVENT)

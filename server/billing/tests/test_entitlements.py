@@ -31,3 +31,11 @@ def test_list_holds_only_the_callers_entitlements(user, user_client):
     results = user_client.get("/entitlements").json()["results"]
 
     assert [result["productId"] for result in results] == ["premium_monthly"]
+
+
+def test_active_entitlement_past_its_expiry_is_listed_as_expired(user, user_client):
+    EntitlementFactory(user=user, expires_at=timezone.now() - timedelta(seconds=1))
+
+    results = user_client.get("/entitlements").json()["results"]
+
+    assert results[0]["status"] == "expired"

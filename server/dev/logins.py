@@ -1,0 +1,35 @@
+import json
+
+from django.conf import settings
+from django.contrib.auth.models import Group
+from django.db import transaction
+
+from accounts.models import User
+from billing.models import Entitlement, EntitlementStatus, Store
+
+ACCOUNTS_PATH = settings.BASE_DIR.parent / "dev" / "accounts.json"
+
+
+@transaction.atomic
+def create_test_logins() -> None:
+    """Create the accounts of dev/accounts.json that are missing."""
+    for role, account in json.loads(ACCOUNTS_PATH.read_bytes()).items():
+        if User.objects.filter(email=account["email"]).exists():
+            continue
+        user = User.objects.create_user(
+            account["email"],
+            account["password"],
+            display_name=account["displayName"],
+            level=account["level"],
+            email_confirmed=True,
+            is_staff=role == "editor",
+        )
+        if role == "editor":
+            user.groups.add(Group.objects.get(name="Editors"))
+        if role == "premium":
+            Entitlement.objects.create(
+                user=user,
+                product_id="premium_yearly",
+                status=EntitlementStatus.ACTIVE,
+                store=Store.APPLE,
+            )

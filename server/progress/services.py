@@ -1,0 +1,120 @@
+"""Writes to learner records. Each holds the user's row lock, so they commit in sequence order."""
+
+import time
+from uuid import UUID
+
+from django.db import connection, transaction
+from django.db.models import F
+from django.db.models.functions import Greatest
+from rest_framework import status
+
+from accounts.models import User
+from accounts.services import lock_user
+from common.errors import ApiError
+from progress.merging import Exercise, merge_note, should_replace
+from progress.models import (
+    AttemptStatus,
+    CaseAttempt,
+    ChangeCounter,
+    ChangeRow,
+    Deletion,
+    SheetNote,
+)
+from realtime.services import notify_all_users, notify_user
+
+INCREMENT_COUNTER_SQL = """
+    INSERT INTO progress_changecounter AS counter (user_id, epoch, sequence) VALUES (%s, %s, 1)
+    ON CONFLICT (user_id) DO UPDATE SET sequence = counter.sequence + 1
+    RETURNING sequence
+"""
+
+
+class RecordDeletedError(ApiError):
+    status_code = status.HTTP_410_GONE
+    default_code = "record_deleted"
+    default_detail = "The record with this id was deleted."
+
+
+def generate_epoch() -> int:
+    """Derive an epoch from the clock, so that restoring one backup twice cannot repeat it."""
+    return time.time_ns() // 1_000_000
+
+
+def raise_epochs() -> int:
+    """Expire every cursor, so that phones resend their records. Return the number of users."""
+    user_count = ChangeCounter.objects.update(epoch=Greatest(F("epoch") + 1, generate_epoch()))
+    notify_all_users("records")
+    return user_count
+
+
+def save_change(row: ChangeRow) -> None:
+    with connection.cursor() as cursor:
+        cursor.execute(INCREMENT_COUNTER_SQL, [row.user_id, generate_epoch()])
+        (row.sequence,) = cursor.fetchone()
+    row.save()
+    notify_user(row.user_id, "records")
+
+
+def abandon_older_attempt(incoming: CaseAttempt) -> None:
+    """Of `incoming` and another in-progress attempt on its case, abandon the less recent."""
+    other_attempt = (
+        CaseAttempt.objects.filter(
+            user_id=incoming.user_id, case_id=incoming.case_id, status=AttemptStatus.IN_PROGRESS
+        )
+        .exclude(record_id=incoming.record_id)
+        .first()
+    )
+    if other_attempt is None:
+        return
+    if incoming.updated_at > other_attempt.updated_at:
+        other_attempt.status = AttemptStatus.ABANDONED
+        save_change(other_attempt)
+    else:
+        incoming.status = AttemptStatus.ABANDONED
+
+
+@transaction.atomic
+def save_exercise(incoming: Exercise) -> Exercise:
+    """Merge the unsaved `incoming` into its user's records and return the stored record."""
+    lock_user(incoming.user_id)
+    identity = {"user_id": incoming.user_id, "record_id": incoming.record_id}
+    stored = type(incoming)._default_manager.filter(**identity).first()
+    if stored is not None:
+        if not should_replace(stored, incoming):
+            return stored
+        incoming.pk = stored.pk
+    elif Deletion.objects.filter(kind=incoming.kind, **identity).exists():
+        raise RecordDeletedError
+
+    if isinstance(incoming, CaseAttempt) and incoming.status == AttemptStatus.IN_PROGRESS:
+        abandon_older_attempt(incoming)
+    save_change(incoming)
+    return incoming
+
+
+@transaction.atomic
+def delete_exercise(model: type[Exercise], user: User, record_id: UUID) -> None:
+    lock_user(user.pk)
+    identity = {"user_id": user.pk, "record_id": record_id}
+    model._default_manager.filter(**identity).delete()
+    if not Deletion.objects.filter(kind=model.kind, **identity).exists():
+        save_change(Deletion(kind=model.kind, **identity))
+
+
+@transaction.atomic
+def save_note(incoming: SheetNote, base_note: str | None, dismissed_note: str | None) -> SheetNote:
+    """Merge the unsaved `incoming` into its user's notes and return the stored note."""
+    lock_user(incoming.user_id)
+    stored = SheetNote.objects.filter(
+        user_id=incoming.user_id, record_id=incoming.record_id
+    ).first()
+    if stored is None:
+        save_change(incoming)
+        return incoming
+
+    merged_values = merge_note(stored, incoming, base_note, dismissed_note)
+    if any(getattr(stored, name) != value for name, value in merged_values.items()):
+        for name, value in merged_values.items():
+            setattr(stored, name, value)
+        save_change(stored)
+    return stored
