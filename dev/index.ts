@@ -11,13 +11,17 @@ import { browserServices } from './browserServices';
 
 const isBrowser = Platform.OS === 'web';
 
-// The API runs on the computer that serves the bundle.
-const apiHost = isBrowser ? window.location.hostname : Constants.expoConfig?.hostUri?.split(':')[0];
-const apiPort = process.env.EXPO_PUBLIC_API_PORT ?? '8000';
+/** The API runs on the computer that serves the bundle. */
+function getApiUrl(): string {
+  const port = process.env.EXPO_PUBLIC_API_PORT ?? '8000';
+  if (!isBrowser) return `http://${Constants.expoConfig?.hostUri?.split(':')[0]}:${port}`;
+  // End-to-end tests point one exported preview at their own servers.
+  return localStorage.getItem('apiUrl') ?? `http://${window.location.hostname}:${port}`;
+}
 
 const services = {
   ...createDeviceServices({
-    apiUrl: `http://${apiHost}:${apiPort}`,
+    apiUrl: getApiUrl(),
     supportEmail: 'support@example.org',
   }),
   ...(isBrowser && browserServices),

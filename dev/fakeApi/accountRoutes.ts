@@ -28,7 +28,7 @@ function validatePassword(password: string): void {
 
 function replacePassword(account: FakeAccount, password: string | null): void {
   account.password = password;
-  account.user.hasPassword = password !== null;
+  account.user = { ...account.user, hasPassword: password !== null };
   account.tokens.clear();
 }
 
@@ -91,7 +91,7 @@ export function createAccountRoutes(state: FakeApiState): Hono {
     const isTrusted = account.user.emailConfirmed || account.tokens.has(getToken(context));
     const passwordRemoved = !isTrusted && account.user.hasPassword;
     if (passwordRemoved) replacePassword(account, null);
-    account.user.emailConfirmed = true;
+    account.user = { ...account.user, emailConfirmed: true };
     return context.json(createAuthResult(account, passwordRemoved));
   });
 
@@ -100,7 +100,7 @@ export function createAccountRoutes(state: FakeApiState): Hono {
     validatePassword(request.password);
     const account = consumeCode(request, 'reset');
     replacePassword(account, request.password);
-    account.user.emailConfirmed = true;
+    account.user = { ...account.user, emailConfirmed: true };
     return context.json(createAuthResult(account));
   });
 

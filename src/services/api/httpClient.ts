@@ -6,6 +6,7 @@ import { ApiError } from '../../domain/apiError';
 import type { AppServices } from '../appServices';
 
 const REQUEST_TIMEOUT_MS = 10_000;
+const SURROGATE_PAIR_OR_UNSTORABLE = /([\uD800-\uDBFF][\uDC00-\uDFFF])|[\0\uD800-\uDFFF]/g;
 
 const errorBodySchema = z.object({
   code: z.string(),
@@ -20,6 +21,11 @@ interface HttpClientOptions {
   /** Called on a 401, unless the token was replaced while the request was in flight. */
   onUnauthorized?: () => void;
   onReachability?: (isReachable: boolean) => void;
+}
+
+/** The server refuses U+0000 and lone surrogates, which a paste or a cut emoji can leave in text. */
+function removeUnstorableCharacters(_key: string, value: unknown): unknown {
+  return typeof value === 'string' ? value.replace(SURROGATE_PAIR_OR_UNSTORABLE, '$1') : value;
 }
 
 function createApiError(response: AxiosResponse | undefined): ApiError {
@@ -51,6 +57,10 @@ export function createHttpClient(
 
   client.interceptors.request.use((config) => {
     config.headers.Authorization = getAuthorization();
+    if (config.data) {
+      config.headers.setContentType('application/json');
+      config.data = JSON.stringify(config.data, removeUnstorableCharacters);
+    }
     return config;
   });
 
