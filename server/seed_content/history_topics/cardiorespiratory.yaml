@@ -1,0 +1,218 @@
+- id: chest_pain
+  label:
+    en: Chest pain
+    fr: Douleur thoracique
+  default_reply:
+    en: There’s been no pain or tightness in the chest.
+    fr: Il n’y a pas eu de douleur ni de serrement dans la poitrine.
+  keywords:
+    en:
+      - chest|breastbone|sternum|ribs|retrosternal|thoracic @pain|tight|tightness|pressure|heavy|heaviness|squeezing|burning|weight|twinge -@detail
+      - heart-pain|heart-hurt|cp
+      - '~chest'
+      - '~chest @pain'
+    fr:
+      - poitrine|thorax|thoracique|sternum|rétrosternale|torse|précordiale @douleur|serrement|serre|oppression|oppressé|poids|pression|barre|brûlure|pointe|étau -@détail
+      - précordialgie|oppression|oppressé|douleur-au-cœur|douleur-cardiaque|pointe-au-cœur -@détail
+      - '~poitrine|thorax'
+      - '~poitrine|thoracique|cœur @douleur'
+
+- id: dyspnea
+  label:
+    en: Breathlessness
+    fr: Essoufflement
+  default_reply:
+    en: Breathing has been normal, with no shortness of breath.
+    fr: La respiration est normale, sans essoufflement.
+  keywords:
+    en:
+      - '@breath -@detail'
+      - '@breath +when-you|how-far|at-rest -@worse|@better|@pain'
+      - '@exertion|rest @breath -@worse|@better|@pain|@start'
+      - breathing @trouble|hard|harder|ok|how-is|fast|faster|rapid|laboured|struggle|heavy|normal|normally|can-not|change|quickly|properly|how-has|well
+      - how-far-can-you-walk +before|stop|without
+      - flights|how-many stairs
+      - '~breathing|@breath'
+    fr:
+      - '@souffle -@détail'
+      - '@souffle +quand|repos -@aggrave|@soulage|@douleur|depuis|@début'
+      - '@effort|repos @souffle -@aggrave|@soulage|@début'
+      - respirer|respiration|respiratoire difficulté|difficile|gêne|bien|comment|vite|rapide|normalement|peine|détresse|arrivez|correctement|difficilement|courte|coupée
+      - mal-à-respirer|respirez-mal|mal-pour-respirer|problème-pour-respirer
+      - problème-de-respiration
+      - combien étages|marches +monter
+      - '~respirer|respiration|@souffle'
+
+- id: orthopnea
+  label:
+    en: Breathlessness lying flat
+    fr: Orthopnée
+  default_reply:
+    en: Lying flat is no problem, and breathing is fine at night.
+    fr: La position allongée ne pose aucun problème, et la respiration est normale la nuit.
+  keywords:
+    en:
+      - orthopnoea|pillows|pnd|paroxysmal-nocturnal|paroxysmal-nocturnal-dyspnoea|propped-up
+      - prop-yourself|recliner
+      - '@breath|breathing lie|lying|lay|flat|night|in-bed|wake -@pain'
+      - '@breath|breathing lie|lying|lay|flat @worse|@trouble|harder'
+      - '@breath|breathing wake night|sleep|suddenly'
+      - sleep pillows|upright|sitting-up|chair|flat|propped
+      - lie-flat|lay-flat|lying-flat able|can-you|@trouble
+    fr:
+      - orthopnée|oreillers|coussins|dyspnée-paroxystique|dyspnée-de-décubitus|demi-assis
+      - semi-assis
+      - '@souffle|respirer|mal-à-respirer allongé|couché|à-plat|nuit|décubitus|réveille|nocturne -douleur'
+      - '@souffle|respirer allongé|couché @aggrave|difficulté|gêne'
+      - '@souffle|respirer réveille nuit'
+      - dormez oreillers|assis|fauteuil|à-plat|coussins|surélevé
+      - allonger|rester à-plat
+
+- id: cough
+  label:
+    en: Cough
+    fr: Toux
+  default_reply:
+    en: There hasn’t been any cough.
+    fr: Il n’y a pas eu de toux.
+  keywords:
+    en:
+      - cough|tussis|whooping
+      - cough dry|wet|barking|chesty|tickly|fits|productive
+    fr:
+      - toux|toussez|toussote|quintes|tousse
+      - toux sèche|grasse|productive|rauque
+
+- id: sputum
+  label:
+    en: Phlegm
+    fr: Expectorations
+  default_reply:
+    en: There’s no phlegm coming up.
+    fr: Il n’y a pas de crachats.
+  keywords:
+    en:
+      - sputum|phlegm|flem|expectorate|expectoration|catarrh
+      - mucus|mucous|gunk -@stool|nose|@genitals|eye
+      - cough|bring up +anything|what|stuff|much -vomit|like-to|want|keep|wake
+      - cough phlegm|sputum|mucus +up|with|when
+      - productive|produce +cough|is-it
+      - anything-come-up|anything-coming-up
+      - cough bring-anything-up|bring-up-anything|anything-come-up
+    fr:
+      - crachats|crachez|expectorations|expectorez|mucosités|sécrétions-bronchiques|encombré
+      - encombrement|graillons
+      - glaires|mucus -@selles|nez|@sexe
+      - toussez|toux crachez|crachats|glaires +quand|en|ramène
+      - '~productive|grasse'
+
+- id: hemoptysis
+  label:
+    en: Coughing up blood
+    fr: Hémoptysie
+  default_reply:
+    en: There’s been no coughing up of blood.
+    fr: Il n’y a pas eu de sang dans les crachats.
+  keywords:
+    en:
+      - haemoptysis
+      - '@blood cough|cough-up|sputum|phlegm|mucus|spit|bring-up -@stool|@vomit|blood-pressure|blood-test'
+      - sputum|phlegm pink|rusty|red|streaks
+      - '@blood cough phlegm|sputum|mucus +in'
+    fr:
+      - hémoptysie|hémoptoïque
+      - '@sang crachez|crachats|toussez|toux|expectorations|toussant|glaires -@selles|prise-de-sang'
+      - crachats|expectorations rosés|rouillés|rouges
+      - '@sang crachez|crachats toussez|toussant'
+
+- id: wheeze
+  label:
+    en: Wheeze
+    fr: Sifflements
+  default_reply:
+    en: There’s no wheeze or noisy breathing.
+    fr: La respiration ne siffle pas et ne fait aucun bruit.
+  keywords:
+    en:
+      - wheeze|wheezy|wheeziness|stridor|grunting
+      - whistling|rattle -ear
+      - breathing|breathe-in|breathe-out|exhale|inhale|chest noisy|noise|sound|whistling|high-pitched|wheeze|squeak
+    fr:
+      - sibilants|sibilances|stridor|wheezing|cornage|râles
+      - siffle|sifflements|sifflante -oreille
+      - respiration|respirez|respiratoire|inspiration|expiration|respirant bruit|bruyante|siffle|sifflante|sifflements
+
+- id: palpitations
+  label:
+    en: Palpitations
+    fr: Palpitations
+  default_reply:
+    en: There haven’t been any palpitations.
+    fr: Il n’y a pas eu de palpitations.
+  keywords:
+    en:
+      - palpitations|flutter|tachycardia|heartbeat|heart-beat|heart-rate|skipped-beats
+      - missed-beats|extra-beats
+      - heart|pulse racing|race|pounding|skip|fast|faster|irregular|thumping|beating|jump|rapid|flutter|quickly|slow|funny|irregularly|hammering
+      - chest racing|pounding|thumping|flutter
+    fr:
+      - palpitations|palpite|tachycardie|extrasystoles|battements|chamade
+      - cœur|pouls|rythme-cardiaque bat|battre|emballe|vite|rapide|irrégulier|accélère|accélération|cogne|tape|saute|ratés|battait|fort
+
+- id: syncope
+  label:
+    en: Fainting
+    fr: Perte de connaissance
+  default_reply:
+    en: There’s been no fainting or loss of consciousness.
+    fr: Il n’y a eu ni malaise ni perte de connaissance.
+  keywords:
+    en:
+      - faint|syncope|presyncope|syncopal|pass-out|black-out|blackout|collapse|unconscious
+      - consciousness|lose-consciousness|knocked-out|loc|unresponsive|keel-over|conscious
+    fr:
+      - syncope|lipothymie|évanoui|évanouissement|malaise|inconscient|dans-les-pommes
+      - dans-les-vapes|tourné-de-l’œil|pdc|voile-noir|présyncope|coma|défaillir
+      - perdu|perte connaissance|conscience
+
+- id: leg_swelling
+  label:
+    en: Leg swelling
+    fr: Œdèmes des jambes
+  default_reply:
+    en: There’s no swelling of the legs or ankles.
+    fr: Les jambes et les chevilles ne sont pas gonflées.
+  keywords:
+    en:
+      - '@leg|ankle|foot @swelling|bigger|larger'
+      - oedema|fluid-retention|water-retention|retaining-water|retaining-fluid
+      - shoes|socks|rings tight|tighter|marks
+      - hands|face|fingers @swelling
+      - '~@swelling'
+    fr:
+      - '@jambe|chevilles|pieds @gonflé|grosses|volume|grossi'
+      - œdèmes|omi|rétention-d’eau
+      - chaussures|chaussettes|bagues serrent|marque|serrées|enfiler
+      - mains|visage|doigts @gonflé
+      - '~@gonflé'
+
+- id: leg_pain
+  label:
+    en: Leg pain
+    fr: Douleur des jambes
+  default_reply:
+    en: There’s no pain in the legs or calves.
+    fr: Il n’y a pas de douleur dans les jambes ni dans les mollets.
+  keywords:
+    en:
+      - '@leg @pain|cramp|heavy|heaviness'
+      - '@leg @pain|cramp walk'
+      - claudication
+      - '~@leg'
+      - '~foot @pain'
+    fr:
+      - '@jambe @douleur|crampes|lourdes|lourdeur|sensible|tire|dur'
+      - '@jambe @douleur|crampes marchez|marchant'
+      - claudication|périmètre-de-marche
+      - '~@jambe'
+      - '~pied @douleur'

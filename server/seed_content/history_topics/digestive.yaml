@@ -1,0 +1,187 @@
+- id: abdominal_pain
+  label:
+    en: Abdominal pain
+    fr: Douleur abdominale
+  default_reply:
+    en: There hasn’t been any tummy pain.
+    fr: Il n’y a pas eu de mal de ventre.
+  keywords:
+    en:
+      - '@abdomen @pain|cramp|colic|spasm -@detail'
+      - stomachache|bellyache|tummyache -@detail
+      - '~@abdomen|stomachache|bellyache'
+      - '~@abdomen @pain'
+    fr:
+      - '@ventre @douleur|crampes|spasmes|coliques|barre|pesanteur -@détail'
+      - épigastralgie|gastralgie
+      - '~@ventre|coliques'
+      - '~@ventre @douleur'
+
+- id: nausea_vomiting
+  label:
+    en: Nausea and vomiting
+    fr: Nausées et vomissements
+  default_reply:
+    en: There’s been no nausea or vomiting.
+    fr: Il n’y a eu ni nausées ni vomissements.
+  keywords:
+    en:
+      - '@vomit|nausea|nauseous|nauseated|queasy|retch|gag|sick-to-your-stomach'
+      - morning-sickness|projectile|bilious|dry-heave|n-v
+      - feel-sick|been-sick|being-sick|be-sick|were-you-sick|any-sickness|sickness-or-diarrhoea -anyone|around|contact|past|who|people|else|family|before|how-long
+      - keep down +food|anything|things|meals
+      - '@vomit colour|food|bile|look-like|after-eating'
+      - '~sickness|sick'
+    fr:
+      - '@vomi|nausées|nauséeux|mal-au-cœur|haut-le-cœur|écœuré|barbouillé|envie-de-rendre|en-jet'
+      - garder aliments|repas|nourriture|mange
+      - '@vomi couleur|bile|alimentaires|repas|mangé|aspect'
+      - '~digestifs|rendu'
+
+- id: hematemesis
+  label:
+    en: Vomiting blood
+    fr: Hématémèse
+  default_reply:
+    en: There’s been no vomiting of blood.
+    fr: Il n’y a pas eu de vomissement de sang.
+  keywords:
+    en:
+      - haematemesis|coffee-grounds|ground-coffee
+      - '@blood @vomit|in-the-sick -blood-pressure'
+      - '@vomit coffee-grounds|coffee|black|red'
+    fr:
+      - hématémèse|marc-de-café
+      - '@sang @vomi'
+      - '@vomi noir|rouge|marc-de-café|noirâtre'
+
+- id: bowel_habit
+  label:
+    en: Bowel habit
+    fr: Transit
+  default_reply:
+    en: The bowels have been normal, with no diarrhoea or constipation.
+    fr: Le transit est normal, sans diarrhée ni constipation.
+  keywords:
+    en:
+      - '@stool|constipated|constipation|flatus|flatulence|fart|laxative|tenesmus|steatorrhoea'
+      - pass|passing|break wind|gas
+      - '@stool colour|loose|watery|hard|pale|change|mucus|smell|@pain|runny|greasy|last|regular|frequency'
+      - '~toilet|bathroom|loo|restroom'
+    fr:
+      - '@selles|transit|constipé|constipation|gaz|flatulences|pets|péter|laxatif|ténesme'
+      - intestinaux
+      - '@selles couleur|molles|liquides|dures|décolorées|pâles|glaires|aspect|@douleur|fréquence|odeur|jaunes|grasses'
+      - '~toilettes|intestins|troubles-digestifs|problèmes-digestifs|signes-digestifs'
+
+- id: blood_in_stool
+  label:
+    en: Blood in the stool
+    fr: Sang dans les selles
+  default_reply:
+    en: There’s been no blood in the stools, and they aren’t black.
+    fr: Il n’y a pas de sang dans les selles, et elles ne sont pas noires.
+  keywords:
+    en:
+      - melaena|haematochezia|tarry|haemorrhoids|piles|pr-bleeding
+      - '@stool @blood|black|tar|red|dark|darker -blood-pressure|dark-urine'
+      - '@blood rectal|rectum|back-passage|bottom|anus|wipe|toilet-paper|bum|toilet-bowl|anal|toilet'
+    fr:
+      - méléna|mélæna|rectorragie|hématochézie|hémorroïdes|goudron
+      - '@selles @sang|noires|rouges|noirâtres|goudron'
+      - selles-foncées
+      - '@sang anus|rectum|rectal|anal|papier|essuyez|cuvette|toilettes'
+
+- id: dysphagia
+  label:
+    en: Swallowing
+    fr: Déglutition
+  default_reply:
+    en: Swallowing is no problem.
+    fr: Il n’y a aucune difficulté à avaler.
+  keywords:
+    en:
+      - swallow|dysphagia|odynophagia|choke|down-the-wrong-way
+      - swallow @pain|@trouble|food|liquids|solids
+      - food stuck|stick|catch
+      - food stuck|stick throat|chest
+    fr:
+      - avaler|avalant|déglutir|déglutition|dysphagie|odynophagie|fausse-route
+      - avaler|déglutir|avalant @douleur|aliments|liquides|travers|salive
+      - aliments|nourriture bloquent|coincent|accrochent|blocage|passent-mal
+
+- id: heartburn
+  label:
+    en: Heartburn
+    fr: Reflux
+  default_reply:
+    en: There’s been no heartburn or reflux.
+    fr: Il n’y a ni brûlures d’estomac ni remontées acides.
+  keywords:
+    en:
+      - heartburn|heart-burn|reflux|gerd|gord|indigestion|dyspepsia|regurgitate|regurgitation
+      - acidity|belch|burp|waterbrash|spit-up-milk
+      - acid -folic|uric
+      - taste sour|bitter|acid|acidic
+      - burning throat|stomach|breastbone +up|rising|after|behind
+    fr:
+      - reflux|rgo|pyrosis|aigreurs|régurgitations|régurgite|indigestion|dyspepsie|acidité
+      - éructations|rots|renvois|brûlures-d’estomac|brûlures-gastriques|digérez|digestion
+      - mal-à-digérer|remontées-acides
+      - acide -folique|urique
+      - goût amer|acide
+      - brûlure|brûle remonte|œsophage|estomac
+      - brûlure|brûle remonte gorge|bouche|estomac
+      - '~remontées'
+
+- id: bloating
+  label:
+    en: Bloating
+    fr: Ballonnements
+  default_reply:
+    en: The tummy isn’t bloated or swollen.
+    fr: Le ventre n’est ni ballonné ni gonflé.
+  keywords:
+    en:
+      - bloat|distended|distension|distention|gassy|ascites|trapped-wind
+      - '@abdomen @swelling|bigger|hard|larger|blown-up|full'
+    fr:
+      - ballonné|ballonnements|météorisme|distendu|distension|aérophagie|ascite
+      - '@ventre @gonflé|tendu|dur|volume|gros|grossi'
+
+- id: jaundice
+  label:
+    en: Jaundice
+    fr: Ictère
+  default_reply:
+    en: There’s been no yellowing of the skin or eyes.
+    fr: La peau et les yeux n’ont pas jauni.
+  keywords:
+    en:
+      - jaundice|icterus|icteric
+      - skin|eye|whites|complexion|look|turn|gone yellow|yellowish -sputum|phlegm|discharge|@stool|@vomit
+      - '~yellow'
+    fr:
+      - ictère|jaunisse|ictérique|subictère|jaunissement
+      - peau|yeux|teint|blanc|devenu|visage jaune|jauni|jaunâtre
+      - '~jaune'
+
+- id: recent_meals
+  label:
+    en: Recent meals
+    fr: Derniers repas
+  keywords:
+    en:
+      - last eat|ate|eaten|meal|food|eat-or-drink|to-eat
+      - eat|ate|eaten|food|meal unusual|different|out-of-the-ordinary|dodgy|undercooked|raw|spoiled|bad|new|yesterday|today|this-morning|last-night|recently|suspicious|strange|funny|contaminated|street|recent|before -able|appetite|off-your-food|allergy
+      - what-did-you-eat|what-have-you-eaten|have-you-eaten|did-you-eat|eaten-out|eat-out
+      - food-poisoning|takeaway|takeout|restaurant|leftovers|barbecue|fasting|nil-by-mouth
+      - have|had|eat breakfast|lunch|dinner|supper -usually|typical|normally
+      - '~seafood|shellfish|eaten|ate'
+    fr:
+      - dernier-repas|à-jeun|intoxication-alimentaire|restaurant|avarié|périmé|pas-frais
+      - mal-cuit
+      - avez-mangé -bien|normalement|moins|depuis|après
+      - mangé|repas|aliment|nourriture|plat inhabituel|suspect|hier|ce-matin|ce-midi|dernière-fois|récemment|cru|douteux|copieux|aujourd’hui|veille|spécial|arrosé|nouveau -@aggrave|allergie
+      - dîné|déjeuné -habituellement|général
+      - '~fruits-de-mer|coquillages|huîtres|champignons|repas'

@@ -1,0 +1,223 @@
+- id: fever
+  label:
+    en: Fever
+    fr: Fièvre
+  default_reply:
+    en: There hasn’t been any fever.
+    fr: Il n’y a pas eu de fièvre.
+  keywords:
+    en:
+      - fever|feverish|febrile|pyrexia|temperature|temp|thermometer|burning-up|hot-and-cold
+      - running-hot
+      - feel|been hot|warm -@joint|@leg|skin|flush|weather|intolerance
+      - hot-to-touch -@joint|@leg
+    fr:
+      - fièvre|fiévreux|fébrile|fébricule|température|hyperthermie|thermomètre|pyrexie
+      - apyrétique
+      - senti|sentez|trouvé|eu|est chaud|brûlant -@articulation|@jambe|@douleur|rouge
+
+- id: chills
+  label:
+    en: Chills
+    fr: Frissons
+  default_reply:
+    en: There haven’t been any chills or shivers.
+    fr: Il n’y a pas eu de frissons.
+  keywords:
+    en:
+      - chills|chilly|shiver|shivery|rigors|shaking-chills|teeth-chattering|goosebumps
+      - shakes|shaking +fever|cold|chills|shiver|sweats|uncontrollable
+      - feel-cold -hands|feet
+    fr:
+      - frissons|frissonner|grelotter|grelottements|claquez-des-dents|chair-de-poule
+      - tremblements|tremblez froid|fièvre
+      - eu-froid|sensation-de-froid
+
+- id: sweats
+  label:
+    en: Sweating
+    fr: Sueurs
+  default_reply:
+    en: There hasn’t been any unusual sweating, day or night.
+    fr: Il n’y a pas eu de sueurs inhabituelles, ni le jour ni la nuit.
+  keywords:
+    en:
+      - sweat|sweaty|night-sweats|cold-sweat|sweat-at-night|perspire|perspiration|clammy
+      - diaphoresis|diaphoretic|drenched|drenching
+      - soak|wet|change sheets|pyjamas|pajamas|bedclothes
+      - wake sweat|drenched|soaked
+    fr:
+      - sueurs|suez|suer|suées|transpirez|transpiration|sudation|hypersudation|moite
+      - diaphorèse|sueurs-nocturnes|sueurs-froides
+      - trempé|mouillé|changer draps|pyjama|réveillez
+
+- id: fatigue
+  label:
+    en: Tiredness
+    fr: Fatigue
+  default_reply:
+    en: There’s been no unusual tiredness.
+    fr: Il n’y a pas de fatigue inhabituelle.
+  keywords:
+    en:
+      - tired|tiredness|fatigue|exhausted|exhaustion|energy|lethargic|lethargy|malaise
+      - worn-out|run-down|rundown|drained|weary|sluggish|knackered|wiped-out|asthenia
+      - general|generally|generalised|overall|all-over weak|weakness|unwell
+      - feel-weak -@bodyPart|side
+      - '~unwell|under-the-weather'
+    fr:
+      - fatigue|fatigabilité|fatiguant|épuisé|épuisement|asthénie|asthénique|énergie|crevé
+      - lassitude|exténué|coup-de-pompe|tonus|affaibli|abattu|patraque
+      - faible|faiblesse sentez|générale|généralisée -@partieDuCorps|côté
+      - altération-de-l’état-général|aeg
+
+- id: weight_change
+  label:
+    en: Weight change
+    fr: Variation de poids
+  default_reply:
+    en: There’s been no change in weight.
+    fr: Le poids n’a pas changé.
+  keywords:
+    en:
+      - weight lose|gain|change|put-on|putting-on|drop|stable|steady|increase|decrease|fluctuate|gone-up|gone-down|same|up-or-down
+      - lose|gain|put-on|drop kilos|kg|pounds|lbs|stone|kilograms
+      - clothes|trousers|pants loose|looser|tighter|fit|baggy
+      - thinner|slimmer|weightloss|skinnier
+    fr:
+      - poids perdu|perte|pris|prise|changé|changement|varié|variation|stable|bougé|modification|gagné|baissé|augmenté|évolué|prend|diminué|reprise
+      - maigri|amaigrissement|amaigri|grossi|minci|pondérale|engraissé
+      - kilos|kg perdu|pris|perte
+      - vêtements|pantalons flottez|larges|grands|serrés|amples
+
+- id: weight_height
+  label:
+    en: Weight and height
+    fr: Poids et taille
+  keywords:
+    en:
+      - weigh|height|how-tall|bmi|body-mass|overweight|obese|obesity|underweight
+      - weight -bear|lift|on-it|chest
+      - how-heavy-are-you
+    fr:
+      - poids|pesez|pèse|taille|mesurez-combien|combien-mesurez|imc|masse-corporelle|surpoids|obèse|obésité|corpulence -comme-un-poids|poitrine|boule|lésion|ganglion
+      - '~kilos|mesurez'
+
+- id: appetite
+  label:
+    en: Appetite
+    fr: Appétit
+  default_reply:
+    en: Appetite has been the same as usual.
+    fr: L’appétit est le même que d’habitude.
+  keywords:
+    en:
+      - appetite|hungry|hunger|anorexia|off-your-food|feel-like-eating|early-satiety
+      - full-quickly|interest-in-food
+      - eating ok|well|normally|less|more|enough|properly|able|managing|as-usual|as-much|still|stopped -@pain|@worse|healthy|swallow
+      - eating-and-drinking|eat-or-drink -last|when|what|@worse|@pain
+      - how-is-your-eating|have-you-been-eating -what|anything|out
+    fr:
+      - appétit|faim|anorexie|inappétence|envie-de-manger|dégoût|satiété|rassasié
+      - mangez|alimenter|nourrir bien|normalement|moins|plus|assez|arrivez|pouvez|correctement|comme-d’habitude|réussi|refuse|suffisamment|toujours -@douleur|@aggrave|équilibré|dire|gras|salé
+
+- id: thirst_fluid_intake
+  label:
+    en: Thirst and fluids
+    fr: Soif et hydratation
+  default_reply:
+    en: There’s no unusual thirst, and drinking is the same as ever.
+    fr: Il n’y a pas de soif particulière, ni de changement dans les quantités bues.
+  keywords:
+    en:
+      - thirst|thirsty|polydipsia|dehydrated|dehydration|hydrated|hydration|parched
+      - fluid-intake|water-intake|oral-intake
+      - dry mouth|lips|tongue
+      - drink|drank|drunk|keep|getting|taking|how-much water|fluids|liquids -pass|tablet|pill
+      - drinking enough|plenty|more-than-usual|able|managing|normally|ok|lots|well|less -alcohol|how-much|beer|wine
+      - keep fluids-down|liquids-down|water-down
+      - '~fluids|drinking-more'
+    fr:
+      - soif|assoiffé|polydipsie|déshydraté|déshydratation|hydratez|hydratation
+      - apports-hydriques
+      - bouche|lèvres|langue sèche|sécheresse|pâteuse
+      - buvez|bu eau|liquides|litres|assez|suffisamment|plus-que-d’habitude|arrivez|normalement|bien|davantage|refuse|réussi|accepte|pouvez -alcool|vin|biberon|lait
+      - combien litres|eau
+
+- id: sleep
+  label:
+    en: Sleep
+    fr: Sommeil
+  default_reply:
+    en: Sleep has been the same as usual.
+    fr: Le sommeil est le même que d’habitude.
+  keywords:
+    en:
+      - sleep|asleep|insomnia|snore|sleepless|nightmares|awake|keep-you-up|kept-you-up|nap
+      - restless-nights
+      - wake night|you-up|early|it-wake|pain-wake -@urine|@breath|toilet|what-time
+      - how-are-your-nights
+    fr:
+      - sommeil|dormez|dormir|insomnie|endormir|endormissement|ronflez|ronflements|cauchemars
+      - sieste|nuit-blanche|insomniante|réveils-nocturnes|rendormir
+      - réveille nuit|@douleur|ça|tôt|souvent -@urine|@souffle|quelle-heure
+      - nuits comment|bonnes|agitées|mauvaises
+
+- id: palpable_masses
+  label:
+    en: Lumps and glands
+    fr: Ganglions et masses
+  default_reply:
+    en: There are no lumps or swollen glands.
+    fr: Il n’y a ni boule ni ganglion gonflé.
+  keywords:
+    en:
+      - lump|lumps-or-bumps|glands|lymph|nodes|lymphadenopathy|nodule|mass|goitre|goiter|bulge|hernia -breast|throat|body-mass|surgery|repair
+      - '@swelling glands|nodes|neck|armpit|groin|underarm'
+      - lump|glands|nodes|mass neck|armpit|groin|@abdomen
+      - '~bumps'
+    fr:
+      - ganglions|adénopathie|grosseur|nodule|goitre|tuméfaction|bosse|glandes
+      - boule|masse|hernie -sein|gorge|corporelle|discale|hiatale|opéré
+      - '@gonflé ganglions|cou|aisselle|aine'
+      - ganglions|boule|masse|grosseur cou|aisselle|aine|@ventre
+
+- id: skin_symptoms
+  label:
+    en: Skin
+    fr: Peau
+  default_reply:
+    en: There’s no rash, itching or other change in the skin.
+    fr: Il n’y a ni boutons, ni démangeaisons, ni autre changement de la peau.
+  keywords:
+    en:
+      - rash|skin|hives|urticaria|eczema|psoriasis|blister|lesion|mole|pimples|acne|spots|blotches|blotchy|petechiae|purpura|welts|pale|paler|pallor|mottled|wound|scab|peel|flaky|scaly|nails|hair|dermatitis|cuts|graze|complexion|pruritus|cyanosis -cut-down|cut-back|one-spot|spotting-between|vision
+      - itch|itchy|itchiness|scratch|redness|flushed -eye|nose|throat|ear|@genitals|@joint
+      - blue lips|turn|go|fingers
+      - rash|spots|redness spread|fade|@pain
+      - '~red|sores|ulcer|marks'
+    fr:
+      - peau|éruption|boutons|cutané|urticaire|eczéma|psoriasis|plaques|taches|cloques|vésicules|lésions|grain-de-beauté|acné|pétéchies|purpura|pâle|pâleur|marbrures|plaie|croûtes|desquamation|ongles|cheveux|érythème|rash|exanthème|dermatologique|coupure|cyanose|pèle -vision|yeux
+      - démange|démangeaisons|grattez|grattage|prurit|rougeurs -yeux|nez|gorge|oreille|@sexe|@articulation
+      - lèvres|doigts bleues
+      - boutons|éruption|lésions|rougeurs @douleur|étendu
+      - '~rouge|teint|cicatrice'
+
+- id: bleeding_bruising
+  label:
+    en: Bleeding and bruising
+    fr: Saignements et bleus
+  default_reply:
+    en: There’s been no unusual bleeding or bruising.
+    fr: Il n’y a pas eu de saignement ni de bleus inhabituels.
+  keywords:
+    en:
+      - bruise|bruising|nosebleed|nose-bleed|epistaxis|haemophilia|ecchymosis|haematoma
+      - coagulation
+      - bleed|blood gums|nose
+      - bleed easily|disorder|tendency|problems|anywhere|prolonged
+      - '~bleeding|haemorrhage|blood-loss|lost-blood|any-blood'
+    fr:
+      - bleus|ecchymoses|hématomes|épistaxis|gingivorragie|hémophilie|coagulation|hémostase -lèvres|doigts
+      - '@sang gencives|nez|facilement|brossez|coupez|longtemps|prolongé|tendance'
+      - '~saignez|saignements|hémorragie|sang'

@@ -1,0 +1,80 @@
+- id: urinary_symptoms
+  label:
+    en: Urinary symptoms
+    fr: Troubles urinaires
+  default_reply:
+    en: Passing urine has been normal, with no burning.
+    fr: Les urines sont normales, sans brûlure ni gêne.
+  keywords:
+    en:
+      - '@urine|dysuria|nocturia|polyuria|oliguria|anuria|bladder|waterworks|uti|cystitis'
+      - urgency|hesitancy|stream|dribble|prostate|water-infection
+      - '@urine @pain|burn|sting|frequency|often|colour|smell|dark|cloudy|night|more|less|@trouble|infection|weak'
+      - '@urine wake|get-up night'
+      - toilet|bathroom|loo|restroom more-often|frequently|at-night|rush|more-than-usual|a-lot|during-the-night
+      - weak stream|flow
+    fr:
+      - '@urine|dysurie|pollakiurie|nycturie|polyurie|oligurie|anurie|vessie|cystite|urgenturie'
+      - impériosités|diurèse|prostate|envies-pressantes|jet-faible
+      - '@urine @douleur|brûlures|brûle|souvent|couleur|odeur|foncées|troubles|nuit|difficulté|pique|infection|fréquence|forcer'
+      - '@urine levez|réveillez nuit'
+      - toilettes plus-souvent|nuit|souvent
+      - '~jet'
+
+- id: hematuria
+  label:
+    en: Blood in the urine
+    fr: Sang dans les urines
+  default_reply:
+    en: There’s been no blood in the urine.
+    fr: Il n’y a pas de sang dans les urines.
+  keywords:
+    en:
+      - haematuria
+      - '@urine|in-your-water @blood|red|pink|cola -blood-pressure|blood-test|blood-sugar'
+    fr:
+      - hématurie
+      - '@urine @sang|rouges|rosées|porto|caillots -prise-de-sang'
+
+- id: incontinence
+  label:
+    en: Incontinence
+    fr: Incontinence
+  default_reply:
+    en: There’s been no loss of bladder or bowel control.
+    fr: Il n’y a pas eu de fuites d’urine ni de selles.
+  keywords:
+    en:
+      - incontinence|incontinent|wet-yourself|soiled-yourself|wet-the-bed|bedwetting|enuresis
+      - soiling|continence
+      - '@urine|@stool|bladder control|leak|leakage|hold|accidents|incontinence|incontinent|involuntary'
+      - loss-of-urine
+      - toilet|bathroom in-time
+      - '~leak|leakage'
+    fr:
+      - incontinence|incontinent|énurésie|fuites|sphinctériens|sphincters|pipi-au-lit
+      - pipi-dessus|uriné-dessus|uriné-sur
+      - '@urine|@selles|vessie retenir|contrôle|fuites|incontinence|involontaire'
+      - perte-d’urine|perdu-vos-urines|perte-de-selles|perdu-des-selles
+      - mal-à-retenir @urine|@selles
+
+- id: genital_symptoms
+  label:
+    en: Genital symptoms
+    fr: Symptômes génitaux
+  default_reply:
+    en: There’s no discharge, pain or itching down there.
+    fr: Il n’y a ni pertes, ni douleur, ni démangeaisons à ce niveau.
+  keywords:
+    en:
+      - '@genitals|erection|erectile|impotence|ejaculation|dyspareunia|thrush|yeast-infection'
+      - leucorrhoea
+      - '@genitals discharge|@pain|itch|itchy|sores|@swelling|lump|rash|lesions|dryness|ulcers|burning'
+      - discharge -ear|eye|nose|nasal|nipple|breast|wound|hospital|rash|skin
+      - '@pain sex|intercourse'
+    fr:
+      - '@sexe|érection|érectile|impuissance|éjaculation|dyspareunie|leucorrhées|mycose'
+      - '@sexe pertes|écoulement|@douleur|démangeaisons|@gonflé|boutons|lésions|brûlures|sécheresse|boule'
+      - pertes blanches|anormales|malodorantes|inhabituelles|odorantes|jaunes|gynécologiques|verdâtres|odeur|sales -poids|sang
+      - '@douleur rapports -par-rapport|rapport-avec'
+      - '~pertes|écoulement|gynécologique'

@@ -1,0 +1,126 @@
+- id: throat_symptoms
+  label:
+    en: Throat
+    fr: Gorge
+  default_reply:
+    en: The throat isn’t sore, and the voice is normal.
+    fr: La gorge ne fait pas mal et la voix est normale.
+  keywords:
+    en:
+      - throat|hoarse|hoarseness|tonsils|tonsillitis|pharyngitis|laryngitis|strep|croaky|drool|saliva|thrush-in-mouth|toothache|canker -removed|out
+      - throat @pain|@swelling|itchy|scratchy|lump|tight
+      - back-of-your-throat
+      - voice change|lose|husky|different|raspy|muffled
+      - mouth|tongue|lips ulcers|sores|@swelling|@pain|lesions|spots|blisters
+      - '~mouth|teeth|tongue|dental'
+    fr:
+      - gorge|enroué|enrouement|amygdales|pharyngite|laryngite|dysphonie|aphtes|aphone|salive|bave|pharyngée -opéré|enlevé
+      - angine -poitrine|cœur
+      - gorge @douleur|@gonflé|gratte|boule|serrée
+      - voix changé|cassée|rauque|modifiée|extinction|perdu|modification|changement
+      - bouche|langue|lèvres|dents lésions|plaies|@gonflé|@douleur|boutons|ulcères
+      - '~bouche|dents|dentaire|orl'
+
+- id: nasal_symptoms
+  label:
+    en: Nose and colds
+    fr: Nez et rhume
+  default_reply:
+    en: There’s been no cold, and no runny or blocked nose.
+    fr: Il n’y a pas eu de rhume, ni de nez bouché ou qui coule.
+  keywords:
+    en:
+      - nose|nasal|nostril|sneeze|sinus|sinusitis|congested|congestion|stuffy|sniffles|snotty
+      - snot|rhinorrhoea|rhinitis|coryza|coryzal|postnasal|bunged-up|urti|uri
+      - upper-respiratory|flu-like
+      - flu|influenza|virus|viral|covid -@vaccine|contact|anyone|exposed|exposure|test
+      - cold had|recent|recently|catch|caught|symptoms|cough|flu|have-a|got|like|common|any -feel|sweat|hands|feet|weather|intolerance|air|hot|heat|sore
+      - cold +cough|flu -feel|sweat|air|weather
+      - viral|respiratory|recent|recently infection|illness|bug -anyone|contact|urinary|urine|@sti|chest|around
+      - been-ill|been-sick|been-unwell recently|lately -anyone|contact|around|who
+      - '~cold'
+    fr:
+      - nez|nasal|nasaux|narines|éternuez|éternuements|sinus|sinusite|rhume|enrhumé|rhinite
+      - rhinorrhée|rhinopharyngite|rhino|mouchez|pris-froid|coup-de-froid|attrapé-froid
+      - grippal|grippé|virose
+      - virus|viral|covid -@vaccin|contact|entourage|test|hépatite
+      - infection|infectieux|été-malade récente|récemment|derniers|dernièrement|orl -urinaire|entourage|quelqu’un|contact
+
+- id: ear_symptoms
+  label:
+    en: Ears
+    fr: Oreilles
+  default_reply:
+    en: There’s no earache or change in hearing.
+    fr: Il n’y a ni mal d’oreille ni changement de l’audition.
+  keywords:
+    en:
+      - ear|earache|otitis|otalgia|tinnitus|deaf|deafness|ringing|buzzing|earwax
+      - ear @pain|discharge|infection|pulling|fluid|itchy
+      - hearing loss|@trouble|change|aid|ok|how-is|muffled|reduced|well|vision|affected|normal -voices|things|me
+      - '~hearing -me|i|to-hear|back'
+    fr:
+      - oreilles|otite|otalgie|otorrhée|acouphènes|bourdonnements|surdité|audition|auditif
+      - ouïe|hypoacousie|malentendant
+      - oreille @douleur|écoulement|sifflements|coule
+      - entendez bien|mal|moins|difficulté|correctement -voix|m’entendez
+      - êtes-sourd -@douleur
+
+- id: smell_taste
+  label:
+    en: Smell and taste
+    fr: Odorat et goût
+  default_reply:
+    en: Smell and taste haven’t changed.
+    fr: L’odorat et le goût n’ont pas changé.
+  keywords:
+    en:
+      - anosmia|ageusia|dysgeusia|sense-of-smell|sense-of-taste
+      - smell|taste -@urine|@stool|discharge|acid|sour|bitter|@vomit|foul|sputum|phlegm|breath|sensitive
+    fr:
+      - odorat|anosmie|agueusie|dysgueusie|olfaction|saveurs
+      - goût|odeurs -@urine|@selles|pertes-vaginales|acide|amer|@vomi|vie|vivre|rien|choses|mauvaise|haleine|activités
+
+- id: eye_symptoms
+  label:
+    en: Eyes and vision
+    fr: Yeux et vision
+  default_reply:
+    en: There’s no trouble with the eyes or with vision.
+    fr: Il n’y a aucun problème aux yeux ni à la vue.
+  keywords:
+    en:
+      - vision|visual|eyesight|sight|blurry|blurred|blurriness|diplopia|seeing-double|blind
+      - blindness|floaters|zigzag|zig-zag|aura|scotoma|conjunctivitis|eyelid|contact-lenses
+      - wear-glasses|flashing-lights|flashes-of-light|halos|eye
+      - eye @pain|red|itchy|discharge|watery|@swelling|dry|bulging
+      - see|seeing spots|stars|lights|flashes|lines|clearly|properly|sparkles|dots
+      - trouble-seeing|difficulty-seeing|problems-seeing|can-you-see-ok|blind-spots
+    fr:
+      - vision|visuel|flou|diplopie|voyez-double|aveugle|cécité|phosphènes|scotome
+      - aura-visuelle|mouches-volantes|conjonctivite|paupières|lunettes|lentilles|oculaire
+      - larmoiement|zigzags|scintillements|ophtalmologique|yeux|myodésopsies
+      - vue trouble|baisse|problème|bonne|changé|perte|brouillée|comment|baissé|modification
+      - yeux @douleur|rouges|@gonflé|grattent|coulent|piquent
+      - voyez|vu trouble|double|bien|mal|moins|taches|éclairs|étoiles|points|mouches|flashs|lumières -je|@médecin
+      - points|taches|éclairs|flashs lumineux|brillants|scintillants
+      - '~vue|aura'
+
+- id: neck_symptoms
+  label:
+    en: Neck
+    fr: Nuque
+  default_reply:
+    en: The neck isn’t stiff or painful.
+    fr: La nuque n’est ni raide ni douloureuse.
+  keywords:
+    en:
+      - neck @pain|stiff|stiffness|rigid|rigidity|move|bend|turn|@trouble
+      - nuchal|meningism|torticollis
+      - chin chest
+      - '~neck'
+    fr:
+      - nuque|cou|cervicales @douleur|raide|raideur|bloqué|bouger|tourner|plier|rigide|tendu
+      - cervicalgie|torticolis|méningé
+      - menton poitrine|thorax|sternum
+      - '~nuque|cou'

@@ -1,0 +1,332 @@
+- id: past_medical_history
+  label:
+    en: Medical history
+    fr: Antécédents médicaux
+  default_reply:
+    en: There’s never been any serious or long-term illness.
+    fr: Il n’y a jamais eu de maladie grave ni de maladie chronique.
+  keywords:
+    en:
+      - medical|health|chronic|underlying|long-term|existing|ongoing|serious|major|significant|childhood @illness|@trouble|history|background|concerns -mental|like|such-as
+      - pmh|pmhx|comorbidities|past-history|overall-health|general-health|good-health
+      - fit-and-well|how-is-your-health|otherwise-well|otherwise-healthy|generally-healthy
+      - normally-well|usually-well|generally-well|are-you-healthy|usually-healthy|been-healthy
+      - health-in-general
+      - '@illness any|other|past|previous|suffer|known|have -@organ|@sti|recent|recently|contact|mental|anyone|like|such-as|this|sexually'
+      - see-a-doctor|see-your-gp|see-your-family-doctor|treated|followed|under for +anything|@illness|regularly
+      - family-doctor +@illness
+      - been-sick|been-ill|been-unwell past|before|seriously
+      - diagnosed anything
+      - cancer|tumour|leukaemia|lymphoma|thyroid|hypothyroidism|hyperthyroidism|anaemia
+      - anaemic|hepatitis|cirrhosis|liver|parkinson|lupus|autoimmune|crohn|colitis|ibd|ibs
+      - coeliac|gallstones|pancreatitis|osteoporosis|sickle|multiple-sclerosis
+      - immunosuppressed|immunocompromised|immune-system|chemotherapy|glaucoma|endometriosis
+      - fibroids|pcos|diverticulitis|stomach-ulcer|peptic-ulcer|dialysis|kidney-stones
+      - ovarian-cyst
+      - kidney|renal @illness|@trouble|failure|function
+      - '~history|diagnosed|health|healthy|@illness|kidney|suffer-from|malaria'
+    fr:
+      - antécédents|atcd médicaux|personnels|particuliers|notables|autres|quels|importants -chirurgicaux|cardiaques
+      - antécédents-médicaux|passé-médical|histoire-médicale|comorbidités|ald
+      - affection-longue-durée|bonne-santé|état-de-santé|déjà-été-malade|souvent-malade
+      - gravement-malade
+      - problèmes|soucis|ennuis|troubles santé|médicaux -mentale
+      - '@maladie -@organe|@ist|sexuellement|mentale|arrêt|contact|comme|contagieuse'
+      - suivi|soigné|traité pour-quelque-chose|pour-autre-chose|médicalement|pour-quoi|médical|régulièrement
+      - cancer|tumeur|leucémie|lymphome|thyroïde|thyroïdien|hypothyroïdie|hyperthyroïdie
+      - anémie|anémique|hépatite|cirrhose|foie|hépatique|parkinson|lupus|auto-immune|crohn
+      - rectocolite|calculs|vésicule-biliaire|pancréatite|ostéoporose|drépanocytose|sclérose
+      - immunodéprimé|immunosupprimé|immunitaire|chimiothérapie|glaucome|endométriose|fibrome
+      - diverticulite|ulcère|dialyse|colique-néphrétique|kyste
+      - reins|rénale @maladie|problème|insuffisance|insuffisant
+      - '~antécédents|atcd|santé|diagnostiqué|atteint|suivi|paludisme'
+
+- id: past_surgical_history
+  label:
+    en: Operations
+    fr: Antécédents chirurgicaux
+  default_reply:
+    en: There have never been any operations.
+    fr: Il n’y a jamais eu d’opération.
+  keywords:
+    en:
+      - surgery|surgical|operation|operated|procedure|anaesthetic|anaesthesia|post-op
+      - postoperative|under-the-knife|appendectomy|appendicectomy|cholecystectomy|hysterectomy
+      - tonsillectomy|splenectomy|laparoscopy|transplant|psh|ops
+      - appendix|gallbladder|tonsils|spleen|womb|uterus|anything removed|taken-out|still-have
+      - appendix|tonsils-out|gallbladder-out
+      - hip|knee|joint|valve replacement|replaced
+      - surgery|operation|operated @bodyPart|tumour|cancer|heart|bowel|hernia
+    fr:
+      - opéré|opération|chirurgie|chirurgical|chirurgicaux|intervention|anesthésie|anesthésié
+      - bloc-opératoire|sur-le-billard|appendicectomie|cholécystectomie|hystérectomie
+      - amygdalectomie|cœlioscopie|greffe|ablation|prothèse|postopératoire|appendice
+      - appendicite|dents-de-sagesse
+      - enlevé|retiré|toujours|encore vésicule|amygdales|utérus|rate|organe|vésicule-biliaire
+      - opéré|opération|chirurgie @partieDuCorps|cœur|vésicule|hernie|cancer|tumeur|thyroïde|vésicule-biliaire
+
+- id: hospitalizations
+  label:
+    en: Hospital stays
+    fr: Hospitalisations
+  default_reply:
+    en: There’s never been a stay in hospital for any illness.
+    fr: Il n’y a jamais eu d’hospitalisation pour une maladie.
+  keywords:
+    en:
+      - hospitalised|hospitalisation|admitted|admission|inpatient|intensive-care|icu
+      - hospital been-in|been-to|stay|ever|before|overnight|night|previous|past|recently|last|spent -bring|coming|came
+      - hospitalised|admitted|hospitalisation asthma|copd|pneumonia|heart|@illness|before
+      - '~hospital'
+    fr:
+      - hospitalisé|hospitalisation|réanimation|soins-intensifs
+      - hôpital|clinique séjour|séjourné|déjà|été|admis|nuit|récemment|resté|passage -amène|pourquoi
+      - hospitalisé|hospitalisation asthme|bpco|pneumonie|cœur|@maladie
+      - '~hôpital'
+
+- id: hypertension_history
+  label:
+    en: Blood pressure
+    fr: Hypertension
+  default_reply:
+    en: Blood pressure has never been a problem.
+    fr: La tension n’a jamais posé de problème.
+  keywords:
+    en:
+      - hypertension|hypertensive|blood-pressure|bp|htn|antihypertensive|pre-eclampsia
+      - preeclampsia|hypotension
+      - blood-pressure|hypertension @medicine|@illness|treated
+    fr:
+      - hypertension|hypertendu|hta|tension|pression-artérielle|antihypertenseur
+      - haute-pression|hypotension|prééclampsie|pré-éclampsie|hypertendue
+      - tension|hypertension @médicament|@maladie|traité
+
+- id: diabetes_history
+  label:
+    en: Diabetes
+    fr: Diabète
+  default_reply:
+    en: Diabetes has never been diagnosed.
+    fr: Aucun diabète n’a jamais été diagnostiqué.
+  keywords:
+    en:
+      - diabetes|diabetic|prediabetes|prediabetic|blood-sugar|sugar-levels|glucose
+      - blood-glucose|hba1c|a1c|insulin|hypoglycaemia|hyperglycaemia|hypos|t2dm|high-sugar
+      - diabetes @medicine|@illness|treated|gestational
+      - '~sugars'
+    fr:
+      - diabète|diabétique|prédiabète|glycémie|hba1c|glyquée|insuline|hypoglycémie
+      - hyperglycémie|dextro|sucre-dans-le-sang|taux-de-sucre|problème-de-sucre
+      - diabète @médicament|@maladie|traité|gestationnel
+
+- id: cholesterol_history
+  label:
+    en: Cholesterol
+    fr: Cholestérol
+  default_reply:
+    en: Cholesterol has never been a problem.
+    fr: Le cholestérol n’a jamais posé de problème.
+  keywords:
+    en:
+      - cholesterol|lipids|triglycerides|hyperlipidaemia|dyslipidaemia|hypercholesterolaemia
+      - statin|ldl|blood-fats
+      - cholesterol @medicine|@illness|treated|test
+    fr:
+      - cholestérol|hypercholestérolémie|dyslipidémie|triglycérides|lipides|bilan-lipidique
+      - hyperlipidémie|statine|ldl|graisses-dans-le-sang|gras-dans-le-sang
+      - cholestérol @médicament|@maladie|traité
+
+- id: cardiovascular_history
+  label:
+    en: Heart and vessel disease
+    fr: Antécédents cardiovasculaires
+  default_reply:
+    en: There’s never been any heart trouble or stroke.
+    fr: Il n’y a jamais eu de problème cardiaque ni d’AVC.
+  keywords:
+    en:
+      - heart|cardiac|cardiovascular|coronary|vascular|artery|arterial|valve|circulation @illness|@trouble|history|failure|attack|defect|blocked|event|risk
+      - stroke|tia|mini-stroke|angina|myocardial|infarction|mi|stent|bypass|pacemaker
+      - defibrillator|murmur|atrial-fibrillation|afib|af|arrhythmia|aneurysm|cerebrovascular
+      - cva|angioplasty|cardiomyopathy|pericarditis|endocarditis|chf|cad|ihd
+      - transient-ischaemic
+      - '~heart|cardiac|cardiovascular'
+    fr:
+      - cœur|cardiaque|cardiovasculaire|cardio|vasculaire|coronaires|artères|valve|circulation|cardiologiques @maladie|problème|antécédents|insuffisance|insuffisant|crise|souci|malformation|bouchées|accident|attaque|malade|souffrez|risque|trouble|atcd|arrêt
+      - infarctus|avc|angine-de-poitrine|angor|stent|pontage|pacemaker|pace-maker
+      - défibrillateur|souffle-au-cœur|fibrillation|arythmie|trouble-du-rythme|anévrisme
+      - artérite|aomi|cardiopathie|coronaropathie|coronarien|valvulopathie|angioplastie
+      - péricardite|idm|attaque-cérébrale|accident-ischémique|êtes-cardiaque|artériopathie
+      - '~cœur|cardiaque|cardiovasculaire|attaque'
+
+- id: respiratory_history
+  label:
+    en: Lung disease
+    fr: Antécédents respiratoires
+  default_reply:
+    en: There’s never been any asthma or other lung disease.
+    fr: Il n’y a jamais eu d’asthme ni d’autre maladie des poumons.
+  keywords:
+    en:
+      - asthma|asthmatic|copd|emphysema|bronchitis|bronchiolitis|pneumonia|tuberculosis|tb|pneumothorax|collapsed-lung|cystic-fibrosis|bronchiectasis|sleep-apnoea|chest-infection|pleurisy|home-oxygen|croup -contact|exposed|@vaccine
+      - lung|respiratory|pulmonary @illness|@trouble|history|cancer|fibrosis
+      - chest|breathing @illness
+      - breathing-problems +history|past|ever|child
+      - '~lungs'
+    fr:
+      - asthme|asthmatique|bpco|mpoc|emphysème|bronchite|bronchiolite|pneumonie|pneumopathie|tuberculose|pneumothorax|mucoviscidose|pleurésie|apnées|sahos|saos|oxygène-à-domicile -contact|@vaccin
+      - apnées sommeil
+      - poumons|pulmonaire|respiratoire|bronches @maladie|problème|antécédents|insuffisance|infection|souci|cancer|insuffisant|atcd -embolie
+      - '~poumons|pulmonaire'
+
+- id: thrombosis_risk
+  label:
+    en: Clots and immobility
+    fr: Risque thromboembolique
+  default_reply:
+    en: There’s never been a blood clot, nor any recent spell of not moving about.
+    fr: Il n’y a jamais eu de phlébite ni d’embolie, et pas d’immobilisation récente.
+  keywords:
+    en:
+      - dvt|thrombosis|embolism|embolus|pe|vte|phlebitis|thrombophilia|blood-clot
+      - clotting-disorder|factor-v|immobile|immobilised|immobilisation|immobility|bedridden
+      - bed-rest|bedrest|bedbound|plaster-cast|in-a-cast|in-plaster|laid-up|varicose
+      - clot -@period|@urine|bleeding|pass
+      - clot|blood-clot @leg|lung|vein
+      - sitting|in-bed|still|inactive|seated|sat|not-moving long-time|long-periods|prolonged|stuck|confined|for-days|for-hours|extended-periods -@pain|@worse
+      - '~bed-bound'
+    fr:
+      - phlébite|thrombose|embolie|embolie-pulmonaire|tvp|mtev|thromboembolique|thrombo
+      - thrombophilie|facteur-v|immobilisé|immobilisation|immobile|alité|alitement|plâtre
+      - varices|bas-de-contention
+      - caillot -@règles|@urine|saignements|pertes
+      - caillot sang|@jambe|poumon|veine
+      - resté lit|assis|allongé|couché|sans-bouger +longtemps|jours|prolongé|récemment|heures -@douleur
+      - thromboembolique|veineuse @maladie
+
+- id: medications
+  label:
+    en: Medicines
+    fr: Traitements
+  default_reply:
+    en: There are no regular medicines, prescribed or otherwise.
+    fr: Il n’y a aucun traitement habituel, avec ou sans ordonnance.
+  keywords:
+    en:
+      - '@medicine|over-the-counter|otc|supplements|vitamins|herbal|homeopathic|dose|dosage'
+      - side-effects|milligrams|mg|drug-history|prescription-drugs|prescribed-drugs
+      - regular-drugs|inhaler|puffer|water-tablets|sleeping-pills|sleeping-tablets
+      - herbal-remedies|natural-remedies|counter-drugs
+      - antibiotics|steroids|corticosteroids|prednisolone|prednisone|antidepressants|antipsychotics|diuretics|beta-blockers|ace-inhibitors|metformin|levothyroxine|hormones|hrt|decongestants|immunosuppressants|lithium|antimalarials|prophylaxis|ramipril|lisinopril|spironolactone|furosemide|amlodipine|omeprazole|digoxin|amiodarone|benzodiazepines|folic-acid -allergic|allergy|reaction
+      - take|taking|on anything|drugs +regularly|regular|daily|every-day|prescribed
+      - '~take-anything|taking-anything|what-do-you-take|what-are-you-taking|do-you-take'
+      - '~are-you-taking|are-you-on-anything'
+    fr:
+      - '@médicament|ordonnance|compléments|compléments-alimentaires|vitamines|phytothérapie'
+      - plantes|homéopathie|posologie|dose|dosage|effets-secondaires|effets-indésirables|mg
+      - inhalateur|ventoline|somnifères|prescrit|thérapeutique
+      - antibiotiques|corticoïdes|cortisone|corticostéroïdes|antidépresseurs|anxiolytiques|neuroleptiques|diurétiques|bêtabloquants|bêta-bloquants|iec|metformine|lévothyrox|hormones|hormonal|décongestionnants|immunosuppresseurs|lithium|antipaludique|prophylaxie|chimioprophylaxie|ramipril|spironolactone|furosémide|lasilix|amlodipine|oméprazole|digoxine|amiodarone|benzodiazépines -allergique|allergie|réaction
+      - '~prenez-vous|prenez-quelque-chose|que-prenez-vous'
+
+- id: medication_adherence
+  label:
+    en: Adherence
+    fr: Observance
+  default_reply:
+    en: There’s no regular treatment to miss.
+    fr: Il n’y a pas de traitement régulier, donc pas d’oubli possible.
+  keywords:
+    en:
+      - adherence|adherent|compliance|compliant|as-prescribed|as-directed|dosette|pill-box
+      - pillbox
+      - '@medicine|dose|insulin|inhaler|to-take|taking-them|taking-it miss|forget|forgot|forgotten|skip|stop|run-out|ran-out|remember|as-prescribed|as-directed|properly|correctly|compliant|consistently|stick|supposed|always|faithfully|finish -name|what|@pain'
+      - '@medicine|them take every-day|regularly -any|what|which|other|anything'
+    fr:
+      - observance|observant|compliance|pilulier|comme-prescrit|rupture-de-traitement
+      - '@médicament|dose|prise|insuline|prendre oubliez|oublis|sautez|arrêté|arrêt|interrompu|manqué|correctement|respectez|comme-prescrit|scrupuleusement|raté|comme-il-faut|jusqu’au-bout -nom|poids'
+      - '@médicament prenez-bien|suivez-bien|bien-pris|bien-suivi'
+      - '~prenez-bien|prenez-tous-les-jours|prenez-régulièrement'
+
+- id: anticoagulant_nsaid_use
+  label:
+    en: Blood thinners and NSAIDs
+    fr: Anticoagulants et AINS
+  default_reply:
+    en: There’s been no use of blood thinners, aspirin or anti-inflammatories.
+    fr: Il n’y a eu aucune prise d’anticoagulant, d’aspirine ou d’anti-inflammatoire.
+  keywords:
+    en:
+      - '@nsaid|anticoagulant|anticoagulation|anticoagulated|blood-thinner|blood-thinning|thin-your-blood|antiplatelet|warfarin|coumadin|heparin|apixaban|eliquis|rivaroxaban|xarelto|dabigatran|edoxaban|clopidogrel|plavix|doac|noac -allergic|allergy'
+      - '@medicine|drugs|painkillers @nsaid|blood-thinning|thin-your-blood|anticoagulant|blood-thinner -allergic|allergy|tried|help'
+    fr:
+      - '@ains|anticoagulant|anti-coagulant|antiagrégant|anti-agrégant|antiplaquettaire|fluidifiant|avk|aod|warfarine|coumadine|préviscan|sintrom|héparine|lovenox|eliquis|apixaban|xarelto|rivaroxaban|pradaxa|plavix|clopidogrel|kardégic -allergique|allergie'
+      - fluidifier|fluidifiant|éclaircir|liquéfier|fluide sang
+      - '@médicament fluidifier|fluidifiant|éclaircir|@ains|anticoagulant -allergique|allergie|essayé'
+
+- id: allergies
+  label:
+    en: Allergies
+    fr: Allergies
+  default_reply:
+    en: There are no known allergies.
+    fr: Il n’y a aucune allergie connue.
+  keywords:
+    en:
+      - '@allergy|anaphylaxis|anaphylactic|hay-fever|hayfever|epipen|nkda|atopy|penicillin'
+      - latex|pollen
+      - intolerance|intolerant -heat|cold|light|exercise
+      - '@medicine|drugs|food|antibiotics|pets|animals|dust|environmental|cats|anaesthetic|contrast @allergy|reaction|react -take|taking|on-any'
+      - '@medicine|drugs|food allergic-to|allergy-to|reaction-to'
+      - drug-allergies|medication-allergies
+      - '~reaction|what-happens-when-you-take'
+    fr:
+      - '@allergie|anaphylaxie|anaphylactique|œdème-de-quincke|quincke|rhume-des-foins|atopie'
+      - atopique|pénicilline|latex|pollen|iode
+      - intolérance|intolérant -chaleur|froid|lumière|effort|bruit
+      - '@médicament|médicamenteuse|alimentaire|aliments|antibiotiques|animaux|poussière|chats|anesthésie|produits @allergie|réaction|supportez-pas|intolérance|tolérez-pas -prenez'
+      - '~réaction'
+
+- id: vaccinations
+  label:
+    en: Vaccinations
+    fr: Vaccinations
+  default_reply:
+    en: All the vaccinations are up to date.
+    fr: Tous les vaccins sont à jour.
+  keywords:
+    en:
+      - '@vaccine|tetanus|mmr|bcg|inoculated|flu-shot|flu-jab'
+      - shots +up-to-date|had|get|childhood|all|covid|travel -drink|alcohol|steroid|cortisone
+      - '@vaccine hepatitis|@travel|yellow-fever|pneumonia|whooping-cough|childhood|hpv'
+      - injections|needles up-to-date
+      - '~up-to-date'
+    fr:
+      - '@vaccin|tétanos|ror|bcg|dtp|immunisé'
+      - rappels +jour|dernier|fait|eu -vous-rappelez-quand|quand
+      - '@vaccin hépatite|@voyage|fièvre-jaune|grippe|@maladie|hpv'
+
+- id: family_history
+  label:
+    en: Family history
+    fr: Antécédents familiaux
+  default_reply:
+    en: There are no particular illnesses in the family.
+    fr: Il n’y a pas de maladie particulière dans la famille.
+  keywords:
+    en:
+      - '!@relative -@household|family-doctor|family-planning|family-name|are-you-the-mother|are-you-the-father|are-you-mum|hello|hi'
+      - '!family-history|runs-in-the-family|run-in-your-family|hereditary|inherited|genetic'
+      - '!familial|fhx|fh|blood-relatives'
+      - '!@relative alive|still-living|died|passed-away|deceased|death|@illness|history|cancer|diabetes|heart -family-doctor|contact'
+      - '!@relative living +are -with|where|near'
+      - '!they die|died|pass-away|alive|healthy|conditions|medical|health|diagnosed'
+      - '!did-he-die|he-died|he-passed-away|cause-of-death'
+    fr:
+      - '!@parent -@foyer|médecin-de-famille|nom-de-famille|situation|bonjour|vous-êtes-la-maman|vous-êtes-le-papa|planning'
+      - '!antécédents-familiaux|atcd-familiaux|héréditaire|hérédité|génétique|histoire-familiale'
+      - '!terrain-familial'
+      - '!@parent vivants|en-vie|décédé|mort|décès|@maladie|antécédents|cancer|diabète|cardiaque|santé -médecin-de-famille|contact'
+      - '!de-quoi mort|décédé'
+      - '!quel-âge mort|décédé'
+      - '!mort-subite'
+      - '!proches @maladie|antécédents|cancer|diabète|cardiaque|infarctus'

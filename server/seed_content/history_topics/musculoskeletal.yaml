@@ -1,0 +1,59 @@
+- id: back_pain
+  label:
+    en: Back pain
+    fr: Mal de dos
+  default_reply:
+    en: There’s no pain in the back or sides.
+    fr: Il n’y a pas de douleur dans le dos ni sur les côtés.
+  keywords:
+    en:
+      - back|flank|loin|spine|lumbar|kidney @pain -@detail|come-back|back-of-your-head|back-passage|go-back|get-back
+      - backache|lumbago|sciatica|pain-in-your-side -@detail
+      - '~back-problems|back-trouble|back-issues|flank|backache|spine|how-is-your-back'
+      - '~about-your-back'
+      - '~back @pain'
+    fr:
+      - dos|lombaires|reins|flanc|colonne|rachis|dorsale|omoplates @douleur -@détail
+      - lombalgie|dorsalgie|lumbago|sciatique|rachialgie|tour-de-reins -@détail
+      - '~dos|lombaires|lombalgie'
+      - '~dos @douleur'
+
+- id: joint_symptoms
+  label:
+    en: Joints
+    fr: Articulations
+  default_reply:
+    en: The joints aren’t painful, swollen or stiff.
+    fr: Les articulations ne sont ni douloureuses, ni gonflées, ni raides.
+  keywords:
+    en:
+      - joint|arthritis|arthralgia|gout|osteoarthritis|range-of-motion|range-of-movement|morning-stiffness -smoke
+      - '@joint|ankle @pain|stiff|stiffness|click|lock|pop|give-way|give-out|unstable|bend|straighten|grind|move -@detail'
+      - '@joint @swelling|red|hot|warm|redness'
+      - '~@joint|stiff|stiffness|clicking|locking|popping|give-way'
+      - '~@joint @pain'
+    fr:
+      - articulations|articulaire|arthralgies|arthrite|arthrose|rhumatismes|dérouillage
+      - raideur-matinale|crise-de-goutte|polyarthrite
+      - '@articulation|cheville @douleur|raide|raideur|craque|bloque|plier|dérobe|instable|bouger|lâche -@détail'
+      - '@articulation @gonflé|rouge|chaud'
+      - '~@articulation|raideur|raide|craquement'
+      - '~@articulation @douleur'
+
+- id: muscle_aches
+  label:
+    en: Muscle aches
+    fr: Douleurs musculaires
+  default_reply:
+    en: There are no muscle aches or cramps.
+    fr: Il n’y a ni courbatures ni crampes.
+  keywords:
+    en:
+      - myalgia|body-aches|aches-and-pains|ache-all-over|achy-all-over|sore-all-over
+      - hurt-all-over|pain-all-over|feel-achy|generalised-aches|general-aches|body-pain
+      - muscle|muscular @pain|cramp|spasm|stiff|stiffness|tight
+      - '~muscle|cramps|spasms|achy'
+    fr:
+      - courbatures|courbaturé|myalgies|mal-partout|douleurs-diffuses|contractures|courbatu
+      - muscles|musculaires @douleur|crampes|spasmes|raideur
+      - '~muscles|crampes|spasmes'

@@ -1,0 +1,189 @@
+- id: headache
+  label:
+    en: Headache
+    fr: Maux de tête
+  default_reply:
+    en: There hasn’t been any headache.
+    fr: Il n’y a pas eu de maux de tête.
+  keywords:
+    en:
+      - headache|migraine|cephalalgia -@detail
+      - head @pain|pounding|pressure|throbbing -@detail
+      - '~headache|migraine|head'
+      - '~head @pain'
+    fr:
+      - céphalées|migraine|migraineux -@détail
+      - tête|crâne|tempes|front @douleur -@détail
+      - '~céphalées|migraine|tête'
+      - '~tête @douleur'
+
+- id: dizziness
+  label:
+    en: Dizziness
+    fr: Vertiges
+  default_reply:
+    en: There hasn’t been any dizziness.
+    fr: Il n’y a pas eu de vertiges.
+  keywords:
+    en:
+      - dizzy|dizziness|vertigo|lightheaded|light-headed|lightheadedness|light-headedness
+      - giddy|giddiness|woozy|spinning|room-spin
+      - dizzy|dizziness|lightheaded|light-headed stand|get-up
+    fr:
+      - vertiges|vertigineux|étourdi|étourdissements|tournis|tangue|ébriété
+      - tourne tête|pièce|autour|tout -@douleur|pouvez|quand-vous-tournez
+
+- id: limb_weakness
+  label:
+    en: Weakness
+    fr: Déficit moteur
+  default_reply:
+    en: There’s no loss of strength in the arms, legs or face.
+    fr: Il n’y a aucune perte de force dans les bras, les jambes ou le visage.
+  keywords:
+    en:
+      - weakness|paralysis|paralysed|hemiparesis|hemiplegia|paresis|droop|droopy|strength
+      - foot-drop|motor-deficit|lopsided|dropping-things|grip
+      - weak|weakness arm|@leg|hand|face|side|limb|foot|muscle|facial
+      - move|lift|raise|use arm|@leg|hand|limb|fingers|toes +can|able|@trouble|unable -@pain
+      - '~weak|neurological'
+    fr:
+      - paralysie|paralysé|hémiplégie|hémiparésie|parésie|déficit-moteur|motricité|force
+      - faiblesse|lâchez-des-objets|asymétrie
+      - faible|faiblesse bras|@jambe|main|visage|côté|membre|musculaire|muscles
+      - bouger|lever|utiliser|serrer bras|@jambe|main|membre|doigts +pouvez|arrivez|difficulté|mal-à -douleur
+      - mal-à-bouger|mal-à-lever bras|@jambe|main
+      - bouche|visage déviée|travers|tombe|affaissé|déformé
+      - '~faible|neurologique|déficit'
+
+- id: numbness_tingling
+  label:
+    en: Numbness and tingling
+    fr: Troubles sensitifs
+  default_reply:
+    en: There’s no numbness or tingling.
+    fr: Il n’y a ni engourdissement ni fourmillements.
+  keywords:
+    en:
+      - numb|numbness|tingle|tingly|pins-and-needles|paraesthesia|prickling|saddle|sensory
+      - neuropathy
+      - sensation lose|altered|change|reduced|decreased|abnormal|normal|strange|funny|odd
+      - loss-of-feeling|lost-any-feeling|lack-of-feeling
+      - numb|numbness|tingle|sensation @genitals|groin|buttocks|back-passage|between-your-legs -burning
+    fr:
+      - engourdi|engourdissement|fourmillements|fourmis|fourmille|picotements|paresthésies
+      - hypoesthésie|dysesthésie|sensitif|anesthésie-en-selle|insensible
+      - sensibilité -lumière|bruit
+      - perte|perdu|diminution|moins sensation
+
+- id: speech_difficulty
+  label:
+    en: Speech
+    fr: Parole
+  default_reply:
+    en: There’s been no change in speech.
+    fr: Il n’y a aucun changement dans la façon de parler.
+  keywords:
+    en:
+      - speech|slur|aphasia|dysarthria|dysphasia|garbled
+      - speak|talk|words @trouble|difficult|hard|finding|unable|normally|muddled|jumbled|struggle|getting-out|mixing -about|to-you|own-words
+      - understanding @trouble +people|others|words|said|saying
+    fr:
+      - élocution|aphasie|dysarthrie|parole|langage|articuler|bafouillez|manque-du-mot
+      - bredouille
+      - parler|mots|exprimer difficulté|trouver|cherchez|trouble|normalement|bizarrement|peine -me-parler|parlez-moi
+      - mal-à-parler|mal-à-trouver|mal-à-vous-exprimer|mal-à-articuler|mal-à-comprendre
+      - problème-pour-parler
+
+- id: seizures
+  label:
+    en: Seizures and tremor
+    fr: Convulsions et tremblements
+  default_reply:
+    en: There have been no fits, shaking or abnormal movements.
+    fr: Il n’y a eu ni convulsions, ni tremblements, ni mouvements anormaux.
+  keywords:
+    en:
+      - seizure|convulsion|convulse|epilepsy|epileptic|tremor|tremble|twitch|jerk|jerky|shaky
+      - shakiness|tics|foaming
+      - fit|fitting any|had|have-a|faints -cough|clothes|well|healthy|keep
+      - involuntary|abnormal|unusual|uncontrolled movements
+      - bite|bit|bitten tongue
+      - shake hands|arms|legs|limbs|body
+      - eyes roll
+      - '~shaking|fits'
+    fr:
+      - convulsions|convulsé|convulsive|épilepsie|épileptique|comitiale|tremblements|tremblez
+      - tremblent|secousses|myoclonies|clonies|tics|révulsés
+      - mouvements anormaux|involontaires|saccadés|incontrôlés
+      - mordu|morsure|mordez langue
+      - yeux révulsés
+
+- id: confusion_memory
+  label:
+    en: Confusion and memory
+    fr: Confusion et mémoire
+  default_reply:
+    en: There’s been no confusion, drowsiness or memory trouble.
+    fr: Il n’y a eu ni confusion, ni somnolence, ni trouble de la mémoire.
+  keywords:
+    en:
+      - confused|confusion|memory|forgetful|forgetfulness|disoriented|disorientated
+      - disorientation|muddled|drowsy|drowsiness|sleepy|sleepier|concentrate|concentration
+      - brain-fog|foggy|amnesia|dementia|delirium|delirious|cognitive|mental-status
+      - thinking-clearly|think-straight|making-sense|forgetting-things
+      - remembering|focusing|thinking @trouble|hard -think-the-problem|you-think
+      - know|tell-me where-you-are|what-day|the-date|what-year
+      - what-day-is-it|what-year-is-it
+    fr:
+      - confus|confusion|confuse|mémoire|désorienté|désorientation|somnolent|somnolence
+      - concentrer|concentration|amnésie|démence|incohérent|cognitif|mnésique|vigilance
+      - embrouillé|perd-la-tête|idées-claires|mal-à-vous-concentrer|alzheimer
+      - oubliez|oublis -@médicament|pilule|j’ai|dire|prendre|dose
+      - quel-jour|quelle-année|où sommes-nous|nous-sommes|on-est|est-on
+
+- id: photophobia
+  label:
+    en: Light and noise
+    fr: Lumière et bruit
+  default_reply:
+    en: Light and noise aren’t a bother.
+    fr: La lumière et le bruit ne sont pas gênants.
+  keywords:
+    en:
+      - photophobia|phonophobia|photosensitivity|photosensitive|photophobic|dark-room
+      - in-the-dark
+      - light|noise|sound|sunlight|brightness sensitive|sensitivity|bother|hurt|avoid|tolerate|intolerance|uncomfortable|aversion|bright|loud|worse|stand|painful -sounds-like|flashing|headed
+      - light eye hurt|bother|sensitive|@pain
+    fr:
+      - photophobie|phonophobie|photophobe|photosensibilité|sonophobie|dans-le-noir|obscurité
+      - pénombre|ébloui
+      - lumière|bruit|luminosité gêne|gênent|supportez|sensible|sensibilité|dérange|mal|intolérance|insupportable|aggrave|vive|tolérez|évitez
+      - lumière yeux mal
+      - '~lumière'
+
+- id: gait_balance
+  label:
+    en: Walking and balance
+    fr: Marche et équilibre
+  default_reply:
+    en: There’s no change in balance or in getting about.
+    fr: Il n’y a aucun changement dans l’équilibre ni dans les déplacements.
+  keywords:
+    en:
+      - gait|unsteady|unsteadiness|coordination|clumsy|clumsiness|stumble|stagger|limp|wobbly
+      - ataxia|mobility|off-balance|walking-stick|walking-aid|cane|walker|zimmer|wheelchair
+      - crutches|steady-on-your-feet
+      - balance -diet|meals
+      - walk|stand @trouble|able|can-you|unable|ok|normally|unaided|how-is|change|still -through|@breath
+      - weight bear|put-on-it|on-it -when|@worse
+      - falls frequent|recurrent|repeated|often|keep
+      - '~walking'
+    fr:
+      - équilibre -alimentation|mangez|repas|diabète|régime|tension|alimentaire
+      - déséquilibre|coordination|maladroit|maladresse|titubez|boiterie|ataxie|démarche|canne
+      - déambulateur|béquilles|fauteuil-roulant|instable|instabilité
+      - marcher|debout|déplacer difficulté|trouble|arrivez|pouvez|normalement|problème|tenir|tenez|droit|capable|seul|aide -@souffle|âge
+      - mal-à-marcher|poser-le-pied|prendre-appui
+      - chutes|tombez répétition|souvent|fréquentes|répétées
+      - '~marcher|boitez'

@@ -1,0 +1,453 @@
+- id: symptom_onset
+  label:
+    en: Onset
+    fr: Début
+  keywords:
+    en:
+      - how-long|since-when -@background
+      - how-long|since-when +@pain
+      - how-long-ago -@background
+      - how-long going-on|been-like|been-feeling|been-happening
+      - how-many-days|how-many-weeks|how-many-months|how-many-hours -@background|sleep|@frequency
+      - when-did|when-was|when-have|when-it|when-this|when-the-pain|when-the-symptoms|what-time|what-day @start|notice|happen|occur|first -@background|@circumstance|doing|what-happened|do-it|usually|where
+      - when-did|when-exactly @start +@pain
+      - when-did -@background|last
+      - how-long-have +last
+      - '@start today|yesterday|this-morning|last-night|recently|ago|last-week -@background|@circumstance|doing'
+      - '~onset|duration|since|when-was-that|when-was-this|is-this-new|is-it-new|is-it-recent'
+      - '~how-recent|long-time'
+      - '~when @start'
+    fr:
+      - depuis-quand|depuis-combien|combien-de-temps|depuis-longtemps|fait-longtemps|depuis-quelle-heure -@habitude
+      - depuis-quand|depuis-combien|combien-de-temps|depuis-longtemps +@douleur
+      - combien-de-jours|combien-d’heures|combien-de-semaines +depuis|fait -@habitude
+      - quand|quelle-heure|quel-jour|quel-moment|quelle-date @début|remonte|date|remarqué|première-fois -@habitude|faisiez|train|étiez|généralement|journée
+      - '@début hier|aujourd’hui|matin|récemment|longtemps|jours|semaine -@habitude'
+      - '~depuis|début|ancienneté|récent|c’était-quand|c’est-nouveau'
+      - '~quand -@habitude'
+
+- id: onset_mode
+  label:
+    en: Sudden or gradual
+    fr: Mode d’installation
+  keywords:
+    en:
+      - sudden|suddenly|abrupt|abruptly|all-at-once|out-of-the-blue|out-of-nowhere|thunderclap|insidious|instantly|creep-up|crept-up -death|died|weight|urge|movement|vision|weakness
+      - gradual|gradually|build-up|built-up|little-by-little -getting|worse|better
+      - quickly|slowly|fast|rapidly|slow|quick|acute|progressively @start|onset|peak|maximum|worst|reach
+      - how-long peak|maximum|reach|build
+    fr:
+      - brutal|brutalement|brusque|brusquement|soudain|soudainement|subitement|d’un-seul-coup|tout-d’un-coup|coup-de-tonnerre|jour-au-lendemain|insidieux|d’emblée -mort|poids|mouvement
+      - progressif|progressivement|petit-à-petit|peu-à-peu|graduel|graduellement|crescendo -@aggrave
+      - coup|rapidement|vite|lentement|doucement|rapide @début|installé|venu|installation -reçu|pris|après
+      - mode installation|début|apparition|survenue
+      - combien-de-temps maximum|maximale|atteindre
+
+- id: onset_context
+  label:
+    en: Circumstances
+    fr: Circonstances
+  keywords:
+    en:
+      - what-were-you-doing|what-you-were-doing|what-had-you-been-doing|you-were-doing|were-you-doing|where-were-you -@travel|born|out-in
+      - how-did|how-it|how-this|how-the-pain|how-that @start|happen|occur|come-about -sudden|suddenly|gradually|often
+      - what-happened +when|before|@start|time|first
+      - anything|what triggered-it|brought-it-on|brought-this-on|set-it-off|set-this-off|cause|trigger|precipitate|provoke|start-it +did|have|first|were -think|know|idea
+      - what-caused|what-started|what-led
+      - anything happen|change|unusual|different|new|strenuous|particular|special +before|@start|time|beforehand|prior -eat|ate|eaten
+      - '@circumstance|@exertion @start +did|were|after -@background|do-it|do-the-pain'
+      - '@start after|while|following|when-you|during -do-it|do-the-pain|@medicine|usually|do-they'
+      - did-you-do-anything -@better
+      - circumstances|precipitating-event|inciting-event
+      - lift|lifting|carry heavy -@worse|job|work
+      - '~context|at-the-time|lifting'
+    fr:
+      - faisiez|en-train-de-faire|circonstances|contexte|quelle-occasion -@travail|sport
+      - comment @début|arrivé|venu|produit -urgences|hôpital|ici
+      - '@début|venu|arrivé après|suite|pendant|lors|en-faisant -@médicament'
+      - '@déclencheur @début|venu|arrivé -@habitude|quand'
+      - facteur|élément|événement déclenchant|déclencheur
+      - chose|événement particulier|spécial|inhabituel|changé|passé +avant|@début|fait|veille -mangé|avez-mangé
+      - qui-a-pu déclencher|provoquer|causer
+      - où-étiez-vous
+      - porté|soulevé|port lourd|charge -@travail|@aggrave
+      - faux-mouvement|effort-particulier|effort-inhabituel
+      - qui-s’est-passé +avant|@début|moment
+
+- id: symptom_course
+  label:
+    en: Course
+    fr: Évolution
+  keywords:
+    en:
+      - getting|become|becoming|grown|growing worse|better|bad|bigger|stronger|severe|intense|frequent -when|with|if|after|make|anything|@trigger|night|morning|you-better
+      - better-or-worse|worse-or-better -make|anything|when|with|@trigger
+      - worsening|improving|improvement|easing-off|settling|deteriorating|subsided|resolved -make|anything|what|when|with|if|after|@trigger|@remedy|@medicine|factors
+      - progressed|progression|evolved|evolution|stayed-the-same|about-the-same|remained-the-same|stable|unchanged|over-time|time-course -weight|relationship|mood|@background
+      - changed|different|worse|better|increased|same since|over-the-last|over-the-past|now|today|than-yesterday -weight|@stool|@medicine|appetite|vision
+      - it-changed|pain-changed|symptoms-changed -when|with|if|@trigger
+      - still @pain|there|have-it|present|going-on|happening|feel-it|symptoms
+      - feeling-better|feeling-any-better|feeling-worse|gone-away|has-it-gone|pain-gone -when|with|after|make|if
+      - '~any-better|any-worse|any-change|course'
+    fr:
+      - évolué|évolution|stable|stationnaire|stagne|dégradé|détériore|de-pire-en-pire|de-plus-en-plus|de-moins-en-moins|régressé|amplifié|avec-le-temps|fil-du-temps -poids|couple|relation|@habitude
+      - aggravé|aggravation|empiré|amélioré|amélioration|intensifié -qui|chose|quand|facteurs|quoi|par|avec|si|@déclencheur|@remède|@médicament|nuit
+      - changé|modifié|augmenté|diminué|pire|mieux|pareil|même|calmé|plus-fort|moins-fort depuis|maintenant|aujourd’hui|qu’hier|qu’au-début -poids|@médicament|@selles|appétit
+      - '@douleur est-passée|pas-passée|disparu|persiste|changé|cessé|augmenté|diminué -qui|chose|quand|par|avec|si|@déclencheur|@remède|@médicament|quoi'
+      - toujours-mal|encore-mal|toujours-là|toujours-présent|encore-présent|encore-là
+      - toujours-pareil|toujours-la-même|augmente-ou-diminue
+      - va-mieux|sentez-mieux -quand|après|avec|si|@déclencheur
+      - '~pas-passé|est-passé|persiste|disparu|changement|changé'
+
+- id: symptom_pattern
+  label:
+    en: Pattern
+    fr: Rythme
+  keywords:
+    en:
+      - constant|constantly|continuous|continuously|persistent|all-the-time|all-day|whole-time|non-stop|nonstop|steady -tired|fatigue|thirsty|@background|@urine|worry|feet
+      - intermittent|intermittently|come-and-go|on-and-off|off-and-on|in-waves|always-there
+      - episodic|fluctuate|wax-and-wane|periodic|sporadic|timing|time-of-day|time-in-the-day
+      - day-or-night|pain-free
+      - how-often|how-frequently|how-frequent|how-many-times|how-many-episodes|how-many-attacks -@background|@stool|@urine|@vomit|bathroom|toilet|wake|get-up|fall|sick
+      - how-often|how-frequently +@pain -take
+      - how-long last|each|episode|attack|go-on-for|at-a-time -how-long-have|period|cycle|ago|since
+      - episodes|attacks last|duration|length -when
+      - worse|better|worst|more|mostly|mainly|only|happen|occur|come at-night|in-the-morning|in-the-evening|during-the-day|nighttime|end-of-the-day|during-the-night -@urine|sweat
+      - particular|certain|specific time|times
+      - throughout-the-day|through-the-day -@background
+      - pattern -sleep|@stool|@background
+      - '~frequency|at-night|in-the-morning|every-day|episodes|when-do-you-get|when-does-it'
+      - '~when-does-the-pain|when-do-you-feel|how-often|always'
+    fr:
+      - continue|continuelle|constante|constamment|permanente|en-permanence|tout-le-temps|toute-la-journée|sans-arrêt|sans-cesse|continu -fatigue|soif|@habitude|@urine
+      - intermittente|intermittence|par-crises|par-moments|par-vagues|par-épisodes
+      - par-périodes|par-à-coups|par-poussées|par-pics|va-et-vient|ça-va-ça-vient
+      - part-et-revient|paroxystique|fluctuante|épisodique|accalmie|répit|périodicité|cyclique
+      - fréquence|combien-de-fois|combien-d’épisodes|combien-de-crises|tous-les-combien -@habitude|@selles|@urine|@vomi|toilettes|cardiaque|levez|réveillez|tombé
+      - dure|durent|durer combien-de-temps|longtemps|combien -depuis|règles|cycle|ça-fait
+      - durée -@habitude|cycle
+      - moment journée|particulier|précis
+      - horaire|rythme -@travail|cardiaque|cœur|trouble|sommeil|vie
+      - matin-ou-le-soir|jour-ou-la-nuit|nuit-ou-le-jour|soir-ou-le-matin|jour-comme-de-nuit
+      - nuit|matin|soir surtout|pire|plus-fort|plus-mal|davantage|prédomine|plus-intense -@urine|sueurs
+      - arrive|revient|survient|produit souvent|régulièrement|tous-les-jours +ça|@douleur
+      - '~souvent|la-nuit|le-matin|fréquent|tous-les-jours|nocturne|quel-moment|de-temps-en-temps'
+
+- id: previous_episodes
+  label:
+    en: Previous episodes
+    fr: Épisodes antérieurs
+  default_reply:
+    en: Nothing like this has ever happened before.
+    fr: Ce n’était jamais arrivé auparavant.
+  keywords:
+    en:
+      - before|previously|in-the-past|ever like-this|like-it|happened|had-this|had-these|had-it|had-that|experienced-this|felt-this|this-way|same|similar|occurred -@start|anything-happen|what-happened|anyone
+      - '@pain|headache|symptoms before|previously|in-the-past +ever|had|experienced -@start|before-the-pain|before-it|before-you|week|days|month'
+      - previous|prior|past|earlier|similar|other episodes|attacks|bouts|occurrences
+      - previous|prior|history @pain -prior-to
+      - first-time|first-episode|first-attack -when|@background
+      - recurrent|recurrence|recurring -infection
+      - '~before|similar|previously'
+    fr:
+      - déjà|jamais|auparavant|par-le-passé|dans-le-passé arrivé|eu-ça|ressenti|similaire|semblable|pareil|identique|même-chose|ce-genre|ce-type|produit|connu-ça|vécu-ça|comparable -entourage|quelqu’un|@habitude|perdre|évanouir
+      - '@douleur|symptômes|crise|épisode déjà-eu|jamais-eu|auparavant|par-le-passé|déjà-ressenti|déjà-présenté -cardiaque|asthme|épilepsie|cœur|angoisse|dépressif|convulsive|goutte|panique'
+      - première-fois|premier-épisode|première-crise -quand|@habitude
+      - épisodes|crises|@douleur similaires|antérieurs|précédents|semblables|identiques|antécédents
+      - déjà comme-ça|comme-celle|même
+      - récidive|récidivant|récurrent
+      - '~auparavant|déjà-eu-avant'
+
+- id: pain_presence
+  label:
+    en: Pain
+    fr: Douleur
+  default_reply:
+    en: Nothing hurts anywhere.
+    fr: Il n’y a aucune douleur, nulle part.
+  keywords:
+    en:
+      - other-pain|other-aches|pain-anywhere|hurt-anywhere|pain-elsewhere|hurt-elsewhere|sore-anywhere|anything-hurt|anything-else-hurt|anywhere-else-hurt -@medicine|killer|relief|spread|radiate|go|move|@bodyPart
+      - '~@pain|in-pain|any-pain|suffering'
+    fr:
+      - autres-douleurs|mal-ailleurs|douleurs-ailleurs|mal-quelque-part|douleur-quelque-part
+      - mal-autre-part
+      - '~@douleur|souffrez-vous'
+
+- id: pain_location
+  label:
+    en: Site of the pain
+    fr: Siège de la douleur
+  default_reply:
+    en: 'There’s no sore spot to show you: nothing hurts.'
+    fr: 'Il n’y a pas d’endroit à vous montrer : rien ne fait mal.'
+  keywords:
+    en:
+      - where|whereabouts @pain|@symptom|feel|located|exactly|worst -go|spread|radiate|travel|move|live|work|were-you|come-from|think
+      - where-is-it|where-is-that|where-it-is|where-was-it|where-did-it-start|show-me-where
+      - point-to|point-with|point-where|pinpoint|one-finger
+      - whereabouts|location|located|localised|localise|site -@background|live
+      - which-side|what-side|one-side|both-sides|left-or-right|right-or-left|unilateral|bilateral -weak|weakness|numb|numbness|droop|swelling|family
+      - which|what part|area|spot|region -@travel|@background|day
+      - which-leg|which-arm|which-knee|which-ear|which-eye|which-hand|which-foot
+      - which-shoulder|which-joint
+      - one-spot|one-place|one-area -stay
+      - is-it-in|is-it-on|is-it-behind|is-it-at|is-it-around|is-it-more|is-the-pain-in|is-the-pain-on|is-it-under|is-it-across +@bodyPart|side|left|right-side|middle|front|top|centre|center|upper|lower
+      - is-it-behind|is-it-in|is-it-around|is-the-pain-in @bodyPart
+      - '~where|show-me|left-side|right-side|on-the-left|on-the-right|upper-or-lower'
+      - '~is-it-all-over'
+    fr:
+      - où @douleur|@symptôme|situe|exactement|précisément|trouve|siège|commencé -irradie|va|jusqu’où|habitez|travaillez|étiez|vient|vers
+      - quel-niveau|quel-côté|quelle-partie|quelle-zone|quelle-région -études|famille|habitez|@voyage|échelle
+      - localisée|localisation|localiser|situez|siège|topographie|montrez|avec-le-doigt -échelle|10|carnet|ordonnance|bébé
+      - gauche-ou-à-droite|droite-ou-à-gauche|un-seul-côté|deux-côtés|unilatérale|bilatérale|haut-ou-en-bas|bas-ou-en-haut|point-précis|endroit-précis -faiblesse|force|gonflé|famille
+      - '~où|à-droite|à-gauche|au-milieu|en-haut|en-bas|partout -@habitude'
+
+- id: pain_character
+  label:
+    en: Type of pain
+    fr: Type de douleur
+  default_reply:
+    en: There’s no pain to describe.
+    fr: Il n’y a pas de douleur à décrire.
+  keywords:
+    en:
+      - describe|description|characterise|character|nature|quality|explain @pain|it|sensation|feeling|headache -sleep|life|allergy|scale|cough|@stool|where
+      - what-kind|what-type|what-sort|which-type @pain|sensation|headache|feeling -@medicine|things|@worse|@better|activities|killer|relief
+      - feel-like +what -@worse|@better|cause
+      - what pain-like|it-like|pain-is-like|headache-like -ten|10
+      - how-does-it-feel|how-does-the-pain-feel
+      - sharp|dull|stabbing|throbbing|crushing|squeezing|tearing|ripping|gnawing|colicky
+      - pulsating|pulsatile|knife|vice|vise|band-like|tight-band|electric|piercing|searing
+      - crampy
+      - burning|aching|cramping|pressure|tight|heavy|shooting|pounding|pressing +is-it|is-the-pain|like|sharp|dull|stabbing -@urine|blood-pressure|@worse|period|bleeding
+      - '~burning|describe|type-of-pain|kind-of-pain|character|quality|what-is-it-like'
+    fr:
+      - décrire|décrivez|décririez|description|caractériser|qualifier|qualifieriez|définir|caractéristiques|caractère|nature @douleur|sensation|ressentez -où
+      - type|genre|sorte @douleur|sensation -déjà|@médicament|jamais
+      - comment-est|est-comment|comment-sont|était-comment|comment-était|comme-quoi|ressemble +@douleur|ça -@selles|@urine|@vomi|@habitude|crachats|passé|@début|arrivé
+      - mal-comment|douleur-comment|comment-la-douleur|quelle-sensation
+      - coup-de-poignard|coup-de-couteau|étau|lancinante|pulsatile|sourde|transfixiante
+      - constrictive|déchirure|déchirement|décharge|torsion|broiement|ça-serre|ça-lance
+      - ça-tape|ça-tire|ça-pique|ça-tord|élancement|pincement|tiraillement
+      - brûlure|brûle|crampe|serrement|pesanteur|piqûre|poids|pression|barre|spasme +comme|type|ça-brûle|c’est -@urine|estomac|remonte|quel|perdu|pris|artérielle|stable
+      - '~brûlure|décrire|décrivez|est-comment|ressemble|pesanteur'
+
+- id: pain_radiation
+  label:
+    en: Radiation
+    fr: Irradiation
+  default_reply:
+    en: There’s no pain, so nothing that spreads.
+    fr: Il n’y a pas de douleur, donc rien qui se propage.
+  keywords:
+    en:
+      - radiate|radiation|irradiate|migrate|referred-pain -therapy|exposure|exposed
+      - spread -rash|cancer|redness|spots
+      - it-go|pain-go|it-move|pain-move|it-travel|pain-travel|it-shoot|pain-shoot|it-extend|pain-extend|it-run|that-go|it-shift|pain-shift|discomfort-go +anywhere|elsewhere|down|into|to|through|up|around|where|towards|across -away
+      - it-move|pain-move|it-travel|pain-travel
+      - '@bodyPart radiate|radiation|spread|shoot|travel|extend|go-down|go-into|go-to|go-through|go-up|move-to|move-into|move-down|move-up -rash|swelling|redness|go-back|went-back|travel-back'
+      - stay one-place|one-spot|there|same-place|put|one-area|same-spot +it|@pain
+      - feel-it anywhere-else|elsewhere
+      - '@bodyPart also|too|as-well +feel-it'
+      - '~anywhere-else'
+    fr:
+      - irradie|irradiation|irradiante|propage|propagation|migre|rayonne|jusqu’où
+      - déplace|diffuse|étend|descend|bouge|remonte|monte|part|va|répand|lance|voyage ailleurs|autre-part|quelque-part|vers|autre-endroit -quand
+      - douleur-se-déplace|douleur-bouge|ça-se-déplace|ça-diffuse|ça-s’étend|douleur-s’étend|douleur-s’est-déplacée|ça-descend|trajet-de-la-douleur|changé-de-place -quand
+      - '@partieDuCorps irradie|irradiation|propage|descend|remonte-dans|monte-dans|va-dans|part-dans|lance-dans|s’étend|diffuse-dans|jusque|jusqu’à|vers -acide|boutons|éruption'
+      - reste même-endroit|localisée|fixe|sur-place
+      - '~ailleurs|fixe'
+
+- id: pain_severity
+  label:
+    en: Severity
+    fr: Intensité
+  default_reply:
+    en: 'Zero out of ten: nothing hurts.'
+    fr: 'Zéro sur dix : rien ne fait mal.'
+  keywords:
+    en:
+      - scale|out-of-ten|out-of-10|1-to-10|0-to-10|one-to-ten|zero-to-ten|1-10|0-10|one-to-10|one-and-ten|nought-to-ten|severity|intensity|how-bad|how-badly|how-severe|how-intense|how-painful|how-strong|how-sore|unbearable|bearable|excruciating|tolerable|mild-moderate -skin
+      - rate|score|grade|rank|level|number|quantify @pain|it|headache -heart|sugar|energy
+      - how-much-pain|how-much-does-it-hurt -@medicine|relief|killer
+      - worst @pain|headache|ten|10 +ever|life|imaginable|ten|10|imagine
+      - is-it|is-the-pain|is-the-headache severe|bad|mild|intense|strong -when|@trigger
+      - '~severe|hurt-a-lot|lot-of-pain|how-is-the-pain'
+    fr:
+      - échelle|sur-10|sur-dix|0-à-10|1-à-10|zéro-à-dix|intensité|eva|insupportable|supportable|intolérable|atroce|quel-point|sévérité -tombé|chute
+      - notez|noteriez|évaluez|évalueriez|coter|coteriez|chiffrer|quantifier|estimez|note @douleur -côté-droit|gauche|droite|quel-côté|un-côté-seul|autre +combien|comment|pouvez|quelle
+      - '@douleur forte|intense|violente|sévère|importante|très|beaucoup|modérée -plus|moins|@partieDuCorps'
+      - pire +vie|jamais
+      - '@douleur combien -temps|depuis|fois|jours|dure|heures|@médicament'
+      - '~intense|c’est-fort'
+
+- id: aggravating_factors
+  label:
+    en: What makes it worse
+    fr: Facteurs aggravants
+  keywords:
+    en:
+      - '@worse +make|anything|what|when|with|if|after|factors|things|on|by -worst'
+      - aggravate|exacerbate|provoke|provocation
+      - '@trigger @worse'
+      - '@trigger @pain +when|while|whenever|after|if|during|with|on|to -@start|@better|chest|calf|leg|@joint|stop|prevent|able|keep|were-you|did-you|can-you|interfere|affect'
+      - '@trigger affect|change|difference|related|linked|associated|relation|effect +it|@pain -ability|it-affect|pain-affect|any-change'
+      - trigger|brings-it-on|brings-on|brings-them-on|bring-the-pain-on|sets-it-off|sets-off|sparks|flare|precipitate|makes-it-hurt|makes-it-come|makes-it-start|makes-it-happen -did
+      - '@trigger happen|occur|come-on|come|get-it|notice-it|bring-it-on|cause +when|while|after|with|during|on -did|were'
+      - pleuritic|positional|exertional
+      - '@exertion @pain +chest +when|on|with|during'
+      - '~worse'
+    fr:
+      - '@aggrave +qui|chose|quand|facteurs|quoi|par|avec|si|lors|après|éléments'
+      - aggravant|exacerbe|majore|favorisant|positionnelle|réveille-la-douleur
+      - '@déclencheur @aggrave'
+      - '@déclencheur @douleur +quand|en|lors|après|si|pendant|effort|inspiration|palpation|mouvement -@début|@soulage|mollet|jambes|empêche|venu|en-êtes'
+      - déclenche|provoque|favorise +qui|chose|quoi|par -pu|a-été
+      - '@déclencheur déclenche|provoque|liée|rapport-avec|rythmée|change|modifie|dépend|varie|influence|survient|lien'
+      - '~pire|appuie'
+
+- id: relieving_factors
+  label:
+    en: What makes it better
+    fr: Facteurs soulageants
+  keywords:
+    en:
+      - '@better +make|anything|what|when|with|if|after|factors|things|by|nothing -take|took|taken|tried|@remedy|@medicine|i-help|can-help-you|we-help|home|anyone|help-you|need|i'
+      - alleviate|relieving-factors|palliating
+      - '@trigger|rest|nothing @better'
+      - makes-it-go-away|makes-it-stop|make-the-pain-go-away|takes-the-pain-away
+      - takes-the-edge-off
+      - comfortable position
+      - '~better|relief|relieve|ease'
+    fr:
+      - '@soulage +qui|chose|quand|facteurs|quoi|par|avec|si|rien|comment|pour|après|éléments -pris|prenez|essayé|@remède|@médicament|qui-se-passe|s’est-passé|comment-se-passe|comment-ça-se-passe|par-le-passé|quelqu’un|je'
+      - position-antalgique|soulageant
+      - '@déclencheur|repos|reposez @soulage -s’est-passé|comment'
+      - '~soulage|calme|soulagement'
+
+- id: treatment_tried
+  label:
+    en: Treatment tried
+    fr: Traitement essayé
+  default_reply:
+    en: Nothing has been taken or tried for it.
+    fr: Rien n’a été pris ni essayé pour cela.
+  keywords:
+    en:
+      - take|took|taken|use|give|gave|given|tried|put|done|applied anything|what|@medicine +for-it|for-this|for-that|for-them|@pain|to-help|relieve|ease|for-the-fever|for-the-cough|for-the-headache|for-your-symptoms|on-it|so-far|treat -tests|doing|@doctor
+      - '@medicine for-it|for-this|for-that|for-the-pain|for-the-fever|for-the-cough|for-the-headache|help|tried|gave|given|relieve|relief|effective|better|work -diabetes|pressure|cholesterol'
+      - tried anything|what|treatment|remedy -baby|quit|harm|kill
+      - taken-anything|took-anything|given-you-anything|did-you-take-anything
+      - give-you-anything|what-did-you-take|what-have-you-taken
+      - '@remedy -allergic|allergy|regularly'
+      - pain-medication|pain-medicine|pain-meds|pain-relief|pain-killer|pain-reliever
+      - pain-pills|home-remedies|self-medicated|other-treatments
+      - '@nsaid help|tried|work|relieve|relief|for-it|for-this|for-the-pain|better|effective|ease|how-much|how-many|how-often|dose'
+      - '~did-it-help|did-that-help|did-it-work|does-it-help|does-that-help|has-it-helped'
+      - '~has-that-helped|did-they-help|did-that-work|remedy|treated|tried'
+    fr:
+      - pris|prenez|donné|essayé|mis|utilisé|tenté|appliqué chose|quoi|@médicament|rien +@douleur|soulager|calmer|pour-ça|contre|fièvre|toux|passer
+      - pris|donné|essayé|tenté quelque-chose|quoi|rien -poids
+      - qu’avez-vous-pris|qu’avez-vous-essayé|que-lui-avez-vous-donné -repas|déjeuner
+      - '@médicament soulagé|calmé|essayé|efficace|pour-la-douleur|contre-la-douleur|pour-ça|fait-effet|marché|aidé|donné|pour-la-fièvre|tenté'
+      - '@remède -allergique|allergie'
+      - '@ains soulagé|calmé|essayé|efficace|pour-la-douleur|effet|aidé'
+      - automédication|anti-douleur
+      - '~ça-a-soulagé|fait-effet|été-efficace|fonctionné|essayé|remède|ça-a-aidé|fait-du-bien'
+
+- id: associated_symptoms
+  label:
+    en: Other symptoms
+    fr: Signes associés
+  keywords:
+    en:
+      - other|associated|additional|accompanying|more|further|new|related symptoms|signs -like|such-as|anyone|people|tell-me-more|@trigger|urinary
+      - noticed|felt|experienced|feeling anything-else|what-else -share|tell|should
+      - anything-else going-on|wrong|bothering|unusual|with-it|along|same-time|happening|also|troubling
+      - anything|symptoms come-with|go-with|along-with|accompany|alongside|same-time -smell
+      - '~any-symptoms|noticed-anything|accompanied|other-changes'
+    fr:
+      - autres|associés|accompagnateurs|supplémentaires|nouveaux symptômes|signes|manifestations|troubles|plaintes -comme|personnes|quelqu’un|entourage|urinaires|digestifs
+      - remarqué|ressenti|noté|senti|constaté|observé autre-chose|quoi-d’autre
+      - autre-chose avec|en-même-temps|gêne|anormal|en-plus
+      - accompagne chose|quoi|autres
+      - symptômes|signes en-plus|en-même-temps|avec-ça
+      - '~accompagné|associé|symptômes'
+
+- id: functional_impact
+  label:
+    en: Impact on daily life
+    fr: Retentissement
+  keywords:
+    en:
+      - affect|impact|interfere|limit|restrict|stop-you|prevent|keep-you|kept-you|disrupt|get-in-the-way|effect life|work|job|activities|daily|day-to-day|doing|things|routine|function|school|ability|anything|hobbies -side-effect
+      - daily-activities|daily-life|everyday-activities|everyday-life|usual-activities|normal-activities|daily-living|daily-tasks|day-to-day-activities|adls|housework|chores|self-care -enjoy|enjoyment|interest|pleasure
+      - able|can-you|still|manage|unable to-work|go-to-work|dress|wash|shower|bathe|function|look-after-yourself|care-of-yourself|drive|cook|shopping|go-to-school
+      - can-you-work|can-you-still-work|off-work|time-off|off-school|sick-leave|days-off
+      - missed-work|missed-school|missed-any-work
+      - how affecting-you|impacting-you|coping|managing -stress|diabetes
+      - '~affect|impact|limit|interfere|coping'
+    fr:
+      - empêche|gêne|limite|impact|handicape|perturbe|affecte|répercussions|conséquences travailler|travail|activités|quotidien|vie|faire|tous-les-jours|école|sport
+      - retentissement|retentit|invalidant|handicapant|arrêt-de-travail|arrêt-maladie
+      - vie-quotidienne|tâches-ménagères|gestes-du-quotidien
+      - activités quotidiennes|habituelles -plaisir|intérêt|physique
+      - arrivez|pouvez|capable|continuez|pu|réussissez travailler|habiller|laver|courses|ménage|conduire|aller-au-travail|faire-votre-toilette|activités -dire|parler|décrire
+      - manqué|arrêté|raté travail|école|cours
+      - '~empêche|impact|gênant|handicape'
+
+- id: trauma
+  label:
+    en: Injury
+    fr: Traumatisme
+  default_reply:
+    en: There hasn’t been any fall, blow or injury.
+    fr: Il n’y a eu ni chute, ni coup, ni blessure.
+  keywords:
+    en:
+      - injury|injured|trauma|traumatic|crash|collision|whiplash|concussion|sprain|fracture
+      - broken-bone|fallen
+      - accident -cerebrovascular|@urine|bladder|bowel|toilet
+      - fall|fell -asleep|sleep|pregnant|ill|hair|sick|going-to
+      - hit|bang|bump|knock|blow|struck|twist|injury|injured|trauma|broke|broken|land @bodyPart|yourself -nose|any-bumps
+      - did-you-hurt yourself|@bodyPart
+      - '~trip-over|slip|twist|hit|knock'
+    fr:
+      - traumatisme|trauma|traumatique|blessé|blessure|cogné|heurté|fracture|entorse|cassé|avp
+      - percuté|commotion|tordu|foulé|trébuché|glissé
+      - accident -vasculaire|cérébral|cardiaque|ischémique|cardio
+      - chute|chuté|tombé -cheveux|pommes|enceinte|malade|tension|paupière|fièvre|dans-les-vapes
+      - choc -anaphylactique|émotionnel|allergique
+      - coup reçu|pris|eu-un|donné -froid|d’un-seul|poignard
+      - coup|choc|cogné|traumatisme @partieDuCorps -poignard|couteau
+
+- id: prior_workup
+  label:
+    en: Previous consultations
+    fr: Consultations et examens
+  default_reply:
+    en: Nobody has been consulted about this, and no tests have been done.
+    fr: Il n’y a eu ni consultation ni examen pour ce problème.
+  keywords:
+    en:
+      - seen|saw|see|consulted|visited|been-to|went-to|spoken|spoke|talked|contacted|called|go-to @doctor|anyone-about|anyone-for|anyone-else-about|anyone-else-for -@illness|i-am|i-see
+      - family-doctor|regular-doctor|usual-doctor|own-doctor|primary-care|have-a-doctor|have-a-gp|who-is-your-doctor|who-is-your-gp|another-doctor|other-doctor|pcp|doctor-say|gp-say -@illness
+      - x-ray|xray|mri|ct|scan|ultrasound|imaging|ecg|ekg|echocardiogram|blood-work|bloodwork
+      - blood-test|bloods-done|labs|lab-work|investigations|workup|work-up-done|stress-test
+      - endoscopy|gastroscopy|urine-test|check-up|checkup|last-physical|medical-attention
+      - medical-advice|medical-help
+      - tests had|done|any|results|recent -@sti|pregnancy
+      - '~results|checked-out|looked-at|reports|investigated|evaluated'
+    fr:
+      - vu|consulté|voir|allé|appelé|parlé|contacté|suivi|voyez @médecin|quelqu’un -je-suis|malade|psychiatre|psychologue
+      - médecin-traitant|médecin-de-famille|médecin-généraliste|autre-médecin
+      - qui-est-votre-médecin|déjà-consulté|avis-médical|dernière-consultation|dernière-visite
+      - consulté-pour-ça|consulté-avant
+      - radio|radiographie|scanner|irm|échographie|écho|imagerie|ecg|électrocardiogramme
+      - prise-de-sang|bilan|bilan-sanguin|analyses|analyse-de-sang|analyse-d’urine|ecbu
+      - fibroscopie|gastroscopie|endoscopie|épreuve-d’effort|test-d’effort|coronarographie
+      - biologie
+      - examens|tests fait|déjà|eu|passé|complémentaires|résultats|récents|réalisé -grossesse|@ist|dépistage
+      - '~résultats|compte-rendu|consulté|examens|spécialiste|cardiologue|médecin -je-suis'

@@ -1,0 +1,258 @@
+- id: smoking
+  label:
+    en: Smoking
+    fr: Tabac
+  default_reply:
+    en: There’s never been any smoking or vaping.
+    fr: Il n’y a jamais eu de tabac ni de vapotage.
+  keywords:
+    en:
+      - smoke|smoker|nonsmoker|cigarette|cigs|cigar|tobacco|nicotine|vape|e-cig|fags|roll-ups
+      - rollies|pipe|shisha|hookah|pack-years|packs-a-day|packs-per-day|how-many-packs|snuff
+      - secondhand
+      - smoke|smoker anyone|home|house|around|household
+      - '~quit|packs'
+    fr:
+      - fumez|fumeur|tabac|tabagisme|tabagique|cigarettes|clopes|cigare|cigarillos|nicotine
+      - vapotez|vapoteuse|vapotage|vape|pipe|chicha|narguilé|paquets
+      - fume|fumeur quelqu’un|maison|entourage|autour
+
+- id: alcohol
+  label:
+    en: Alcohol
+    fr: Alcool
+  default_reply:
+    en: There’s never been any alcohol.
+    fr: Il n’y a jamais eu de consommation d’alcool.
+  keywords:
+    en:
+      - alcohol|alcoholic|alcoholism|beer|wine|liquor|booze|whisky|whiskey|vodka|gin|cider
+      - pints|units|etoh|drinker|binge|hangover|hungover|cocktails|teetotal|eye-opener
+      - get-drunk|pub
+      - drink|drank -@trigger|@worse|swallow|anything-to|last-eat
+      - drink +smoke|do-you-drink -@worse
+      - drink|drinking cut-down|guilty|annoyed|criticised|morning
+      - '~spirits|drunk|glasses'
+    fr:
+      - alcool|alcoolisées|alcoolique|alcoolisme|alcoolisation|vin|bière|whisky|vodka|pastis
+      - rhum|cidre|apéritif|apéro|spiritueux|éthylisme|éthylique|œnolisme|exogénose|ivre
+      - ivresse|cuite|picolez|buveur|gueule-de-bois|saoul
+      - verres -eau|contact|lait
+      - buvez -@aggrave|avaler|mange|bébé|quand-vous
+      - '~bu|boisson'
+
+- id: recreational_drugs
+  label:
+    en: Recreational drugs
+    fr: Drogues
+  default_reply:
+    en: There’s never been any drug use.
+    fr: Il n’y a jamais eu de consommation de drogue.
+  keywords:
+    en:
+      - drugs|recreational|recreationally|illicit|illegal|cannabis|marijuana|weed|pot|hash
+      - cocaine|crack-cocaine|heroin|ecstasy|mdma|amphetamines|meth|methamphetamine|ketamine
+      - lsd|opioids|opiates|narcotics|substances|thc|cbd|edibles|ivdu|addiction|addicted
+      - get-high|legal-highs|stimulants
+      - smoke cannabis|marijuana|weed|pot|joints|crack|anything-else|hash
+      - inject yourself|ever|anything|drugs
+      - share|sharing|used needles
+    fr:
+      - drogues|droguez|stupéfiants|cannabis|joints|shit|herbe|beuh|haschich|marijuana|pétards
+      - cocaïne|coke|crack|héroïne|ecstasy|mdma|amphétamines|kétamine|lsd|opiacés|toxicomanie
+      - toxicomane|illicites|récréatives|psychoactives|addictions|cbd|protoxyde|poppers
+      - dopants|stimulants
+      - substances|toxiques -exposé|exposition|@travail|chimiques|contact
+      - fumez cannabis|joints|shit|herbe|autre-chose|beuh|pétards
+      - injecté déjà|produits|drogues
+      - consommez produits|autre-chose -laitiers
+      - '~dépendance'
+
+- id: occupation
+  label:
+    en: Occupation
+    fr: Profession
+  keywords:
+    en:
+      - occupation|job|profession|career|employed|employment|unemployed|employer|retired
+      - retirement|for-a-living|for-work|line-of-work|workplace|livelihood|are-you-a-student
+      - study|university|college|education|what-grade|what-year-are-you
+      - work do-you|are-you|where|what|kind|type|sort|still|did-you|how-is|involve|full-time|part-time|how-long|used-to|about -work-out|it-work|that-work|@medicine|blood-work|@remedy
+      - school|nursery|daycare|day-care|kindergarten|creche go|attend|in|at|how-is|which -anyone|sick|ill|else|other
+      - '~what-do-you-do|work|school|student|daycare'
+    fr:
+      - '@travail|retraité|retraite|chômage|chômeur|études|étudiez|salarié|employeur|carrière'
+      - gagnez-votre-vie|scolarisé|scolarité|quelle-classe|en-activité
+      - activité-professionnelle
+      - faites dans-la-vie
+      - êtes-étudiant|êtes-actif -sexuellement|physiquement
+      - école|crèche|collège|lycée|fac|université|nounou -malade|cas|épidémie|autres|gastro
+      - mode-de-garde|est-gardé
+      - '~occupation|étudiant -je-suis'
+
+- id: living_situation
+  label:
+    en: Home life
+    fr: Mode de vie
+  keywords:
+    en:
+      - live|living alone|with|where|who|own|house|flat|apartment|together|by-yourself|nearby|situation|arrangements|conditions|home|near|close|independently|city|area -worth|for-a-living|abroad
+      - '@relative|@partner|child live|living +with|together|nearby|near|close|home'
+      - at-home who|anyone|help|support|how-are-things|manage|cope|stairs|alone -sick|ill|unwell|same|similar|@symptom|smoke
+      - housing|accommodation|homeless|household|carer|caregiver|care-home|nursing-home|home-help|home-situation|home-life|roommate|flatmate|housemate|bungalow|social-history|social-situation|social-support|support-system|support-network|independent|assisted-living|package-of-care|house-or-flat|house-or-apartment -sick|ill|unwell
+      - '@relative|friends|anyone|neighbours|who help-you|support|look-after|care-for|care-of-you|help-out|rely|can-help|nearby|close-by|check-on'
+      - '~live|home|support|your-address|friends|social-life|stairs|lifestyle'
+    fr:
+      - vivez|habitez seul|avec|où|qui|maison|appartement|ville|campagne|ensemble|étage|domicile|chez|loin|près
+      - '@parent|@conjoint|@enfant vivez|habitez -en-couple'
+      - habitez|logement|hébergé|hébergement|appartement|ehpad|maison-de-retraite|sdf
+      - sans-abri|colocation|mode-de-vie|conditions-de-vie|lieu-de-vie|auxiliaire-de-vie
+      - aide-ménagère|aidant|autonome|autonomie|entouré|isolé|plain-pied|ascenseur
+      - situation-sociale|portage-des-repas
+      - maison|domicile|chez-vous aide|qui-est|seul|escaliers|infirmière|comment-ça-se-passe -malade|diagnostiqué
+      - '@parent|amis|quelqu’un|voisins|proches|entourage aider|soutien|soutenir|occuper|compter|proximité|soutient'
+      - qui s’occupe
+      - '~domicile|maison|adresse|soutien|amis|vivez|aides|habitudes-de-vie|hygiène-de-vie'
+
+- id: family_status
+  label:
+    en: Family and relationships
+    fr: Situation familiale
+  keywords:
+    en:
+      - married|marriage|marital|divorced|widowed|widow|separated|dating|in-a-relationship
+      - relationship-status|are-you-single|significant-other|grandchildren|dependants
+      - only-child
+      - child|son|daughter|siblings|brothers|sisters|@partner do-you-have|have-you-got|how-many -with|who|@illness|history|sick|ill|sexual|as-a-child|new|@symptom
+      - any-children|any-siblings|any-brothers|brothers-or-sisters -with|who|@illness|history|sick|ill|@symptom|@trouble|healthy|parents
+      - children|son|daughter|@partner how-old|ages
+      - '~@partner|children|relationship|single|son|daughter'
+    fr:
+      - marié -frappe|violent|malade|@symptôme|remarqué|dit
+      - mariage|célibataire|divorcé|veuf|veuve|pacsé|séparé|en-couple|concubinage
+      - situation-familiale|situation-de-famille|situation-matrimoniale|situation-conjugale
+      - statut-marital|petits-enfants|enfant-unique|fils-unique|fille-unique|vivez-en-couple
+      - enfants combien|quel-âge|eu -pèse|temps|fois|@symptôme|biberons|couches
+      - frères-et-sœurs|fratrie|combien-de-frères -@maladie|santé|malade|antécédents|problème|@symptôme|parents|diabète|même|chez
+      - '~@conjoint|@enfant'
+
+- id: travel
+  label:
+    en: Travel
+    fr: Voyages
+  default_reply:
+    en: There hasn’t been any recent travel.
+    fr: Il n’y a pas eu de voyage récent.
+  keywords:
+    en:
+      - '@travel -it-travel|pain-travel|that-travel|stairs|trip-over|fall'
+      - out-of-the-country|outside-the-country|another-country|other-countries|which-country
+      - what-country|foreign-country|left-the-country|out-of-town|been-away|been-anywhere
+      - long-drive|long-car|long-haul|outside-the-province|out-of-state|africa|asia|india
+      - south-america|thailand|vietnam|mexico|caribbean|china|middle-east
+      - when get-back|come-back|return +did-you
+    fr:
+      - '@voyage -douleur-voyage|corps-étranger'
+      - êtes-parti|êtes-allé|été|revenez|rentré|revenu|retour|séjourné|quitté pays|loin|france|métropole|zone
+      - quel-pays|autre-pays|pays-chaud|hors-de-france|hors-du-pays|extérieur-du-pays
+      - long-trajet|outre-mer|afrique|asie|inde|amérique|thaïlande|antilles|guyane|maghreb
+      - parti-récemment
+      - quand êtes-rentré|êtes-revenu -@douleur|ça
+      - '~séjour|pays|trajet|là-bas'
+
+- id: sick_contacts
+  label:
+    en: Sick contacts
+    fr: Contage
+  default_reply:
+    en: Nobody around has been ill.
+    fr: Personne n’a été malade dans l’entourage.
+  keywords:
+    en:
+      - '!anyone|people|others|@partner|friends|colleagues|coworkers|classmates|contacts|person|everyone|other-children|household|else sick|ill|unwell|poorly|same-symptoms|similar-symptoms|same-thing|similar-illness|contagious|bug|these-symptoms|anything-similar -@relative|anything-else'
+      - '!@relative sick|ill|unwell|poorly|bug|cold|flu +recently|home|else|too|also|lately|moment|now|anyone|been -history|ever'
+      - '!contact|exposed|exposure|been-around|been-near anyone|people|covid|tb|tuberculosis|flu|infection|infectious|person|measles|chickenpox|sick|illness|virus'
+      - '!anyone-else|anyone-around|anyone-at-home|anyone-at-work|anyone-at-school|anyone-at-nursery|anyone-close|other-children|anyone-you-know|anyone-in-the-house @symptom|cold|flu|covid|same|similar -@relative|seen|smoke'
+      - going-around|going-round|outbreak|epidemic|contagious
+      - '~contacts'
+    fr:
+      - '!entourage|quelqu’un|personnes|autour|proches|collègues|gens|@conjoint|autres-enfants|crèche|école|maison|camarades malade|mêmes-symptômes|même-chose|symptômes-similaires|pareil|contagieux|gastro|grippe|mêmes-signes|cas|mêmes-troubles -@parent'
+      - '!@parent malade|gastro|grippe|rhume|enrhumé +récemment|aussi|maison|autre|quelqu’un|jours -antécédents'
+      - '!contact|côtoyé|exposé|fréquenté malade|quelqu’un|personne|covid|tuberculose|infecté|contagieux|grippe|cas|rougeole|varicelle|coqueluche'
+      - '!entourage|autour-de-vous|quelqu’un-d’autre|autres-personnes @symptôme -@parent|@douleur|tourne'
+      - contage|contagion|épidémie|contagieux
+      - '~entourage|contact'
+
+- id: environmental_exposure
+  label:
+    en: Exposures
+    fr: Expositions
+  default_reply:
+    en: There’s been no contact with animals, insect bites, dust or chemicals.
+    fr: Il n’y a eu aucun contact avec des animaux, des insectes, des poussières ou des produits chimiques.
+  keywords:
+    en:
+      - pets|animals|cat|dog|birds|pigeons|livestock|farm|insect|mosquito|tick|bug-bites|stung|asbestos|mould|mold|damp|dust|dusty|chemicals|fumes|toxins|toxic|pesticides|solvents|pollution|carbon-monoxide|hazards|hazardous|silica|irritants|fresh-water|freshwater|detergent|soap|repellent|well-water|tap-water -cat-scan
+      - bite|bitten -tongue|eat
+      - exposed|exposure|asbestos|chemicals|dust|fumes work|job|occupational|environmental
+      - swim|swam lake|river
+      - '~exposed|exposure|hiking|camping|woods|environment'
+    fr:
+      - animaux|animal|chat|chien|oiseaux|pigeons|bétail|rongeurs|insectes|moustiques
+      - moustiquaire|tique|amiante|moisissures|humidité|poussières|chimiques|pesticides
+      - solvants|pollution|monoxyde|plomb|silice|eau-douce|lessive|répulsif|produits-toxiques
+      - eau-du-robinet|irritants
+      - mordu|morsure|griffé|été-piqué|fait-piquer -langue
+      - exposé|exposition|amiante|chimiques|poussières @travail|fumées|toxiques|substances|produits
+      - baigné|baignade lac|rivière|eau
+      - logement humide|insalubre|moisissures
+      - '~exposé|exposition|piqûre|forêt|environnement|chauffage|ferme'
+
+- id: diet
+  label:
+    en: Diet
+    fr: Alimentation
+  default_reply:
+    en: Meals are varied, with nothing special or left out.
+    fr: L’alimentation est variée, sans régime particulier.
+  keywords:
+    en:
+      - diet|dietary|nutrition|vegetarian|vegan|caffeine|caffeinated|coffee|tea|soda|cola
+      - energy-drinks|fizzy-drinks|soft-drinks|sugary-drinks|eating-habits|junk-food|fast-food
+      - fibre|fiber|fruit|vegetables|salt|meat|dairy|gluten|chocolate|bananas|sweets
+      - drink coffee|tea|caffeine|soda|cola|caffeinated|juice|energy-drinks|soft-drinks
+      - eat|food|meals usually|typical|typically|healthy|healthily|balanced|kind|type|sort|a-lot-of|fatty|spicy|salty|processed|regular|how-many|normal-day -@worse|@pain
+      - what-do-you-eat|what-do-you-normally-eat
+      - '~food|eat|meals'
+    fr:
+      - alimentation|régime|nutrition|végétarien|végétalien|végan|caféine|café|thé|sodas|coca
+      - boissons-énergisantes|boissons-sucrées|boissons-gazeuses|habitudes-alimentaires
+      - fast-food|fibres|légumes|sel|viande|laitages|produits-laitiers|gluten|chocolat
+      - charcuterie|grignotez|sucreries|bananes|réglisse
+      - fruits -mer
+      - buvez café|thé|sodas|coca|jus|boissons-énergisantes|boissons-sucrées
+      - mangez|repas|nourriture équilibré|gras|salé|sucré|épicé|sainement|habituellement|général|varié|de-tout|type|par-jour|souvent|quoi -@aggrave|@douleur|après
+      - que-mangez-vous
+      - '~mangez|nourriture|alimentaire|nourrissez'
+
+- id: physical_activity
+  label:
+    en: Exercise and hobbies
+    fr: Activité physique
+  keywords:
+    en:
+      - exercise|sport|sporty|gym|work-out|workout|physical-activity|physically-active|fitness
+      - hobby|pastimes|leisure|sedentary|jog|yoga|athletic|for-fun|spare-time|free-time
+      - keep-fit|keep-active|stay-active|how-active|active-person|activity-level
+      - active-lifestyle|football|tennis|golf|soccer
+      - do-you-run|do-you-swim|do-you-cycle|go-running|go-for-walks|go-swimming|lift-weights
+      - are-you-active
+      - '~active|activities|swimming|running|interests'
+    fr:
+      - sport|sportif|activité-physique|activité-sportive|exercice|gym|gymnastique|musculation
+      - fitness|loisirs|hobby|hobbies|passe-temps|temps-libre|sédentaire|sédentarité|jogging
+      - footing|course-à-pied|natation|vélo|yoga|randonnée|foot|football|tennis|courez|nagez
+      - physiquement-actif|actif-physiquement|passions|jardinage
+      - marchez|bougez régulièrement|tous-les-jours|beaucoup|par-jour|souvent|assez
+      - faites-de-la-marche
+      - '~activités'

@@ -1,0 +1,104 @@
+import type { Keyword, KeywordIndex, Term } from './keywordIndex';
+import { appendValue, type Multimap } from './multimap';
+import type { Token } from './tokenize';
+
+const MAX_PHRASE_LENGTH = 6;
+const MAX_TOKENS_BETWEEN_TERMS = 6;
+
+/** A run of consecutive tokens; both indexes are inclusive. */
+interface Span {
+  start: number;
+  end: number;
+  clauseIndex: number;
+}
+
+export interface Match {
+  keyword: Keyword;
+  /** The indexes of the matched tokens in their segment, ascending. */
+  tokenIndexes: number[];
+  /** The number of tokens between the keyword's first term and its other terms. */
+  gapLength: number;
+  crossesClauses: boolean;
+}
+
+/** Lists where each phrase of `tokens`, and each word class, occurs. */
+export function locatePhrases(
+  tokens: readonly Token[],
+  classNamesByPhrase: Multimap<string>,
+): Multimap<Span> {
+  const spans: Multimap<Span> = new Map();
+  tokens.forEach(({ clauseIndex }, start) => {
+    let phrase = '';
+    tokens.slice(start, start + MAX_PHRASE_LENGTH).forEach(({ stem }, offset) => {
+      phrase = offset === 0 ? stem : `${phrase} ${stem}`;
+      const span = { start, end: start + offset, clauseIndex };
+      appendValue(spans, phrase, span);
+      classNamesByPhrase.get(phrase)?.forEach((className) => appendValue(spans, className, span));
+    });
+  });
+  return spans;
+}
+
+export function findMatches(spans: Multimap<Span>, index: KeywordIndex): Match[] {
+  const matches: Match[] = [];
+  spans.forEach((anchors, alternative) => {
+    index.keywordsByAlternative.get(alternative)?.forEach((keyword) => {
+      if (!isApplicable(keyword, spans)) return;
+      for (const anchor of anchors) {
+        const match = matchKeyword(keyword, anchor, spans);
+        if (match) matches.push(match);
+      }
+    });
+  });
+  return matches;
+}
+
+function isApplicable(keyword: Keyword, spans: Multimap<Span>): boolean {
+  const isPresent = (term: Term): boolean => term.some((alternative) => spans.has(alternative));
+  return (
+    keyword.terms.every(isPresent) &&
+    keyword.requiredContext.every(isPresent) &&
+    !keyword.excludedContext.some(isPresent)
+  );
+}
+
+/** Completes `anchor`, an occurrence of the first term, with the nearest one of each other term. */
+function matchKeyword(keyword: Keyword, anchor: Span, spans: Multimap<Span>): Match | null {
+  const matchedSpans = [anchor];
+  let gapLength = 0;
+  for (const term of keyword.terms.slice(1)) {
+    const [nearestSpan] = term
+      .flatMap((alternative) => spans.get(alternative) ?? [])
+      .filter((span) => canJoin(span, matchedSpans))
+      .sort((first, second) => measureGap(anchor, first) - measureGap(anchor, second));
+    if (!nearestSpan) return null;
+    matchedSpans.push(nearestSpan);
+    gapLength += measureGap(anchor, nearestSpan);
+  }
+  return {
+    keyword,
+    tokenIndexes: matchedSpans.flatMap(listTokenIndexes).sort((first, second) => first - second),
+    gapLength,
+    crossesClauses: matchedSpans.some((span) => span.clauseIndex !== anchor.clauseIndex),
+  };
+}
+
+function canJoin(span: Span, matchedSpans: readonly Span[]): boolean {
+  return (
+    matchedSpans.some((other) => measureGap(span, other) <= MAX_TOKENS_BETWEEN_TERMS) &&
+    matchedSpans.every((other) => {
+      // Adjacent words of two clauses are list items: "chest pain or leg swelling" is no leg pain.
+      const minGap = span.clauseIndex === other.clauseIndex ? 0 : 1;
+      return measureGap(span, other) >= minGap;
+    })
+  );
+}
+
+/** Returns the number of tokens between two spans, negative if they overlap. */
+function measureGap(first: Span, second: Span): number {
+  return Math.max(first.start - second.end, second.start - first.end) - 1;
+}
+
+function listTokenIndexes({ start, end }: Span): number[] {
+  return Array.from({ length: end - start + 1 }, (_, offset) => start + offset);
+}

@@ -1,0 +1,2 @@
+export { matchHistoryOptions, matchHistoryTopics } from './matchHistory';
+export { buildTopicIndex, indexNextSlice, type TopicIndex } from './topicIndex';

@@ -1,0 +1,74 @@
+export const englishWordClasses = {
+  pain: `pain painful ache achy achey hurt sore soreness discomfort tender tenderness uncomfortable
+    agony`,
+  symptom: `symptom it this cough fever temperature rash headache vomiting diarrhoea nausea
+    dizziness swelling bleeding lump itch stiffness numbness tingling weakness tightness pressure
+    sensation breathlessness`,
+  trouble: 'trouble problem issue difficulty',
+  illness: 'illness disease condition disorder diagnosis diagnoses ailment',
+  detail: `when-did how-long since-when where whereabouts start begin worse better describe scale
+    rate how-bad how-severe radiate spread feel-like what-kind what-type what-sort constant
+    come-and-go how-often before previous relieve ease help trigger aggravate sharp dull
+    for-the-pain for-the-headache out-of-ten out-of-10 affect sudden suddenly gradually taken tried
+    cause pain-go pain-move pain-travel`,
+  start: 'start begin come-on appear develop first-notice kick-in set-in',
+  worse: 'worse worsen aggravate exacerbate intensify hurt-more more-painful increase',
+  better: `better ease easier relieve relief help improve alleviate settle go-away lessen soothe
+    calm subside reduce`,
+  exertion: `exertion exert exercise effort activity physical-activity walk run climb stairs uphill
+    sport active`,
+  trigger: `exertion exert exercise effort activity physical-activity walk run climb stairs sport
+    move movement bend lean lift twist turn sit stand lie lying lay position posture breathe
+    deep-breath inspiration inhale cough sneeze strain eat food meal fatty-food spicy-food press
+    touch stress fatigue weight-bearing bumps`,
+  circumstance: 'eat meal food dinner lunch breakfast lift rest sleep work sex stress argument sit',
+  background: `smoke smoker cigarette tobacco vape quit drink alcohol drug cannabis marijuana
+    cocaine work job retired married marriage together relationship partner sex sexually intercourse
+    live take taking use medication medicine tablet pill inhaler been-on diabetes diabetic
+    hypertension blood-pressure cholesterol asthma copd diagnosed surgery operation hospital
+    hospitalised pregnant pregnancy born period cycle menstrual menopause contraception travel trip
+    abroad flight stay away exercise gym sport allergy allergic vaccine feed breastfeed nappy diaper
+    smear mammogram coffee`,
+  bodyPart: `head face jaw neck throat shoulder shoulder-blade arm hand finger chest back side flank
+    abdomen stomach belly tummy groin hip buttock leg thigh knee calf ankle foot toe eye ear temple
+    testicle`,
+  organ: `heart cardiac cardiovascular coronary vascular artery lung respiratory pulmonary chest
+    breathing skin eye joint bleeding clotting psychiatric eating seizure bowel`,
+  abdomen: `abdomen abdominal abdo stomach belly tummy gut pelvis pelvic epigastric navel
+    belly-button iliac-fossa quadrant suprapubic`,
+  leg: 'leg calf thigh shin lower-limb lower-extremity',
+  joint: 'joint knee hip shoulder elbow wrist knuckle big-toe thumb',
+  genitals: `genital genitalia vagina vaginal vulva penis penile testicle testicular testes scrotum
+    scrotal urethra urethral down-below down-there private-parts privates`,
+  swelling: 'swelling puffy puffiness oedema',
+  blood: 'blood bloody bleed bled bloodstained',
+  breath: `short-of-breath shortness-of-breath out-of-breath breathless breathlessness dyspnoea sob
+    winded puffed catch-your-breath get-your-breath gasp enough-air suffocate air-hunger`,
+  urine: 'urine urinate urination urinary pee wee piss pass-water micturition void',
+  stool: `stool poo poop faeces faecal bowel bowel-movement motions diarrhoea defecate defecation
+    number-two bm`,
+  vomit: 'vomit vomitus throw-up threw-up thrown-up puke emesis barf spew',
+  period: `period menstrual menstruation menstruate menses cycle menstrual-cycle menstrual-period
+    monthlies time-of-the-month`,
+  sti: `sti stis std hiv chlamydia gonorrhoea syphilis herpes genital-warts venereal
+    pelvic-inflammatory pid`,
+  medicine: 'medication medicine meds tablet pill prescription prescribed treatment capsule',
+  remedy: `paracetamol acetaminophen tylenol panadol calpol painkiller analgesic analgesia codeine
+    co-codamol tramadol morphine antacid gaviscon tums cream ointment lotion moisturiser emollient
+    antihistamine ice ice-pack heat-pack heating-pad hot-water-bottle physiotherapy physio
+    physical-therapy massage chiropractor acupuncture cough-syrup cough-medicine lozenge imodium
+    rehydration dioralyte triptan gtn nitroglycerin`,
+  nsaid: `nsaid anti-inflammatory antiinflammatory ibuprofen advil motrin nurofen naproxen aleve
+    diclofenac voltaren aspirin`,
+  allergy: 'allergy allergic allergen',
+  vaccine: 'vaccine vaccination vaccinated immunisation immunised jab booster vax',
+  doctor: `doctor gp specialist cardiologist neurologist gynaecologist paediatrician dermatologist
+    surgeon pharmacist nurse midwife provider professional clinic urgent-care emergency-room`,
+  relative: `family relative father mother dad mum mom parent brother sister sibling grandparent
+    grandmother grandfather grandma grandpa granny aunt uncle cousin maternal paternal`,
+  partner: 'partner husband wife spouse boyfriend girlfriend fiance',
+  household: `live support help nearby look-after here-with come-with call contact told know-you
+    visit`,
+  travel: `travel traveller travelling travelled trip abroad overseas holiday vacation flight flown
+    flew plane aeroplane airplane journey tropical tropics cruise`,
+};
