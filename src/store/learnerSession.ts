@@ -14,6 +14,8 @@ import { startLiveUpdates } from '../services/sync/liveUpdates';
 import type { LiveTopic } from '../services/sync/liveUpdates';
 import { createCaseDetailStore } from './caseDetailStore';
 import type { CaseDetailState } from './caseDetailStore';
+import { createCaseDraftStore } from './caseDraftStore';
+import type { CaseDraftState } from './caseDraftStore';
 import { createContentListStore } from './contentListStore';
 import type { ContentListState } from './contentListStore';
 import { openEntitlementStore } from './entitlementStore';
@@ -34,6 +36,7 @@ export interface LearnerSession {
   entitlementStore: StoreApi<EntitlementState>;
   contentListStore: StoreApi<ContentListState>;
   caseDetailStore: StoreApi<CaseDetailState>;
+  caseDraftStore: StoreApi<CaseDraftState>;
   offlineDownloadStore: StoreApi<OfflineDownloadState>;
   loadImage: ContentLoader['loadImage'];
   requestFullSync: () => void;
@@ -121,6 +124,7 @@ export async function openLearnerSession(options: LearnerSessionOptions): Promis
   return {
     ...syncedStores,
     connectivityStore,
+    caseDraftStore: createCaseDraftStore(),
     offlineDownloadStore: createOfflineDownloadStore(contentLoader, contentRepository),
     loadImage: contentLoader.loadImage,
     requestFullSync,

@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { ContentRepository } from '../db/contentRepository';
-import { getLoadFailure } from '../domain/apiError';
+import { getLoadFailure, hasErrorCode } from '../domain/apiError';
 import type { LoadFailure } from '../domain/apiError';
 import { CONTENT_KINDS } from '../domain/content';
 import type { CaseQuery } from '../domain/content';
@@ -25,8 +25,13 @@ export function createOfflineDownloadStore(
   repository: ContentRepository,
 ): StoreApi<OfflineDownloadState> {
   async function downloadCaseWithImages(query: CaseQuery): Promise<void> {
-    const fetched = await loader.downloadCase(query);
-    if (!fetched.locked) await loader.downloadMissingImages(fetched);
+    try {
+      const fetched = await loader.downloadCase(query);
+      if (!fetched.locked) await loader.downloadMissingImages(fetched);
+    } catch (error) {
+      // An attempt outlives its case, and a deleted case must not stop the other downloads.
+      if (!hasErrorCode(error, 'not_found')) throw error;
+    }
   }
 
   async function listDownloads(
