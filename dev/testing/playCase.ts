@@ -49,7 +49,7 @@ function getCommands(clinicalCase: CaseDetail, node: CaseNode, plan: PlayPlan): 
         .map(({ id }) => id);
       const diagnosisIds = plan.differentials ?? plausibleIds;
       return [
-        { type: 'setDifferentials', diagnosisIds },
+        ...diagnosisIds.map((diagnosisId) => ({ type: 'addDifferential' as const, diagnosisId })),
         { type: 'setFinalDiagnosis', diagnosisId: plan.finalDiagnosis ?? diagnosisIds[0]! },
       ];
     }

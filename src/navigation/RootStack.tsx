@@ -2,6 +2,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { useAccount } from '../hooks/useAccount';
+import { CaseDebriefScreen } from '../screens/CaseDebriefScreen';
+import { CasePlayerScreen } from '../screens/CasePlayerScreen';
 import { ForgotPasswordScreen } from '../screens/ForgotPasswordScreen';
 import { ResetPasswordScreen } from '../screens/ResetPasswordScreen';
 import { SheetDetailScreen } from '../screens/SheetDetailScreen';
@@ -20,6 +22,12 @@ export function RootStack(): ReactElement {
       {user ? (
         <Stack.Group>
           <Stack.Screen name="Tabs" component={MainTabs} />
+          <Stack.Screen
+            name="CasePlayer"
+            component={CasePlayerScreen}
+            getId={({ params }) => params.caseId}
+          />
+          <Stack.Screen name="CaseDebrief" component={CaseDebriefScreen} />
           <Stack.Screen name="SheetDetail" component={SheetDetailScreen} />
         </Stack.Group>
       ) : (

@@ -17,8 +17,8 @@ export type AttemptCommand =
   | { type: 'chooseOptions'; optionIds: string[] }
   | { type: 'endNode'; nodeId: string }
   | { type: 'setHypothesis'; step: Hypothesis['step']; diagnosisId: string | null }
-  | { type: 'setDifferentials'; diagnosisIds: string[] }
-  | { type: 'setFinalDiagnosis'; diagnosisId: string }
+  | { type: 'addDifferential' | 'removeDifferential' | 'setFinalDiagnosis'; diagnosisId: string }
+  | { type: 'moveDifferential'; diagnosisId: string; index: number }
   | { type: 'setConfidence'; confidence: Confidence | null };
 
 interface CommandContext {
@@ -161,6 +161,17 @@ function updateDiagnosis(
   return { ...updatedAttempt, finalDiagnosisId: rankedFinalId ?? null };
 }
 
+/** Puts `diagnosisId` at `index` of the differentials, or removes it when `index` is null. */
+function rankDifferential(
+  context: CommandContext,
+  diagnosisId: string,
+  index: number | null,
+): CaseAttempt {
+  const differentials = context.attempt.differentials.filter((id) => id !== diagnosisId);
+  if (index !== null) differentials.splice(index, 0, diagnosisId);
+  return updateDiagnosis(context, { differentials });
+}
+
 /** Returns the next attempt, or `attempt` itself when the rules do not allow `command` now. */
 export function applyCommand(
   clinicalCase: CaseDetail,
@@ -181,8 +192,12 @@ export function applyCommand(
       return endNode(context, command.nodeId);
     case 'setHypothesis':
       return setHypothesis(context, command.step, command.diagnosisId);
-    case 'setDifferentials':
-      return updateDiagnosis(context, { differentials: [...new Set(command.diagnosisIds)] });
+    case 'addDifferential':
+      return rankDifferential(context, command.diagnosisId, attempt.differentials.length);
+    case 'moveDifferential':
+      return rankDifferential(context, command.diagnosisId, command.index);
+    case 'removeDifferential':
+      return rankDifferential(context, command.diagnosisId, null);
     case 'setFinalDiagnosis':
       return updateDiagnosis(context, { finalDiagnosisId: command.diagnosisId });
     case 'setConfidence':

@@ -17,6 +17,10 @@ export interface ChoiceGroup {
   choices: ReviewedChoice[];
 }
 
+export function isMistake({ verdict }: ReviewedChoice): boolean {
+  return verdict !== 'appropriate' && verdict !== 'alternative';
+}
+
 function judgeChosenOption({ isHarmful, isUseful, isKey }: CaseOption): Verdict {
   if (isHarmful) return 'harmful';
   return isUseful || isKey ? 'appropriate' : 'unnecessary';

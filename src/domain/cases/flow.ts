@@ -54,6 +54,10 @@ export function getManagementOptions(clinicalCase: CaseDetail): {
   };
 }
 
+export function findChosenDisposition(state: AttemptState): CaseOption | undefined {
+  return filterChosen(getManagementOptions(state.clinicalCase).dispositions, state.chosenIds)[0];
+}
+
 /** The chosen option with the highest `priority` decides; a tie goes to the first authored. */
 function findTriggeredEventId(node: CaseNode, chosenIds: ReadonlySet<string>): string | null {
   const triggers = filterChosen(node.options, chosenIds).filter(({ nextNodeId }) => nextNodeId);

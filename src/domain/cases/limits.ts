@@ -14,10 +14,10 @@ export function getQuestionLimit(clinicalCase: CaseDetail): number {
   return MAX_ACTION_COUNT - clinicalCase.nodes.length * RESERVED_ACTIONS_PER_NODE - roundCount;
 }
 
-/** Removes what the server refuses: excess length, control characters and lone surrogates. */
+/** Returns `text` as one trimmed line of at most `MAX_QUESTION_LENGTH` characters. */
 export function sanitizeQuestion(text: string): string {
   return text
     .slice(0, MAX_QUESTION_LENGTH)
-    .replace(/[\p{Cc}\p{Cs}]+/gu, ' ')
+    .replace(/\p{Cc}+/gu, ' ')
     .trim();
 }

@@ -1,7 +1,7 @@
 import type { CaseOption, DiagnosisOption } from '../../schemas/api';
 import { findWrongDiagnosis, getDiscriminatingFindings, getFindings } from './evidence';
 import type { Finding } from './evidence';
-import { filterChosen, getManagementOptions, getNode } from './flow';
+import { filterChosen, findChosenDisposition, getManagementOptions, getNode } from './flow';
 import type { AttemptState } from './flow';
 import { getInvestigationCost } from './scoring';
 
@@ -22,10 +22,6 @@ export function getHarmfulActions({ clinicalCase, chosenIds }: AttemptState): Ca
   return clinicalCase.nodes
     .flatMap(({ options }) => filterChosen(options, chosenIds))
     .filter(({ isHarmful, disposition }) => isHarmful && disposition === null);
-}
-
-export function findChosenDisposition(state: AttemptState): CaseOption | undefined {
-  return filterChosen(getManagementOptions(state.clinicalCase).dispositions, state.chosenIds)[0];
 }
 
 export function getMissedKeyItems({ clinicalCase, chosenIds }: AttemptState): CaseOption[] {

@@ -1,8 +1,8 @@
 import type { CaseOption, DiagnosisOption } from '../../schemas/api';
 import { findWrongDiagnosis, getHypothesisPath } from './evidence';
-import { filterChosen, getNode } from './flow';
+import { filterChosen, findChosenDisposition, getNode } from './flow';
 import type { AttemptState } from './flow';
-import { findChosenDisposition, getMissedKeyItems } from './remarks';
+import { getMissedKeyItems } from './remarks';
 import { getInvestigationCost } from './scoring';
 
 const MAX_STRENGTH_COUNT = 3;

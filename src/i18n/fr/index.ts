@@ -3,7 +3,9 @@ import type { Translation } from '../translation';
 import { account } from './account';
 import { caseLibrary } from './caseLibrary';
 import { common } from './common';
+import { debrief } from './debrief';
 import { errors } from './errors';
+import { player } from './player';
 import { settings } from './settings';
 import { sheets } from './sheets';
 
@@ -11,7 +13,9 @@ export const fr: Translation<typeof en> = {
   account,
   caseLibrary,
   common,
+  debrief,
   errors,
+  player,
   settings,
   sheets,
 };

@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { findDiagnosis } from '../../domain/cases/evidence';
+import { filterChosen, getNode, type AttemptState, type MainStep } from '../../domain/cases/flow';
+import { sortByLabel } from '../../domain/cases/optionOrder';
+import type { CaseOption } from '../../schemas/api';
+import { AppText } from '../AppText';
+import { Notice } from '../Notice';
+import { Section } from '../Section';
+import { describePatient } from './describePatient';
+import { FindingCard } from './FindingCard';
+import { VitalSignsCard } from './VitalSignsCard';
+
+interface Props {
+  state: AttemptState;
+}
+
+/** All that the learner has found so far. */
+export function PatientRecord({ state }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { clinicalCase, attempt, chosenIds, events } = state;
+  const finalDiagnosis = findDiagnosis(clinicalCase, attempt.finalDiagnosisId);
+
+  function getChosenOptions(step: MainStep): CaseOption[] {
+    const chosenOptions = filterChosen(getNode(clinicalCase, step).options, chosenIds);
+    return sortByLabel(chosenOptions, clinicalCase.language);
+  }
+
+  return (
+    <>
+      <Section title={t('player.record.onArrival')}>
+        <RecordEntry label={describePatient(clinicalCase)} text={clinicalCase.summary} />
+        <VitalSignsCard clinicalCase={clinicalCase} />
+      </Section>
+      {chosenIds.size === 0 && <Notice tone="info" message={t('player.record.empty')} />}
+      <Section title={t('player.steps.history')}>
+        {getChosenOptions('history').map(({ id, label, reply }) => (
+          <RecordEntry key={id} label={label} text={reply} />
+        ))}
+      </Section>
+      {(['exam', 'investigation'] as const).map((step) => (
+        <Section key={step} title={t(`player.steps.${step}`)}>
+          {getChosenOptions(step).map((option) => (
+            <FindingCard key={option.id} clinicalCase={clinicalCase} option={option} />
+          ))}
+        </Section>
+      ))}
+      <Section title={t('player.record.events')}>
+        {events.flatMap((event) => [
+          <RecordEntry key={`event/${event.id}`} label={event.title} text={event.prompt} />,
+          ...filterChosen(event.options, chosenIds).map((decision) => (
+            <RecordEntry key={decision.id} label={decision.label} text={decision.reply} />
+          )),
+        ])}
+      </Section>
+      <Section title={t('player.steps.diagnosis')}>
+        {finalDiagnosis && <AppText variant="bodyStrong">{finalDiagnosis.label}</AppText>}
+      </Section>
+    </>
+  );
+}
+
+function RecordEntry({ label, text }: { label: string; text: string }): ReactElement {
+  return (
+    <View accessible>
+      <AppText variant="bodyStrong">{label}</AppText>
+      <AppText color="textSecondary">{text}</AppText>
+    </View>
+  );
+}

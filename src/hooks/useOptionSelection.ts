@@ -1,0 +1,41 @@
+import { filterChosen } from '../domain/cases/flow';
+import type { CaseOption } from '../schemas/api';
+import { useCaseDraftActions, useCaseDraftField } from './useCaseDraft';
+import type { CasePlayer } from './useCasePlayer';
+
+export interface OptionSelection {
+  options: CaseOption[];
+  isSingle: boolean;
+  selectedIds: string[];
+  toggleOption: (optionId: string) => void;
+  confirmSelection: () => void;
+}
+
+/** The unconfirmed selection among `options`. */
+export function useOptionSelection(
+  { clinicalCase, runCommand }: CasePlayer,
+  options: CaseOption[],
+  { isSingle } = { isSingle: false },
+): OptionSelection {
+  const { updateDraft } = useCaseDraftActions(clinicalCase.id);
+  const draftIds = useCaseDraftField(clinicalCase.id, 'selectedIds');
+  // Another device may have advanced the attempt since the draft was written.
+  const selectedIds = filterChosen(options, new Set(draftIds)).map(({ id }) => id);
+
+  function getToggledIds(optionId: string): string[] {
+    if (isSingle) return [optionId];
+    if (selectedIds.includes(optionId)) return selectedIds.filter((id) => id !== optionId);
+    return [...selectedIds, optionId];
+  }
+
+  return {
+    options,
+    isSingle,
+    selectedIds,
+    toggleOption: (optionId) => updateDraft({ selectedIds: getToggledIds(optionId) }),
+    confirmSelection() {
+      runCommand({ type: 'chooseOptions', optionIds: selectedIds });
+      updateDraft({ selectedIds: [] });
+    },
+  };
+}

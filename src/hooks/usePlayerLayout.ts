@@ -1,0 +1,18 @@
+import { useWindowDimensions } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+const MIN_REGULAR_HEIGHT = 700;
+
+interface PlayerLayout {
+  /** The window is short for its font size, so the vital signs scroll with the chat. */
+  isShort: boolean;
+  /** The keyboard is open in a short window, so only the content and its input remain. */
+  isMinimal: boolean;
+}
+
+export function usePlayerLayout(): PlayerLayout {
+  const { height, fontScale } = useWindowDimensions();
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
+  const isShort = height / fontScale < MIN_REGULAR_HEIGHT;
+  return { isShort, isMinimal: isShort && isKeyboardVisible };
+}
