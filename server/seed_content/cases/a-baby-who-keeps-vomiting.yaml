@@ -247,6 +247,11 @@ history:
       reply:
         en: She can’t tell me, but she isn’t holding her head.
         fr: Elle ne peut pas me le dire, mais elle ne se tient pas la tête.
+    - id: dizziness
+      topic: dizziness
+      reply:
+        en: She can’t tell me, but she sits as steadily as ever.
+        fr: Elle ne peut pas me le dire, mais elle tient assise aussi bien que d’habitude.
     - id: speech-difficulty
       topic: speech_difficulty
       reply:
@@ -296,6 +301,14 @@ history:
         fr: C’est la diarrhée aqueuse franche qui permet de parler de gastro-entérite. Des vomissements isolés imposeraient une recherche bien plus large.
     - id: blood-in-stool
       topic: blood_in_stool
+      keywords:
+        en:
+          - blood in nappy
+          - blood in diaper
+          - redcurrant jelly
+        fr:
+          - sang dans la couche
+          - gelée de groseille
       reply:
         en: I’ve checked every nappy, and there’s been no blood or slime.
         fr: "J’ai regardé chaque couche : il n’y a ni sang ni glaires."
@@ -313,6 +326,11 @@ history:
       reply:
         en: Her wee is a little darker, but it doesn’t smell and she doesn’t cry when she goes.
         fr: Son pipi est un peu plus foncé, mais il ne sent pas mauvais et elle ne pleure pas en le faisant.
+    - id: incontinence
+      topic: incontinence
+      reply:
+        en: She’s still in nappies.
+        fr: Elle porte encore des couches.
     - id: screening-history
       topic: screening_history
       reply:
@@ -325,6 +343,12 @@ history:
         fr: Elle est née à terme, à 3,3 kilos, sans aucun souci.
     - id: child-feeding
       topic: child_feeding
+      keywords:
+        en:
+          - drinking
+        fr:
+          - boit
+          - boire
       reply:
         en: She’s on the same formula as always. She’s keen to drink, and keeps down a bit over half of what she usually has.
         fr: Elle a le même lait que d’habitude. Elle boit volontiers, et garde un peu plus de la moitié de ses quantités habituelles.
@@ -360,6 +384,11 @@ history:
       reply:
         en: She’s a little grumpy, but we still get smiles.
         fr: Elle est un peu grognon, mais on a encore droit à des sourires.
+    - id: anhedonia
+      topic: anhedonia
+      reply:
+        en: She’s still interested in her toys.
+        fr: Elle s’intéresse toujours à ses jouets.
     - id: abuse-safety
       topic: abuse_safety
       reply:

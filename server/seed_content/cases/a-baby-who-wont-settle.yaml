@@ -275,6 +275,11 @@ history:
       reply:
         en: He’s a bit floppy after the fits, but he moves both arms and both legs.
         fr: Il est un peu mou après les crises, mais il bouge bien les bras et les jambes.
+    - id: dizziness
+      topic: dizziness
+      reply:
+        en: I couldn’t say. He’s too little to tell me.
+        fr: Je ne saurais pas dire, il est trop petit pour l’exprimer.
     - id: speech-difficulty
       topic: speech_difficulty
       reply:
@@ -329,6 +334,14 @@ history:
         fr: Une selle molle unique correspond à la vidange de l’intestin d’aval, pas à une diarrhée. Sans diarrhée, on ne parle pas de gastro-entérite.
     - id: blood-in-stool
       topic: blood_in_stool
+      keywords:
+        en:
+          - blood in nappy
+          - blood in diaper
+          - redcurrant jelly
+        fr:
+          - sang dans la couche
+          - gelée de groseille
       reply:
         en: I didn’t see any blood this morning. I haven’t looked in his nappy for a couple of hours.
         fr: Je n’ai pas vu de sang ce matin. Je n’ai pas regardé sa couche depuis deux bonnes heures.
@@ -346,6 +359,11 @@ history:
       reply:
         en: He’s weeing a bit less today. It doesn’t smell odd.
         fr: Il fait un peu moins pipi aujourd’hui. Il n’y a pas d’odeur particulière.
+    - id: incontinence
+      topic: incontinence
+      reply:
+        en: He’s still in nappies.
+        fr: Il porte encore des couches.
     - id: screening-history
       topic: screening_history
       reply:
@@ -358,6 +376,12 @@ history:
         fr: Il est né à terme, à 3,5 kilos. Tout s’est bien passé.
     - id: child-feeding
       topic: child_feeding
+      keywords:
+        en:
+          - drinking
+        fr:
+          - boit
+          - boire
       reply:
         en: He turns his head away from the bottle. He’s taken nothing since seven this morning.
         fr: Il détourne la tête devant le biberon. Il n’a rien pris depuis sept heures ce matin.
@@ -397,6 +421,11 @@ history:
       reply:
         en: He’s normally such a happy baby. I haven’t had a smile since lunchtime.
         fr: C’est un bébé très gai d’habitude. Je n’ai pas eu un sourire depuis midi.
+    - id: anhedonia
+      topic: anhedonia
+      reply:
+        en: He won’t even look at his toys this afternoon.
+        fr: Cet après-midi, il ne regarde même plus ses jouets.
     - id: abuse-safety
       topic: abuse_safety
       reply:

@@ -48,7 +48,6 @@ history:
     - palpable_masses
     - chest_pain
     - dyspnea
-    - orthopnea
     - cough
     - sputum
     - hemoptysis
@@ -262,6 +261,11 @@ history:
       reply:
         en: I don’t bruise easily or get nosebleeds. There’s only that bit of spotting down below.
         fr: Je ne fais pas de bleus et je ne saigne pas du nez. Il y a juste ces petites pertes de sang.
+    - id: orthopnea
+      topic: orthopnea
+      reply:
+        en: I can breathe lying flat, but it makes my shoulder hurt more.
+        fr: Allongée, je respire bien, mais j’ai plus mal à l’épaule.
     - id: palpitations
       topic: palpitations
       reply:
@@ -342,6 +346,14 @@ history:
         fr: D’habitude, je suis réglée tous les 28 jours. Ça dure cinq jours, avec des crampes le premier.
     - id: vaginal-bleeding
       topic: vaginal_bleeding
+      keywords:
+        en:
+          - bleeding
+          - losing blood
+        fr:
+          - saignement
+          - saignez
+          - perdez du sang
       reply:
         en: I’ve had a little dark brown blood for four days. A panty liner is enough.
         fr: Je perds un peu de sang marron foncé depuis quatre jours. Un protège-slip suffit.

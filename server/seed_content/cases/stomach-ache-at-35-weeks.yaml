@@ -42,7 +42,6 @@ history:
     - sweats
     - palpable_masses
     - chest_pain
-    - orthopnea
     - cough
     - sputum
     - hemoptysis
@@ -65,12 +64,10 @@ history:
     - bowel_habit
     - blood_in_stool
     - dysphagia
-    - bloating
     - jaundice
     - hematuria
     - incontinence
     - back_pain
-    - joint_symptoms
     - muscle_aches
     - screening_history
     - breast_symptoms
@@ -168,6 +165,13 @@ history:
         fr: C’est au creux de l’estomac et sous les côtes à droite.
     - id: pain-character
       topic: pain_character
+      keywords:
+        en:
+          - tight band
+          - band-like pain
+        fr:
+          - douleur en barre
+          - barre épigastrique
       reply:
         en: It’s like a tight bar pressing across, under my ribs. It doesn’t burn like my usual heartburn.
         fr: C’est comme une barre qui serre, en travers, sous les côtes. Ça ne brûle pas comme mes remontées habituelles.
@@ -265,6 +269,11 @@ history:
       reply:
         en: I get puffed on the stairs with this bump, but no more than last week.
         fr: Je m’essouffle dans les escaliers avec ce ventre, mais pas plus que la semaine dernière.
+    - id: orthopnea
+      topic: orthopnea
+      reply:
+        en: I sleep on my side with one pillow, and I don’t wake up short of breath.
+        fr: Je dors sur le côté avec un seul oreiller, et je ne me réveille pas essoufflée.
     - id: wheeze
       topic: wheeze
       reply:
@@ -338,6 +347,11 @@ history:
       reply:
         en: I get acid coming up most evenings, and a sachet normally settles it. This is different.
         fr: J’ai des remontées acides presque tous les soirs, et un sachet suffit d’habitude. Là, c’est différent.
+    - id: bloating
+      topic: bloating
+      reply:
+        en: Apart from the bump, I don’t feel bloated.
+        fr: À part mon gros ventre, je ne me sens pas ballonnée.
     - id: recent-meals
       topic: recent_meals
       reply:
@@ -362,6 +376,11 @@ history:
       reply:
         en: I haven’t lost any fluid or had any unusual discharge.
         fr: Je n’ai pas perdu de liquide, et je n’ai pas de pertes inhabituelles.
+    - id: joint-symptoms
+      topic: joint_symptoms
+      reply:
+        en: My fingers and ankles are puffy, but the joints don’t hurt.
+        fr: J’ai les doigts et les chevilles gonflés, mais pas mal aux articulations.
     - id: last-menstrual-period
       topic: last_menstrual_period
       reply:
@@ -374,6 +393,14 @@ history:
         fr: Mes cycles étaient réguliers avant la grossesse.
     - id: vaginal-bleeding
       topic: vaginal_bleeding
+      keywords:
+        en:
+          - bleeding
+          - losing blood
+        fr:
+          - saignement
+          - saignez
+          - perdez du sang
       reply:
         en: I haven’t lost a drop of blood down below.
         fr: Je n’ai pas eu la moindre perte de sang.
@@ -394,14 +421,22 @@ history:
           - baby movements
           - fetal movements
           - foetal movements
-          - kicking
+          - feel baby
+          - felt baby
+          - felt baby moving
+          - felt baby kicking
+          - feel baby moving
+          - feel baby kicking
+          - baby kicking
           - kicks
-          - how is the baby
+          - how-is-the-baby
         fr:
           - bébé bouge
           - bébé bouger
           - bouger le bébé
           - sentez le bébé
+          - sentez le bébé bouger
+          - bouge bien
           - mouvements du bébé
           - mouvements fœtaux
           - mouvements actifs
