@@ -104,12 +104,8 @@ def _draw_leads(
 
 def _draw_footer(canvas: ImageDraw.ImageDraw) -> None:
     y = PAPER_HEIGHT_MM - 3
-    _draw_text(
-        canvas, (3, y), f"{MM_PER_SECOND} mm/s · {MM_PER_MILLIVOLT} mm/mV", anchor="ls"
-    )
-    _draw_text(
-        canvas, (PAPER_WIDTH_MM - 3, y), "Simulated tracing · Tracé simulé", anchor="rs"
-    )
+    _draw_text(canvas, (3, y), f"{MM_PER_SECOND} mm/s · {MM_PER_MILLIVOLT} mm/mV", anchor="ls")
+    _draw_text(canvas, (PAPER_WIDTH_MM - 3, y), "Simulated tracing · Tracé simulé", anchor="rs")
 
 
 def _draw_line(canvas: ImageDraw.ImageDraw, points: list[Point]) -> None:
@@ -117,13 +113,9 @@ def _draw_line(canvas: ImageDraw.ImageDraw, points: list[Point]) -> None:
     canvas.line(pixels, fill=INK_COLOR, width=TRACE_WIDTH_PIXELS, joint="curve")
 
 
-def _draw_text(
-    canvas: ImageDraw.ImageDraw, point: Point, text: str, anchor: str
-) -> None:
+def _draw_text(canvas: ImageDraw.ImageDraw, point: Point, text: str, anchor: str) -> None:
     font = ImageFont.truetype(FONT_FILE, FONT_SIZE_MM * CANVAS_PIXELS_PER_MM)
-    canvas.text(
-        _convert_to_pixels(point), text, fill=INK_COLOR, font=font, anchor=anchor
-    )
+    canvas.text(_convert_to_pixels(point), text, fill=INK_COLOR, font=font, anchor=anchor)
 
 
 def _convert_to_pixels(point: Point) -> Point:

@@ -57,9 +57,7 @@ def compute_voltage(tracing: Tracing, lead: str, time: float) -> float:
     if lead in DERIVED_LEAD_WEIGHTS:
         return sum(
             weight * compute_voltage(tracing, source_lead, time)
-            for source_lead, weight in zip(
-                ("I", "II"), DERIVED_LEAD_WEIGHTS[lead], strict=True
-            )
+            for source_lead, weight in zip(("I", "II"), DERIVED_LEAD_WEIGHTS[lead], strict=True)
         )
     amplitudes = tracing.leads[lead]
     return amplitudes.fibrillation * _compute_fibrillation(time) + sum(
@@ -76,9 +74,7 @@ def _compute_beat(tracing: Tracing, amplitudes: Amplitudes, time: float) -> floa
     p_peak, p_end = p_start + 0.05, p_start + 0.1
     t_peak = qt - 0.42 * tracing.t_duration
     pr_segment = _compute_ramp(time, p_peak, p_end) - _compute_ramp(time, 0, qrs / 2)
-    st_segment = _compute_ramp(time, qrs / 2, 0.85 * qrs) - _compute_ramp(
-        time, t_peak, qt
-    )
+    st_segment = _compute_ramp(time, qrs / 2, 0.85 * qrs) - _compute_ramp(time, t_peak, qt)
     return (
         amplitudes.p * _compute_wave(time, p_start, p_peak, p_end)
         + amplitudes.pr * pr_segment
