@@ -4,15 +4,13 @@ from datetime import timedelta
 from pathlib import Path
 
 import django_stubs_ext
-import environ
 from django.core.exceptions import ImproperlyConfigured
 
+from config.admin_theme import ADMIN_THEME
+
+from config.environment import BASE_DIR, env
+
 django_stubs_ext.monkeypatch()
-
-BASE_DIR = Path(__file__).resolve().parent.parent
-
-env = environ.Env()
-env.read_env(BASE_DIR / ".env")
 
 REQUIRED_VARIABLES = ["SECRET_KEY", "DATABASE_URL", "PUBLIC_URL", "EMAIL_URL", "DEFAULT_FROM_EMAIL"]
 if missing_variables := [name for name in REQUIRED_VARIABLES if not env.str(name, default="")]:
@@ -35,9 +33,6 @@ ROOT_URLCONF = "config.urls"
 
 INSTALLED_APPS = [
     "unfold",
-    "unfold.contrib.filters",
-    "unfold.contrib.forms",
-    "unfold.contrib.import_export",
     "django.contrib.admin",
     "django.contrib.auth",
     "django.contrib.contenttypes",
@@ -47,7 +42,6 @@ INSTALLED_APPS = [
     "django.contrib.staticfiles",
     "django_celery_results",
     "drf_spectacular",
-    "import_export",
     "rest_framework",
     "common",
     "accounts",
@@ -61,7 +55,6 @@ MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
     "whitenoise.middleware.WhiteNoiseMiddleware",
     "django.contrib.sessions.middleware.SessionMiddleware",
-    "django.middleware.locale.LocaleMiddleware",
     "django.middleware.common.CommonMiddleware",
     "django.middleware.csrf.CsrfViewMiddleware",
     "django.contrib.auth.middleware.AuthenticationMiddleware",
@@ -127,7 +120,6 @@ DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL")
 # Languages
 
 LANGUAGE_CODE = "en"
-LANGUAGES = [("en", "English"), ("fr", "Français")]
 TIME_ZONE = "UTC"
 
 # API
@@ -186,6 +178,10 @@ LOGGING = {
     # The access log already lists 4xx responses.
     "loggers": {"django.request": {"level": "ERROR"}},
 }
+
+# Admin
+
+UNFOLD = ADMIN_THEME
 
 # Background jobs
 

@@ -9,6 +9,7 @@ urlpatterns = [
     path("", include("billing.urls")),
     path("", include("progress.urls")),
     path("", include("content.urls")),
+    path("admin/", include("content.admin.urls")),
     path("admin/", admin.site.urls),
 ]
 

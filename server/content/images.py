@@ -10,7 +10,7 @@ from PIL import Image, ImageOps
 
 from content.models import CaseImage
 
-MAX_UPLOAD_BYTES = 5 * 1024 * 1024
+MAX_UPLOAD_MEGABYTES = 5
 MAX_UPLOAD_PIXELS = 50_000_000
 MAX_STORED_BYTES = 300_000
 MAX_SIDE_PIXELS = 2400
@@ -62,8 +62,8 @@ def store_image(encoded: EncodedImage) -> CaseImage:
 
 def _decode_image(file: "File[bytes]") -> Image.Image:
     """Return the upright pixels of `file` on a white background, in an image with no metadata."""
-    if file.size > MAX_UPLOAD_BYTES:
-        raise ValidationError(f"The image is larger than {MAX_UPLOAD_BYTES // 1024**2} MB.")
+    if file.size > MAX_UPLOAD_MEGABYTES * 1024**2:
+        raise ValidationError(f"The image is larger than {MAX_UPLOAD_MEGABYTES} MB.")
     pixel_limit_message = f"The image has more than {MAX_UPLOAD_PIXELS // 10**6} megapixels."
     try:
         with Image.open(file, formats=UPLOAD_FORMATS) as source:

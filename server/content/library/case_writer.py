@@ -8,7 +8,7 @@ from content.library.references import References
 from content.models import MAIN_STEPS, Case, CaseNode, CaseOption, Diagnosis, Evidence
 from content.models.base import CasePart
 from content.publication.snapshots import DEFAULT_OPTION_PREFIX
-from content.services.drafts import set_related_sheets
+from content.services.drafts import save_case, set_related_sheets
 
 Values = dict[str, Any]
 PartT = TypeVar("PartT", bound=CasePart)
@@ -55,11 +55,8 @@ class CaseWriter:
 
     def _save_case(self, values: Values) -> Case:
         case = Case(id=self.references.ids[CASES][self.document.slug], **values)
-        if stored_case := Case.objects.select_for_update().filter(pk=case.pk).first():
-            stored_case.nodes.all().delete()
-            case.published = stored_case.published
-            case.latest_version_id = stored_case.latest_version_id
-        case.save(force_update=stored_case is not None)
+        save_case(case)
+        case.nodes.all().delete()
         self.record_paths.append((case, ""))
         return case
 

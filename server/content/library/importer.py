@@ -26,13 +26,12 @@ from content.models import Case, ChoiceItem, Publishable
 from content.publication.case_checks import find_case_problems
 from content.publication.drafts import load_case_draft
 from content.publication.item_checks import find_item_problems
+from content.services.drafts import create_case_steps
 from content.services.items import save_items
 from content.services.versions import publish_case
 
 KEYS_BY_MODEL_FIELD = {
     "correct_indexes": "options",
-    "options_en": "options",
-    "options_fr": "options",
     "diagnoses": "options",
     "default_topics": "history.default_topics",
     "nodes": "steps",
@@ -53,9 +52,11 @@ def import_library(
     # Files cannot be rolled back, so they are written once every check has passed.
     for image in library_import.references.images.values():
         store_image(image)
-    if publish:
-        for case in library_import.cases:
+    for case in library_import.cases:
+        if publish:
             publish_case(case.pk)
+        else:
+            create_case_steps(case)
     return counts
 
 
@@ -69,6 +70,8 @@ def check_library(paths: Iterable[Path]) -> int:
 
 
 def get_yaml_key(model_field: str) -> str:
+    if model_field.startswith("option_"):
+        return "options"
     default_key = re.sub(r"_(en|fr)$", r".\1", model_field).removeprefix("is_")
     return KEYS_BY_MODEL_FIELD.get(model_field, default_key)
 

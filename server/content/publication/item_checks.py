@@ -6,6 +6,7 @@ from functools import partial
 from content.languages import LANGUAGES, choose_language, get_translated_names, get_translation
 from content.models import ChoiceItem, HistoryTopic, Publishable, Sheet, Vignette
 from content.models.items import MAX_VIGNETTE_LENGTH, OPTION_LETTERS
+from content.option_fields import get_option_field
 from content.publication.problems import (
     Problem,
     describe_missing_text,
@@ -43,22 +44,19 @@ def find_missing_item_text(item: Publishable, language: str) -> Iterator[Problem
         for index, letter in enumerate(OPTION_LETTERS[: _count_options(item)]):
             if index >= len(options) or not options[index]:
                 message = describe_missing_text(language, f"Option {letter}")
-                yield Problem(item, f"options_{language}", message)
+                yield Problem(item, get_option_field(index, language), message)
 
 
 def _count_options(item: ChoiceItem) -> int:
-    return max(len(get_translation(item, "options", language)) for language in LANGUAGES)
+    """Return how many options a language needs in order to be complete."""
+    lengths = [len(get_translation(item, "options", language)) for language in LANGUAGES]
+    return max(item.MIN_OPTION_COUNT, *lengths)
 
 
 def _check_options(item: ChoiceItem) -> Iterator[Problem]:
-    option_count = _count_options(item)
-    minimum, maximum = item.MIN_OPTION_COUNT, item.MAX_OPTION_COUNT
-    if not minimum <= option_count <= maximum:
-        expected = f"exactly {minimum}" if minimum == maximum else f"{minimum} to {maximum}"
-        yield Problem(item, "options_en", f"Write {expected} options, not {option_count}.")
     if not item.correct_indexes:
         yield Problem(item, "correct_indexes", "No option is marked as correct.")
-    elif max(item.correct_indexes) >= option_count:
+    elif max(item.correct_indexes) >= _count_options(item):
         yield Problem(item, "correct_indexes", "An empty option is marked as correct.")
 
 

@@ -23,6 +23,16 @@ DISPOSITION_LABELS = {
 
 
 @transaction.atomic
+def save_case(case: Case, *, is_edited: bool = True) -> None:
+    """Save the case's own fields. Its publication state stays as stored."""
+    if stored_case := Case.objects.select_for_update().filter(pk=case.pk).first():
+        case.published = stored_case.published
+        case.latest_version_id = stored_case.latest_version_id
+        case.has_unpublished_changes = stored_case.has_unpublished_changes or is_edited
+    case.save(force_update=stored_case is not None)
+
+
+@transaction.atomic
 def create_case_steps(case: Case) -> None:
     """Create whichever of the five steps and five dispositions `case` lacks."""
     nodes = {
@@ -48,6 +58,9 @@ def duplicate_case(case: Case) -> Case:
     copy = _copy_row(
         draft.case,
         slug=generate_slug(),
+        title_en=_mark_as_copy(case.title_en, "Copy of"),
+        title_fr=_mark_as_copy(case.title_fr, "Copie de"),
+        reviewed_at=None,
         published=False,
         latest_version_id=None,
         has_unpublished_changes=True,
@@ -69,6 +82,10 @@ def set_related_sheets(case: Case, sheet_ids: Sequence[Any]) -> None:
     case.related_sheets.clear()
     for sheet_id in sheet_ids:
         case.related_sheets.add(sheet_id)
+
+
+def _mark_as_copy(title: str, prefix: str) -> str:
+    return f"{prefix} {title}"[: Case._meta.get_field("title_en").max_length] if title else ""
 
 
 def _copy_row(row: ModelT, **changes: Any) -> ModelT:

@@ -4,12 +4,13 @@ from collections.abc import Sequence
 from typing import TypeVar
 
 from django.db import transaction
-from django.db.models import Q, QuerySet
+from django.db.models import QuerySet
 from django.utils import timezone
 
-from content.models import Case, CaseOption, HistoryTopic, Publishable
+from content.models import Publishable
 from content.publication.item_checks import find_item_problems
-from content.publication.problems import Problem, PublicationError
+from content.publication.problems import PublicationError
+from content.services.topics import find_withdrawal_problems
 from realtime.services import notify_all_users
 
 ItemT = TypeVar("ItemT", bound=Publishable)
@@ -54,22 +55,23 @@ def publish_items(items: QuerySet[ItemT]) -> None:
 @transaction.atomic
 def unpublish_items(items: QuerySet[ItemT]) -> None:
     """Withdraw `items` of any kind, or raise `PublicationError` for topics that are in use."""
-    if items.model is HistoryTopic:
-        problems = [
-            Problem(topic, "published", f"The published case “{case}” uses this topic.")
-            for topic in items
-            for case in select_cases_using_topic(topic.pk).filter(published=True)[:1]
-        ]
-        if problems:
-            raise PublicationError(problems)
+    if problems := [problem for item in items for problem in find_withdrawal_problems(item)]:
+        raise PublicationError(problems)
     _set_published(items, published=False)
 
 
-def select_cases_using_topic(topic_id: str) -> QuerySet[Case]:
-    return Case.objects.filter(
-        Q(pk__in=CaseOption.objects.filter(topic=topic_id).values("node__case"))
-        | Q(pk__in=Case.objects.filter(default_topics=topic_id).values("pk"))
-    )
+@transaction.atomic
+def save_item(item: Publishable, *, was_published: bool) -> None:
+    item.save()
+    if item.published or was_published:
+        notify_all_users("content")
+
+
+@transaction.atomic
+def delete_items(items: QuerySet[ItemT]) -> None:
+    if items.filter(published=True).exists():
+        notify_all_users("content")
+    items.delete()
 
 
 def _set_published(items: QuerySet[ItemT], *, published: bool) -> None:

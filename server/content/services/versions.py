@@ -2,7 +2,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import Exists, OuterRef
+from django.db.models import Exists, OuterRef, QuerySet
 from django.utils import timezone
 
 from content.models import Case, CaseImage, CaseVersion
@@ -35,6 +35,19 @@ def publish_case(case_id: UUID) -> CaseVersion:
     case.save()
     notify_all_users("content")
     return version
+
+
+@transaction.atomic
+def publish_cases(cases: QuerySet[Case]) -> None:
+    """Publish all of `cases`, or raise `PublicationError` with every problem and publish none."""
+    problems = []
+    for case_id in cases.order_by("pk").values_list("pk", flat=True):
+        try:
+            publish_case(case_id)
+        except PublicationError as error:
+            problems += error.problems
+    if problems:
+        raise PublicationError(problems)
 
 
 def _freeze_draft(draft: CaseDraft) -> CaseVersion:

@@ -1,0 +1,69 @@
+from typing import Any
+
+from django.contrib import messages
+from django.db.models import QuerySet
+from django.http import HttpRequest, HttpResponse
+from django.shortcuts import redirect, render
+from django.utils.http import content_disposition_header
+
+from content.admin.pages import AdminPage
+from content.models import ChoiceItem, Question
+from content.spreadsheets.exporting import COMMA_CSV, XLSX, FileFormat, export_items
+from content.spreadsheets.files import SpreadsheetError
+from content.spreadsheets.importing import import_spreadsheet, plan_import
+from content.spreadsheets.tables import MAX_ROW_COUNT
+
+TEMPLATE_FORMATS = {"xlsx": XLSX, "csv": COMMA_CSV}
+MAX_PREVIEW_ROW_COUNT = 200
+
+
+def build_export_response(items: QuerySet[Any], file_format: FileFormat) -> HttpResponse:
+    file_name = f"{items.model._meta.verbose_name_plural}.{file_format.extension}"
+    return HttpResponse(
+        export_items(items.model, items, file_format),
+        content_type=file_format.content_type,
+        headers={"Content-Disposition": content_disposition_header(True, file_name)},
+    )
+
+
+class ImportPage(AdminPage):
+    """The browser posts the chosen file for a preview, then again to import it.
+
+    The server therefore keeps nothing between the two requests.
+    """
+
+    template_name = "content/import.html"
+    title = "Import"
+    model: type[ChoiceItem] = Question
+
+    def get_permission_required(self) -> list[str]:
+        return [f"content.{action}_{self.model._meta.model_name}" for action in ("add", "change")]
+
+    def get_context_data(self, **context: Any) -> dict[str, Any]:
+        return super().get_context_data(
+            opts=self.model._meta,
+            max_row_count=MAX_ROW_COUNT,
+            max_preview_row_count=MAX_PREVIEW_ROW_COUNT,
+            **context,
+        )
+
+    def get(self, request: HttpRequest, *args: Any, **kwargs: Any) -> HttpResponse:
+        if file_format := TEMPLATE_FORMATS.get(request.GET.get("template", "")):
+            return build_export_response(self.model._default_manager.none(), file_format)
+        return super().get(request)
+
+    def post(self, request: HttpRequest) -> HttpResponse:
+        is_preview = "preview" in request.GET
+        template_name = "content/parts/import_plan.html" if is_preview else self.template_name
+        try:
+            file = request.FILES.get("file")
+            if file is None:
+                raise SpreadsheetError("Choose a file.")
+            plan = (plan_import if is_preview else import_spreadsheet)(self.model, file)
+        except SpreadsheetError as error:
+            return render(request, template_name, self.get_context_data(file_error=error))
+        if is_preview or plan.errors:
+            return render(request, template_name, self.get_context_data(plan=plan))
+        summary = "Imported: {new} new (as drafts), {updated} updated, {unchanged} unchanged."
+        messages.success(request, summary.format_map(plan.counts))
+        return redirect(f"admin:content_{self.model._meta.model_name}_changelist")

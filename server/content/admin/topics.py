@@ -1,0 +1,43 @@
+from typing import Any
+
+from django.contrib import admin
+from django.http import HttpRequest
+
+from content.admin.base import build_fieldset, build_search_fields, pair_translations
+from content.admin.items import UnversionedAdmin
+from content.admin.layouts import KEYWORDS_HELP
+from content.models import HistoryTopic
+from content.services.topics import find_withdrawal_problems, mark_topic_cases_edited
+
+
+@admin.register(HistoryTopic)
+class HistoryTopicAdmin(UnversionedAdmin):
+    list_display = ("__str__", "label_fr", "default_reply_en", "show_status")
+    list_filter = ("published", ("default_reply_en", admin.EmptyFieldListFilter))
+    search_fields = ("id", *build_search_fields("label", "keywords"))
+    fieldsets = (
+        build_fieldset("Topic", *pair_translations("label"), ("id", "published")),
+        build_fieldset(
+            "Keywords",
+            *pair_translations("keywords"),
+            description=f"{KEYWORDS_HELP} A change applies to every case as soon as you save.",
+        ),
+        build_fieldset(
+            "Default reply",
+            *pair_translations("default_reply"),
+            description="A plain negative or normal answer, which a case can choose to use."
+            " A change reaches learners when that case is published again.",
+        ),
+    )
+
+    def get_readonly_fields(self, request: HttpRequest, obj: Any = None) -> tuple[str, ...]:
+        return ("id",) if obj else ()
+
+    def has_delete_permission(self, request: HttpRequest, obj: HistoryTopic | None = None) -> bool:
+        is_in_use = obj is not None and bool(find_withdrawal_problems(obj))
+        return not is_in_use and super().has_delete_permission(request, obj)
+
+    def save_model(self, request: HttpRequest, obj: HistoryTopic, form: Any, change: bool) -> None:
+        super().save_model(request, obj, form, change)
+        if any(field.startswith(("label", "default_reply")) for field in form.changed_data):
+            mark_topic_cases_edited(obj)

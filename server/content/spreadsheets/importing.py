@@ -1,0 +1,137 @@
+"""Imports questions or vignettes from a spreadsheet: all rows, or none."""
+
+from collections import Counter
+from collections.abc import Iterator
+from copy import copy
+from dataclasses import dataclass, field
+
+from django.core.exceptions import ValidationError
+from django.core.files import File
+from django.db import connection, transaction
+
+from content.languages import LANGUAGES, get_translation
+from content.models import ChoiceItem
+from content.option_fields import read_option_fields, write_option_fields
+from content.publication.item_checks import find_item_problems
+from content.services.items import save_items
+from content.spreadsheets.columns import list_columns, read_values
+from content.spreadsheets.files import Cell
+from content.spreadsheets.tables import read_table
+
+Wording = tuple[str, ...]
+
+
+@dataclass(frozen=True)
+class CellError:
+    row_number: int
+    column: str
+    message: str
+
+
+@dataclass(frozen=True)
+class RowChange:
+    row_number: int
+    item: ChoiceItem
+    is_new: bool
+    changed_columns: list[str]
+
+
+@dataclass
+class ImportPlan:
+    """What importing a file would do. With any error, it does nothing."""
+
+    ignored_headings: list[str]
+    errors: list[CellError] = field(default_factory=list)
+    changes: list[RowChange] = field(default_factory=list)
+    counts: Counter[str] = field(default_factory=Counter)
+
+
+def plan_import(model: type[ChoiceItem], file: "File[bytes]") -> ImportPlan:
+    """Compare `file` with the stored items, or raise `SpreadsheetError`. Writes nothing."""
+    planner = ImportPlanner(model, file)
+    for row_number, cells in planner.table.rows.items():
+        planner.add_row(row_number, cells)
+    return planner.plan
+
+
+@transaction.atomic
+def import_spreadsheet(model: type[ChoiceItem], file: "File[bytes]") -> ImportPlan:
+    # Two submissions of one file would otherwise both find its rows new.
+    with connection.cursor() as cursor:
+        cursor.execute("SELECT pg_advisory_xact_lock(hashtext(%s))", [model._meta.db_table])
+    plan = plan_import(model, file)
+    if not plan.errors:
+        save_items(model, [change.item for change in plan.changes])
+    return plan
+
+
+def list_wordings(item: ChoiceItem) -> Iterator[Wording]:
+    """Yield the prompt and options in each language: the identity of a row with no reference."""
+    for language in LANGUAGES:
+        if prompt := get_translation(item, item.PROMPT_FIELD, language):
+            texts = (prompt, *sorted(get_translation(item, "options", language), key=str.casefold))
+            yield tuple(" ".join(text.casefold().replace("’", "'").split()) for text in texts)
+
+
+class ImportPlanner:
+    def __init__(self, model: type[ChoiceItem], file: "File[bytes]") -> None:
+        columns = list_columns(model)
+        self.model = model
+        self.table = read_table(file, columns)
+        self.plan = ImportPlan(self.table.ignored_headings)
+        self.column_names = {column.field: column.name for column in columns}
+        self.option_fields = read_option_fields(model()).keys()
+        stored_items = list(model._default_manager.all())
+        self.items_by_slug = {item.slug.lower(): item for item in stored_items}
+        self.items_by_wording = {
+            wording: item for item in stored_items for wording in list_wordings(item)
+        }
+        self.row_numbers_by_identity: dict[str | Wording, int] = {}
+
+    def add_row(self, row_number: int, cells: list[Cell]) -> None:
+        values, invalid_fields = {}, set()
+        for column, cell in zip(self.table.columns, cells, strict=True):
+            try:
+                values[column.field] = column.parse_cell(cell)
+            except ValidationError as error:
+                self._add_error(row_number, column.field, error.messages[0])
+                invalid_fields.add(column.field)
+        slug = values.pop("slug", "").lower()
+        item = self._apply_values(self.model(slug=slug) if slug else self.model(), values)
+        stored_item = self.items_by_slug.get(slug) if slug else self._find_by_wording(item)
+        changed_fields = []
+        if stored_item:
+            item = self._apply_values(copy(stored_item), values)
+            stored_values = read_values(stored_item, self.table.columns)
+            changed_fields = [name for name in values if values[name] != stored_values[name]]
+        self._check_repetition(row_number, item, has_reference=bool(slug))
+        if stored_item and not changed_fields:
+            self.plan.counts["unchanged"] += 1
+            return
+        for problem in find_item_problems(item):
+            if problem.field not in invalid_fields:
+                self._add_error(row_number, problem.field, problem.message)
+        changed_columns = [self.column_names[name] for name in changed_fields]
+        self.plan.changes.append(RowChange(row_number, item, not stored_item, changed_columns))
+        self.plan.counts["updated" if stored_item else "new"] += 1
+
+    def _apply_values(self, item: ChoiceItem, values: dict[str, str]) -> ChoiceItem:
+        write_option_fields(item, values)
+        for name in values.keys() - self.option_fields:
+            setattr(item, name, values[name])
+        return item
+
+    def _find_by_wording(self, item: ChoiceItem) -> ChoiceItem | None:
+        return next(filter(None, map(self.items_by_wording.get, list_wordings(item))), None)
+
+    def _check_repetition(self, row_number: int, item: ChoiceItem, *, has_reference: bool) -> None:
+        identities: list[str | Wording] = [item.slug, *list_wordings(item)]
+        row_numbers = [
+            self.row_numbers_by_identity.setdefault(key, row_number) for key in identities
+        ]
+        first_row_number = row_numbers[0] if has_reference else min(row_numbers)
+        if first_row_number != row_number:
+            self._add_error(row_number, "slug", f"Row {first_row_number} holds the same item.")
+
+    def _add_error(self, row_number: int, field_name: str, message: str) -> None:
+        self.plan.errors.append(CellError(row_number, self.column_names[field_name], message))

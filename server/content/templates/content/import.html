@@ -1,0 +1,28 @@
+{% extends "admin/base_site.html" %}
+
+{% block content %}
+  <form class="stack" method="post" enctype="multipart/form-data" x-data>
+    {% csrf_token %}
+    <section class="panel">
+      <header><h2>Import {{ opts.verbose_name_plural }}</h2></header>
+      <div class="panel-body paragraphs">
+        <p>
+          Start from the template (<a class="link" href="?template=xlsx">XLSX</a> or <a class="link" href="?template=csv">CSV</a>)
+          or from an export, with one {{ opts.verbose_name }} a row and at most {{ max_row_count|floatformat:"g" }} rows.
+          Under “correct”, write option letters. Leave “reference” empty for a new {{ opts.verbose_name }}.
+        </p>
+        <p class="muted">You see a preview first. New rows become drafts; a change to a published {{ opts.verbose_name }} reaches learners at once.</p>
+        <label for="import-file"><strong>XLSX or CSV file</strong></label>
+        {# Clearing the input lets the editor choose the same file again after correcting it. #}
+        <input
+          id="import-file" type="file" name="file" accept=".xlsx,.csv,.tsv,.txt" required
+          hx-post="?preview" hx-encoding="multipart/form-data" hx-target="#import-plan" hx-indicator="#import-progress"
+          x-on:click="$el.value = ''; $refs.plan.replaceChildren()"
+          x-on:htmx:after-request="if (!$event.detail.successful) $refs.plan.textContent = 'The file could not be checked. Reload the page and try again.'"
+        >
+        <p id="import-progress" class="progress-note muted">Checking the file…</p>
+      </div>
+    </section>
+    <div id="import-plan" x-ref="plan" aria-live="polite">{% include "content/parts/import_plan.html" %}</div>
+  </form>
+{% endblock %}

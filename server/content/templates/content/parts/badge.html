@@ -1,0 +1,1 @@
+{% include "unfold/helpers/label.html" with text=text variant=tone only %}
