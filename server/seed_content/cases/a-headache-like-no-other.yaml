@@ -184,8 +184,7 @@ history:
           - different from usual
         fr:
           - migraines habituelles
-          - comme d’habitude
-          - inhabituel
+          - céphalée|douleur inhabituelle
       reply:
         en: I’ve never had anything like this. My migraines come on slowly, over one eye, and I know them by heart. This is something else.
         fr: Je n’ai jamais rien eu de pareil. Mes migraines montent doucement, au-dessus d’un œil, je les connais par cœur. Là, c’est autre chose.
@@ -222,11 +221,9 @@ history:
       topic: pain_severity
       keywords:
         en:
-          - worst headache
-          - worst ever
+          - worst ever|life
         fr:
-          - pire mal de tête
-          - pire douleur
+          - pire vie
       reply:
         en: Ten out of ten at the start, nine now. It’s the worst pain of my life, worse than giving birth.
         fr: Dix sur dix au début, neuf maintenant. C’est la pire douleur de ma vie, pire que mes accouchements.

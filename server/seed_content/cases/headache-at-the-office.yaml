@@ -178,8 +178,7 @@ history:
           - usual headache
           - different from usual
         fr:
-          - comme d’habitude
-          - inhabituel
+          - céphalée|douleur inhabituelle
           - maux de tête habituels
       reply:
         en: I’ve had the very same thing two or three times a year since I was 19, sometimes on the left, sometimes on the right. I sleep it off. I’ve never told a doctor.
