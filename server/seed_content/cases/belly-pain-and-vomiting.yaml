@@ -58,7 +58,6 @@ history:
     - nasal_symptoms
     - ear_symptoms
     - smell_taste
-    - limb_weakness
     - numbness_tingling
     - speech_difficulty
     - seizures
@@ -352,6 +351,11 @@ history:
       reply:
         en: I know where I am, but I’m so sleepy that it’s hard to think.
         fr: Je sais où je suis, mais j’ai tellement sommeil que j’ai du mal à réfléchir.
+    - id: limb-weakness
+      topic: limb_weakness
+      reply:
+        en: I’m weak all over, but no more on one side than the other.
+        fr: Je suis faible de partout, mais pas plus d’un côté que de l’autre.
     - id: gait-balance
       topic: gait_balance
       reply:
@@ -1238,8 +1242,8 @@ events:
       en: She collapses in radiology
       fr: Elle fait un malaise en radiologie
     prompt:
-      en: She has had no treatment while waiting for imaging, and has vomited again. Her knees are mottled and she answers slowly. What do you do first?
-      fr: Elle n’a reçu aucun traitement en attendant l’imagerie et a de nouveau vomi. Ses genoux sont marbrés et elle répond avec lenteur. Que faites-vous d’abord ?
+      en: She has had no treatment during her trip to radiology, and has vomited again. Her knees are mottled and she answers slowly. What do you do first?
+      fr: Elle n’a reçu aucun traitement pendant son passage en radiologie et a de nouveau vomi. Ses genoux sont marbrés et elle répond avec lenteur. Que faites-vous d’abord ?
     vital_signs:
       heart_rate: 138
       systolic_pressure: 80

@@ -189,7 +189,6 @@ history:
       keywords:
         en:
           - migrate
-          - moved
           - always been in the same place
         fr:
           - migré
@@ -1185,8 +1184,6 @@ management:
       explanation:
         en: Nothing supports Crohn’s disease, and steroids would mask a spreading infection.
         fr: Rien n’étaye une maladie de Crohn, et les corticoïdes masqueraient l’extension de l’infection.
-      event: two-days-later
-      priority: 3
     - id: antibiotic-prophylaxis
       label:
         en: Plan a single intravenous antibiotic dose
