@@ -1,16 +1,18 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { spacing } from '../constants/theme';
 
 interface Props {
+  ref?: Ref<ScrollView>;
   children: ReactNode;
 }
 
 /** A horizontally scrolling row of chips that extends over the page margins. */
-export function ChipBar({ children }: Props): ReactElement {
+export function ChipBar({ ref, children }: Props): ReactElement {
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

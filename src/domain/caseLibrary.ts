@@ -20,6 +20,11 @@ export interface CaseFilters {
 
 export const emptyCaseFilters: CaseFilters = { specialty: null, difficulty: null, status: null };
 
+/** Orders unlocked cases first, then by ascending difficulty. */
+function compareCases(first: CaseSummary, second: CaseSummary): number {
+  return Number(first.locked) - Number(second.locked) || first.difficulty - second.difficulty;
+}
+
 /** Joins each case with its status. An in-progress attempt outranks a completed one. */
 export function buildCaseEntries(
   summaries: readonly CaseSummary[],
@@ -35,7 +40,7 @@ export function buildCaseEntries(
     }
   }
 
-  return summaries.map((summary) => {
+  return [...summaries].sort(compareCases).map((summary) => {
     if (inProgressCaseIds.has(summary.id)) {
       return { summary, status: 'inProgress', completedAttempt: null };
     }

@@ -14,7 +14,7 @@ import { translateError } from '../i18n/errorMessages';
 
 interface ApiFormOptions<Input, Output> {
   schema: z.ZodType<Output, Input>;
-  defaultValues: DefaultValues<Input>;
+  defaultValues: NoInfer<DefaultValues<Input>>;
   onSubmit: (values: Output) => Promise<unknown>;
 }
 

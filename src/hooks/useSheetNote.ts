@@ -1,4 +1,5 @@
 import type { SheetNote } from '../schemas/api';
+import { useAppServices } from './useAppServices';
 import { useRecord, useRecordActions } from './useRecords';
 
 type NoteFields = Pick<SheetNote, 'bookmarked' | 'note' | 'conflictingNote'>;
@@ -7,19 +8,20 @@ interface SheetNoteState extends NoteFields {
   updateNote: (changes: Partial<NoteFields>) => void;
 }
 
-const emptyFields: NoteFields = { bookmarked: false, note: '', conflictingNote: null };
+const emptyFields = { bookmarked: false, note: '', conflictingNote: null };
 
 export function useSheetNote(sheetId: string): SheetNoteState {
+  const { getCurrentTime } = useAppServices();
   const { getRecord, saveRecord } = useRecordActions();
   const { bookmarked, note, conflictingNote } = useRecord('notes', sheetId) ?? emptyFields;
 
   function updateNote(changes: Partial<NoteFields>): void {
-    saveRecord('notes', {
-      id: sheetId,
+    const record = getRecord('notes', sheetId) ?? {
       ...emptyFields,
-      ...getRecord('notes', sheetId),
-      ...changes,
-    });
+      id: sheetId,
+      updatedAt: getCurrentTime().toISOString(),
+    };
+    saveRecord('notes', { ...record, ...changes });
   }
 
   return { bookmarked, note, conflictingNote, updateNote };

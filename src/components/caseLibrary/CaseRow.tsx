@@ -9,6 +9,7 @@ import { Badge } from '../Badge';
 import { ListRow } from '../ListRow';
 import { LockIcon } from '../LockIcon';
 import { ProgressRing } from '../ProgressRing';
+import { Row } from '../Row';
 import { DifficultyMeter } from './DifficultyMeter';
 
 interface Props {
@@ -18,37 +19,43 @@ interface Props {
 
 export function CaseRow({ entry, onPress }: Props): ReactElement {
   const { t } = useTranslation();
-  const { title, patientSummary, specialty, difficulty } = entry.summary;
+  const { summary, status, completedAttempt } = entry;
+  const { title, patientSummary, specialty, difficulty, locked } = summary;
+
   return (
     <ListRow
       {...specialtyIcons[specialty]}
       title={title}
       subtitle={`${patientSummary} · ${t(`common.specialties.${specialty}`)}`}
-      trailing={<CaseStatusIndicator {...entry} />}
+      trailing={
+        locked ? (
+          <LockIcon />
+        ) : (
+          status === 'done' && <ScoreRing score={completedAttempt?.totalScore ?? 0} />
+        )
+      }
       onPress={onPress}
     >
-      <DifficultyMeter difficulty={difficulty} />
+      <Row wrap spaceBetween>
+        <DifficultyMeter difficulty={difficulty} />
+        {!locked && status !== 'done' && (
+          <Badge
+            tone={status === 'new' ? 'info' : 'brand'}
+            label={t(`caseLibrary.statuses.${status}`)}
+          />
+        )}
+      </Row>
     </ListRow>
   );
 }
 
-function CaseStatusIndicator({ summary, status, completedAttempt }: CaseEntry): ReactElement {
+function ScoreRing({ score }: { score: number }): ReactElement {
   const { t } = useTranslation();
-
-  if (summary.locked) return <LockIcon />;
-  if (!completedAttempt) {
-    return (
-      <Badge
-        tone={status === 'new' ? 'info' : 'brand'}
-        label={t(`caseLibrary.statuses.${status}`)}
-      />
-    );
-  }
-  const score = completedAttempt.totalScore ?? 0;
+  const ratio = score / 100;
   return (
     <ProgressRing
-      progress={score / 100}
-      tone={getScoreTone(score / 100)}
+      progress={ratio}
+      tone={getScoreTone(ratio)}
       label={t('caseLibrary.score', { score })}
     >
       <AppText variant="badge" tabular maxFontSizeMultiplier={1.3}>

@@ -1,17 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Switch } from 'react-native';
 
 import { usePreferences } from '../../hooks/usePreferences';
-import { useTheme } from '../../hooks/useTheme';
 import { languageNames } from '../../i18n';
 import { SettingsGroup } from './SettingsGroup';
 import { SettingsPickerRow } from './SettingsPickerRow';
-import { SettingsRow } from './SettingsRow';
+import { SettingsSwitchRow } from './SettingsSwitchRow';
 
 export function PreferencesGroup(): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { updatePreferences, ...preferences } = usePreferences();
 
   return (
@@ -32,19 +29,12 @@ export function PreferencesGroup(): ReactElement {
         getValueLabel={(appearance) => t(`settings.appearances.${appearance}`)}
         onChange={(appearance) => updatePreferences({ appearance })}
       />
-      <SettingsRow
+      <SettingsSwitchRow
         icon="bug-outline"
         label={t('settings.diagnostics')}
         description={t('settings.diagnosticsHint')}
-        trailing={
-          <Switch
-            aria-label={t('settings.diagnostics')}
-            value={preferences.diagnosticsEnabled}
-            onValueChange={(diagnosticsEnabled) => updatePreferences({ diagnosticsEnabled })}
-            trackColor={{ false: colors.controlBorder, true: colors.brandFill }}
-            thumbColor={colors.onBrand}
-          />
-        }
+        value={preferences.diagnosticsEnabled}
+        onChange={(diagnosticsEnabled) => updatePreferences({ diagnosticsEnabled })}
       />
     </SettingsGroup>
   );

@@ -1,16 +1,13 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type NativeScrollEvent, type TextInput } from 'react-native';
+import type { NativeScrollEvent, TextInput } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import type { TonedIcon } from '../../constants/icons';
 import { spacing } from '../../constants/theme';
 import { sheetSectionNames, type SheetSectionName } from '../../domain/sheets';
-import { createThemedStyles } from '../../hooks/useTheme';
 import type { Sheet } from '../../schemas/api';
-import { Chip } from '../Chip';
-import { ChipBar } from '../ChipBar';
 import { IconButton } from '../IconButton';
 import { MarkdownText } from '../MarkdownText';
 import { ProvenanceFooter } from '../ProvenanceFooter';
@@ -18,6 +15,7 @@ import { Screen } from '../Screen';
 import { TitleBar } from '../TitleBar';
 import { BookmarkButton } from './BookmarkButton';
 import { NoteEditor } from './NoteEditor';
+import { SectionJumpBar } from './SectionJumpBar';
 import { SheetSection } from './SheetSection';
 import { SheetTitle } from './SheetTitle';
 
@@ -37,7 +35,6 @@ interface Props {
 
 export function SheetReader({ sheet, onBack }: Props): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const animated = !useReducedMotion();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const noteInputRef = useRef<TextInput>(null);
@@ -47,6 +44,11 @@ export function SheetReader({ sheet, onBack }: Props): ReactElement {
 
   function getScrollOffset(name: SheetSectionName): number {
     return (sectionTopsRef.current.get(name) ?? 0) - jumpBarHeight;
+  }
+
+  function focusNote(): void {
+    scrollRef.current?.scrollToEnd({ animated: false });
+    noteInputRef.current?.focus();
   }
 
   function updateActiveSection({ contentOffset }: NativeScrollEvent): void {
@@ -69,7 +71,7 @@ export function SheetReader({ sheet, onBack }: Props): ReactElement {
               <IconButton
                 icon="create-outline"
                 label={t('sheets.note.write')}
-                onPress={() => noteInputRef.current?.focus()}
+                onPress={focusNote}
               />
               <BookmarkButton sheetId={sheet.id} />
             </>
@@ -78,23 +80,11 @@ export function SheetReader({ sheet, onBack }: Props): ReactElement {
       }
     >
       <SheetTitle sheet={sheet} />
-      <View>
-        <View
-          style={styles.jumpBar}
-          onLayout={(event) => setJumpBarHeight(event.nativeEvent.layout.height)}
-        >
-          <ChipBar>
-            {sheetSectionNames.map((name) => (
-              <Chip
-                key={name}
-                label={t(`sheets.sections.${name}`)}
-                selected={name === activeSection}
-                onPress={() => scrollRef.current?.scrollTo({ y: getScrollOffset(name), animated })}
-              />
-            ))}
-          </ChipBar>
-        </View>
-      </View>
+      <SectionJumpBar
+        activeSection={activeSection}
+        onSelect={(name) => scrollRef.current?.scrollTo({ y: getScrollOffset(name), animated })}
+        onLayout={(event) => setJumpBarHeight(event.nativeEvent.layout.height)}
+      />
       {sheetSectionNames.map((name) => (
         <SheetSection
           key={name}
@@ -110,13 +100,3 @@ export function SheetReader({ sheet, onBack }: Props): ReactElement {
     </Screen>
   );
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  jumpBar: {
-    marginHorizontal: -spacing.lg,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.sm,
-    backgroundColor: colors.background,
-  },
-}));

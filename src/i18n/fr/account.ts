@@ -41,7 +41,7 @@ export const account: Translation<typeof english> = {
     resent: 'Un nouveau code est en route. Pensez à vérifier vos indésirables.',
   },
   verify: {
-    signInTitle: 'Consultez vos e-mails',
+    signInTitle: 'Consultez votre messagerie',
     confirmTitle: 'Confirmer votre e-mail',
     confirm: 'Confirmer l’adresse',
     confirmedTitle: 'Adresse confirmée',
