@@ -1,3 +1,5 @@
+import type { ContentByKind, ContentKind } from '../../src/domain/content';
+import type { Language } from '../../src/schemas/api';
 import { createAccountApi } from '../../src/services/api/accountApi';
 import { createContentApi } from '../../src/services/api/contentApi';
 import { createHttpClient } from '../../src/services/api/httpClient';
@@ -33,4 +35,13 @@ export async function signInLearner(
 ): Promise<Learner> {
   const { token, user } = await createApi(apiUrl).signIn({ email, password });
   return { email, password, token, user, api: createApi(apiUrl, token) };
+}
+
+export async function fetchItems<Kind extends ContentKind>(
+  { api }: Learner,
+  kind: Kind,
+  language: Language = 'en',
+) {
+  const pages = await api.fetchPages(kind, language);
+  return pages.flatMap((page) => page.results) as ContentByKind[Kind][];
 }
