@@ -1402,8 +1402,8 @@ events:
           fr: Ce n’est pas du sommeil, c’est une encéphalopathie hypercapnique. La saturation à 100 % doit alerter.
       - id: titrate-and-ventilate
         label:
-          en: Lower the oxygen and ventilate by mask
-          fr: Baisser l’oxygène et débuter une VNI
+          en: Lower the oxygen and start non-invasive ventilation
+          fr: Baisser l’oxygène et débuter une ventilation non invasive
         reply:
           en: An hour later she is awake, with a pH of 7.36.
           fr: Une heure plus tard, elle est réveillée et le pH est à 7,36.
@@ -1442,8 +1442,8 @@ events:
           fr: La morphine ne traite pas l’œdème et déprime la ventilation, d’autant plus en cas de BPCO.
       - id: ventilation-and-nitrate
         label:
-          en: Mask ventilation, nitrate and furosemide
-          fr: VNI, dérivé nitré et furosémide
+          en: Non-invasive ventilation, nitrate and furosemide
+          fr: Ventilation non invasive, dérivé nitré et furosémide
         reply:
           en: Within thirty minutes her breathing eases. She is admitted to intensive care.
           fr: En trente minutes, la détresse régresse. Elle est admise en soins intensifs.

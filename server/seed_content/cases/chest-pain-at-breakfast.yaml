@@ -97,7 +97,6 @@ history:
     - recreational_drugs
     - travel
     - sick_contacts
-    - environmental_exposure
   options:
     - id: patient-name
       topic: patient_name
@@ -389,6 +388,11 @@ history:
       reply:
         en: I’m married, with two grown-up daughters.
         fr: Je suis marié, j’ai deux grandes filles.
+    - id: environmental-exposure
+      topic: environmental_exposure
+      reply:
+        en: We have a dog, and there are diesel fumes at the depot. Nothing else.
+        fr: Nous avons un chien, et il y a les gaz d’échappement au dépôt. Rien d’autre.
     - id: diet
       topic: diet
       reply:
@@ -1361,8 +1365,8 @@ events:
           fr: On restaure la précharge par petits bolus, en auscultant, et l’on arrête le médicament en cause. Le vrai traitement reste la désobstruction.
       - id: postpone-angioplasty
         label:
-          en: Postpone angioplasty until his pressure recovers
-          fr: Différer la coronarographie jusqu’à ce que la pression remonte
+          en: Postpone angioplasty until he is stable
+          fr: Différer la coronarographie jusqu’à stabilisation
         reply:
           en: He stays in shock until the cardiologist gives fluid and opens the artery.
           fr: Il reste en choc jusqu’à ce que le cardiologue le remplisse et rouvre l’artère.
@@ -1372,14 +1376,14 @@ events:
           fr: Le choc rend la reperfusion plus urgente encore.
   - id: heart-block
     time_label:
-      en: Half an hour later
-      fr: Une demi-heure plus tard
+      en: Twenty minutes later
+      fr: Vingt minutes plus tard
     title:
       en: He has collapsed
       fr: Il vient de faire une syncope
     prompt:
-      en: He is rushed to the resuscitation room. The ECG shows complete heart block with narrow complexes, and the ST segments are still raised. What do you do?
-      fr: Il est conduit en urgence au déchocage. L’ECG montre un bloc atrioventriculaire complet à QRS fins, et le sus-décalage persiste. Que faites-vous ?
+      en: His artery has not yet been opened when he is rushed to the resuscitation room. The ECG shows complete heart block with narrow complexes, and the ST segments are still raised. What do you do?
+      fr: Son artère n’a pas encore été rouverte quand il est conduit en urgence au déchocage. L’ECG montre un bloc atrioventriculaire complet à QRS fins, et le sus-décalage persiste. Que faites-vous ?
     vital_signs:
       heart_rate: 32
       systolic_pressure: 72

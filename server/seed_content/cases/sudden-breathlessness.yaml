@@ -46,7 +46,6 @@ history:
     - sleep
     - palpable_masses
     - skin_symptoms
-    - bleeding_bruising
     - wheeze
     - throat_symptoms
     - nasal_symptoms
@@ -74,7 +73,6 @@ history:
     - hematuria
     - incontinence
     - genital_symptoms
-    - back_pain
     - vaginal_bleeding
     - screening_history
     - breast_symptoms
@@ -288,8 +286,8 @@ history:
     - id: leg-swelling
       topic: leg_swelling
       keywords:
-        en: [calf, calves]
-        fr: [mollet, mollets]
+        en: [calf, calf pain, calf hurt, calves pain, leg pain, legs hurt]
+        fr: [mollet, mal mollet, douleur mollet, mal jambe, douleur jambe]
       reply:
         en: My left calf has been swollen and sore for four days. I had to loosen the boot I wear for my broken ankle.
         fr: Mon mollet gauche est gonflé et douloureux depuis quatre jours. J’ai dû desserrer la botte que je porte pour ma cheville cassée.
@@ -317,6 +315,16 @@ history:
       reply:
         en: Only my left calf, which feels cramped.
         fr: Seulement le mollet gauche, comme une crampe.
+    - id: back-pain
+      topic: back_pain
+      reply:
+        en: My back is fine. The pain is at the side of my chest, on the right.
+        fr: Le dos, ça va. La douleur est sur le côté de la poitrine, à droite.
+    - id: bleeding-bruising
+      topic: bleeding_bruising
+      reply:
+        en: I’ve never bled or bruised easily. There was only a streak of blood when I coughed this morning.
+        fr: Je n’ai jamais saigné ni fait de bleus facilement. Il y a juste eu un filet de sang en toussant ce matin.
     - id: recent-meals
       topic: recent_meals
       reply:
@@ -1215,6 +1223,8 @@ management:
       explanation:
         en: Without shock or hypotension, major and intracranial bleeding outweigh the benefit.
         fr: Sans choc ni hypotension, le risque d’hémorragie grave, notamment cérébrale, l’emporte sur le bénéfice.
+      event: sudden-headache
+      priority: 4
     - id: change-contraception
       label:
         en: Plan an oestrogen-free contraceptive
@@ -1334,6 +1344,58 @@ events:
         explanation:
           en: A hypoxaemic patient travels only for a decisive test, with oxygen, a monitor and an escort.
           fr: Une patiente hypoxémique ne se déplace que pour un examen décisif, oxygénée, scopée et accompagnée.
+  - id: sudden-headache
+    time_label:
+      en: During the thrombolysis
+      fr: Pendant la thrombolyse
+    title:
+      en: A sudden, violent headache
+      fr: Une céphalée brutale
+    prompt:
+      en: An hour into the infusion she clutches her head and vomits. Her left arm is weak. What do you do?
+      fr: Après une heure de perfusion, elle se tient la tête et vomit. Son bras gauche est parétique. Que faites-vous ?
+    vital_signs:
+      heart_rate: 72
+      systolic_pressure: 172
+      diastolic_pressure: 96
+      respiratory_rate: 18
+      oxygen_saturation: 96
+      temperature: 37.5
+    options:
+      - id: treat-the-headache
+        label:
+          en: Treat the headache and finish the infusion
+          fr: Soulager la céphalée et terminer la perfusion
+        reply:
+          en: She slips into a coma. CT shows a large brain haemorrhage.
+          fr: Elle sombre dans le coma. Le scanner montre un volumineux hématome cérébral.
+        points: -4
+        explanation:
+          en: A new headache or deficit during thrombolysis is a bleed until proved otherwise.
+          fr: Toute céphalée ou tout déficit sous thrombolyse est une hémorragie jusqu’à preuve du contraire.
+      - id: stop-and-scan
+        label:
+          en: Stop all antithrombotics and scan her head
+          fr: Arrêter tout antithrombotique et faire un scanner
+        reply:
+          en: CT shows a small haemorrhage. Her clotting is corrected and she goes to neurological intensive care.
+          fr: Le scanner montre un petit hématome. L’hémostase est corrigée et elle est admise en neuroréanimation.
+        useful: true
+        explanation:
+          en: Stop first, then image. This complication is why thrombolysis is withheld from patients who are not in shock.
+          fr: L’arrêt passe avant l’imagerie. C’est à cause de cette complication qu’on ne thrombolyse pas en l’absence de choc.
+      - id: add-aspirin
+        label:
+          en: Add aspirin for a suspected embolic stroke
+          fr: Ajouter de l’aspirine pour un probable AVC embolique
+        reply:
+          en: Her deficit worsens. CT shows an expanding brain haemorrhage.
+          fr: Le déficit s’aggrave. Le scanner montre un hématome cérébral en expansion.
+        harmful: true
+        points: -5
+        explanation:
+          en: No antithrombotic is given for a stroke before imaging, least of all during thrombolysis.
+          fr: Aucun antithrombotique ne se donne pour un AVC avant l’imagerie, surtout pas sous thrombolyse.
   - id: collapse
     time_label:
       en: Four hours later

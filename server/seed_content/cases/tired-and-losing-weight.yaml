@@ -323,7 +323,7 @@ history:
     - id: obstetric-history
       topic: obstetric_history
       keywords:
-        en: [give birth, gave birth, breastfeeding, breastfeed]
+        en: [give-birth, gave-birth, breastfeeding, breastfeed]
         fr: [accouché, accouchement, allaitez, allaitement]
       reply:
         en: I’ve had one pregnancy. My son was born nine months ago with no problems, and I breastfed for three months.
@@ -1353,8 +1353,8 @@ events:
           fr: Toute fièvre sous antithyroïdien est une agranulocytose tant que la NFS n’a pas dit le contraire.
       - id: stop-and-count
         label:
-          en: Stop carbimazole and send her to hospital
-          fr: Arrêter le carbimazole et l’adresser aux urgences
+          en: Stop carbimazole and send her straight to hospital
+          fr: Arrêter le carbimazole et l’adresser aussitôt aux urgences
         reply:
           en: Neutrophils are 0.2 × 10⁹/L. She recovers in ten days on intravenous antibiotics.
           fr: Les neutrophiles sont à 0,2 G/L. Elle guérit en dix jours sous antibiotiques intraveineux.

@@ -98,7 +98,6 @@ history:
     - smoking
     - recreational_drugs
     - travel
-    - environmental_exposure
   options:
     - id: patient-name
       topic: patient_name
@@ -248,8 +247,8 @@ history:
     - id: limb-weakness
       topic: limb_weakness
       keywords:
-        en: [one side, both sides]
-        fr: [un seul côté, deux côtés]
+        en: [weakness one-side, weakness both-sides]
+        fr: [faiblesse seul-côté, faiblesse deux-côtés]
       reply:
         en: Both legs are equally weak, and now both arms. My face is all right.
         fr: Les deux jambes sont aussi faibles l’une que l’autre, et maintenant les deux bras. Le visage, ça va.
@@ -405,6 +404,11 @@ history:
       explanation:
         en: Salt substitutes are potassium chloride. He has been adding potassium just when he could no longer excrete it.
         fr: Les sels de régime sont du chlorure de potassium. Il en a consommé au moment même où il ne pouvait plus l’éliminer.
+    - id: environmental-exposure
+      topic: environmental_exposure
+      reply:
+        en: I garden, but I don’t use pesticides and I haven’t had a tick bite.
+        fr: Je jardine, mais sans pesticides, et je n’ai pas été piqué par une tique.
     - id: physical-activity
       topic: physical_activity
       reply:

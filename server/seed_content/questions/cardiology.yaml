@@ -104,8 +104,8 @@
     en: A 66-year-old man has a regular broad-complex tachycardia at 190/min. He has a pulse, but is confused and mottled, with a blood pressure of 70/40 mmHg. What is the treatment?
     fr: Un homme de 66 ans présente une tachycardie régulière à QRS larges à 190/min. Il a un pouls, mais il est confus et marbré, avec une pression à 70/40 mmHg. Quel est le traitement ?
   options:
-    - en: A rapid intravenous adenosine bolus
-      fr: Un bolus intraveineux rapide d’adénosine
+    - en: Intravenous adenosine
+      fr: De l’adénosine intraveineuse
     - en: Intravenous verapamil
       fr: Du vérapamil intraveineux
     - en: Amiodarone over 20 minutes
@@ -252,9 +252,9 @@
     - en: Home or ambulatory measurement
       fr: Une automesure ou une MAPA
       correct: true
-    - en: Doppler ultrasound of the renal arteries
+    - en: Renal artery ultrasound
       fr: Un écho-Doppler des artères rénales
-    - en: Starting two antihypertensive drugs
+    - en: Two antihypertensive drugs
       fr: Une bithérapie antihypertensive d’emblée
     - en: Another check in two years
       fr: Un contrôle dans deux ans

@@ -182,47 +182,24 @@
     fr: "La TSH est le dosage le plus sensible : normale, elle exclut une hypothyroïdie périphérique. T4 libre et anticorps ne viennent que si elle est élevée. La T3 libre reste longtemps normale, et l’échographie n’évalue pas la fonction."
   related_sheet: hyperthyroidism
 
-- slug: renal-endocrine-signs-specific-to-graves
-  stem:
-    en: A 34-year-old woman has thyrotoxicosis. Which findings point specifically to Graves’ disease?
-    fr: Une femme de 34 ans a une thyrotoxicose. Quels éléments orientent spécifiquement vers une maladie de Basedow ?
-  options:
-    - en: A fine tremor
-      fr: Un tremblement fin
-    - en: Proptosis
-      fr: Une exophtalmie
-      correct: true
-    - en: TSH receptor antibodies
-      fr: Des anticorps anti-récepteur de la TSH
-      correct: true
-    - en: Pretibial myxoedema
-      fr: Un myxœdème prétibial
-      correct: true
-    - en: An undetectable TSH
-      fr: Une TSH indosable
-  explanation:
-    en: The orbital and skin changes come from the autoimmune process itself. Tremor and a suppressed TSH result from excess hormone, whatever its source.
-    fr: L’orbitopathie et le myxœdème prétibial relèvent du processus auto-immun lui-même. Le tremblement et la TSH effondrée résultent de l’excès d’hormones, quelle qu’en soit l’origine.
-  related_sheet: hyperthyroidism
-
 - slug: renal-endocrine-vomiting-with-addisons
   stem:
     en: A 40-year-old man with Addison’s disease has been vomiting for a day and cannot keep his tablets down. His blood pressure is 82/50 mmHg. What should be done at once?
     fr: Un homme de 40 ans atteint de maladie d’Addison vomit depuis la veille et ne garde pas ses comprimés. Sa pression est à 82/50 mmHg. Que faut-il faire immédiatement ?
   options:
-    - en: Add potassium to the infusion
-      fr: Ajouter du potassium à la perfusion
     - en: Perform an ACTH stimulation test first
       fr: Réaliser d’abord un test au Synacthène
-    - en: Check his capillary glucose
-      fr: Mesurer la glycémie capillaire
-      correct: true
     - en: Inject 100 mg of hydrocortisone
       fr: Injecter 100 mg d’hydrocortisone
+      correct: true
+    - en: Check his capillary glucose
+      fr: Mesurer la glycémie capillaire
       correct: true
     - en: Infuse 0.9% saline
       fr: Perfuser du NaCl 0,9 %
       correct: true
+    - en: Add potassium to the infusion
+      fr: Ajouter du potassium à la perfusion
   explanation:
     en: Adrenal crisis is treated on suspicion, with hydrocortisone and saline, and hypoglycaemia is common. No test should delay this. Despite the vomiting, potassium is usually high because aldosterone is lacking.
     fr: L’insuffisance surrénale aiguë se traite dès la suspicion, par hydrocortisone et sérum salé, et l’hypoglycémie y est fréquente. Aucun test ne doit retarder le traitement. Malgré les vomissements, la kaliémie est en général élevée, faute d’aldostérone.
@@ -232,15 +209,15 @@
     en: A 29-year-old woman has a seizure after a marathon during which she drank a great deal of water. Her sodium is 118 mmol/L and her glucose is normal. What is the treatment?
     fr: Une femme de 29 ans convulse après un marathon pendant lequel elle a bu énormément d’eau. La natrémie est à 118 mmol/L et la glycémie normale. Quel est le traitement ?
   options:
-    - en: Fluid restriction alone
-      fr: Une restriction hydrique seule
+    - en: Oral tolvaptan
+      fr: Du tolvaptan oral
     - en: A bolus of 3% saline
       fr: Un bolus de NaCl à 3 %
       correct: true
+    - en: Fluid restriction alone
+      fr: Une restriction hydrique seule
     - en: Two litres of 0.9% saline
       fr: Deux litres de NaCl à 0,9 %
-    - en: Oral tolvaptan
-      fr: Du tolvaptan oral
   explanation:
     en: "A seizure means cerebral oedema: give 150 mL of 3% saline, repeated until sodium has risen by about 5 mmol/L. Isotonic saline is unreliable while ADH is high, and fluid restriction is far too slow."
     fr: "La convulsion traduit un œdème cérébral : 150 mL de NaCl à 3 %, à répéter jusqu’à gagner environ 5 mmol/L. Le sérum isotonique est aléatoire tant que l’ADH est élevée, et la restriction hydrique bien trop lente."
@@ -250,18 +227,18 @@
     en: A 46-year-old woman has an obstructing ureteric stone. Which findings call for urgent drainage of the kidney?
     fr: Une femme de 46 ans a un calcul urétéral obstructif. Quels éléments imposent une dérivation des urines en urgence ?
   options:
-    - en: A stone measuring 4 mm
-      fr: Un calcul de 4 mm
+    - en: Blood on the dipstick
+      fr: Du sang à la bandelette
     - en: A fever of 39 °C
       fr: Une fièvre à 39 °C
       correct: true
-    - en: Blood on the dipstick
-      fr: Du sang à la bandelette
     - en: Vomiting at the peak of the pain
       fr: Un vomissement au pic de la douleur
     - en: Anuria
       fr: Une anurie
       correct: true
+    - en: A stone measuring 4 mm
+      fr: Un calcul de 4 mm
   explanation:
     en: Infection behind an obstruction can cause septic shock within hours, and anuria means that no kidney is draining. Haematuria and vomiting are part of simple colic, and most 4 mm stones pass by themselves.
     fr: Une infection en amont d’un obstacle peut conduire au choc septique en quelques heures, et l’anurie signifie qu’aucun rein ne se draine. Hématurie et vomissement font partie de la colique simple, et la plupart des calculs de 4 mm s’éliminent seuls.
@@ -271,17 +248,17 @@
     en: A 61-year-old man with type 2 diabetes and hypertension has an eGFR of 52 mL/min/1.73 m² and a urine albumin-to-creatinine ratio of 60 mg/mmol. Which treatments slow his kidney disease?
     fr: Un homme de 61 ans, diabétique de type 2 et hypertendu, a un DFG à 52 mL/min/1,73 m² et un rapport albuminurie/créatininurie à 60 mg/mmol. Quels traitements ralentissent sa maladie rénale ?
   options:
-    - en: An SGLT2 inhibitor
-      fr: Un inhibiteur de SGLT2
-      correct: true
-    - en: Low-dose aspirin
-      fr: De l’aspirine à faible dose
-    - en: An ACE inhibitor combined with losartan
-      fr: L’association d’un IEC et de losartan
     - en: A loop diuretic
       fr: Un diurétique de l’anse
     - en: An ACE inhibitor
       fr: Un IEC
+      correct: true
+    - en: An ACE inhibitor combined with losartan
+      fr: L’association d’un IEC et de losartan
+    - en: Low-dose aspirin
+      fr: De l’aspirine à faible dose
+    - en: An SGLT2 inhibitor
+      fr: Un inhibiteur de SGLT2
       correct: true
   explanation:
     en: Both an ACE inhibitor and an SGLT2 inhibitor lower glomerular pressure and delay kidney failure. Adding losartan to an ACE inhibitor reduces albuminuria further but causes hyperkalaemia and acute kidney injury, with no net benefit.
@@ -292,16 +269,16 @@
     en: A patient has a sodium of 138, a chloride of 100 and a bicarbonate of 10 mmol/L, with a pH of 7.20 and a normal albumin. Which causes fit these results?
     fr: Un patient a une natrémie à 138, une chlorémie à 100 et des bicarbonates à 10 mmol/L, avec un pH à 7,20 et une albuminémie normale. Quelles causes sont compatibles avec ces résultats ?
   options:
-    - en: Lactic acidosis
-      fr: Une acidose lactique
-      correct: true
-    - en: Distal renal tubular acidosis
-      fr: Une acidose tubulaire distale
     - en: Ethylene glycol poisoning
       fr: Une intoxication à l’éthylène glycol
       correct: true
     - en: Ketoacidosis
       fr: Une acidocétose
+      correct: true
+    - en: Distal renal tubular acidosis
+      fr: Une acidose tubulaire distale
+    - en: Lactic acidosis
+      fr: Une acidose lactique
       correct: true
     - en: Uncomplicated diarrhoea
       fr: Une diarrhée non compliquée
@@ -318,12 +295,12 @@
     - en: Parathyroid hormone
       fr: Le dosage de la parathormone
       correct: true
-    - en: Ultrasound of the neck
-      fr: L’échographie cervicale
-    - en: Bone scintigraphy
-      fr: La scintigraphie osseuse
     - en: Serum protein electrophoresis
       fr: L’électrophorèse des protéines sériques
+    - en: Bone scintigraphy
+      fr: La scintigraphie osseuse
+    - en: Ultrasound of the neck
+      fr: L’échographie cervicale
   explanation:
     en: A high or inappropriately normal parathyroid hormone points to primary hyperparathyroidism; a suppressed one, to cancer or another cause. Neck ultrasound only locates an adenoma once the diagnosis is made.
     fr: Une parathormone élevée ou anormalement normale oriente vers une hyperparathyroïdie primaire ; basse, vers un cancer ou une autre cause. L’échographie cervicale ne sert qu’à localiser l’adénome une fois le diagnostic posé.
@@ -333,20 +310,20 @@
     en: A 27-year-old woman who misuses laxatives has a potassium of 2.3 mmol/L. Which ECG changes can it cause?
     fr: Une femme de 27 ans qui abuse de laxatifs a une kaliémie à 2,3 mmol/L. Quelles anomalies ECG peuvent en résulter ?
   options:
-    - en: Flattened T waves
-      fr: Des ondes T aplaties
+    - en: Prominent U waves
+      fr: Des ondes U amples
       correct: true
     - en: Torsades de pointes
       fr: Des torsades de pointes
       correct: true
-    - en: Prominent U waves
-      fr: Des ondes U amples
+    - en: Flattened T waves
+      fr: Des ondes T aplaties
       correct: true
-    - en: Tall, peaked T waves
-      fr: Des ondes T amples et pointues
     - en: ST depression
       fr: Un sous-décalage du ST
       correct: true
+    - en: Tall, peaked T waves
+      fr: Des ondes T amples et pointues
   explanation:
     en: "Hypokalaemia delays repolarisation: the ST segment sags, the T wave flattens and a U wave appears, with a risk of torsades de pointes. Tall, peaked T waves belong to hyperkalaemia."
     fr: "L’hypokaliémie retarde la repolarisation : le ST se creuse, l’onde T s’aplatit et une onde U apparaît, avec un risque de torsades de pointes. Les ondes T amples et pointues sont celles de l’hyperkaliémie."
@@ -358,17 +335,17 @@
   options:
     - en: Levothyroxine
       fr: La lévothyroxine
-    - en: Metformin
-      fr: La metformine
-      correct: true
+    - en: Long-term prednisone
+      fr: La prednisone au long cours
     - en: Dapagliflozin
       fr: La dapagliflozine
       correct: true
     - en: Perindopril
       fr: Le périndopril
       correct: true
-    - en: Long-term prednisone
-      fr: La prednisone au long cours
+    - en: Metformin
+      fr: La metformine
+      correct: true
   explanation:
     en: "During dehydration, perindopril favours kidney injury, metformin lactic acidosis and dapagliflozin ketoacidosis. Long-term prednisone must never be stopped: her adrenal glands are suppressed and she may need more. Levothyroxine continues."
     fr: "En cas de déshydratation, le périndopril expose à l’insuffisance rénale, la metformine à l’acidose lactique et la dapagliflozine à l’acidocétose. La prednisone au long cours ne s’arrête jamais : ses surrénales sont freinées et il peut en falloir davantage. La lévothyroxine se poursuit."
@@ -379,12 +356,12 @@
     en: A 66-year-old smoker has passed red urine with clots once, without pain. He takes apixaban. His urine culture is sterile and his creatinine is normal. What do you arrange?
     fr: Un fumeur de 66 ans a eu un épisode d’urines rouges avec caillots, sans douleur. Il prend de l’apixaban. L’ECBU est stérile et la créatinine normale. Que prévoyez-vous ?
   options:
-    - en: A lower dose of apixaban, with no tests
-      fr: Une baisse de l’apixaban, sans autre examen
     - en: A kidney biopsy
       fr: Une biopsie rénale
     - en: Tests only if the bleeding recurs
       fr: Un bilan seulement en cas de récidive
+    - en: A lower dose of apixaban, with no tests
+      fr: Une baisse de l’apixaban, sans autre examen
     - en: Cystoscopy and a CT urogram
       fr: Une cystoscopie et un uroscanner
       correct: true
@@ -397,19 +374,19 @@
     en: A 59-year-old woman has had type 2 diabetes for eight years and has no symptoms. Which checks belong in her routine screening for complications?
     fr: Une femme de 59 ans, diabétique de type 2 depuis huit ans, est asymptomatique. Quels examens font partie du dépistage systématique des complications ?
   options:
-    - en: Urine albumin-to-creatinine ratio
-      fr: Le rapport albuminurie/créatininurie
-      correct: true
-    - en: Retinal examination
-      fr: L’examen du fond d’œil
-      correct: true
     - en: Coronary angiography
       fr: La coronarographie
     - en: Monofilament testing of the feet
       fr: Le test au monofilament
       correct: true
+    - en: Retinal examination
+      fr: L’examen du fond d’œil
+      correct: true
     - en: Nerve conduction studies
       fr: L’électroneuromyogramme
+    - en: Urine albumin-to-creatinine ratio
+      fr: Le rapport albuminurie/créatininurie
+      correct: true
   explanation:
     en: Kidney, retinal and foot disease are silent at the stage when they can best be treated. Neuropathy is screened for clinically; nerve conduction studies are kept for atypical cases, and angiography is never a screening test.
     fr: Néphropathie, rétinopathie et pied à risque sont silencieux au stade où l’on peut le mieux agir. La neuropathie se dépiste cliniquement ; l’électroneuromyogramme est réservé aux formes atypiques, et la coronarographie n’est jamais un examen de dépistage.
@@ -439,15 +416,15 @@
     en: Six hours into treatment for ketoacidosis, a 20-year-old man has a glucose of 11 mmol/L, ketones of 3.4 mmol/L and a pH of 7.24. What do you do?
     fr: Après six heures de traitement d’une acidocétose, un homme de 20 ans a une glycémie à 2 g/L, une cétonémie à 3,4 mmol/L et un pH à 7,24. Que faites-vous ?
   options:
-    - en: Switch to his usual subcutaneous insulin
-      fr: Reprendre son insuline sous-cutanée habituelle
+    - en: Switch to subcutaneous insulin
+      fr: Passer à l’insuline sous-cutanée
     - en: Infuse sodium bicarbonate
       fr: Perfuser du bicarbonate de sodium
-    - en: Add glucose and continue the insulin infusion
-      fr: Ajouter du glucosé et poursuivre l’insuline IV
+    - en: Add glucose and continue the insulin
+      fr: Ajouter du glucosé et poursuivre l’insuline
       correct: true
-    - en: Stop the insulin infusion until glucose rises again
-      fr: Arrêter l’insuline jusqu’à ce que la glycémie remonte
+    - en: Stop insulin until glucose rises
+      fr: Suspendre l’insuline quelques heures
   explanation:
     en: Glucose corrects before ketosis does. Infusing glucose lets you keep giving the insulin that switches off ketone production; stopping it would let the acidosis return.
     fr: La glycémie se corrige avant la cétose. Perfuser du glucosé permet de poursuivre l’insuline, qui seule éteint la cétogenèse ; l’arrêter ferait repartir l’acidose.
@@ -583,12 +560,12 @@
     en: A 43-year-old man has a blood pressure of 168/102 mmHg on amlodipine and a potassium of 3.0 mmol/L, with renal potassium loss. He takes no diuretic or liquorice and looks well. Which test do you request once his potassium is corrected?
     fr: Un homme de 43 ans a une pression à 168/102 mmHg sous amlodipine et une kaliémie à 3,0 mmol/L, avec une kaliurèse inadaptée. Il ne prend ni diurétique ni réglisse, et son examen est normal. Quel examen demandez-vous une fois la kaliémie corrigée ?
   options:
-    - en: Bilateral adrenal vein sampling
-      fr: Un cathétérisme des veines surrénales
+    - en: Morning cortisol
+      fr: Le cortisol de 8 heures
     - en: Adrenal CT
       fr: Un scanner des surrénales
-    - en: Plasma free metanephrines
-      fr: Les métanéphrines plasmatiques libres
+    - en: Plasma metanephrines
+      fr: Les métanéphrines libres
     - en: Aldosterone-to-renin ratio
       fr: Le rapport aldostérone/rénine
       correct: true
@@ -691,8 +668,8 @@
       correct: true
     - en: Acute tubular necrosis
       fr: Une nécrose tubulaire aiguë
-    - en: Post-infectious glomerulonephritis
-      fr: Une glomérulonéphrite post-infectieuse
+    - en: Acute glomerulonephritis
+      fr: Une glomérulonéphrite aiguë
     - en: Cholesterol embolism
       fr: Des emboles de cholestérol
   explanation:
@@ -802,7 +779,7 @@
     - en: Neck CT with contrast
       fr: Un scanner cervical injecté
     - en: Fine-needle aspiration
-      fr: Une cytoponction à l’aiguille fine
+      fr: Une cytoponction
   explanation:
     en: A low TSH suggests an autonomous nodule, which scintigraphy confirms. Hot nodules are almost never malignant and give misleading cytology, so aspiration is not the next step. Iodinated contrast could worsen her hyperthyroidism.
     fr: "Une TSH basse évoque un nodule autonome, que la scintigraphie confirme. Un nodule chaud n’est presque jamais malin et sa cytologie est trompeuse : on ne le ponctionne pas d’emblée. Le produit iodé pourrait aggraver l’hyperthyroïdie."
@@ -819,7 +796,7 @@
       correct: true
     - en: Start a potassium binder
       fr: Prescrire un chélateur du potassium
-    - en: Give intravenous insulin with glucose now
+    - en: Give insulin with glucose
       fr: Perfuser de l’insuline et du glucose
     - en: Give intravenous calcium gluconate
       fr: Injecter du gluconate de calcium

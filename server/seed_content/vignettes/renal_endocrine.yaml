@@ -26,10 +26,10 @@
     - en: Diabetic ketoacidosis
       fr: Acidocétose diabétique
       correct: true
-    - en: Hyperosmolar hyperglycaemic state
-      fr: Syndrome d’hyperglycémie hyperosmolaire
-    - en: Adrenal crisis
-      fr: Insuffisance surrénale aiguë
+    - en: Hyperosmolar state
+      fr: État hyperosmolaire
+    - en: Acute appendicitis
+      fr: Appendicite aiguë
     - en: Acute pancreatitis
       fr: Pancréatite aiguë
   must_not_miss: true
@@ -43,8 +43,8 @@
     en: A 36-year-old woman with vitiligo has been tired and losing weight for months. During a cold she starts vomiting and collapses, with a blood pressure of 76/44 mmHg. Her palm creases and gums are dark. Sodium is 124 mmol/L, potassium 5.9 mmol/L and glucose 3.1 mmol/L.
     fr: Une femme de 36 ans atteinte de vitiligo est fatiguée et maigrit depuis des mois. Au cours d’un rhume, elle vomit et fait un collapsus à 76/44 mmHg. Ses plis palmaires et ses gencives sont pigmentés. La natrémie est à 124 mmol/L, la kaliémie à 5,9 mmol/L et la glycémie à 0,56 g/L.
   choices:
-    - en: Gastroenteritis with dehydration
-      fr: Gastro-entérite avec déshydratation
+    - en: Severe gastroenteritis
+      fr: Gastro-entérite sévère
     - en: Pituitary apoplexy
       fr: Apoplexie hypophysaire
     - en: Septic shock

@@ -164,8 +164,8 @@
     - en: Idiopathic pulmonary fibrosis
       fr: Fibrose pulmonaire idiopathique
       correct: true
-    - en: Chronic left ventricular failure
-      fr: Insuffisance cardiaque gauche chronique
+    - en: Chronic heart failure
+      fr: Insuffisance cardiaque gauche
     - en: Fibrotic sarcoidosis
       fr: Sarcoïdose fibrosante
     - en: Bronchiectasis
