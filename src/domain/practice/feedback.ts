@@ -1,0 +1,50 @@
+import { shuffleItems } from '../shuffle';
+import type { PracticeItem } from './items';
+import type { PracticeAnswer } from './run';
+
+export interface PracticeOption {
+  authoredIndex: number;
+  label: string;
+}
+
+/** `expected` is the correct option of a single-answer item, when it was not chosen. */
+export type OptionOutcome = 'correct' | 'wrong' | 'missed' | 'expected' | 'distractor';
+
+export type AnswerOutcome = 'correct' | 'wrong' | 'incomplete' | 'timeout';
+
+/** Returns the options in display order, which is the same whenever the run is reopened. */
+export function getShuffledOptions(item: PracticeItem, runId: string): PracticeOption[] {
+  const options = item.options.map((label, authoredIndex) => ({ authoredIndex, label }));
+  return shuffleItems(options, `${runId}:${item.id}`);
+}
+
+export function getOptionOutcome(
+  item: PracticeItem,
+  chosenIndexes: readonly number[],
+  authoredIndex: number,
+): OptionOutcome {
+  const isCorrect = item.correctIndexes.includes(authoredIndex);
+  if (chosenIndexes.includes(authoredIndex)) return isCorrect ? 'correct' : 'wrong';
+  if (!isCorrect) return 'distractor';
+  return item.multi && chosenIndexes.length > 0 ? 'missed' : 'expected';
+}
+
+/** `incomplete` means that every chosen option is correct and at least one is missing. */
+export function getAnswerOutcome(item: PracticeItem, answer: PracticeAnswer): AnswerOutcome {
+  if (answer.correct) return 'correct';
+  if (answer.chosenIndexes.length === 0) return 'timeout';
+  const hasWrongChoice = answer.chosenIndexes.some((index) => !item.correctIndexes.includes(index));
+  return hasWrongChoice ? 'wrong' : 'incomplete';
+}
+
+/** Returns the selection after a tap on the option at `authoredIndex`. */
+export function toggleOptionIndex(
+  item: PracticeItem,
+  selectedIndexes: readonly number[],
+  authoredIndex: number,
+): number[] {
+  if (!item.multi) return [authoredIndex];
+  return selectedIndexes.includes(authoredIndex)
+    ? selectedIndexes.filter((index) => index !== authoredIndex)
+    : [...selectedIndexes, authoredIndex];
+}
