@@ -5,7 +5,7 @@ import { parse } from 'yaml';
 
 import type { HistoryTopic, Language } from '../../src/schemas/api';
 
-const TOPICS_DIRECTORY = path.join(__dirname, '../../server/seed_content/history_topics');
+const TOPICS_DIRECTORY = 'server/seed_content/history_topics';
 
 interface LibraryTopic {
   id: string;

@@ -9,11 +9,15 @@
     en:
       - chest|breastbone|sternum|ribs|retrosternal|thoracic @pain|tight|tightness|pressure|heavy|heaviness|squeezing|burning|weight|twinge -@detail
       - heart-pain|heart-hurt|cp
+      - chest @pain|tightness|pressure @exertion -@worse|@better|@start
+      - chest @pain|tightness +any -@worse|@better|before|previous|@start
       - '~chest'
       - '~chest @pain'
     fr:
       - poitrine|thorax|thoracique|sternum|rétrosternale|torse|précordiale @douleur|serrement|serre|oppression|oppressé|poids|pression|barre|brûlure|pointe|étau -@détail
       - précordialgie|oppression|oppressé|douleur-au-cœur|douleur-cardiaque|pointe-au-cœur -@détail
+      - poitrine|thorax|thoracique @douleur|serrement|oppression @effort -@aggrave|@soulage|@début
+      - ça-serre|ça-brûle poitrine|thorax
       - '~poitrine|thorax'
       - '~poitrine|thoracique|cœur @douleur'
 
@@ -32,6 +36,7 @@
       - breathing @trouble|hard|harder|ok|how-is|fast|faster|rapid|laboured|struggle|heavy|normal|normally|can-not|change|quickly|properly|how-has|well
       - how-far-can-you-walk +before|stop|without
       - flights|how-many stairs
+      - full-sentences|complete-sentences
       - '~breathing|@breath'
     fr:
       - '@souffle -@détail'
@@ -41,7 +46,7 @@
       - mal-à-respirer|respirez-mal|mal-pour-respirer|problème-pour-respirer
       - problème-de-respiration
       - combien étages|marches +monter
-      - '~respirer|respiration|@souffle'
+      - '~respirer|respiration|@souffle -fort|fond|profondément|calmement'
 
 - id: orthopnea
   label:
@@ -153,7 +158,7 @@
     en:
       - palpitations|flutter|tachycardia|heartbeat|heart-beat|heart-rate|skipped-beats
       - missed-beats|extra-beats
-      - heart|pulse racing|race|pounding|skip|fast|faster|irregular|thumping|beating|jump|rapid|flutter|quickly|slow|funny|irregularly|hammering
+      - heart|pulse racing|race|pounding|skip|fast|faster|irregular|thumping|beating|jump|rapid|flutter|quickly|slow|funny|irregularly|hammering -a-fib|fibrillation
       - chest racing|pounding|thumping|flutter
     fr:
       - palpitations|palpite|tachycardie|extrasystoles|battements|chamade
@@ -188,6 +193,7 @@
       - oedema|fluid-retention|water-retention|retaining-water|retaining-fluid
       - shoes|socks|rings tight|tighter|marks
       - hands|face|fingers @swelling
+      - ankles|legs|foot puff-up
       - '~@swelling'
     fr:
       - '@jambe|chevilles|pieds @gonflé|grosses|volume|grossi'

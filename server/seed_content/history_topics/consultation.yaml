@@ -25,8 +25,8 @@
       - name|surname -my-name|@medicine|@doctor|@relative|@illness|@partner
       - what-is-your-name|full-name|first-name|last-name|family-name -@medicine|@doctor|@illness|mother|father
       - name +my-name +what|confirm|tell
-      - what-is-yours
-      - call-you|called|address-you|addressed +what|how|like|prefer|can|may -@medicine|it|ambulance|@doctor
+      - who speaking-with|speaking-to|talking-to|pleasure
+      - call-you|be-called|you-called|i-address-you|be-addressed +what|how|like|prefer|can|may -@medicine|it|ambulance|@doctor
       - prefer|go-by mr|mrs|ms|miss
       - who-are-you -living|with|seeing
       - who-am-i speaking|talking
@@ -36,6 +36,7 @@
       - nom-de-famille|nom-de-jeune-fille|identité|qui-êtes-vous|pouvez-vous-vous-présenter
       - quel-est-votre-nom|votre-prénom -@médicament|@médecin|@parent|@conjoint|@maladie
       - appelez|appelle|nommez|prénomme comment -@médicament|@médecin|@parent|@conjoint|@maladie|ça
+      - êtes-bien-madame|êtes-bien-monsieur|vous-êtes-madame|vous-êtes-monsieur
       - '~présentez-vous -@symptôme|autre'
 
 - id: patient_age
@@ -47,13 +48,15 @@
       - how-old -@background|@partner|child|son|daughter|they|were-you
       - age -at-what-age|@background|child|they
       - how-old-are-you|date-of-birth|birth-date|birthdate|birthday|dob|years-old|how-young
-      - born when|what-year -weigh|weight|problem|complication|how
+      - born when-were|what-year -weigh|weight|problem|complication|how
       - how-old-is-your-baby
+      - '~you-are years|yo'
     fr:
       - âge -@habitude|@conjoint|enfants|fils|premier|marché|parlé
       - quel-âge-avez-vous -@habitude|@conjoint|@enfant|premier|marché|parlé
       - date-de-naissance|année-de-naissance|anniversaire|combien-de-mois-a-t-il
       - né quand|quelle-année
+      - a-combien-de-mois|combien-de-mois-a -depuis|êtes|@habitude
       - '~ans +quel|combien'
 
 - id: general_wellbeing
@@ -67,9 +70,11 @@
       - '~how-is-your-day|how-is-everything'
       - '~are-you-ok|feeling-ok|feeling-well|are-you-well|doing-ok|feel-in-yourself'
       - '~well-in-yourself'
+      - '~how-are-we|how-have-things|how-has-it-been|how-is-life|how-have-you-been-feeling'
+      - '~how-have-you-been-doing|how-were-you|how-you-are-doing|how-you-are-feeling'
     fr:
-      - '~comment-allez-vous|comment-ça-va|comment-vous-sentez|sentez-comment|ça-va'
-      - '~vous-allez-bien|comment-vous-portez|sentez-bien|état-général|la-forme|allez-comment'
+      - '~comment-va|comment-ça-va|comment-vous-sentez|sentez-comment|ça-va|vous-allez-bien'
+      - '~comment-vous-portez|sentez-bien|état-général|la-forme|allez-comment'
 
 - id: chief_complaint
   label:
@@ -87,6 +92,13 @@
       - what-is-going-on|what-has-been-going-on|what-is-been-going-on|what-is-wrong|what-is-the-matter|what-seems-to-be|what-is-bothering|what-is-troubling -think
       - what here-for|here-today|in-for|seeing-you-for|come-in-for|see-me-about|come-in-with
       - what like-to-talk|like-to-discuss|want-to-talk|want-to-discuss -else
+      - what troubling-you|bothering-you|made-you-come|decide-to-come|prompted|led-you-to|help-you-with -most|else
+      - visit nature|about
+      - tell-me-about|tell-me-more|more-about +@pain|headache -@worse|@better|@medicine|@start|previous|where|when
+      - why appointment|book
+      - what like-to-address|want-to-address|like-to-focus -else
+      - you-are-here-for|you-are-in-for|you-are-here-about|you-came-in-for
+      - you-are-here-because|you-are-here-today|you-are-coming-in
       - '~what-is-the-problem|what-is-the-trouble|what-is-the-issue|what-is-happening'
       - '~been-happening|what-is-up|what-are-your-symptoms|what-symptoms|describe-your-symptoms'
       - '~complaint'
@@ -95,6 +107,9 @@
       - '~from-the-beginning|go-ahead'
       - '~tell-me-about|tell-me-more-about|talk-about @pain|symptom|problem'
       - '~what-happened'
+      - '~here-for|here-about|here-today|come-in|came-in|in-today|here-because|how-can-i'
+      - '~can-i-help'
+      - '~fill-me-in'
     fr:
       - qui-vous-amène|qui-vous-emmène|bon-vent|qui-vous-arrive|que-vous-arrive|qui-ne-va-pas
       - qui-se-passe|que-se-passe -quand|si|avant|pensez
@@ -103,12 +118,16 @@
       - venez|venu|consultez|êtes-là|êtes-ici pour -déjà|@médecin|quelqu’un|ça
       - puis-je|peux-je|je-peux|peut-on aider|faire-pour|utile
       - quoi plaignez|souffrez
+      - pourquoi rendez-vous|rdv
       - '~racontez|expliquez|je-vous-écoute|dites-moi-tout|dites-m’en-plus|en-dire-plus'
       - '~davantage|motif|plainte|que-ressentez|quel-est-le-problème|quel-est-le-souci'
       - '~quoi-le-problème|quels-sont-vos-symptômes|quels-symptômes|qui-s’est-passé'
       - '~que-s’est-il-passé|qui-vous-est-arrivé|que-vous-est-il-arrivé'
       - '~précisez|décrivez|décrire|parlez|expliquez symptômes|problème'
       - '~parlez @douleur'
+      - '~c’est-pour-quoi|qu’est-ce-que-vous-avez|qu’avez-vous|qu’est-ce-que-tu-as'
+      - '~qu’est-ce-qu’il-y-a|qu’est-ce-qu’il-a|qu’est-ce-qu’elle-a|qu’y-a-t-il|votre-problème'
+      - '~quel-problème|vous-venez'
 
 - id: additional_concerns
   label:
@@ -119,7 +138,7 @@
     fr: Je crois que je vous ai tout dit.
   keywords:
     en:
-      - anything-else|anything-more|anything add|discuss|tell-me|share|mention|ask|address|talk-about|should-know|to-know|help-you|do-for-you|say|cover|bring-up|aware -@relative|cough|history
+      - anything-else|anything-more|anything add|discuss|tell-me|share|mention|ask|address|talk-about|should-know|to-know|help-you|do-for-you|say|cover|go-over|on-your-mind|me-to-know|i-need-to-know|bring-up|aware -@relative|cough|history
       - anything missed|forgotten|forgot|left-out|not-asked|not-covered|not-discussed|not-talked
       - any-questions|other-questions|questions-for-me|have-questions|further-questions|any-more-questions -i-have|ask-you
       - other|additional|further|more concerns
@@ -139,11 +158,13 @@
     fr: Idées et inquiétudes
   keywords:
     en:
-      - what-do-you-think|what-you-think|why-do-you-think|any-idea|any-thoughts|your-thoughts-on|your-opinion|your-theory|your-guess -@worse|@better|how-long|how-much|how-many|suicide|harm|ending|kill|hurting
+      - what-do-you-think|what-you-think|why-do-you-think|any-idea|any-thoughts|your-thoughts-on|your-opinion|your-theory|your-guess|what-do-you-make-of -@worse|@better|how-long|how-much|how-many|suicide|harm|ending|kill|hurting
       - think|believe|reckon|suspect|idea|know cause|causing|wrong|going-on|might-be|could-be|due-to
       - worried|worries|concerned|concerning|concerns|afraid|scared|fear|frightened +what|anything|most|particular|might|could|serious|about-this|about-it|biggest|main|specific -@relative
-      - hoping|hopes|expect|expectations +what|any|anything|for -baby|i-hope
+      - hoping|hopes|expect|expectations +what|any|anything|for -baby|i-hope|be-expecting
       - what like-me-to-do|like-us-to-do|want-me-to-do|want-us-to-do|get-out-of|want-from
+      - want-from-today|want-from-me|want-from-this
+      - goals|aims visit|today|appointment|treatment|consultation
       - '~worried|concerns|afraid|scared|fears|ideas|expectations'
     fr:
       - à-votre-avis|selon-vous|d’après-vous-quoi|qu’en-pensez|que-pensez|quoi-pensez -@aggrave|@soulage|position|moment|repas|médical|spécialiste

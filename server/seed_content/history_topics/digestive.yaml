@@ -9,6 +9,7 @@
     en:
       - '@abdomen @pain|cramp|colic|spasm -@detail'
       - stomachache|bellyache|tummyache -@detail
+      - '@abdomen @pain +any -@worse|@better|before|previous|@start'
       - '~@abdomen|stomachache|bellyache'
       - '~@abdomen @pain'
     fr:
@@ -28,9 +29,10 @@
     en:
       - '@vomit|nausea|nauseous|nauseated|queasy|retch|gag|sick-to-your-stomach'
       - morning-sickness|projectile|bilious|dry-heave|n-v
-      - feel-sick|been-sick|being-sick|be-sick|were-you-sick|any-sickness|sickness-or-diarrhoea -anyone|around|contact|past|who|people|else|family|before|how-long
+      - feel-sick|been-sick|being-sick|be-sick|were-you-sick|any-sickness|sickness-or-diarrhoea -kids|anyone|around|contact|past|who|people|else|family|before|how-long
       - keep down +food|anything|things|meals
       - '@vomit colour|food|bile|look-like|after-eating'
+      - bring back-up +food|anything|milk|feed
       - '~sickness|sick'
     fr:
       - '@vomi|nausées|nauséeux|mal-au-cœur|haut-le-cœur|écœuré|barbouillé|envie-de-rendre|en-jet'
@@ -68,6 +70,7 @@
       - pass|passing|break wind|gas
       - '@stool colour|loose|watery|hard|pale|change|mucus|smell|@pain|runny|greasy|last|regular|frequency'
       - '~toilet|bathroom|loo|restroom'
+      - '~watery|loose|runny'
     fr:
       - '@selles|transit|constipé|constipation|gaz|flatulences|pets|péter|laxatif|ténesme'
       - intestinaux
@@ -124,6 +127,7 @@
       - acid -folic|uric
       - taste sour|bitter|acid|acidic
       - burning throat|stomach|breastbone +up|rising|after|behind
+      - burning stomach throat|mouth|chest
     fr:
       - reflux|rgo|pyrosis|aigreurs|régurgitations|régurgite|indigestion|dyspepsie|acidité
       - éructations|rots|renvois|brûlures-d’estomac|brûlures-gastriques|digérez|digestion
@@ -163,7 +167,7 @@
       - '~yellow'
     fr:
       - ictère|jaunisse|ictérique|subictère|jaunissement
-      - peau|yeux|teint|blanc|devenu|visage jaune|jauni|jaunâtre
+      - peau|yeux|teint|blanc|devenu|visage|étiez jaune|jauni|jaunâtre
       - '~jaune'
 
 - id: recent_meals
@@ -173,7 +177,7 @@
   keywords:
     en:
       - last eat|ate|eaten|meal|food|eat-or-drink|to-eat
-      - eat|ate|eaten|food|meal unusual|different|out-of-the-ordinary|dodgy|undercooked|raw|spoiled|bad|new|yesterday|today|this-morning|last-night|recently|suspicious|strange|funny|contaminated|street|recent|before -able|appetite|off-your-food|allergy
+      - eat|ate|eaten|food|meal unusual|different|out-of-the-ordinary|dodgy|undercooked|raw|spoiled|bad|new|yesterday|today|this-morning|last-night|recently|suspicious|strange|funny|contaminated|street|recent|before -able|appetite|off-your-food|@allergy|taste|@worse
       - what-did-you-eat|what-have-you-eaten|have-you-eaten|did-you-eat|eaten-out|eat-out
       - food-poisoning|takeaway|takeout|restaurant|leftovers|barbecue|fasting|nil-by-mouth
       - have|had|eat breakfast|lunch|dinner|supper -usually|typical|normally
@@ -181,7 +185,7 @@
     fr:
       - dernier-repas|à-jeun|intoxication-alimentaire|restaurant|avarié|périmé|pas-frais
       - mal-cuit
-      - avez-mangé -bien|normalement|moins|depuis|après
+      - ingéré -bien|normalement|moins|depuis|après
       - mangé|repas|aliment|nourriture|plat inhabituel|suspect|hier|ce-matin|ce-midi|dernière-fois|récemment|cru|douteux|copieux|aujourd’hui|veille|spécial|arrosé|nouveau -@aggrave|allergie
       - dîné|déjeuné -habituellement|général
       - '~fruits-de-mer|coquillages|huîtres|champignons|repas'

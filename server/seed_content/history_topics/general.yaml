@@ -15,6 +15,7 @@
       - fièvre|fiévreux|fébrile|fébricule|température|hyperthermie|thermomètre|pyrexie
       - apyrétique
       - senti|sentez|trouvé|eu|est chaud|brûlant -@articulation|@jambe|@douleur|rouge
+      - était-chaud|était-brûlant -@articulation|@jambe
 
 - id: chills
   label:
@@ -46,10 +47,13 @@
       - diaphoresis|diaphoretic|drenched|drenching
       - soak|wet|change sheets|pyjamas|pajamas|bedclothes
       - wake sweat|drenched|soaked
+      - heat intolerance|intolerant|tolerate|cope|sensitive|bother|stand
     fr:
       - sueurs|suez|suer|suées|transpirez|transpiration|sudation|hypersudation|moite
       - diaphorèse|sueurs-nocturnes|sueurs-froides
       - trempé|mouillé|changer draps|pyjama|réveillez
+      - thermophobie
+      - chaleur supportez|intolérance|tolérez|craignez|sensible
 
 - id: fatigue
   label:
@@ -89,6 +93,7 @@
       - maigri|amaigrissement|amaigri|grossi|minci|pondérale|engraissé
       - kilos|kg perdu|pris|perte
       - vêtements|pantalons flottez|larges|grands|serrés|amples
+      - combien kilos|kg perdu|pris
 
 - id: weight_height
   label:
@@ -101,7 +106,7 @@
       - how-heavy-are-you
     fr:
       - poids|pesez|pèse|taille|mesurez-combien|combien-mesurez|imc|masse-corporelle|surpoids|obèse|obésité|corpulence -comme-un-poids|poitrine|boule|lésion|ganglion
-      - '~kilos|mesurez'
+      - '~kilos|vous-mesurez'
 
 - id: appetite
   label:
@@ -115,7 +120,7 @@
       - appetite|hungry|hunger|anorexia|off-your-food|feel-like-eating|early-satiety
       - full-quickly|interest-in-food
       - eating ok|well|normally|less|more|enough|properly|able|managing|as-usual|as-much|still|stopped -@pain|@worse|healthy|swallow
-      - eating-and-drinking|eat-or-drink -last|when|what|@worse|@pain
+      - eating +eating-and-drinking -last|when|what|@worse|@pain|anything
       - how-is-your-eating|have-you-been-eating -what|anything|out
     fr:
       - appétit|faim|anorexie|inappétence|envie-de-manger|dégoût|satiété|rassasié
@@ -133,9 +138,10 @@
       - thirst|thirsty|polydipsia|dehydrated|dehydration|hydrated|hydration|parched
       - fluid-intake|water-intake|oral-intake
       - dry mouth|lips|tongue
-      - drink|drank|drunk|keep|getting|taking|how-much water|fluids|liquids -pass|tablet|pill
+      - drink|drank|drunk|keep|getting|taking|how-much water|fluids|liquids -pass|tablet|pill|milk|bottle|formula
       - drinking enough|plenty|more-than-usual|able|managing|normally|ok|lots|well|less -alcohol|how-much|beer|wine
       - keep fluids-down|liquids-down|water-down
+      - drinking +eating-and-drinking -last|when|what|@worse|@pain|anything|alcohol
       - '~fluids|drinking-more'
     fr:
       - soif|assoiffé|polydipsie|déshydraté|déshydratation|hydratez|hydratation
@@ -143,6 +149,7 @@
       - bouche|lèvres|langue sèche|sécheresse|pâteuse
       - buvez|bu eau|liquides|litres|assez|suffisamment|plus-que-d’habitude|arrivez|normalement|bien|davantage|refuse|réussi|accepte|pouvez -alcool|vin|biberon|lait
       - combien litres|eau
+      - il-boit|elle-boit|boit-il|boit-elle|a-t-il-bu|a-t-elle-bu -alcool|vin|bière|biberon|lait|café|@conjoint|@parent
 
 - id: sleep
   label:
@@ -157,6 +164,7 @@
       - restless-nights
       - wake night|you-up|early|it-wake|pain-wake -@urine|@breath|toilet|what-time
       - how-are-your-nights
+      - go-to-bed|bedtime|well-rested|feel-rested|refreshed
     fr:
       - sommeil|dormez|dormir|insomnie|endormir|endormissement|ronflez|ronflements|cauchemars
       - sieste|nuit-blanche|insomniante|réveils-nocturnes|rendormir
@@ -191,16 +199,21 @@
     fr: Il n’y a ni boutons, ni démangeaisons, ni autre changement de la peau.
   keywords:
     en:
-      - rash|skin|hives|urticaria|eczema|psoriasis|blister|lesion|mole|pimples|acne|spots|blotches|blotchy|petechiae|purpura|welts|pale|paler|pallor|mottled|wound|scab|peel|flaky|scaly|nails|hair|dermatitis|cuts|graze|complexion|pruritus|cyanosis -cut-down|cut-back|one-spot|spotting-between|vision
+      - rash|skin|hives|urticaria|eczema|psoriasis|blister|lesion|mole|pimples|acne|spots|blotches|blotchy|petechiae|purpura|welts|pale|paler|pallor|mottled|wound|scab|peel|flaky|scaly|nails|hair|dermatitis|cuts|graze|complexion|pruritus|cyanosis -cut-down|cut-back|spotting-between|vision
       - itch|itchy|itchiness|scratch|redness|flushed -eye|nose|throat|ear|@genitals|@joint
       - blue lips|turn|go|fingers
       - rash|spots|redness spread|fade|@pain
+      - rash|spots|lesions|itch where|spread
+      - spread +rash|spots|redness
+      - cheeks|face|area red
       - '~red|sores|ulcer|marks'
+      - '~weeping|oozing|pus|crusting|raised|warm-to-touch|discolouration|scar|cracked'
     fr:
       - peau|éruption|boutons|cutané|urticaire|eczéma|psoriasis|plaques|taches|cloques|vésicules|lésions|grain-de-beauté|acné|pétéchies|purpura|pâle|pâleur|marbrures|plaie|croûtes|desquamation|ongles|cheveux|érythème|rash|exanthème|dermatologique|coupure|cyanose|pèle -vision|yeux
       - démange|démangeaisons|grattez|grattage|prurit|rougeurs -yeux|nez|gorge|oreille|@sexe|@articulation
       - lèvres|doigts bleues
       - boutons|éruption|lésions|rougeurs @douleur|étendu
+      - joues|visage rouges
       - '~rouge|teint|cicatrice'
 
 - id: bleeding_bruising

@@ -50,6 +50,7 @@
       - '@urine|@stool|bladder control|leak|leakage|hold|accidents|incontinence|incontinent|involuntary'
       - loss-of-urine
       - toilet|bathroom in-time
+      - accidents toilet|bathroom
       - '~leak|leakage'
     fr:
       - incontinence|incontinent|énurésie|fuites|sphinctériens|sphincters|pipi-au-lit

@@ -7,7 +7,7 @@
       - lmp|amenorrhoea
       - '@period last|late|missed|recent|latest|overdue|due|skipped|delayed|on-time -how-long-do|how-many-days|usually|period-of-time'
       - last-menstrual-period
-      - when @period +did-you-have|was|did-you-get -first
+      - when @period +did-you-have|when-was|did-you-get -first|old|age
       - are-you-late|on-your-period|are-you-menstruating
     fr:
       - ddr|aménorrhée -semaines
@@ -45,7 +45,7 @@
       - metrorrhagia|intermenstrual|postcoital|post-coital|pv-bleeding|pv-loss|spotting
       - '@blood|spotting vagina|vaginal|vaginally|down-below|down-there|underwear|after-sex|after-intercourse|postmenopausal|pv'
       - '@blood|spotting between|outside|apart|other-than @period'
-      - '@blood menopause|pregnancy|pregnant -blood-pressure|blood-test|blood-group|blood-sugar|blood-clot'
+      - '@blood menopause|pregnancy|this-pregnancy|pregnant -blood-pressure|blood-test|blood-group|blood-sugar|blood-clot'
     fr:
       - métrorragies|spotting|pertes-de-sang|pertes-sanglantes|pertes-brunes|pertes-marron
       - perdez-du-sang
@@ -66,6 +66,7 @@
       - waters broken|broke|break|gone
       - leak|gush|loss fluid
       - how-many-weeks are-you|pregnant|along
+      - when-are-you-due|be-expecting|are-you-expecting -what|period
       - '~pregnancy|are-you-expecting'
     fr:
       - enceinte|test-de-grossesse|hcg|semaines-d’aménorrhée|trimestre|contractions
@@ -74,6 +75,7 @@
       - grossesse possible|possibilité|risque|en-cours|actuelle|semaines|mois|suivi|se-passe|déroule|désir|échographie|terme|chance|début -précédente|s’est|première|dernière|était|déjà
       - bébé bouger|mouvements|coups
       - accouchement|terme|accoucher prévu|devez|pour-quand
+      - êtes-à-combien semaines|mois
       - '~grossesse|quel-terme'
 
 - id: obstetric_history
@@ -107,7 +109,7 @@
       - morning-after|family-planning|tubes-tied|vasectomy|diaphragm|ocp|cocp|combined-pill
       - mini-pill|contraceptive-pill|birth-control-pill|morning-after-pill|on-the-pill|plan-b
       - use protection|precautions
-      - prevent|avoid pregnancy|pregnant
+      - prevent|avoid|stop-you pregnancy|pregnant|getting-pregnant
       - take-the-pill|taking-the-pill -for|any|what|how-many
       - condom|protection sex|intercourse
       - '~implant|protection'
@@ -115,7 +117,7 @@
       - contraception|contraceptif|préservatif|capote|stérilet|diu|nexplanon|anneau-vaginal
       - ligature|vasectomie|implant-contraceptif|œstroprogestatif
       - pilule -dormir|tension|pour-le
-      - protégez-vous -rapports-non|soleil
+      - protégez-vous|vous-protégez -soleil|moustiques
       - préservatif|protégez rapports +pendant|lors
       - éviter grossesse|enceinte
       - oublié|oubli pilule

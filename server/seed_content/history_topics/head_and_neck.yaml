@@ -15,7 +15,7 @@
       - '~mouth|teeth|tongue|dental'
     fr:
       - gorge|enroué|enrouement|amygdales|pharyngite|laryngite|dysphonie|aphtes|aphone|salive|bave|pharyngée -opéré|enlevé
-      - angine -poitrine|cœur
+      - angine -poitrine|cœur|de-l’angine
       - gorge @douleur|@gonflé|gratte|boule|serrée
       - voix changé|cassée|rauque|modifiée|extinction|perdu|modification|changement
       - bouche|langue|lèvres|dents lésions|plaies|@gonflé|@douleur|boutons|ulcères
@@ -58,13 +58,13 @@
       - ear|earache|otitis|otalgia|tinnitus|deaf|deafness|ringing|buzzing|earwax
       - ear @pain|discharge|infection|pulling|fluid|itchy
       - hearing loss|@trouble|change|aid|ok|how-is|muffled|reduced|well|vision|affected|normal -voices|things|me
-      - '~hearing -me|i|to-hear|back'
+      - '~your-hearing|can-you-hear-well|hard-of-hearing'
     fr:
       - oreilles|otite|otalgie|otorrhée|acouphènes|bourdonnements|surdité|audition|auditif
       - ouïe|hypoacousie|malentendant
       - oreille @douleur|écoulement|sifflements|coule
       - entendez bien|mal|moins|difficulté|correctement -voix|m’entendez
-      - êtes-sourd -@douleur
+      - êtes-sourd -@douleur|elle|c’est
 
 - id: smell_taste
   label:

@@ -9,14 +9,14 @@
     en:
       - medical|health|chronic|underlying|long-term|existing|ongoing|serious|major|significant|childhood @illness|@trouble|history|background|concerns -mental|like|such-as
       - pmh|pmhx|comorbidities|past-history|overall-health|general-health|good-health
-      - fit-and-well|how-is-your-health|otherwise-well|otherwise-healthy|generally-healthy
-      - normally-well|usually-well|generally-well|are-you-healthy|usually-healthy|been-healthy
-      - health-in-general
-      - '@illness any|other|past|previous|suffer|known|have -@organ|@sti|recent|recently|contact|mental|anyone|like|such-as|this|sexually'
+      - fit-and-well|fit-and-healthy|how-is-your-health|otherwise-well|otherwise-healthy
+      - generally-healthy|normally-well|usually-well|generally-well|are-you-healthy
+      - usually-healthy|been-healthy|health-in-general
+      - '@illness any|other|past|previous|suffer|known|have -@organ|depression|anxiety|@sti|recent|recently|contact|mental|anyone|like|such-as|this|sexually'
       - see-a-doctor|see-your-gp|see-your-family-doctor|treated|followed|under for +anything|@illness|regularly
       - family-doctor +@illness
       - been-sick|been-ill|been-unwell past|before|seriously
-      - diagnosed anything
+      - diagnosed anything|any|other|previous -this|with-any
       - cancer|tumour|leukaemia|lymphoma|thyroid|hypothyroidism|hyperthyroidism|anaemia
       - anaemic|hepatitis|cirrhosis|liver|parkinson|lupus|autoimmune|crohn|colitis|ibd|ibs
       - coeliac|gallstones|pancreatitis|osteoporosis|sickle|multiple-sclerosis
@@ -24,7 +24,12 @@
       - fibroids|pcos|diverticulitis|stomach-ulcer|peptic-ulcer|dialysis|kidney-stones
       - ovarian-cyst
       - kidney|renal @illness|@trouble|failure|function
+      - medical-history +anything-else
+      - health-issues|health-problems|medical-issues|medical-problems|medical-conditions -mental|like|such-as
+      - rheumatic-fever|sarcoidosis|glandular-fever|scarlet-fever|chickenpox|measles -contact|@vaccine|anyone
+      - myasthenia|fibromyalgia|rheumatoid|spondylitis|scoliosis|herniated-disc|slipped-disc|hiatal-hernia|hiatus-hernia|gastritis|meningitis|myeloma|melanoma|metastatic|metastases|thalassaemia|addison|cushing|graves|hashimoto|marfan|malnutrition|radiotherapy|radiation-therapy|ckd -contact|@vaccine
       - '~history|diagnosed|health|healthy|@illness|kidney|suffer-from|malaria'
+      - '~syndrome|deficiency|pancreas|gallbladder'
     fr:
       - antécédents|atcd médicaux|personnels|particuliers|notables|autres|quels|importants -chirurgicaux|cardiaques
       - antécédents-médicaux|passé-médical|histoire-médicale|comorbidités|ald
@@ -37,9 +42,12 @@
       - anémie|anémique|hépatite|cirrhose|foie|hépatique|parkinson|lupus|auto-immune|crohn
       - rectocolite|calculs|vésicule-biliaire|pancréatite|ostéoporose|drépanocytose|sclérose
       - immunodéprimé|immunosupprimé|immunitaire|chimiothérapie|glaucome|endométriose|fibrome
-      - diverticulite|ulcère|dialyse|colique-néphrétique|kyste
+      - diverticulite|dialyse|colique-néphrétique|kyste
       - reins|rénale @maladie|problème|insuffisance|insuffisant
+      - myasthénie|fibromyalgie|spondylarthrite|scoliose|hernie-discale|hernie-hiatale|gastrite|méningite|myélome|mélanome|métastases|thalassémie|addison|cushing|basedow|hashimoto|marfan|dénutrition|radiothérapie|colopathie|côlon-irritable|colique-hépatique|lithiase|cholécystite|occlusion|varicelle|rougeole -contact|@vaccin
+      - ulcère -bouche|peau|@jambe|@sexe
       - '~antécédents|atcd|santé|diagnostiqué|atteint|suivi|paludisme'
+      - '~syndrome|carence|pancréas|vésicule|reins|rénal'
 
 - id: past_surgical_history
   label:
@@ -147,16 +155,17 @@
     en:
       - heart|cardiac|cardiovascular|coronary|vascular|artery|arterial|valve|circulation @illness|@trouble|history|failure|attack|defect|blocked|event|risk
       - stroke|tia|mini-stroke|angina|myocardial|infarction|mi|stent|bypass|pacemaker
-      - defibrillator|murmur|atrial-fibrillation|afib|af|arrhythmia|aneurysm|cerebrovascular
-      - cva|angioplasty|cardiomyopathy|pericarditis|endocarditis|chf|cad|ihd
-      - transient-ischaemic
+      - defibrillator|murmur|atrial-fibrillation|afib|a-fib|af|arrhythmia|aneurysm
+      - cerebrovascular|cva|angioplasty|cardiomyopathy|pericarditis|endocarditis|chf|cad|ihd
+      - poor-circulation|transient-ischaemic
       - '~heart|cardiac|cardiovascular'
     fr:
       - cœur|cardiaque|cardiovasculaire|cardio|vasculaire|coronaires|artères|valve|circulation|cardiologiques @maladie|problème|antécédents|insuffisance|insuffisant|crise|souci|malformation|bouchées|accident|attaque|malade|souffrez|risque|trouble|atcd|arrêt
-      - infarctus|avc|angine-de-poitrine|angor|stent|pontage|pacemaker|pace-maker
+      - infarctus|avc|angine-de-poitrine|angor|de-l’angine|stent|pontage|pacemaker|pace-maker
       - défibrillateur|souffle-au-cœur|fibrillation|arythmie|trouble-du-rythme|anévrisme
       - artérite|aomi|cardiopathie|coronaropathie|coronarien|valvulopathie|angioplastie
       - péricardite|idm|attaque-cérébrale|accident-ischémique|êtes-cardiaque|artériopathie
+      - cœur suivi|suivi-pour|traité|soigné
       - '~cœur|cardiaque|cardiovasculaire|attaque'
 
 - id: respiratory_history
@@ -172,6 +181,7 @@
       - lung|respiratory|pulmonary @illness|@trouble|history|cancer|fibrosis
       - chest|breathing @illness
       - breathing-problems +history|past|ever|child
+      - fluid lungs
       - '~lungs'
     fr:
       - asthme|asthmatique|bpco|mpoc|emphysème|bronchite|bronchiolite|pneumonie|pneumopathie|tuberculose|pneumothorax|mucoviscidose|pleurésie|apnées|sahos|saos|oxygène-à-domicile -contact|@vaccin
@@ -188,12 +198,13 @@
     fr: Il n’y a jamais eu de phlébite ni d’embolie, et pas d’immobilisation récente.
   keywords:
     en:
-      - dvt|thrombosis|embolism|embolus|pe|vte|phlebitis|thrombophilia|blood-clot
-      - clotting-disorder|factor-v|immobile|immobilised|immobilisation|immobility|bedridden
-      - bed-rest|bedrest|bedbound|plaster-cast|in-a-cast|in-plaster|laid-up|varicose
-      - clot -@period|@urine|bleeding|pass
+      - dvt|thrombosis|embolism|embolus|pe|vte|phlebitis|thrombophilia|clotting-disorder
+      - factor-v|immobile|immobilised|immobilisation|immobility|bedridden|bed-rest|bedrest
+      - bedbound|plaster-cast|in-a-cast|in-plaster|laid-up|varicose
+      - clot|blood-clot -@period|@urine|@stool|@vomit|bleeding|pass
       - clot|blood-clot @leg|lung|vein
       - sitting|in-bed|still|inactive|seated|sat|not-moving long-time|long-periods|prolonged|stuck|confined|for-days|for-hours|extended-periods -@pain|@worse
+      - unable-to-get-up|unable-to-move|off-your-feet|less-mobile +days|recently|lately -arm|side
       - '~bed-bound'
     fr:
       - phlébite|thrombose|embolie|embolie-pulmonaire|tvp|mtev|thromboembolique|thrombo
@@ -220,13 +231,13 @@
       - antibiotics|steroids|corticosteroids|prednisolone|prednisone|antidepressants|antipsychotics|diuretics|beta-blockers|ace-inhibitors|metformin|levothyroxine|hormones|hrt|decongestants|immunosuppressants|lithium|antimalarials|prophylaxis|ramipril|lisinopril|spironolactone|furosemide|amlodipine|omeprazole|digoxin|amiodarone|benzodiazepines|folic-acid -allergic|allergy|reaction
       - take|taking|on anything|drugs +regularly|regular|daily|every-day|prescribed
       - '~take-anything|taking-anything|what-do-you-take|what-are-you-taking|do-you-take'
-      - '~are-you-taking|are-you-on-anything'
+      - '~are-you-taking|still-taking|been-taking|you-are-taking|are-you-on-anything'
     fr:
       - '@médicament|ordonnance|compléments|compléments-alimentaires|vitamines|phytothérapie'
       - plantes|homéopathie|posologie|dose|dosage|effets-secondaires|effets-indésirables|mg
       - inhalateur|ventoline|somnifères|prescrit|thérapeutique
       - antibiotiques|corticoïdes|cortisone|corticostéroïdes|antidépresseurs|anxiolytiques|neuroleptiques|diurétiques|bêtabloquants|bêta-bloquants|iec|metformine|lévothyrox|hormones|hormonal|décongestionnants|immunosuppresseurs|lithium|antipaludique|prophylaxie|chimioprophylaxie|ramipril|spironolactone|furosémide|lasilix|amlodipine|oméprazole|digoxine|amiodarone|benzodiazépines -allergique|allergie|réaction
-      - '~prenez-vous|prenez-quelque-chose|que-prenez-vous'
+      - '~prenez-vous|vous-prenez|tu-prends|prenez-quelque-chose|que-prenez-vous'
 
 - id: medication_adherence
   label:
@@ -240,11 +251,12 @@
       - adherence|adherent|compliance|compliant|as-prescribed|as-directed|dosette|pill-box
       - pillbox
       - '@medicine|dose|insulin|inhaler|to-take|taking-them|taking-it miss|forget|forgot|forgotten|skip|stop|run-out|ran-out|remember|as-prescribed|as-directed|properly|correctly|compliant|consistently|stick|supposed|always|faithfully|finish -name|what|@pain'
-      - '@medicine|them take every-day|regularly -any|what|which|other|anything'
+      - '@medicine|them|insulin take every-day|regularly -any|what|which|other|anything'
     fr:
       - observance|observant|compliance|pilulier|comme-prescrit|rupture-de-traitement
       - '@médicament|dose|prise|insuline|prendre oubliez|oublis|sautez|arrêté|arrêt|interrompu|manqué|correctement|respectez|comme-prescrit|scrupuleusement|raté|comme-il-faut|jusqu’au-bout -nom|poids'
       - '@médicament prenez-bien|suivez-bien|bien-pris|bien-suivi'
+      - votre-traitement|vos-médicaments|vos-comprimés|vos-traitements tous-les-jours|régulièrement +prenez -quel
       - '~prenez-bien|prenez-tous-les-jours|prenez-régulièrement'
 
 - id: anticoagulant_nsaid_use
@@ -277,7 +289,6 @@
       - intolerance|intolerant -heat|cold|light|exercise
       - '@medicine|drugs|food|antibiotics|pets|animals|dust|environmental|cats|anaesthetic|contrast @allergy|reaction|react -take|taking|on-any'
       - '@medicine|drugs|food allergic-to|allergy-to|reaction-to'
-      - drug-allergies|medication-allergies
       - '~reaction|what-happens-when-you-take'
     fr:
       - '@allergie|anaphylaxie|anaphylactique|œdème-de-quincke|quincke|rhume-des-foins|atopie'
@@ -321,6 +332,8 @@
       - '!@relative living +are -with|where|near'
       - '!they die|died|pass-away|alive|healthy|conditions|medical|health|diagnosed'
       - '!did-he-die|he-died|he-passed-away|cause-of-death'
+      - '!anyone @illness|diabetes|cancer|asthma|heart|stroke|blood-pressure|diagnosed -told|tell|seen|see|said|contact|around|checked|mentioned|diagnosed-you'
+      - '!children|son|daughter medical-problems|health-problems|healthy|medical-conditions +do-your-children|are-your-children'
     fr:
       - '!@parent -@foyer|médecin-de-famille|nom-de-famille|situation|bonjour|vous-êtes-la-maman|vous-êtes-le-papa|planning'
       - '!antécédents-familiaux|atcd-familiaux|héréditaire|hérédité|génétique|histoire-familiale'

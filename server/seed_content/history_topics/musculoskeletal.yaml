@@ -30,8 +30,11 @@
       - joint|arthritis|arthralgia|gout|osteoarthritis|range-of-motion|range-of-movement|morning-stiffness -smoke
       - '@joint|ankle @pain|stiff|stiffness|click|lock|pop|give-way|give-out|unstable|bend|straighten|grind|move -@detail'
       - '@joint @swelling|red|hot|warm|redness'
+      - stiff|stiffness morning -neck|back
+      - dislocate|dislocation|crepitus|giving-way|give-out-on-you
       - '~@joint|stiff|stiffness|clicking|locking|popping|give-way'
       - '~@joint @pain'
+      - '~hear-a-pop|buckle|snap'
     fr:
       - articulations|articulaire|arthralgies|arthrite|arthrose|rhumatismes|dérouillage
       - raideur-matinale|crise-de-goutte|polyarthrite
@@ -49,9 +52,10 @@
     fr: Il n’y a ni courbatures ni crampes.
   keywords:
     en:
-      - myalgia|body-aches|aches-and-pains|ache-all-over|achy-all-over|sore-all-over
-      - hurt-all-over|pain-all-over|feel-achy|generalised-aches|general-aches|body-pain
+      - myalgia|body-aches|ache-all-over|achy-all-over|sore-all-over|hurt-all-over
+      - pain-all-over|feel-achy|generalised-aches|general-aches|body-pain
       - muscle|muscular @pain|cramp|spasm|stiff|stiffness|tight
+      - aches-and-pains -other|else|joint|@bodyPart
       - '~muscle|cramps|spasms|achy'
     fr:
       - courbatures|courbaturé|myalgies|mal-partout|douleurs-diffuses|contractures|courbatu

@@ -9,6 +9,7 @@
     en:
       - headache|migraine|cephalalgia -@detail
       - head @pain|pounding|pressure|throbbing -@detail
+      - any-headaches -before|previous
       - '~headache|migraine|head'
       - '~head @pain'
     fr:
@@ -29,6 +30,7 @@
       - dizzy|dizziness|vertigo|lightheaded|light-headed|lightheadedness|light-headedness
       - giddy|giddiness|woozy|spinning|room-spin
       - dizzy|dizziness|lightheaded|light-headed stand|get-up
+      - light-headed|light-headedness stand +when
     fr:
       - vertiges|vertigineux|étourdi|étourdissements|tournis|tangue|ébriété
       - tourne tête|pièce|autour|tout -@douleur|pouvez|quand-vous-tournez
@@ -70,6 +72,7 @@
       - sensation lose|altered|change|reduced|decreased|abnormal|normal|strange|funny|odd
       - loss-of-feeling|lost-any-feeling|lack-of-feeling
       - numb|numbness|tingle|sensation @genitals|groin|buttocks|back-passage|between-your-legs -burning
+      - can-you-feel toes|foot|fingers|hands|legs -@pain|@swelling
     fr:
       - engourdi|engourdissement|fourmillements|fourmis|fourmille|picotements|paresthésies
       - hypoesthésie|dysesthésie|sensitif|anesthésie-en-selle|insensible
@@ -106,12 +109,14 @@
     en:
       - seizure|convulsion|convulse|epilepsy|epileptic|tremor|tremble|twitch|jerk|jerky|shaky
       - shakiness|tics|foaming
-      - fit|fitting any|had|have-a|faints -cough|clothes|well|healthy|keep
+      - a-fit|any-fits|had-fits|been-fitting|fits-or-faints -cough|person
       - involuntary|abnormal|unusual|uncontrolled movements
       - bite|bit|bitten tongue
       - shake hands|arms|legs|limbs|body
       - eyes roll
-      - '~shaking|fits'
+      - muscle-contractions
+      - '~shaking'
+      - '~fits -clothes|you'
     fr:
       - convulsions|convulsé|convulsive|épilepsie|épileptique|comitiale|tremblements|tremblez
       - tremblent|secousses|myoclonies|clonies|tics|révulsés
@@ -131,14 +136,14 @@
       - confused|confusion|memory|forgetful|forgetfulness|disoriented|disorientated
       - disorientation|muddled|drowsy|drowsiness|sleepy|sleepier|concentrate|concentration
       - brain-fog|foggy|amnesia|dementia|delirium|delirious|cognitive|mental-status
-      - thinking-clearly|think-straight|making-sense|forgetting-things
-      - remembering|focusing|thinking @trouble|hard -think-the-problem|you-think
+      - thinking-clearly|think-straight|not-making-sense|is-he-making-sense|forgetting-things
+      - remembering|focusing|thinking trouble|difficulty|hard -you-think|you-remember
       - know|tell-me where-you-are|what-day|the-date|what-year
       - what-day-is-it|what-year-is-it
     fr:
       - confus|confusion|confuse|mémoire|désorienté|désorientation|somnolent|somnolence
       - concentrer|concentration|amnésie|démence|incohérent|cognitif|mnésique|vigilance
-      - embrouillé|perd-la-tête|idées-claires|mal-à-vous-concentrer|alzheimer
+      - embrouillé|perd-la-tête|idées-claires|mal-à-vous-concentrer|alzheimer|vous-reconnaît
       - oubliez|oublis -@médicament|pilule|j’ai|dire|prendre|dose
       - quel-jour|quelle-année|où sommes-nous|nous-sommes|on-est|est-on
 
@@ -153,7 +158,7 @@
     en:
       - photophobia|phonophobia|photosensitivity|photosensitive|photophobic|dark-room
       - in-the-dark
-      - light|noise|sound|sunlight|brightness sensitive|sensitivity|bother|hurt|avoid|tolerate|intolerance|uncomfortable|aversion|bright|loud|worse|stand|painful -sounds-like|flashing|headed
+      - light|noise|sound|sunlight|brightness sensitive|sensitivity|bother|hurt|avoid|tolerate|intolerance|uncomfortable|aversion|bright|loud|worse|painful -sounds-like|that-sounds|flashing|light-headed|light-headedness
       - light eye hurt|bother|sensitive|@pain
     fr:
       - photophobie|phonophobie|photophobe|photosensibilité|sonophobie|dans-le-noir|obscurité

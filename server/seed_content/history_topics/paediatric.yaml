@@ -12,13 +12,14 @@
       - pregnancy birth|delivery|with-him +how|complications|@trouble|normal
       - pregnancy-and-birth|pregnancy-and-delivery|pregnancy-or-labour
       - '~birth|born'
+      - '~was-he-early|come-early|arrive-early'
     fr:
       - prématuré|prématurité|néonatal|néonatalogie|néonatologie|néonat|couveuse|apgar|forceps
       - ventouse|périnatal|guthrie|maternité
       - naissance -date|année|lieu|nom|donné
       - naissance poids|pesait|taille|jaunisse|ictère|problème|hospitalisé
       - né terme|avance|semaines|césarienne|voie-basse|comment|tôt|combien-de-semaines
-      - grossesse-et-l’accouchement
+      - grossesse-et-l’accouchement|grossesse-et-la-naissance
       - '~né|à-terme'
 
 - id: child_feeding
@@ -72,24 +73,27 @@
     en:
       - playful|fussy|fussier|cranky|grizzly|clingy|inconsolable|consolable|console|floppy
       - listless|unsettled|scream|alert|responsive|interactive|interacting|behaviour|behaving
-      - usual-self|normal-self|soothe|comforted|tantrums|toys
-      - cry|cries|tears -feel|sad|low|down|depressed
+      - usual-self|normal-self|soothe|settle-him|comforted|tantrums|toys
+      - sleepy|drowsy +floppy|more-sleepy
+      - cry -feel|sad|low|down|depressed
       - playing still|normally|usual|happy|is-he|been -sport|football|tennis|golf
       - acting normal|normally|differently|himself|strange|usual
       - irritable|sleepy|drowsy|lethargic|active|settle baby|child|son|daughter
       - seem himself|irritable|happy
       - draw|pull legs-up|knees-up|up-legs|up-knees
       - hard|difficult|easy to-wake|to-rouse|to-settle
+      - '~tears|smile|between-the-episodes|between-episodes|in-between'
     fr:
       - comportement|comporte|grognon|geignard|geint|inconsolable|consolable|consoler|mou
       - hypotonique|tonique|apathique|amorphe|éveillé|réactif|réagit|hurle|cris|crie|souriant
-      - sourit|grincheux|ronchon|jouets|interagit|agité
+      - sourit|grincheux|ronchon|jouets|interagit|plus-endormi|agité
       - pleure|pleurs|larmes -triste|envie|moral|yeux
       - joue comme-d’habitude|encore|normalement|toujours|continue|envie
       - irritable|somnolent|endormi|calme|abattu bébé|enfant|fils|fille|petit
       - replie|remonte|ramène jambes|genoux -@douleur|dans
       - difficile|mal à-réveiller
       - '~joue'
+      - '~entre-les-crises|entre-les-épisodes'
 
 - id: infant_urine_output
   label:

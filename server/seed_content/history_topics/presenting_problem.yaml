@@ -8,12 +8,19 @@
       - how-long|since-when +@pain
       - how-long-ago -@background
       - how-long going-on|been-like|been-feeling|been-happening
-      - how-many-days|how-many-weeks|how-many-months|how-many-hours -@background|sleep|@frequency
-      - when-did|when-was|when-have|when-it|when-this|when-the-pain|when-the-symptoms|what-time|what-day @start|notice|happen|occur|first -@background|@circumstance|doing|what-happened|do-it|usually|where
+      - how-many-days|how-many-weeks|how-many-months|how-many-hours -@background|sleep|a-week|per-week|a-day|per-day|a-month|last
+      - when-did|when-was|when-have|when-it|when-this|when-the-pain|when-the-symptoms|what-time|what-day @start|notice|happen|occur|first -@background|@circumstance|doing|what-happened|do-it|usually|where|were-you|compared|than|before
       - when-did|when-exactly @start +@pain
       - when-did -@background|last
       - how-long-have +last
-      - '@start today|yesterday|this-morning|last-night|recently|ago|last-week -@background|@circumstance|doing'
+      - '@start today|yesterday|this-morning|last-night|recently|ago|last-week -@background|@circumstance|doing|before'
+      - when last +well|normal|fine -@period|@stool
+      - when-did first
+      - what-time-did|what-time-was -@background|last|bed
+      - how-long going-on-for|been-there|had-it|had-this
+      - for-days|for-weeks|for-months|for-long|for-a-while|for-a-long-time|days-or-weeks +been|had -@background|sit|bed|immobile
+      - going-on-long|long-has-it-been|how-far-back
+      - date injury|accident|onset|@start
       - '~onset|duration|since|when-was-that|when-was-this|is-this-new|is-it-new|is-it-recent'
       - '~how-recent|long-time'
       - '~when @start'
@@ -21,10 +28,13 @@
       - depuis-quand|depuis-combien|combien-de-temps|depuis-longtemps|fait-longtemps|depuis-quelle-heure -@habitude
       - depuis-quand|depuis-combien|combien-de-temps|depuis-longtemps +@douleur
       - combien-de-jours|combien-d’heures|combien-de-semaines +depuis|fait -@habitude
-      - quand|quelle-heure|quel-jour|quel-moment|quelle-date @début|remonte|date|remarqué|première-fois -@habitude|faisiez|train|étiez|généralement|journée
+      - quand-avez-vous remarqué|constaté|ressenti -@habitude
+      - quand|quelle-heure|quel-jour|quel-moment|quelle-date @début|remonte|date|première-fois -@habitude|quand-vous|faisiez|train|étiez|généralement|journée|dernier|dernière
       - '@début hier|aujourd’hui|matin|récemment|longtemps|jours|semaine -@habitude'
+      - depuis-combien-de-temps|depuis-quand|fait-combien-de-temps dure|durent
       - '~depuis|début|ancienneté|récent|c’était-quand|c’est-nouveau'
-      - '~quand -@habitude'
+      - '~quand -@habitude|quand-vous|je|j|on'
+      - '~il-y-a-longtemps'
 
 - id: onset_mode
   label:
@@ -32,16 +42,21 @@
     fr: Mode d’installation
   keywords:
     en:
-      - sudden|suddenly|abrupt|abruptly|all-at-once|out-of-the-blue|out-of-nowhere|thunderclap|insidious|instantly|creep-up|crept-up -death|died|weight|urge|movement|vision|weakness
+      - sudden|suddenly|abrupt|abruptly|all-at-once|out-of-the-blue|out-of-nowhere|thunderclap|insidious|instantly|creep-up|crept-up +@complaint|gradual|gradually -death|died|weight|urge|movement|vision|weakness
       - gradual|gradually|build-up|built-up|little-by-little -getting|worse|better
       - quickly|slowly|fast|rapidly|slow|quick|acute|progressively @start|onset|peak|maximum|worst|reach
       - how-long peak|maximum|reach|build
+      - seconds|minutes|hours come-on-over|develop-over|build-over
+      - came-on-over|come-on-all
+      - overnight @start
+      - '~sudden|suddenly|abrupt|thunderclap'
     fr:
       - brutal|brutalement|brusque|brusquement|soudain|soudainement|subitement|d’un-seul-coup|tout-d’un-coup|coup-de-tonnerre|jour-au-lendemain|insidieux|d’emblée -mort|poids|mouvement
       - progressif|progressivement|petit-à-petit|peu-à-peu|graduel|graduellement|crescendo -@aggrave
       - coup|rapidement|vite|lentement|doucement|rapide @début|installé|venu|installation -reçu|pris|après
       - mode installation|début|apparition|survenue
       - combien-de-temps maximum|maximale|atteindre
+      - d’un-coup -poignard|couteau|suite|reçu|pied|poing
 
 - id: onset_context
   label:
@@ -51,28 +66,32 @@
     en:
       - what-were-you-doing|what-you-were-doing|what-had-you-been-doing|you-were-doing|were-you-doing|where-were-you -@travel|born|out-in
       - how-did|how-it|how-this|how-the-pain|how-that @start|happen|occur|come-about -sudden|suddenly|gradually|often
-      - what-happened +when|before|@start|time|first
-      - anything|what triggered-it|brought-it-on|brought-this-on|set-it-off|set-this-off|cause|trigger|precipitate|provoke|start-it +did|have|first|were -think|know|idea
-      - what-caused|what-started|what-led
-      - anything happen|change|unusual|different|new|strenuous|particular|special +before|@start|time|beforehand|prior -eat|ate|eaten
+      - what-happened +before|@start|time|first|that-day
+      - anything|what triggered-it|brought-it-on|brought-this-on|set-it-off|set-this-off|cause|trigger|precipitate|provoke +did|have|first|were -think|know|idea|any-triggers|@worse
+      - what-caused|what-started-it|what-started-this|what-started-the-pain|what-led
+      - anything happen|change|unusual|different|new|strenuous|particular|special +before|@start|time|beforehand|prior -eat|ate|eaten|like-this|similar|ever|time-of-day
       - '@circumstance|@exertion @start +did|were|after -@background|do-it|do-the-pain'
       - '@start after|while|following|when-you|during -do-it|do-the-pain|@medicine|usually|do-they'
       - did-you-do-anything -@better
       - circumstances|precipitating-event|inciting-event
       - lift|lifting|carry heavy -@worse|job|work
+      - incident|specific-event|particular-event
+      - how-did +hurt|injure|injury|fall
+      - doing before|at-the-time|when-it|when-this|when-the-pain|beforehand|that-day -do-you-stop
       - '~context|at-the-time|lifting'
     fr:
-      - faisiez|en-train-de-faire|circonstances|contexte|quelle-occasion -@travail|sport
-      - comment @début|arrivé|venu|produit -urgences|hôpital|ici
+      - faisiez|en-train-de-faire|circonstances|contexte|quelle-occasion -@travail|sport|retraite|dans-la-vie
+      - comment @début|arrivé|venu|produit -urgences|hôpital|ici|coup|brutalement|progressivement|brutal|progressif
       - '@début|venu|arrivé après|suite|pendant|lors|en-faisant -@médicament'
       - '@déclencheur @début|venu|arrivé -@habitude|quand'
       - facteur|élément|événement déclenchant|déclencheur
-      - chose|événement particulier|spécial|inhabituel|changé|passé +avant|@début|fait|veille -mangé|avez-mangé
+      - chose|événement particulier|spécial|inhabituel|changé|passé +avant|@début|fait|veille -mangé|ingéré
       - qui-a-pu déclencher|provoquer|causer
       - où-étiez-vous
       - porté|soulevé|port lourd|charge -@travail|@aggrave
       - faux-mouvement|effort-particulier|effort-inhabituel
       - qui-s’est-passé +avant|@début|moment
+      - qui-a-déclenché|qui-a-provoqué|qui-a-causé|qui-l’a-déclenché +qui-a|qui-l’a
 
 - id: symptom_course
   label:
@@ -80,14 +99,24 @@
     fr: Évolution
   keywords:
     en:
-      - getting|become|becoming|grown|growing worse|better|bad|bigger|stronger|severe|intense|frequent -when|with|if|after|make|anything|@trigger|night|morning|you-better
+      - getting|become|becoming|grown|growing worse|better|bigger|stronger|severe|intense|frequent -when|with|if|after|make|anything|@trigger|night|morning|you-better
       - better-or-worse|worse-or-better -make|anything|when|with|@trigger
-      - worsening|improving|improvement|easing-off|settling|deteriorating|subsided|resolved -make|anything|what|when|with|if|after|@trigger|@remedy|@medicine|factors
+      - worsening|improving|improvement|easing-off|settling|deteriorating|subsided|resolved -make|anything|what|when|with|if|after|@trigger|@remedy|@medicine|factors|settle-him|baby
       - progressed|progression|evolved|evolution|stayed-the-same|about-the-same|remained-the-same|stable|unchanged|over-time|time-course -weight|relationship|mood|@background
       - changed|different|worse|better|increased|same since|over-the-last|over-the-past|now|today|than-yesterday -weight|@stool|@medicine|appetite|vision
       - it-changed|pain-changed|symptoms-changed -when|with|if|@trigger
-      - still @pain|there|have-it|present|going-on|happening|feel-it|symptoms
+      - still-there
+      - still @pain|have-it|present|going-on|happening|feel-it|symptoms
       - feeling-better|feeling-any-better|feeling-worse|gone-away|has-it-gone|pain-gone -when|with|after|make|if
+      - things|symptoms improving|worsening|getting-better|getting-worse -what|make|when|with|after|@trigger
+      - is-it|is-the-pain the-same -@trigger|side|before|day
+      - getting more-painful|progressively|any-easier -when|with|@trigger
+      - come-back|returned +it|@pain|symptoms -when-did-you
+      - increase|decrease frequency|intensity|severity +since -@urine
+      - getting-any-worse|getting-any-better|getting-worse|getting-better -when|with|after|make|@trigger|night|morning|anything|what|do-it|do-the-pain|do-they|you-better
+      - how-has-it-been|how-have-things-been|what-has-happened since
+      - getting-any-worse|getting-any-better +the-same
+      - how-is|how-has|how-have been|since|now|today +the-pain|your-pain|symptoms -affect|impact|rate
       - '~any-better|any-worse|any-change|course'
     fr:
       - évolué|évolution|stable|stationnaire|stagne|dégradé|détériore|de-pire-en-pire|de-plus-en-plus|de-moins-en-moins|régressé|amplifié|avec-le-temps|fil-du-temps -poids|couple|relation|@habitude
@@ -96,7 +125,8 @@
       - '@douleur est-passée|pas-passée|disparu|persiste|changé|cessé|augmenté|diminué -qui|chose|quand|par|avec|si|@déclencheur|@remède|@médicament|quoi'
       - toujours-mal|encore-mal|toujours-là|toujours-présent|encore-présent|encore-là
       - toujours-pareil|toujours-la-même|augmente-ou-diminue
-      - va-mieux|sentez-mieux -quand|après|avec|si|@déclencheur
+      - va-mieux|sentez-mieux -qui|quand|après|avec|si|@déclencheur
+      - depuis pas-arrêté|pas-cessé|pas-bougé|ça-continue -@habitude
       - '~pas-passé|est-passé|persiste|disparu|changement|changé'
 
 - id: symptom_pattern
@@ -105,20 +135,29 @@
     fr: Rythme
   keywords:
     en:
-      - constant|constantly|continuous|continuously|persistent|all-the-time|all-day|whole-time|non-stop|nonstop|steady -tired|fatigue|thirsty|@background|@urine|worry|feet
+      - constant|constantly|continuous|continuously|persistent|all-the-time|all-day|whole-time|non-stop|nonstop|steady +@complaint|is -tired|fatigue|thirsty|@background|@urine|worry|feet
       - intermittent|intermittently|come-and-go|on-and-off|off-and-on|in-waves|always-there
       - episodic|fluctuate|wax-and-wane|periodic|sporadic|timing|time-of-day|time-in-the-day
       - day-or-night|pain-free
-      - how-often|how-frequently|how-frequent|how-many-times|how-many-episodes|how-many-attacks -@background|@stool|@urine|@vomit|bathroom|toilet|wake|get-up|fall|sick
+      - how-often|how-frequently|how-frequent|how-many-times|how-many-episodes|how-many-attacks -@background|opening|@stool|@urine|@vomit|bathroom|toilet|wake|get-up|fall|sick
       - how-often|how-frequently +@pain -take
       - how-long last|each|episode|attack|go-on-for|at-a-time -how-long-have|period|cycle|ago|since
       - episodes|attacks last|duration|length -when
       - worse|better|worst|more|mostly|mainly|only|happen|occur|come at-night|in-the-morning|in-the-evening|during-the-day|nighttime|end-of-the-day|during-the-night -@urine|sweat
       - particular|certain|specific time|times
       - throughout-the-day|through-the-day -@background
-      - pattern -sleep|@stool|@background
-      - '~frequency|at-night|in-the-morning|every-day|episodes|when-do-you-get|when-does-it'
-      - '~when-does-the-pain|when-do-you-feel|how-often|always'
+      - pattern +@complaint -sleep|@stool|@background
+      - same-time each-day|every-day|each-night
+      - go-away|let-up|ease-off|stop ever|completely|at-times|in-between +it|@pain -make|@trigger|@medicine
+      - how-long each|bout|spell go-on
+      - times-a-week|times-a-month|times-a-day +@pain|it -@background|@stool|@urine|@vomit|toilet|bathroom|going|eat
+      - when worst|worse|most +when-is|when-do -when-you|when-it-is
+      - worse|better|worst particular-time|certain-times|time-of-day|any-time
+      - any-breaks|any-respite|off-or-on
+      - at-night|in-the-morning|in-the-evening|during-the-day +@pain -wake|sleep|keep|awake|@urine|@start|@medicine|@leg
+      - '~pattern|frequency|at-night|in-the-morning|every-day|episodes|when-do-you-get'
+      - '~when-does-it|when-does-the-pain|when-do-you-feel|how-often|always'
+      - '~constant|continuous|all-the-time'
     fr:
       - continue|continuelle|constante|constamment|permanente|en-permanence|tout-le-temps|toute-la-journée|sans-arrêt|sans-cesse|continu -fatigue|soif|@habitude|@urine
       - intermittente|intermittence|par-crises|par-moments|par-vagues|par-épisodes
@@ -126,12 +165,13 @@
       - part-et-revient|paroxystique|fluctuante|épisodique|accalmie|répit|périodicité|cyclique
       - fréquence|combien-de-fois|combien-d’épisodes|combien-de-crises|tous-les-combien -@habitude|@selles|@urine|@vomi|toilettes|cardiaque|levez|réveillez|tombé
       - dure|durent|durer combien-de-temps|longtemps|combien -depuis|règles|cycle|ça-fait
-      - durée -@habitude|cycle
       - moment journée|particulier|précis
       - horaire|rythme -@travail|cardiaque|cœur|trouble|sommeil|vie
       - matin-ou-le-soir|jour-ou-la-nuit|nuit-ou-le-jour|soir-ou-le-matin|jour-comme-de-nuit
-      - nuit|matin|soir surtout|pire|plus-fort|plus-mal|davantage|prédomine|plus-intense -@urine|sueurs
+      - nuit|matin|soir surtout|plus-présents|plus-marqués|plus-fréquents|pire|plus-fort|plus-mal|davantage|prédomine|plus-intense -@urine|sueurs
       - arrive|revient|survient|produit souvent|régulièrement|tous-les-jours +ça|@douleur
+      - la-nuit|le-matin|le-soir +@douleur -réveille|dormir|empêche|@urine|@début|@médicament|@jambe|passée
+      - '~durée -@habitude|cycle'
       - '~souvent|la-nuit|le-matin|fréquent|tous-les-jours|nocturne|quel-moment|de-temps-en-temps'
 
 - id: previous_episodes
@@ -143,12 +183,14 @@
     fr: Ce n’était jamais arrivé auparavant.
   keywords:
     en:
-      - before|previously|in-the-past|ever like-this|like-it|happened|had-this|had-these|had-it|had-that|experienced-this|felt-this|this-way|same|similar|occurred -@start|anything-happen|what-happened|anyone
+      - before|previously|in-the-past|ever like-this|anything-like-it|happened|had-this|had-these|had-it|had-that|experienced-this|felt-this|this-way|same|similar|occurred -@start|anything-happen|what-happened|anyone
       - '@pain|headache|symptoms before|previously|in-the-past +ever|had|experienced -@start|before-the-pain|before-it|before-you|week|days|month'
       - previous|prior|past|earlier|similar|other episodes|attacks|bouts|occurrences
       - previous|prior|history @pain -prior-to
       - first-time|first-episode|first-attack -when|@background
       - recurrent|recurrence|recurring -infection
+      - history|previous|past|before back-problems|back-trouble|back-issues
+      - normally|usually|often like-this +get|have
       - '~before|similar|previously'
     fr:
       - déjà|jamais|auparavant|par-le-passé|dans-le-passé arrivé|eu-ça|ressenti|similaire|semblable|pareil|identique|même-chose|ce-genre|ce-type|produit|connu-ça|vécu-ça|comparable -entourage|quelqu’un|@habitude|perdre|évanouir
@@ -157,6 +199,7 @@
       - épisodes|crises|@douleur similaires|antérieurs|précédents|semblables|identiques|antécédents
       - déjà comme-ça|comme-celle|même
       - récidive|récidivant|récurrent
+      - '@douleur connaissez|habituelle|habituel -cause|origine|traitement'
       - '~auparavant|déjà-eu-avant'
 
 - id: pain_presence
@@ -169,11 +212,11 @@
   keywords:
     en:
       - other-pain|other-aches|pain-anywhere|hurt-anywhere|pain-elsewhere|hurt-elsewhere|sore-anywhere|anything-hurt|anything-else-hurt|anywhere-else-hurt -@medicine|killer|relief|spread|radiate|go|move|@bodyPart
-      - '~@pain|in-pain|any-pain|suffering'
+      - '~@pain|in-pain|any-pain|suffering -the-pain|your-pain|this-pain|that-pain'
     fr:
       - autres-douleurs|mal-ailleurs|douleurs-ailleurs|mal-quelque-part|douleur-quelque-part
       - mal-autre-part
-      - '~@douleur|souffrez-vous'
+      - '~@douleur|souffrez-vous -la-douleur|cette-douleur|votre-douleur|pas-mal-de'
 
 - id: pain_location
   label:
@@ -184,17 +227,20 @@
     fr: 'Il n’y a pas d’endroit à vous montrer : rien ne fait mal.'
   keywords:
     en:
-      - where|whereabouts @pain|@symptom|feel|located|exactly|worst -go|spread|radiate|travel|move|live|work|were-you|come-from|think
-      - where-is-it|where-is-that|where-it-is|where-was-it|where-did-it-start|show-me-where
-      - point-to|point-with|point-where|pinpoint|one-finger
+      - where|whereabouts @pain|@symptom|feel|located|exactly|worst -go|spread|radiate|travel|move|live|work|were-you|come-from|think|scale|10|ten|times-where|point-where|episodes-where|position
+      - where-is-it -scale|ten|10
+      - where-is-that|where-it-is|where-was-it|where-did-it-start|show-me-where|point-to
+      - point-with|point-where|pinpoint|one-finger
       - whereabouts|location|located|localised|localise|site -@background|live
-      - which-side|what-side|one-side|both-sides|left-or-right|right-or-left|unilateral|bilateral -weak|weakness|numb|numbness|droop|swelling|family
+      - which-side|what-side|one-side|both-sides|left-or-right|right-or-left|unilateral|bilateral -strength|weak|weakness|numb|numbness|droop|swelling|family
       - which|what part|area|spot|region -@travel|@background|day
       - which-leg|which-arm|which-knee|which-ear|which-eye|which-hand|which-foot
       - which-shoulder|which-joint
       - one-spot|one-place|one-area -stay
       - is-it-in|is-it-on|is-it-behind|is-it-at|is-it-around|is-it-more|is-the-pain-in|is-the-pain-on|is-it-under|is-it-across +@bodyPart|side|left|right-side|middle|front|top|centre|center|upper|lower
       - is-it-behind|is-it-in|is-it-around|is-the-pain-in @bodyPart
+      - where|which-part|what-part|whereabouts|which-side @bodyPart @pain
+      - particular|specific|one|certain spot|place|area|location +it|@pain -stay|move|spread
       - '~where|show-me|left-side|right-side|on-the-left|on-the-right|upper-or-lower'
       - '~is-it-all-over'
     fr:
@@ -203,6 +249,7 @@
       - localisée|localisation|localiser|situez|siège|topographie|montrez|avec-le-doigt -échelle|10|carnet|ordonnance|bébé
       - gauche-ou-à-droite|droite-ou-à-gauche|un-seul-côté|deux-côtés|unilatérale|bilatérale|haut-ou-en-bas|bas-ou-en-haut|point-précis|endroit-précis -faiblesse|force|gonflé|famille
       - '~où|à-droite|à-gauche|au-milieu|en-haut|en-bas|partout -@habitude'
+      - '~sous-les-côtes|creux-de-l’estomac|autour-du-nombril|devant-ou-derrière'
 
 - id: pain_character
   label:
@@ -222,6 +269,8 @@
       - pulsating|pulsatile|knife|vice|vise|band-like|tight-band|electric|piercing|searing
       - crampy
       - burning|aching|cramping|pressure|tight|heavy|shooting|pounding|pressing +is-it|is-the-pain|like|sharp|dull|stabbing -@urine|blood-pressure|@worse|period|bleeding
+      - a-cramp|an-ache|a-pressure|a-burning|a-tightness +it -@bodyPart|@urine
+      - headache pounding|throbbing|dull|sharp +is-it|is-the-headache
       - '~burning|describe|type-of-pain|kind-of-pain|character|quality|what-is-it-like'
     fr:
       - décrire|décrivez|décririez|description|caractériser|qualifier|qualifieriez|définir|caractéristiques|caractère|nature @douleur|sensation|ressentez -où
@@ -232,6 +281,8 @@
       - constrictive|déchirure|déchirement|décharge|torsion|broiement|ça-serre|ça-lance
       - ça-tape|ça-tire|ça-pique|ça-tord|élancement|pincement|tiraillement
       - brûlure|brûle|crampe|serrement|pesanteur|piqûre|poids|pression|barre|spasme +comme|type|ça-brûle|c’est -@urine|estomac|remonte|quel|perdu|pris|artérielle|stable
+      - qui-serre|qui-brûle|qui-pique|qui-lance|qui-tire|qui-tord|qui-tape|qui-appuie|qui-pèse +douleur
+      - quoi-comme-douleur|comme-douleur|quelle-douleur
       - '~brûlure|décrire|décrivez|est-comment|ressemble|pesanteur'
 
 - id: pain_radiation
@@ -244,20 +295,23 @@
   keywords:
     en:
       - radiate|radiation|irradiate|migrate|referred-pain -therapy|exposure|exposed
-      - spread -rash|cancer|redness|spots
-      - it-go|pain-go|it-move|pain-move|it-travel|pain-travel|it-shoot|pain-shoot|it-extend|pain-extend|it-run|that-go|it-shift|pain-shift|discomfort-go +anywhere|elsewhere|down|into|to|through|up|around|where|towards|across -away
+      - spread -rash|cancer|redness|spots|infection
+      - do-it-go|did-it-go|pain-go|it-move|pain-move|it-travel|pain-travel|it-shoot|pain-shoot|it-extend|pain-extend|it-run|that-go|it-shift|pain-shift|discomfort-go +anywhere|elsewhere|down|into|to|through|up|around|where|towards|across -away
       - it-move|pain-move|it-travel|pain-travel
-      - '@bodyPart radiate|radiation|spread|shoot|travel|extend|go-down|go-into|go-to|go-through|go-up|move-to|move-into|move-down|move-up -rash|swelling|redness|go-back|went-back|travel-back'
+      - '@bodyPart radiate|radiation|spread|shoot|travel|extend|go-down|go-into|it-go-to|pain-go-to|go-through|go-up|move-to|move-into|move-down|move-up -rash|swelling|redness|go-back|went-back|travel-back'
       - stay one-place|one-spot|there|same-place|put|one-area|same-spot +it|@pain
       - feel-it anywhere-else|elsewhere
       - '@bodyPart also|too|as-well +feel-it'
+      - '@pain @bodyPart radiate|spread|shoot|travel|extend|go-down|go-into|go-to|go-through|move-to|move-into|move-down|move-up|run-down -when'
       - '~anywhere-else'
     fr:
       - irradie|irradiation|irradiante|propage|propagation|migre|rayonne|jusqu’où
       - déplace|diffuse|étend|descend|bouge|remonte|monte|part|va|répand|lance|voyage ailleurs|autre-part|quelque-part|vers|autre-endroit -quand
       - douleur-se-déplace|douleur-bouge|ça-se-déplace|ça-diffuse|ça-s’étend|douleur-s’étend|douleur-s’est-déplacée|ça-descend|trajet-de-la-douleur|changé-de-place -quand
-      - '@partieDuCorps irradie|irradiation|propage|descend|remonte-dans|monte-dans|va-dans|part-dans|lance-dans|s’étend|diffuse-dans|jusque|jusqu’à|vers -acide|boutons|éruption'
+      - '@partieDuCorps irradie|irradiation|propage|descend|remonte-dans|monte-dans|va-dans|part-dans|lance-dans|s’étend|diffuse-dans|jusque|jusqu’à|vers -brûlure|acide|boutons|éruption'
       - reste même-endroit|localisée|fixe|sur-place
+      - se-déplace|elle-bouge|elle-descend|elle-remonte|elle-diffuse|s’est-déplacée -quand|seule|comment|canne|bébé|@souffle
+      - '@douleur @partieDuCorps irradie|descend|remonte|propage|va-dans|part-dans|jusque|déplace|s’étend|vers -quand|escaliers'
       - '~ailleurs|fixe'
 
 - id: pain_severity
@@ -269,11 +323,13 @@
     fr: 'Zéro sur dix : rien ne fait mal.'
   keywords:
     en:
-      - scale|out-of-ten|out-of-10|1-to-10|0-to-10|one-to-ten|zero-to-ten|1-10|0-10|one-to-10|one-and-ten|nought-to-ten|severity|intensity|how-bad|how-badly|how-severe|how-intense|how-painful|how-strong|how-sore|unbearable|bearable|excruciating|tolerable|mild-moderate -skin
+      - scale|out-of-ten|out-of-10|1-to-10|0-to-10|one-to-ten|zero-to-ten|1-10|0-10|one-to-10|one-and-ten|nought-to-ten|severity|intensity|how-bad|how-badly|how-severe|how-intense|how-painful|how-strong|how-sore|unbearable|bearable|excruciating|tolerable|mild-moderate -itch|@background|skin|mood|anxiety|stress|energy|weigh
       - rate|score|grade|rank|level|number|quantify @pain|it|headache -heart|sugar|energy
       - how-much-pain|how-much-does-it-hurt -@medicine|relief|killer
       - worst @pain|headache|ten|10 +ever|life|imaginable|ten|10|imagine
       - is-it|is-the-pain|is-the-headache severe|bad|mild|intense|strong -when|@trigger
+      - where +scale|ten|10 -@bodyPart
+      - scale|out-of-ten|out-of-10|how-bad|how-severe +@pain
       - '~severe|hurt-a-lot|lot-of-pain|how-is-the-pain'
     fr:
       - échelle|sur-10|sur-dix|0-à-10|1-à-10|zéro-à-dix|intensité|eva|insupportable|supportable|intolérable|atroce|quel-point|sévérité -tombé|chute
@@ -281,6 +337,7 @@
       - '@douleur forte|intense|violente|sévère|importante|très|beaucoup|modérée -plus|moins|@partieDuCorps'
       - pire +vie|jamais
       - '@douleur combien -temps|depuis|fois|jours|dure|heures|@médicament'
+      - cotez-votre-douleur|coter-la-douleur|notez-votre-douleur|notez-la-douleur|évaluez-votre-douleur -quel-côté|avez-vous-noté
       - '~intense|c’est-fort'
 
 - id: aggravating_factors
@@ -289,18 +346,25 @@
     fr: Facteurs aggravants
   keywords:
     en:
-      - '@worse +make|anything|what|when|with|if|after|factors|things|on|by -worst'
+      - '@worse +make|anything|what|when|with|if|after|factors|things|on|by -worst|the-same'
       - aggravate|exacerbate|provoke|provocation
       - '@trigger @worse'
       - '@trigger @pain +when|while|whenever|after|if|during|with|on|to -@start|@better|chest|calf|leg|@joint|stop|prevent|able|keep|were-you|did-you|can-you|interfere|affect'
       - '@trigger affect|change|difference|related|linked|associated|relation|effect +it|@pain -ability|it-affect|pain-affect|any-change'
-      - trigger|brings-it-on|brings-on|brings-them-on|bring-the-pain-on|sets-it-off|sets-off|sparks|flare|precipitate|makes-it-hurt|makes-it-come|makes-it-start|makes-it-happen -did
+      - trigger|brings-it-on|brings-on|brings-them-on|bring-the-pain-on|sets-it-off|sets-off|sparks|flare|precipitate|makes-it-hurt|makes-it-come|makes-it-start|makes-it-happen -did|flare-up
+      - flare-up +what|make|cause
       - '@trigger happen|occur|come-on|come|get-it|notice-it|bring-it-on|cause +when|while|after|with|during|on -did|were'
       - pleuritic|positional|exertional
-      - '@exertion @pain +chest +when|on|with|during'
+      - '@trigger bother|irritate|bring-it-on|set-it-off|cause-pain|cause-the-pain -light'
+      - '@trigger brought-on|triggered|set-off|provoked|comes-on-with|induced -did|were'
+      - triggers dust|cold-air|pets|weather|anything +like|such-as|any-triggers
+      - '@trigger make-it-hurt|makes-it-painful|cause-it-to-hurt'
+      - pain-affected-by|it-affected-by|influenced-by|depend-on
+      - '@trigger affected-by|vary-with|change-with|related-to'
       - '~worse'
+      - '~triggers'
     fr:
-      - '@aggrave +qui|chose|quand|facteurs|quoi|par|avec|si|lors|après|éléments'
+      - '@aggrave +qui|chose|quand|facteurs|quoi|par|avec|si|lors|après|éléments|en-position'
       - aggravant|exacerbe|majore|favorisant|positionnelle|réveille-la-douleur
       - '@déclencheur @aggrave'
       - '@déclencheur @douleur +quand|en|lors|après|si|pendant|effort|inspiration|palpation|mouvement -@début|@soulage|mollet|jambes|empêche|venu|en-êtes'
@@ -322,7 +386,7 @@
       - comfortable position
       - '~better|relief|relieve|ease'
     fr:
-      - '@soulage +qui|chose|quand|facteurs|quoi|par|avec|si|rien|comment|pour|après|éléments -pris|prenez|essayé|@remède|@médicament|qui-se-passe|s’est-passé|comment-se-passe|comment-ça-se-passe|par-le-passé|quelqu’un|je'
+      - '@soulage +qui|chose|quand|facteurs|quoi|par|avec|si|rien|comment|pour|après|éléments -pris|prenez|essayé|@remède|@médicament|qui-se-passe|s’est-passé|comment-se-passe|sont-passés|bien-passé|comment-ça-se-passe|par-le-passé|quelqu’un|je'
       - position-antalgique|soulageant
       - '@déclencheur|repos|reposez @soulage -s’est-passé|comment'
       - '~soulage|calme|soulagement'
@@ -336,7 +400,7 @@
     fr: Rien n’a été pris ni essayé pour cela.
   keywords:
     en:
-      - take|took|taken|use|give|gave|given|tried|put|done|applied anything|what|@medicine +for-it|for-this|for-that|for-them|@pain|to-help|relieve|ease|for-the-fever|for-the-cough|for-the-headache|for-your-symptoms|on-it|so-far|treat -tests|doing|@doctor
+      - take|took|taken|use|give|gave|given|tried|put|done|applied anything|what|@medicine +for-it|for-this|for-that|for-them|@pain|to-help|relieve|ease|for-the-fever|for-the-cough|for-the-headache|for-your-symptoms|on-it|so-far|treat -tests|doing|@doctor|pain-away|edge
       - '@medicine for-it|for-this|for-that|for-the-pain|for-the-fever|for-the-cough|for-the-headache|help|tried|gave|given|relieve|relief|effective|better|work -diabetes|pressure|cholesterol'
       - tried anything|what|treatment|remedy -baby|quit|harm|kill
       - taken-anything|took-anything|given-you-anything|did-you-take-anything
@@ -345,6 +409,13 @@
       - pain-medication|pain-medicine|pain-meds|pain-relief|pain-killer|pain-reliever
       - pain-pills|home-remedies|self-medicated|other-treatments
       - '@nsaid help|tried|work|relieve|relief|for-it|for-this|for-the-pain|better|effective|ease|how-much|how-many|how-often|dose'
+      - over-the-counter|otc for-it|for-this|for-the-pain|tried|help
+      - injections|therapy|exercises|brace|splint|stretches for-this|for-it|for-the-pain|tried|help
+      - anything-for|medicine-for|medication-for @symptom|@pain +take|took|taken|use|tried|given|gave
+      - do-for-it|done-for-it|do-about-it|done-about-it|doing-for-it|do-for-the-pain
+      - done-for-the-pain|doing-for-the-pain|manage-the-pain|treat-it|treat-the-pain
+      - treat-this
+      - antibiotics|steroids|inhaler|puffer help|work|relief|difference|effective
       - '~did-it-help|did-that-help|did-it-work|does-it-help|does-that-help|has-it-helped'
       - '~has-that-helped|did-they-help|did-that-work|remedy|treated|tried'
     fr:
@@ -374,7 +445,7 @@
       - autre-chose avec|en-même-temps|gêne|anormal|en-plus
       - accompagne chose|quoi|autres
       - symptômes|signes en-plus|en-même-temps|avec-ça
-      - '~accompagné|associé|symptômes'
+      - '~accompagné|associé|des-symptômes'
 
 - id: functional_impact
   label:
@@ -384,10 +455,12 @@
     en:
       - affect|impact|interfere|limit|restrict|stop-you|prevent|keep-you|kept-you|disrupt|get-in-the-way|effect life|work|job|activities|daily|day-to-day|doing|things|routine|function|school|ability|anything|hobbies -side-effect
       - daily-activities|daily-life|everyday-activities|everyday-life|usual-activities|normal-activities|daily-living|daily-tasks|day-to-day-activities|adls|housework|chores|self-care -enjoy|enjoyment|interest|pleasure
-      - able|can-you|still|manage|unable to-work|go-to-work|dress|wash|shower|bathe|function|look-after-yourself|care-of-yourself|drive|cook|shopping|go-to-school
+      - able|can-you|still|manage|unable to-work|go-to-work|dress|wash|shower|bathe|function|look-after-yourself|care-of-yourself|drive|cook|shopping|go-to-school|normal-things|usual-things|things-you-need|do-your-job|get-around|get-out-of-bed
       - can-you-work|can-you-still-work|off-work|time-off|off-school|sick-leave|days-off
       - missed-work|missed-school|missed-any-work
-      - how affecting-you|impacting-you|coping|managing -stress|diabetes
+      - how affecting-you|impacting-you|coping|managing -stress|diabetes|heat|cold
+      - can-not-you-do|you-can-not-do|can-you-not-do|unable-to-do|no-longer-do|not-able-to-do
+      - managing-around|managing-at-home|stopped-doing|hold-you-back|quality-of-life
       - '~affect|impact|limit|interfere|coping'
     fr:
       - empêche|gêne|limite|impact|handicape|perturbe|affecte|répercussions|conséquences travailler|travail|activités|quotidien|vie|faire|tous-les-jours|école|sport
@@ -409,18 +482,19 @@
     en:
       - injury|injured|trauma|traumatic|crash|collision|whiplash|concussion|sprain|fracture
       - broken-bone|fallen
-      - accident -cerebrovascular|@urine|bladder|bowel|toilet
-      - fall|fell -asleep|sleep|pregnant|ill|hair|sick|going-to
+      - accident -since-the-accident|before-the-accident|cerebrovascular|@urine|bladder|bowel|toilet
+      - fall|fell -when-you-fell|since-the-fall|after-the-fall|asleep|sleep|pregnant|ill|hair|sick|going-to
       - hit|bang|bump|knock|blow|struck|twist|injury|injured|trauma|broke|broken|land @bodyPart|yourself -nose|any-bumps
       - did-you-hurt yourself|@bodyPart
-      - '~trip-over|slip|twist|hit|knock'
+      - did-you-land
+      - '~fell|accident|trip-over|slip|twist|hit|knock'
     fr:
       - traumatisme|trauma|traumatique|blessé|blessure|cogné|heurté|fracture|entorse|cassé|avp
       - percuté|commotion|tordu|foulé|trébuché|glissé
       - accident -vasculaire|cérébral|cardiaque|ischémique|cardio
       - chute|chuté|tombé -cheveux|pommes|enceinte|malade|tension|paupière|fièvre|dans-les-vapes
       - choc -anaphylactique|émotionnel|allergique
-      - coup reçu|pris|eu-un|donné -froid|d’un-seul|poignard
+      - coup reçu|pris|eu-un|donné -froid|d’un-coup|d’un-seul|poignard
       - coup|choc|cogné|traumatisme @partieDuCorps -poignard|couteau
 
 - id: prior_workup
@@ -439,6 +513,7 @@
       - endoscopy|gastroscopy|urine-test|check-up|checkup|last-physical|medical-attention
       - medical-advice|medical-help
       - tests had|done|any|results|recent -@sti|pregnancy
+      - er|a-and-e|a-e|emergency-department|walk-in-clinic go-to|been-to|went-to|seen-in|visit -what|why
       - '~results|checked-out|looked-at|reports|investigated|evaluated'
     fr:
       - vu|consulté|voir|allé|appelé|parlé|contacté|suivi|voyez @médecin|quelqu’un -je-suis|malade|psychiatre|psychologue

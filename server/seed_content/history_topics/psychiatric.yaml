@@ -8,7 +8,7 @@
   keywords:
     en:
       - mood|moody|depressed|sad|sadness|hopeless|hopelessness|worthless|guilty|guilt|tearful|unhappy|miserable|irritable|irritability|self-esteem|emotionally|emotional|in-good-spirits|how-are-your-spirits|low-spirits|angry -drink|stress
-      - feel|been low|down|blue|empty|happy|lonely -energy|blood|pain|leg|arm|sugar|lying|back
+      - feel|been low|down|blue|happy|lonely -energy|blood|pain|leg|arm|sugar|lying|back
       - cry +feel|sad|easily|spells
       - feel about-the-future|about-yourself
       - '~depression|happy|mentally'
@@ -79,6 +79,8 @@
       - take-your-own-life|take-your-life|end-your-own-life|better-off-dead|worth-living
       - want-to-die|wish-you-were-dead|not-wake-up|better-off-without|can-not-go-on
       - thoughts|think|thinking|plans|urge|want|feel-like|considered|intention harm-yourself|hurt-yourself|self-harm|dying|death|suicide|kill-yourself|end-your-life|not-being-here|harming
+      - dark-thoughts|doing-anything-stupid|no-point-in-living|not-want-to-live
+      - not-want-to-be-here
     fr:
       - suicide|suicidaire|suicider|idées-noires|idées-sombres|pensées-noires|en-finir
       - fin-à-vos-jours|fin-à-votre-vie|vous-tuer|donner-la-mort|ids|peine-d’être-vécue
@@ -103,6 +105,7 @@
       - intoxication-médicamenteuse
       - tentative|tenté|essayé|geste|attenté suicide|suicider|fin-à-vos-jours|en-finir|tuer|faire-du-mal|suicidaire|fin-à-votre-vie|vos-jours
       - fait-du-mal|blessé|coupé|brûlé volontairement|exprès|délibérément|intentionnellement|vous-même -pensé|envie|idées
+      - vous-êtes-vous-déjà-fait-du-mal|déjà-fait-du-mal
 
 - id: psychotic_symptoms
   label:
@@ -122,6 +125,7 @@
       - thoughts|mind control|read|inserted|broadcast|put-into|interfering
       - messages tv|television|radio|special
       - people|anyone against-you|trying-to-harm-you|following-you|watching-you|talking-about-you
+      - the-voices|any-voices|not-your-own
     fr:
       - hallucinations|halluciné|délire|délirantes|paranoïa|paranoïaque|parano|psychose
       - psychotique|persécuté|persécution|complot|espionné|épié|pouvoirs-spéciaux|veut-du-mal
@@ -191,7 +195,7 @@
     fr: Il n’y a aucune violence, ni à la maison ni ailleurs.
   keywords:
     en:
-      - abuse|abusive|violence|violent|assault|rape|mistreated|neglect|bullied|bullying|threatened|unsafe|safeguarding|molested -drug|substance|alcohol
+      - abuse|abusive|violence|violent|assault|rape|mistreated|neglect|bullied|bullying|threatened|unsafe|safeguarding|molested -drug|substance|alcohol|muscle|cough|headache|@vomit
       - safe feel|home|relationship -sex
       - anyone|@partner hurt-you|hit-you|harm-you|force|control|kick|slap|push|hurt-or|beat
       - afraid|scared|frightened|fear @partner|anyone|at-home|go-home

@@ -52,11 +52,12 @@
     en:
       - drugs|recreational|recreationally|illicit|illegal|cannabis|marijuana|weed|pot|hash
       - cocaine|crack-cocaine|heroin|ecstasy|mdma|amphetamines|meth|methamphetamine|ketamine
-      - lsd|opioids|opiates|narcotics|substances|thc|cbd|edibles|ivdu|addiction|addicted
-      - get-high|legal-highs|stimulants
+      - lsd|opioids|opiates|narcotics|substances|thc|cbd|edibles|ivdu|get-high|legal-highs
+      - stimulants
       - smoke cannabis|marijuana|weed|pot|joints|crack|anything-else|hash
       - inject yourself|ever|anything|drugs
       - share|sharing|used needles
+      - addiction|addicted -alcohol|smoke|nicotine
     fr:
       - drogues|droguez|stupéfiants|cannabis|joints|shit|herbe|beuh|haschich|marijuana|pétards
       - cocaïne|coke|crack|héroïne|ecstasy|mdma|amphétamines|kétamine|lsd|opiacés|toxicomanie
@@ -77,14 +78,15 @@
       - occupation|job|profession|career|employed|employment|unemployed|employer|retired
       - retirement|for-a-living|for-work|line-of-work|workplace|livelihood|are-you-a-student
       - study|university|college|education|what-grade|what-year-are-you
-      - work do-you|are-you|where|what|kind|type|sort|still|did-you|how-is|involve|full-time|part-time|how-long|used-to|about -work-out|it-work|that-work|@medicine|blood-work|@remedy
+      - work do-you|are-you|where|what|kind|type|sort|still|did-you|how-is|involve|full-time|part-time|how-long|used-to|about -stress|stressful|work-out|it-work|that-work|@medicine|blood-work|@remedy
       - school|nursery|daycare|day-care|kindergarten|creche go|attend|in|at|how-is|which -anyone|sick|ill|else|other
+      - support-yourself|source-of-income|how-do-you-earn
       - '~what-do-you-do|work|school|student|daycare'
     fr:
       - '@travail|retraité|retraite|chômage|chômeur|études|étudiez|salarié|employeur|carrière'
       - gagnez-votre-vie|scolarisé|scolarité|quelle-classe|en-activité
       - activité-professionnelle
-      - faites dans-la-vie
+      - faites|faisiez dans-la-vie
       - êtes-étudiant|êtes-actif -sexuellement|physiquement
       - école|crèche|collège|lycée|fac|université|nounou -malade|cas|épidémie|autres|gastro
       - mode-de-garde|est-gardé
@@ -98,7 +100,7 @@
     en:
       - live|living alone|with|where|who|own|house|flat|apartment|together|by-yourself|nearby|situation|arrangements|conditions|home|near|close|independently|city|area -worth|for-a-living|abroad
       - '@relative|@partner|child live|living +with|together|nearby|near|close|home'
-      - at-home who|anyone|help|support|how-are-things|manage|cope|stairs|alone -sick|ill|unwell|same|similar|@symptom|smoke
+      - at-home who|anyone|help|support|how-are-things|manage|cope|stairs|alone -sick|ill|unwell|poorly|safe|same|similar|@symptom|smoke
       - housing|accommodation|homeless|household|carer|caregiver|care-home|nursing-home|home-help|home-situation|home-life|roommate|flatmate|housemate|bungalow|social-history|social-situation|social-support|support-system|support-network|independent|assisted-living|package-of-care|house-or-flat|house-or-apartment -sick|ill|unwell
       - '@relative|friends|anyone|neighbours|who help-you|support|look-after|care-for|care-of-you|help-out|rely|can-help|nearby|close-by|check-on'
       - '~live|home|support|your-address|friends|social-life|stairs|lifestyle'
@@ -169,17 +171,20 @@
     fr: Personne n’a été malade dans l’entourage.
   keywords:
     en:
-      - '!anyone|people|others|@partner|friends|colleagues|coworkers|classmates|contacts|person|everyone|other-children|household|else sick|ill|unwell|poorly|same-symptoms|similar-symptoms|same-thing|similar-illness|contagious|bug|these-symptoms|anything-similar -@relative|anything-else'
-      - '!@relative sick|ill|unwell|poorly|bug|cold|flu +recently|home|else|too|also|lately|moment|now|anyone|been -history|ever'
-      - '!contact|exposed|exposure|been-around|been-near anyone|people|covid|tb|tuberculosis|flu|infection|infectious|person|measles|chickenpox|sick|illness|virus'
-      - '!anyone-else|anyone-around|anyone-at-home|anyone-at-work|anyone-at-school|anyone-at-nursery|anyone-close|other-children|anyone-you-know|anyone-in-the-house @symptom|cold|flu|covid|same|similar -@relative|seen|smoke'
-      - going-around|going-round|outbreak|epidemic|contagious
+      - anyone|people|others|the-kids|your-kids|@partner|friends|colleagues|coworkers|classmates|contacts|person|everyone|other-children|household|else sick|ill|unwell|poorly|same-symptoms|similar-symptoms|same-thing|similar-illness|contagious|bug|these-symptoms|anything-similar -@relative|anything-else
+      - '@relative sick|ill|unwell|poorly|bug|cold|flu +recently|home|else|too|also|lately|moment|now|anyone|been -history|ever'
+      - contact|exposed|exposure|been-around|been-near anyone|people|covid|tb|tuberculosis|flu|infection|infectious|person|measles|chickenpox|sick|illness|virus
+      - '@symptom|cold|flu|covid|same|similar anyone-else|anyone-around|anyone-at-home|anyone-at-work|anyone-at-school|anyone-at-nursery|anyone-close|other-children|anyone-you-know|anyone-in-the-house -@relative|seen|smoke'
+      - going-around|going-round +anything|bug|virus|illness|is-there
+      - outbreak|epidemic|contagious
+      - '@symptom|whooping-cough|cold contact-with|been-around|exposed-to +anyone|people|person -it|this'
+      - anyone-you-live-with|people-you-live-with|anyone-at-home|anyone-else-at-home|anyone-at-work|anyone-at-school sick|ill|unwell|poorly|similar|same
       - '~contacts'
     fr:
-      - '!entourage|quelqu’un|personnes|autour|proches|collègues|gens|@conjoint|autres-enfants|crèche|école|maison|camarades malade|mêmes-symptômes|même-chose|symptômes-similaires|pareil|contagieux|gastro|grippe|mêmes-signes|cas|mêmes-troubles -@parent'
-      - '!@parent malade|gastro|grippe|rhume|enrhumé +récemment|aussi|maison|autre|quelqu’un|jours -antécédents'
-      - '!contact|côtoyé|exposé|fréquenté malade|quelqu’un|personne|covid|tuberculose|infecté|contagieux|grippe|cas|rougeole|varicelle|coqueluche'
-      - '!entourage|autour-de-vous|quelqu’un-d’autre|autres-personnes @symptôme -@parent|@douleur|tourne'
+      - entourage|quelqu’un|personnes|autour|proches|collègues|gens|@conjoint|autres-enfants|crèche|école|maison|camarades malade|mêmes-symptômes|même-chose|symptômes-similaires|pareil|contagieux|gastro|grippe|mêmes-signes|cas|mêmes-troubles -@parent
+      - '@parent malade|gastro|grippe|rhume|enrhumé +récemment|aussi|maison|autre|quelqu’un|jours -antécédents'
+      - contact|côtoyé|exposé|fréquenté malade|quelqu’un|personne|covid|tuberculose|infecté|contagieux|grippe|cas|rougeole|varicelle|coqueluche
+      - '@symptôme entourage|autour-de-vous|quelqu’un-d’autre|autres-personnes -@parent|@douleur|tourne'
       - contage|contagion|épidémie|contagieux
       - '~entourage|contact'
 
@@ -223,6 +228,7 @@
       - drink coffee|tea|caffeine|soda|cola|caffeinated|juice|energy-drinks|soft-drinks
       - eat|food|meals usually|typical|typically|healthy|healthily|balanced|kind|type|sort|a-lot-of|fatty|spicy|salty|processed|regular|how-many|normal-day -@worse|@pain
       - what-do-you-eat|what-do-you-normally-eat
+      - breakfast|lunch|dinner usually|typical|normally|typically
       - '~food|eat|meals'
     fr:
       - alimentation|régime|nutrition|végétarien|végétalien|végan|caféine|café|thé|sodas|coca
@@ -247,6 +253,7 @@
       - active-lifestyle|football|tennis|golf|soccer
       - do-you-run|do-you-swim|do-you-cycle|go-running|go-for-walks|go-swimming|lift-weights
       - are-you-active
+      - like-to-do|on-weekends|enjoy-doing|do-to-relax -today|about|drink|alcohol|still|used-to
       - '~active|activities|swimming|running|interests'
     fr:
       - sport|sportif|activité-physique|activité-sportive|exercice|gym|gymnastique|musculation

@@ -1,16 +1,8 @@
 import type { Keyword, KeywordIndex, Term } from './keywordIndex';
-import { appendValue, type Multimap } from './multimap';
-import type { Token } from './tokenize';
+import type { Span } from './locatePhrases';
+import type { Multimap } from './multimap';
 
-const MAX_PHRASE_LENGTH = 6;
 const MAX_TOKENS_BETWEEN_TERMS = 6;
-
-/** A run of consecutive tokens; both indexes are inclusive. */
-interface Span {
-  start: number;
-  end: number;
-  clauseIndex: number;
-}
 
 export interface Match {
   keyword: Keyword;
@@ -19,24 +11,6 @@ export interface Match {
   /** The number of tokens between the keyword's first term and its other terms. */
   gapLength: number;
   crossesClauses: boolean;
-}
-
-/** Lists where each phrase of `tokens`, and each word class, occurs. */
-export function locatePhrases(
-  tokens: readonly Token[],
-  classNamesByPhrase: Multimap<string>,
-): Multimap<Span> {
-  const spans: Multimap<Span> = new Map();
-  tokens.forEach(({ clauseIndex }, start) => {
-    let phrase = '';
-    tokens.slice(start, start + MAX_PHRASE_LENGTH).forEach(({ stem }, offset) => {
-      phrase = offset === 0 ? stem : `${phrase} ${stem}`;
-      const span = { start, end: start + offset, clauseIndex };
-      appendValue(spans, phrase, span);
-      classNamesByPhrase.get(phrase)?.forEach((className) => appendValue(spans, className, span));
-    });
-  });
-  return spans;
 }
 
 export function findMatches(spans: Multimap<Span>, index: KeywordIndex): Match[] {
@@ -51,6 +25,10 @@ export function findMatches(spans: Multimap<Span>, index: KeywordIndex): Match[]
     });
   });
   return matches;
+}
+
+export function sharesToken(first: Match, second: Match): boolean {
+  return first.tokenIndexes.some((index) => second.tokenIndexes.includes(index));
 }
 
 function isApplicable(keyword: Keyword, spans: Multimap<Span>): boolean {

@@ -72,8 +72,14 @@ function parseAlternatives(sources: readonly string[], index: KeywordIndex): Ter
   return [...new Set(alternatives)].filter((alternative) => alternative !== '');
 }
 
+/** Drops stop words, except from a phrase that starts or ends with one: "so-far" is not "far". */
 function parsePhrase(source: string, { lexicon, vocabulary }: KeywordIndex): string {
-  return extractWords(canonicalizeText(source, lexicon), lexicon)
+  const words = extractWords(canonicalizeText(source, lexicon));
+  const contentWords = words.filter((word) => !lexicon.stopWords.has(word));
+  if (contentWords.length === 0) return '';
+
+  const isLiteral = words[0] !== contentWords[0] || words.at(-1) !== contentWords.at(-1);
+  return (isLiteral ? words : contentWords)
     .map((word) => registerWord(word, vocabulary, lexicon))
     .join(' ');
 }

@@ -20,11 +20,13 @@ export function createLexicon(language: Language): Lexicon {
     rules,
     stopWords: new Set(splitOnWhitespace(rules.stopWords)),
     protectedWords: new Set(splitOnWhitespace(rules.protectedWords)),
-    irregularStems: new Map(
-      Object.entries(rules.irregularForms).flatMap(([stem, forms]) =>
+    irregularStems: new Map([
+      ...Object.entries(rules.irregularForms).flatMap(([stem, forms]) =>
         splitOnWhitespace(forms).map((form) => [form, stem] as const),
       ),
-    ),
+      // Upper case keeps an invariant word apart from a regular stem with the same spelling.
+      ...splitOnWhitespace(rules.invariantWords).map((word) => [word, word.toUpperCase()] as const),
+    ]),
   };
 }
 
@@ -39,9 +41,8 @@ export function canonicalizeText(text: string, { rules }: Lexicon): string {
   return applyRewrites(asciiText, rules.phraseRewrites);
 }
 
-/** Returns the words of `canonicalText` that are not stop words. */
-export function extractWords(canonicalText: string, lexicon: Lexicon): string[] {
-  return (canonicalText.match(/[a-z0-9]+/g) ?? []).filter((word) => !lexicon.stopWords.has(word));
+export function extractWords(canonicalText: string): string[] {
+  return canonicalText.match(/[a-z0-9]+/g) ?? [];
 }
 
 export function stemWord(word: string, lexicon: Lexicon): string {

@@ -1,8 +1,9 @@
 import type { CaseOption } from '../../schemas/api';
-import { findMatches, locatePhrases, type Match } from './findMatches';
+import { findMatches, type Match, sharesToken } from './findMatches';
 import { addKeyword, createKeywordIndex } from './keywordIndex';
+import { locatePhrases } from './locatePhrases';
 import { selectMatches } from './selectMatches';
-import { tokenizeMessage } from './tokenize';
+import { splitMessage, tokenizeSegment } from './tokenize';
 import { completeIndex, type TopicIndex } from './topicIndex';
 
 const MAX_REPLY_COUNT = 3;
@@ -43,23 +44,22 @@ function findSubjects(
   }
 
   const vocabularies = [optionKeywords.vocabulary, topicKeywords.vocabulary];
-  const segments = tokenizeMessage(question, vocabularies, lexicon).map(
-    ({ tokens, isPreamble }) => {
-      const spans = locatePhrases(tokens, classNamesByPhrase);
-      const optionMatches = findMatches(spans, optionKeywords);
-      const matches = [...optionMatches, ...findMatches(spans, topicKeywords)];
-      return { isPreamble, optionMatches, matches };
-    },
-  );
+  const segments = splitMessage(question, lexicon).map((segment) => {
+    const spans = locatePhrases(
+      tokenizeSegment(segment, vocabularies, lexicon),
+      classNamesByPhrase,
+    );
+    const optionMatches = findMatches(spans, optionKeywords);
+    const matches = [...optionMatches, ...findMatches(spans, topicKeywords)];
+    return { isPreamble: segment.isPreamble, optionMatches, matches };
+  });
 
   return selectMatches(segments).map((match) => ({
     match,
     optionMatches: segments
       .filter(({ matches }) => matches.includes(match))
       .flatMap(({ optionMatches }) => optionMatches)
-      .filter(({ tokenIndexes }) =>
-        tokenIndexes.some((index) => match.tokenIndexes.includes(index)),
-      )
+      .filter((optionMatch) => sharesToken(match, optionMatch))
       .sort((first, second) => second.tokenIndexes.length - first.tokenIndexes.length),
   }));
 }

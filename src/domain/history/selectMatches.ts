@@ -1,4 +1,4 @@
-import type { Match } from './findMatches';
+import { type Match, sharesToken } from './findMatches';
 
 export interface SegmentMatches {
   matches: readonly Match[];
@@ -19,17 +19,25 @@ export function selectMatches(segments: readonly SegmentMatches[]): Match[] {
   return segments.flatMap(({ matches }) => sortBySpecificity(matches).slice(0, 1)).slice(-1);
 }
 
-/** Keeps each match that explains a word which no more specific match explains. */
+/** Keeps each match that does not conflict with a more specific one. */
 function selectInSegment({ matches }: SegmentMatches): Match[] {
-  const explainedIndexes = new Set<number>();
   const selected: Match[] = [];
   for (const match of sortBySpecificity(matches.filter(({ keyword }) => !keyword.isFallback))) {
-    if (match.tokenIndexes.every((index) => explainedIndexes.has(index))) continue;
-    match.tokenIndexes.forEach((index) => explainedIndexes.add(index));
-    selected.push(match);
+    if (!hasConflict(match, selected)) selected.push(match);
   }
   const dominant = selected.filter(({ keyword }) => keyword.isDominant);
   return (dominant.length > 0 ? dominant : selected).sort(compareByPosition);
+}
+
+/** Two topics may share a word only across a list, as in "blood in the urine or stool". */
+function hasConflict(match: Match, selected: readonly Match[]): boolean {
+  const rivals = selected.filter(
+    (other) => other.keyword.ownerId !== match.keyword.ownerId && sharesToken(match, other),
+  );
+  return (
+    rivals.some((rival) => !rival.crossesClauses && !match.crossesClauses) ||
+    match.tokenIndexes.every((index) => rivals.some((rival) => rival.tokenIndexes.includes(index)))
+  );
 }
 
 function sortBySpecificity(matches: readonly Match[]): Match[] {

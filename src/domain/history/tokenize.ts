@@ -1,80 +1,95 @@
 import type { LanguageRules } from './languages/languageRules';
-import { canonicalizeText, extractWords, type Lexicon } from './lexicon';
+import { canonicalizeText, extractWords, type Lexicon, stemWord } from './lexicon';
 import { resolveStem, type Vocabulary } from './vocabulary';
+
+const MAX_PROMPT_WORD_COUNT = 12;
 
 export interface Token {
   stem: string;
+  isStopWord: boolean;
   /** Clauses are separated by punctuation and by "and" or "or". */
   clauseIndex: number;
 }
 
 /** One self-contained question or statement of a message. Keywords never span two segments. */
 export interface Segment {
-  tokens: Token[];
-  /** True for a statement that precedes another sentence. */
-  isPreamble: boolean;
-}
-
-interface ClauseGroup {
   clauses: string[];
+  /** True for a statement that leads up to something else: "You mentioned a cough." */
   isPreamble: boolean;
 }
 
-export function tokenizeMessage(
-  message: string,
+export function splitMessage(message: string, lexicon: Lexicon): Segment[] {
+  const { rules } = lexicon;
+  const text = rules.ignoredPatterns.reduce(
+    (result, pattern) => result.replace(pattern, ' '),
+    canonicalizeText(message, lexicon),
+  );
+  const sentences = text.match(/[a-z0-9][^.?!]*[.?!]*/g) ?? [];
+  const segments: Segment[] = [];
+  sentences.forEach((sentence, sentenceIndex) => {
+    const clauses = splitSentence(sentence, rules);
+    const previousSegment = segments.at(-1);
+    if (previousSegment && matchesAny(sentence, rules.continuationPatterns)) {
+      previousSegment.clauses.push(...clauses);
+    } else if (clauses.some((clause) => matchesAny(clause, rules.questionPatterns))) {
+      segments.push(...groupByQuestion(clauses, rules));
+    } else if (sentenceIndex < sentences.length - 1) {
+      segments.push({ clauses, isPreamble: !sentence.includes('?') });
+    } else if (!isExplanation(sentence)) {
+      segments.push({ clauses, isPreamble: false });
+    }
+  });
+  return segments;
+}
+
+export function tokenizeSegment(
+  { clauses }: Segment,
   vocabularies: readonly Vocabulary[],
   lexicon: Lexicon,
-): Segment[] {
-  const groups = splitMessage(canonicalizeText(message, lexicon), lexicon.rules);
-  return groups.map(({ clauses, isPreamble }) => ({
-    isPreamble,
-    tokens: clauses.flatMap((clause, clauseIndex) =>
-      extractWords(clause, lexicon).map((word) => ({
-        stem: resolveStem(word, vocabularies, lexicon),
-        clauseIndex,
-      })),
-    ),
+): Token[] {
+  return clauses.flatMap((clause, clauseIndex) =>
+    extractWords(clause).map((word) => {
+      const isStopWord = lexicon.stopWords.has(word);
+      const stem = isStopWord ? stemWord(word, lexicon) : resolveStem(word, vocabularies, lexicon);
+      return { stem, isStopWord, clauseIndex };
+    }),
+  );
+}
+
+/** A short statement may be a prompt ("Any fever."); a long one asks for nothing. */
+function isExplanation(sentence: string): boolean {
+  return /^[^?]*[^?.][.!]$/.test(sentence) && extractWords(sentence).length > MAX_PROMPT_WORD_COUNT;
+}
+
+/** Returns the clauses of `sentence`, less those from a statement to the next question. */
+function splitSentence(sentence: string, rules: LanguageRules): string[] {
+  const clauses = sentence.split(rules.clauseSeparator).map((clause) => clause.trim());
+  let isStatement = false;
+  const askedClauses = clauses.filter((clause) => {
+    isStatement =
+      (isStatement || matchesAny(clause, rules.statementPatterns)) &&
+      !matchesAny(clause, rules.questionPatterns);
+    return !isStatement;
+  });
+  // A statement that runs up to a question mark is a question: "I'll just take your name?"
+  return isStatement && sentence.includes('?') ? clauses : askedClauses;
+}
+
+/** Starts a segment at each question clause. The first keeps its lead-in, unless that is a recap. */
+function groupByQuestion(clauses: readonly string[], rules: LanguageRules): Segment[] {
+  const questionIndexes = clauses.flatMap((clause, index) =>
+    matchesAny(clause, rules.questionPatterns) ? [index] : [],
+  );
+  const hasRecap = clauses
+    .slice(0, questionIndexes[0])
+    .some((clause) => matchesAny(clause, rules.recapPatterns));
+  const startIndexes = [0, ...questionIndexes.slice(hasRecap ? 0 : 1)];
+  return startIndexes.map((start, index) => ({
+    clauses: clauses.slice(start, startIndexes[index + 1]),
+    isPreamble: hasRecap && index === 0,
   }));
 }
 
-function splitMessage(canonicalText: string, rules: LanguageRules): ClauseGroup[] {
-  const sentences = canonicalText.match(/[a-z0-9][^.?!]*[.?!]*/g) ?? [];
-  const groups: ClauseGroup[] = [];
-  sentences.forEach((sentence, sentenceIndex) => {
-    const clauses = splitSentence(sentence, rules);
-    const hasQuestionClause = clauses.some((clause) => rules.questionPattern.test(clause));
-    const previousGroup = groups.at(-1);
-    if (previousGroup && !hasQuestionClause && rules.continuationPattern.test(sentence)) {
-      previousGroup.clauses.push(...clauses);
-      return;
-    }
-    const isPreamble =
-      !hasQuestionClause && !sentence.includes('?') && sentenceIndex < sentences.length - 1;
-    for (const group of groupByQuestion(clauses, rules))
-      groups.push({ clauses: group, isPreamble });
-  });
-  return groups;
-}
-
-/** Returns the clauses of `sentence`, less those from an announcement to the next question. */
-function splitSentence(sentence: string, rules: LanguageRules): string[] {
-  const clauses = sentence.split(rules.clauseSeparator).map((clause) => clause.trim());
-  let isAnnouncement = false;
-  const askedClauses = clauses.filter((clause) => {
-    isAnnouncement =
-      (isAnnouncement || rules.announcementPattern.test(clause)) &&
-      !rules.questionPattern.test(clause);
-    return !isAnnouncement;
-  });
-  // An announcement that runs up to a question mark is a question: "I'll just take your name?"
-  return isAnnouncement && sentence.includes('?') ? clauses : askedClauses;
-}
-
-/** Starts a new group at each question clause but the first, which keeps its lead-in. */
-function groupByQuestion(clauses: readonly string[], rules: LanguageRules): string[][] {
-  const questionIndexes = clauses.flatMap((clause, index) =>
-    rules.questionPattern.test(clause) ? [index] : [],
-  );
-  const startIndexes = [0, ...questionIndexes.slice(1)];
-  return startIndexes.map((start, index) => clauses.slice(start, startIndexes[index + 1]));
+function matchesAny(text: string, patterns: readonly RegExp[]): boolean {
+  return patterns.some((pattern) => pattern.test(text));
 }

@@ -38,27 +38,27 @@ export function resolveStem(
 ): string {
   const stem = stemWord(word, lexicon);
   const isKnown =
-    lexicon.protectedWords.has(word) || vocabularies.some(({ stems }) => stems.has(stem));
+    lexicon.protectedWords.has(word) ||
+    lexicon.protectedWords.has(removePlural(word)) ||
+    vocabularies.some(({ stems }) => stems.has(stem));
   if (isKnown || word.length < MIN_LENGTH_FOR_CORRECTION) return stem;
 
-  const candidates = vocabularies.flatMap(({ wordsByBucket }) =>
-    getBuckets(word).flatMap((bucket) => wordsByBucket.get(bucket) ?? []),
+  const spellings = [...new Set([word, removePlural(word), stem])].filter(
+    (spelling) => spelling === word || spelling.length >= MIN_LENGTH_FOR_SUBSTITUTION,
   );
-  const correction = findCorrection(word, candidates);
+  const buckets = [...new Set(spellings.flatMap(getBuckets))];
+  const candidates = vocabularies.flatMap(({ wordsByBucket }) =>
+    buckets.flatMap((bucket) => wordsByBucket.get(bucket) ?? []),
+  );
+  const findCandidate = (isClose: typeof hasOneError): string | undefined =>
+    candidates.find((candidate) => spellings.some((spelling) => isClose(spelling, candidate)));
+  const correction = findCandidate(hasOneError) ?? findCandidate(hasTwoErrors);
   return correction === undefined ? stem : stemWord(correction, lexicon);
 }
 
 /** A typo leaves the start or the end of a word intact, so only those words are compared. */
 function getBuckets(word: string): string[] {
-  return [word.slice(0, 3), `${word.charAt(0)}-${word.slice(-2)}`];
-}
-
-function findCorrection(word: string, candidates: readonly string[]): string | undefined {
-  const singular = word.replace(/s$/, '');
-  return (
-    candidates.find((candidate) => hasOneError(word, candidate)) ??
-    candidates.find((candidate) => hasTwoErrors(singular, candidate))
-  );
+  return [word.slice(0, 3), `${word.charAt(0)}-${removePlural(word).slice(-2)}`];
 }
 
 function hasOneError(word: string, candidate: string): boolean {
@@ -78,6 +78,10 @@ function hasTwoErrors(word: string, candidate: string): boolean {
     Math.abs(word.length - candidate.length) <= 2 &&
     distance(word, candidate) <= 2
   );
+}
+
+function removePlural(word: string): string {
+  return word.endsWith('s') ? word.slice(0, -1) : word;
 }
 
 function sortLetters(word: string): string {

@@ -5,13 +5,15 @@ export const englishWordClasses = {
     dizziness swelling bleeding lump itch stiffness numbness tingling weakness tightness pressure
     sensation breathlessness`,
   trouble: 'trouble problem issue difficulty',
-  illness: 'illness disease condition disorder diagnosis diagnoses ailment',
+  illness: 'illness disease condition disorder ailment',
   detail: `when-did how-long since-when where whereabouts start begin worse better describe scale
     rate how-bad how-severe radiate spread feel-like what-kind what-type what-sort constant
     come-and-go how-often before previous relieve ease help trigger aggravate sharp dull
     for-the-pain for-the-headache out-of-ten out-of-10 affect sudden suddenly gradually taken tried
-    cause pain-go pain-move pain-travel`,
-  start: 'start begin come-on appear develop first-notice kick-in set-in',
+    cause pain-go pain-move pain-travel the-pain this-pain your-pain the-back-pain your-back-pain
+    this-back-pain the-chest-pain your-chest-pain this-chest-pain the-headache your-headache
+    this-headache these-headaches is-it here-for`,
+  start: 'start begin come-on appear develop first-notice kick-in set-in kick-off',
   worse: 'worse worsen aggravate exacerbate intensify hurt-more more-painful increase',
   better: `better ease easier relieve relief help improve alleviate settle go-away lessen soothe
     calm subside reduce`,
@@ -20,7 +22,7 @@ export const englishWordClasses = {
   trigger: `exertion exert exercise effort activity physical-activity walk run climb stairs sport
     move movement bend lean lift twist turn sit stand lie lying lay position posture breathe
     deep-breath inspiration inhale cough sneeze strain eat food meal fatty-food spicy-food press
-    touch stress fatigue weight-bearing bumps`,
+    touch stress fatigue weight-bearing bumps sitting-down cold-air weather`,
   circumstance: 'eat meal food dinner lunch breakfast lift rest sleep work sex stress argument sit',
   background: `smoke smoker cigarette tobacco vape quit drink alcohol drug cannabis marijuana
     cocaine work job retired married marriage together relationship partner sex sexually intercourse
@@ -28,7 +30,7 @@ export const englishWordClasses = {
     hypertension blood-pressure cholesterol asthma copd diagnosed surgery operation hospital
     hospitalised pregnant pregnancy born period cycle menstrual menopause contraception travel trip
     abroad flight stay away exercise gym sport allergy allergic vaccine feed breastfeed nappy diaper
-    smear mammogram coffee`,
+    smear mammogram coffee give-birth mood`,
   bodyPart: `head face jaw neck throat shoulder shoulder-blade arm hand finger chest back side flank
     abdomen stomach belly tummy groin hip buttock leg thigh knee calf ankle foot toe eye ear temple
     testicle`,
@@ -71,4 +73,6 @@ export const englishWordClasses = {
     visit`,
   travel: `travel traveller travelling travelled trip abroad overseas holiday vacation flight flown
     flew plane aeroplane airplane journey tropical tropics cruise`,
+  complaint: `it this they that-is symptom pain ache hurt discomfort headache episode attack start
+    begin come-on onset`,
 };

@@ -8,6 +8,10 @@ export const frenchRules: LanguageRules = {
     [/(moments?|jours?|fois|cas|périodes?) où/g, '$1 que'],
     [/\boù/g, 'quel endroit'],
     [/(^|[\s-])née?s?(?![a-zé])/g, '$1naitre'],
+    // Accents also tell "tète" from "tête", "couché" from "couche" and "tâche" from "tache".
+    [/\b(tète|tétée?s?|téter)/g, 'succion'],
+    [/\bcouch(ée?|ez|er|ant)/g, 'allongé'],
+    [/\btâches?/g, 'activités'],
   ],
   phraseRewrites: [
     // "où" typed without its accent, in the positions where no conjunction can stand.
@@ -20,18 +24,18 @@ export const frenchRules: LanguageRules = {
       '$1 quel endroit',
     ],
     // The past tense of these verbs changes the subject: "mangez" is diet, "avez mangé" a meal.
-    [/\b(avez|as|a|aviez)( vous| tu| t il| t elle)? mang(e|er|ez)\b/g, '$1$2 ingere'],
-    // Filler.
-    [
-      /\b(d accord|ca marche(?= *[.,!])|s il (vous|te) plait|un (petit )?peu|a peu pres|tout a l heure|en fait|du coup|en ce moment|quand meme|au niveau|^tres bien)\b/g,
-      ' ',
-    ],
-    [/\best ce( que?)?\b/g, 'estceque'],
+    [/\b(avez|as|aviez|il a|elle a|a t)( vous| tu| il| elle)? mang(e|er|ez)\b/g, '$1$2 ingere'],
+    [/\bquest ce\b/g, 'qu est ce'],
+    [/\b(est? ?ce( que?)?|esque|eske)\b/g, 'estceque'],
+  ],
+  ignoredPatterns: [
+    /\b(d accord|ca marche(?= *[.,!])|s il (vous|te) plait|^tres bien)\b/g,
+    /\b(ne (vous|t) inquiete[sz]? pas|(calmez|detendez|rassurez) vous)\b/g,
+    /\b(un (petit )?peu|a peu pres|tout a l heure|en fait|du coup|en ce moment|quand meme)\b/g,
+    /\b(au niveau|au courant|par rapport|de plus pres)\b/g,
+    /\bquelques( \w+)? questions( (sur|concernant)( \w+){1,3})?/g,
     // A symptom that is only mentioned: "à part la toux".
-    [
-      /\b(a part|en dehors d[eu]s?|en plus d[eu]s?|hormis) (l[ea]s?|l|ce|cette|ces|votre|vos) \w+/g,
-      'aussi',
-    ],
+    /\b(a part|en dehors d[eu]|en plus d[eu]|hormis) (l[ea]s?|l|ce|cette|ces|votre|vos) (?!regle|repas)\w+/g,
   ],
   stemRewrites: [
     // Plurals, feminines, then verb endings.
@@ -61,7 +65,7 @@ export const frenchRules: LanguageRules = {
     reven: 'revient reviennent',
     vivre: 'vivre vivez vis vit vivent',
     voir: 'voir voyez vois voit',
-    perd: 'perdu perdre perdue',
+    perd: 'perdu perdus perdue perdre',
     quel: 'quelle quelles',
     que: 'qu',
     ca: 'cela',
@@ -77,29 +81,41 @@ export const frenchRules: LanguageRules = {
     particul: 'particuliere particulieres',
     // Words whose regular stem would be that of another word.
     maladie: 'maladie maladies',
-    toux: 'toux',
-    grossesses: 'grossesses',
     oreiller: 'oreiller oreillers',
-    fois: 'fois',
-    mois: 'mois',
     dose: 'dose doses',
     partie: 'partie parties',
     parti: 'parti partis partir',
+    petit: 'petit petits',
     grossir: 'grossi grossir grossit grossissez',
     courir: 'courir courez',
-    manie: 'manie',
-    envie: 'envie envies',
-    medecine: 'medecine',
+    couper: 'coupe coupee coupez couper',
   },
+  invariantWords: `jaunisse agit grandit tante tantes mars metier pays moitie fils foie plait palais etranger puree purees compagnie
+    penis attente jeter voler foule boite morale rapporte ouie toux fois mois grossesses manie envie medecine gens assez jeun motif mere laitiers bossez
+    ains pipe tempes reglisse pilulier rhum cran mari tournis bouffi devez sortir fumees bouchees cuite poule`,
   stopWords: `le la les l un une des de du d au aux a votre vos ton ta tes son sa ses leur leurs ce cet
     cette ces c vous tu il elle ils elles t te se s ne n y lui et ou mais avez as ont avoir aviez
     avait avais estceque euh alors donc svp madame monsieur actuellement plutot`,
   wordClasses: frenchWordClasses,
   protectedWords: frenchProtectedWords,
   clauseSeparator: /[,;:]|\b(?:et|ou|mais)\b/,
-  questionPattern:
-    /^((alors|donc|sinon) )*(vous(?! allez (vous|etre|devoir))|tu|quel(le)?s?|qu|quand|comment|combien|pourquoi)\b|\b(estceque|(\w+ez|etes|faites) vous(?! faire)|as tu|t (il|elle)|(dites|parlez|racontez) moi|(demander|savoir) si)\b/,
-  announcementPattern:
-    /\b(je (vais|pense|vous (prescris|propose|conseille|envoie))|on va|nous allons|il (va falloir|faut|faudra)|vous allez (vous|etre|devoir))\b/,
-  continuationPattern: /^(comme|par exemple|de type|ou|notamment|si oui|d |de (?!l)|(et )?depuis)/,
+  questionPatterns: [
+    /^((alors|donc|sinon) )*(quel(le)?s?|qu|comment|combien|pourquoi|quand(?! (vous|tu|on|je|j)\b))\b/,
+    /^((alors|donc|sinon) )*(tu|vous(?! allez (vous|etre|devoir|prendre|faire)| dev(ri)?ez))\b/,
+    /\b(estceque|(\w+ez|etes|faites) vous(?! faire)|as tu|t (il|elle))\b/,
+    /\b((dites|parlez|racontez) moi|(demander|savoir) si)\b/,
+  ],
+  statementPatterns: [
+    /\b(je (vais|pense|suis desolee?)|on va|nous allons|il (va falloir|faut|faudra|faudrait))\b/,
+    /\bje vous (prescris|propose|conseille|envoie|recommande|donne|laisse|fais|revois|adresse)\b/,
+    /\bvous (allez (vous|etre|devoir|prendre|faire)|devez|devriez)\b/,
+    /\b(c est|il s agit) (probablement|surement|sans doute)\b|\bca va (aller|passer|bien se)\b/,
+    /^(votre|vos) \w+ (est|sont) (bon|normal|normaux|correct)/,
+    /^((alors|bon) )?(prenez|revenez|evitez|arretez|continuez|ouvrez) (?!vous)/,
+  ],
+  recapPatterns: [/\b(je (comprends|vois|sais)|j ai (bien )?(compris|note))\b/],
+  continuationPatterns: [
+    /^(comme|par exemple|notamment|si oui|de (?!l|quo|quel))\b/,
+    /^(et )?(depuis (quand|combien de temps)|combien de (fois|temps)|quel endroit) *\??$/,
+  ],
 };

@@ -10,7 +10,7 @@ export const frenchWordClasses = {
   début: `commencé débuté début apparu apparue apparition apparaît démarré survenu survenue installé
     déclaré ça-a-pris`,
   aggrave: `aggrave aggravation augmente empire pire accentue majore exacerbe amplifie intensifie
-    plus-mal plus-fort plus-intense plus-douloureux plus-important`,
+    plus-mal plus-fort plus-intense plus-douloureux plus-important plus-marqué`,
   soulage: `soulage soulagement calme apaise atténue améliore diminue mieux moins-mal moins-fort
     passer disparaît disparaître cède fait-du-bien aide réduit`,
   effort: `effort exercice activité activité-physique marche marchant courir courant montez montant
@@ -18,7 +18,7 @@ export const frenchWordClasses = {
   déclencheur: `effort exercice activité activité-physique marche marchant courir escaliers sport
     bougez bougeant mouvement mobilisation penchez penchant baissez soulevez assis debout allongé
     couché position respirez respirant respiration inspirez inspirant inspiration toussez toussant
-    toux éternuez mangez mangeant avez-mangé repas aliments alimentation nourriture appuie appui
+    toux éternuez mangez mangeant ingéré repas aliments alimentation nourriture appuie appui
     palpation pression touche relâche stress`,
   habitude: `fumez fumeur tabac cigarettes vapotez buvez alcool drogue cannabis consommez travaillez
     travail métier retraite chômage marié couple partenaire rapports vivez habitez prenez traitement
@@ -68,4 +68,5 @@ export const frenchWordClasses = {
   travail: 'travail travaillez profession professionnel métier emploi boulot job bossez',
   voyage: `voyage voyagé voyagez étranger vacances avion vol tropical tropicaux tropiques croisière
     endémie`,
+  detail: 'la-douleur cette-douleur votre-douleur ces-douleurs vos-douleurs ce-mal votre-mal venez',
 };

@@ -6,11 +6,15 @@ export interface LanguageRules {
   accentRewrites: readonly RewriteRule[];
   /** Applied to normalized text, in which hyphens and apostrophes have become spaces. */
   phraseRewrites: readonly RewriteRule[];
+  /** Passages that are removed from a question, after `phraseRewrites`. */
+  ignoredPatterns: readonly RegExp[];
   /** Applied in order to one word, to remove its inflection. */
   stemRewrites: readonly RewriteRule[];
   /** Stem -> the words that have it, where `stemRewrites` would give another. */
   irregularForms: Readonly<Record<string, string>>;
-  /** Removed from questions and from keywords. */
+  /** Never stemmed, because their stem would be that of another word: "fasting" and "fast". */
+  invariantWords: string;
+  /** Ignored in questions and in keywords. */
   stopWords: string;
   /** Class name -> the words and phrases that `@name` stands for in a keyword. */
   wordClasses: Readonly<Record<string, string>>;
@@ -18,10 +22,12 @@ export interface LanguageRules {
   protectedWords: string;
   /** Separates the clauses of a sentence. */
   clauseSeparator: RegExp;
-  /** Matches a clause that asks something. */
-  questionPattern: RegExp;
-  /** Matches a clause in which the clinician announces or explains something. */
-  announcementPattern: RegExp;
-  /** Matches a sentence that only extends the previous one with examples. */
-  continuationPattern: RegExp;
+  /** Clauses that ask something. */
+  questionPatterns: readonly RegExp[];
+  /** Clauses in which the clinician announces, advises or sympathizes. */
+  statementPatterns: readonly RegExp[];
+  /** Clauses that repeat what the patient said. */
+  recapPatterns: readonly RegExp[];
+  /** Sentences that only extend the previous one: "Like asthma?", "How often?" */
+  continuationPatterns: readonly RegExp[];
 }
