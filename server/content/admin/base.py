@@ -7,12 +7,11 @@ from django.db.models import QuerySet
 from django.http import HttpRequest
 from django.template.loader import render_to_string
 from unfold.admin import ModelAdmin
-from unfold.decorators import display
 
 from content.admin.fields import FORMFIELD_OVERRIDES
 from content.admin.links import link_problem
 from content.languages import get_translated_names
-from content.models import Case, Publishable
+from content.models import Case, ContentItem, Publishable
 from content.publication.problems import PublicationError
 from content.services.items import publish_items, unpublish_items
 
@@ -70,9 +69,15 @@ class ContentAdmin(ModelAdmin):
 class PublishableAdmin(ContentAdmin):
     actions: tuple[str, ...] = ("publish_selected", "unpublish_selected")
 
-    @display(description="status", ordering="published", label=STATUS_TONES)
+    @admin.display(description="status", ordering="published")
     def show_status(self, item: Publishable) -> str:
-        return get_status(item)
+        status = get_status(item)
+        badge = {"text": status, "tone": STATUS_TONES[status]}
+        return render_to_string("content/parts/badge.html", badge)
+
+    @admin.display(description="access", ordering="premium")
+    def show_access(self, item: ContentItem) -> str:
+        return "Premium" if item.premium else "Free"
 
     def publish_queryset(self, queryset: QuerySet[Any]) -> None:
         publish_items(queryset)
@@ -100,7 +105,8 @@ class PublishableAdmin(ContentAdmin):
                 "outcome": outcome,
                 "problem_count": len(error.problems),
                 "problems": [
-                    link_problem(problem) for problem in error.problems[:MAX_LISTED_PROBLEM_COUNT]
+                    link_problem(problem, names_case=True)
+                    for problem in error.problems[:MAX_LISTED_PROBLEM_COUNT]
                 ],
             }
             messages.error(request, render_to_string("content/parts/refusal.html", context))

@@ -5,6 +5,7 @@ from django.db.models import Q, QuerySet
 from django.utils.html import format_html
 from unfold.widgets import (
     UnfoldAdminCheckboxSelectMultipleWidget,
+    UnfoldAdminFileFieldWidget,
     UnfoldAdminSelectWidget,
     UnfoldBooleanSwitchWidget,
 )
@@ -55,7 +56,7 @@ class OptionForm(forms.ModelForm[CaseOption]):
         required=False,
         help_text=f"PNG, JPEG or WebP, up to {MAX_UPLOAD_MEGABYTES} MB. Its metadata is removed;"
         " crop out any patient’s name yourself.",
-        widget=forms.FileInput({"accept": "image/png,image/jpeg,image/webp"}),
+        widget=UnfoldAdminFileFieldWidget({"accept": "image/png,image/jpeg,image/webp"}),
     )
     remove_image = forms.BooleanField(required=False, widget=UnfoldBooleanSwitchWidget)
 

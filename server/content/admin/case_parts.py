@@ -186,6 +186,9 @@ class CaseOptionAdmin(CasePartAdmin):
 class EvidenceInline(TabularInline):
     model = Evidence
     extra = 0
+    hide_title = True
+    verbose_name = "finding"
+    verbose_name_plural = "evidence"
 
     def get_formset(
         self, request: HttpRequest, obj: Diagnosis | None = None, **options: Any

@@ -25,7 +25,14 @@ from content.services.versions import publish_cases
 class CaseAdmin(PublishableAdmin):
     form = CaseForm
     change_form_template = "content/case_form.html"
-    list_display = ("__str__", "specialty", "difficulty", "premium", "updated_at", "show_status")
+    list_display = (
+        "__str__",
+        "specialty",
+        "difficulty",
+        "show_access",
+        "updated_at",
+        "show_status",
+    )
     list_filter = (
         *("published", "has_unpublished_changes", "specialty", "difficulty", "premium"),
         ("reviewed_at", admin.EmptyFieldListFilter),

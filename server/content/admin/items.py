@@ -14,7 +14,7 @@ from content.admin.base import (
 )
 from content.admin.item_forms import ItemForm, build_choice_item_form
 from content.admin.spreadsheet_pages import build_export_response
-from content.languages import LANGUAGE_NAMES, LANGUAGES
+from content.languages import LANGUAGES
 from content.models import ChoiceItem, Publishable, Question, Sheet, Vignette
 from content.models.items import MAX_VIGNETTE_LENGTH
 from content.option_fields import get_option_field
@@ -43,7 +43,7 @@ class UnversionedAdmin(PublishableAdmin):
 
     @admin.display(description="complete in")
     def show_languages(self, item: Publishable) -> str:
-        return ", ".join(LANGUAGE_NAMES[language] for language in list_item_languages(item))
+        return ", ".join(list_item_languages(item)).upper()
 
     def save_model(self, request: HttpRequest, obj: Any, form: Any, change: bool) -> None:
         save_item(obj, was_published=form.initial.get("published", False))
@@ -56,7 +56,7 @@ class UnversionedAdmin(PublishableAdmin):
 
 
 class ItemAdmin(UnversionedAdmin):
-    list_display = ("__str__", "specialty", "premium", "show_languages", "show_status")
+    list_display = ("__str__", "specialty", "show_access", "show_languages", "show_status")
     list_filter = ("published", "specialty", "premium", ("reviewed_at", admin.EmptyFieldListFilter))
 
     def get_readonly_fields(self, request: HttpRequest, obj: Any = None) -> tuple[str, ...]:

@@ -6,7 +6,10 @@ from content.admin.base import VITAL_SIGN_ROWS, Fieldset, build_fieldset, pair_t
 from content.models import CaseOption, Step
 from content.models.cases import MAX_COST, MIN_EVENT_POINTS
 
-KEYWORDS_HELP = "One word or short phrase a line. Accents, capitals and plurals do not matter."
+KEYWORDS_HELP = (
+    "One keyword a line: a word, or a few that must all be in the question. “cough|phlegm” means"
+    " either. Accents, capitals and plurals do not matter."
+)
 
 
 @dataclass(frozen=True)

@@ -4,7 +4,7 @@ from django.contrib.admin.utils import quote
 from django.db import models
 from django.urls import reverse
 
-from content.models import Case, CaseOption, Diagnosis, Evidence, Step
+from content.models import Case, CaseNode, CaseOption, Diagnosis, Evidence, Step
 from content.publication.problems import Problem
 
 
@@ -23,7 +23,7 @@ def get_add_url(model: type[models.Model], parent: models.Model) -> str:
     return reverse(f"admin:content_{model._meta.model_name}_add", query={"parent": parent.pk})
 
 
-def link_problem(problem: Problem) -> ProblemLink:
+def link_problem(problem: Problem, *, names_case: bool = False) -> ProblemLink:
     """Name the problem's field as the editor sees it, and link to that field."""
     record, anchor = problem.record, f"id_{problem.field}"
     field_labels = [
@@ -34,6 +34,10 @@ def link_problem(problem: Problem) -> ProblemLink:
         field_labels.insert(0, "evidence")
     elif isinstance(record, Case) and problem.field == "default_topics":
         record = record.nodes.get(step=Step.HISTORY)
-    parents = [record.node] if isinstance(record, CaseOption | Diagnosis) else []
-    location = " › ".join(map(str, [*parents, record, *field_labels]))
+    path: list[models.Model] = (
+        [record.node, record] if isinstance(record, CaseOption | Diagnosis) else [record]
+    )
+    if names_case and isinstance(path[0], CaseNode):
+        path.insert(0, path[0].case)
+    location = " › ".join(map(str, [*path, *field_labels]))
     return ProblemLink(f"{get_change_url(record)}#{anchor}", location, problem.message)

@@ -51,6 +51,7 @@ class SynonymForm(forms.Form):
     language = forms.ChoiceField(choices=LANGUAGE_NAMES.items(), widget=UnfoldAdminSelectWidget)
     topic = forms.ModelChoiceField(
         HistoryTopic.objects.none(),
+        empty_label="Choose a topic",
         help_text="The topics to which this case has a reply. If none fits, add a history item"
         " or a default reply to the case instead.",
         widget=UnfoldAdminSelectWidget,

@@ -1,10 +1,12 @@
 from typing import Any
 
+from django import forms
 from django.contrib import messages
 from django.db.models import QuerySet
 from django.http import HttpRequest, HttpResponse
 from django.shortcuts import redirect, render
 from django.utils.http import content_disposition_header
+from unfold.widgets import UnfoldAdminFileFieldWidget
 
 from content.admin.pages import AdminPage
 from content.models import ChoiceItem, Question
@@ -15,6 +17,13 @@ from content.spreadsheets.tables import MAX_ROW_COUNT
 
 TEMPLATE_FORMATS = {"xlsx": XLSX, "csv": COMMA_CSV}
 MAX_PREVIEW_ROW_COUNT = 200
+
+
+class UploadForm(forms.Form):
+    file = forms.FileField(
+        label="XLSX or CSV file",
+        widget=UnfoldAdminFileFieldWidget({"accept": ".xlsx,.csv,.tsv,.txt"}),
+    )
 
 
 def build_export_response(items: QuerySet[Any], file_format: FileFormat) -> HttpResponse:
@@ -41,6 +50,7 @@ class ImportPage(AdminPage):
 
     def get_context_data(self, **context: Any) -> dict[str, Any]:
         return super().get_context_data(
+            form=UploadForm(),
             opts=self.model._meta,
             max_row_count=MAX_ROW_COUNT,
             max_preview_row_count=MAX_PREVIEW_ROW_COUNT,

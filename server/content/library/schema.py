@@ -44,10 +44,10 @@ def find_unknown_keys(field: AnyField, data: object, path: str = "") -> Iterator
 class Translations(serializers.Serializer[Any]):
     """Maps `name: {en, fr}` to the model fields `name_en` and `name_fr`, with their rules."""
 
-    parent: serializers.ModelSerializer[Any]
+    parent: Any
 
-    def __init__(self, *, required: bool = False) -> None:
-        super().__init__(source="*", required=required)
+    def __init__(self) -> None:
+        super().__init__(source="*", required=False)
 
     def get_fields(self) -> dict[str, AnyField]:
         fields = {}
@@ -55,8 +55,7 @@ class Translations(serializers.Serializer[Any]):
             name = f"{self.field_name}_{language}"
             model_field = self.parent.Meta.model._meta.get_field(name)
             field_class, options = self.parent.build_standard_field(name, model_field)
-            is_text = field_class is serializers.CharField
-            fields[language] = field_class(**{**options, "source": name, "required": is_text})
+            fields[language] = field_class(source=name, **options)
         return fields
 
 
@@ -86,8 +85,8 @@ class SheetSchema(ItemSchema):
 
 
 class ChoiceSchema(serializers.Serializer[Any]):
-    en = serializers.CharField(allow_blank=True)
-    fr = serializers.CharField(allow_blank=True)
+    en = serializers.CharField(allow_blank=True, default="")
+    fr = serializers.CharField(allow_blank=True, default="")
     correct = serializers.BooleanField(default=False)
 
 

@@ -28,6 +28,10 @@ class SpreadsheetError(Exception):
     """The file as a whole cannot be imported. The message is for the editor."""
 
 
+class QuotationError(SpreadsheetError):
+    """Also raised by a valid CSV file that is split by the wrong delimiter."""
+
+
 @dataclass(frozen=True)
 class NumberCell:
     """A cell that the spreadsheet stores as a number. `text` has a decimal point."""
@@ -95,13 +99,15 @@ def write_xlsx(header: list[str], rows: Iterable[list[str]]) -> bytes:
 
 
 def _read_csv_rows(text: str, delimiter: str) -> Rows:
-    reader = csv.reader(StringIO(text, newline=None), delimiter=delimiter, skipinitialspace=True)
+    reader = csv.reader(
+        StringIO(text, newline=None), delimiter=delimiter, skipinitialspace=True, strict=True
+    )
     try:
         for row in reader:
             yield [cell[1:] if re.match(f"'{FORMULA_START}", cell) else cell for cell in row]
     except csv.Error as error:
-        message = f"A quotation mark before line {reader.line_num} is not closed."
-        raise SpreadsheetError(message) from error
+        message = f"A quotation mark on or before line {reader.line_num} is unclosed or misplaced."
+        raise QuotationError(message) from error
 
 
 def _read_workbook(content: bytes) -> dict[str, Rows]:

@@ -1,6 +1,7 @@
 """Finds the header and the data rows of an uploaded file."""
 
 from collections.abc import Iterator
+from contextlib import suppress
 from dataclasses import dataclass
 from itertools import islice
 
@@ -12,6 +13,7 @@ from content.spreadsheets.columns import Column
 from content.spreadsheets.files import (
     MAX_FILE_MEGABYTES,
     Cell,
+    QuotationError,
     SpreadsheetError,
     read_candidate_tables,
 )
@@ -72,14 +74,9 @@ def _find_header(content: bytes, column_names: set[str]) -> tuple[dict[int, str]
     matches = {}
     for table_name, rows in read_candidate_tables(content).items():
         numbered_rows = enumerate(rows, start=1)
-        for _, row in islice(numbered_rows, MAX_HEADER_ROW_NUMBER):
-            headings = {index: str(cell) for index, cell in _get_filled_cells(row).items()}
-            if (
-                len(column_names & set(map(fold_name, headings.values())))
-                >= MIN_HEADER_COLUMN_COUNT
-            ):
+        with suppress(QuotationError):
+            if headings := _read_until_header(numbered_rows, column_names):
                 matches[table_name] = (headings, numbered_rows)
-                break
     if not matches:
         raise SpreadsheetError(
             f"No header was found in the first {MAX_HEADER_ROW_NUMBER} rows."
@@ -90,6 +87,14 @@ def _find_header(content: bytes, column_names: set[str]) -> tuple[dict[int, str]
             f"Several worksheets have a header ({', '.join(matches)}). Import one at a time."
         )
     return matches.popitem()[1]
+
+
+def _read_until_header(rows: NumberedRows, column_names: set[str]) -> dict[int, str]:
+    for _, row in islice(rows, MAX_HEADER_ROW_NUMBER):
+        headings = {index: str(cell) for index, cell in _get_filled_cells(row).items()}
+        if len(column_names & set(map(fold_name, headings.values()))) >= MIN_HEADER_COLUMN_COUNT:
+            return headings
+    return {}
 
 
 def _get_filled_cells(row: list[Cell]) -> dict[int, Cell]:

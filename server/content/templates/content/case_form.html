@@ -6,6 +6,7 @@
   {% with opts=case_meta|default:opts original=case %}{{ block.super }}{% endwith %}
 {% endblock %}
 
+{% block nav-global %}{% endblock %}
 {% block nav-global-side %}{% endblock %}
 
 {% block form_before %}

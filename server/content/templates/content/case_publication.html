@@ -25,7 +25,7 @@
               {% component "unfold/components/button.html" with submit=1 variant="default" %}Unpublish{% endcomponent %}
             </form>
           {% endif %}
-          {% if not problems %}
+          {% if not problems and status != "Published" %}
             <form method="post" action="{% url 'editing:case_publish' case.pk %}">
               {% csrf_token %}
               {% component "unfold/components/button.html" with submit=1 %}Publish{% endcomponent %}

@@ -12,14 +12,14 @@
           Under “correct”, write option letters. Leave “reference” empty for a new {{ opts.verbose_name }}.
         </p>
         <p class="muted">You see a preview first. New rows become drafts; a change to a published {{ opts.verbose_name }} reaches learners at once.</p>
-        <label for="import-file"><strong>XLSX or CSV file</strong></label>
-        {# Clearing the input lets the editor choose the same file again after correcting it. #}
-        <input
-          id="import-file" type="file" name="file" accept=".xlsx,.csv,.tsv,.txt" required
-          hx-post="?preview" hx-encoding="multipart/form-data" hx-target="#import-plan" hx-indicator="#import-progress"
-          x-on:click="$el.value = ''; $refs.plan.replaceChildren()"
+        {# Resetting the form lets the editor choose the same file again after correcting it. #}
+        <div
+          hx-post="?preview" hx-trigger="change" hx-encoding="multipart/form-data" hx-target="#import-plan" hx-indicator="#import-progress"
+          x-on:click="if ($event.target.type === 'file') { $root.reset(); $refs.plan.replaceChildren() }"
           x-on:htmx:after-request="if (!$event.detail.successful) $refs.plan.textContent = 'The file could not be checked. Reload the page and try again.'"
         >
+          {% include "unfold/helpers/field.html" with field=form.file %}
+        </div>
         <p id="import-progress" class="progress-note muted">Checking the file…</p>
       </div>
     </section>
