@@ -17,6 +17,8 @@ import { describeRemark, describeStrength, remarkIcons, strengthIcons } from './
 import { HypothesisPath } from './HypothesisPath';
 
 const EXPANDED_DIFFERENTIAL_COUNT = 2;
+/** A full stop followed by a capital, which leaves "E. coli" whole. */
+const SENTENCE_BOUNDARY = /(?<=\.) (?=[A-ZÀÉ])/;
 
 interface Props {
   state: AttemptState;
@@ -54,7 +56,9 @@ export function DebriefSections({ state }: Props): ReactElement {
       <Section title={t('debrief.expertSummary')}>
         {expertSummary !== '' && (
           <Card tone="brand">
-            <AppText>{expertSummary}</AppText>
+            {expertSummary.split(SENTENCE_BOUNDARY).map((sentence, index) => (
+              <AppText key={index}>{sentence}</AppText>
+            ))}
           </Card>
         )}
       </Section>

@@ -22,12 +22,14 @@ export function DiagnosisReviewCard({
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(initiallyExpanded);
   const { label, isCorrect, plausibility, mustNotMiss, rationale } = review.diagnosis;
+  const isRanked = review.rank !== null;
+  const canExpand = !isRanked || review.findings.length > 0;
   return (
     <Card>
       <DisclosureHeader
-        title={review.rank === null ? label : `${review.rank}. ${label}`}
+        title={isRanked ? `${review.rank}. ${label}` : label}
         isExpanded={isExpanded}
-        onToggle={() => setIsExpanded(!isExpanded)}
+        onToggle={canExpand ? () => setIsExpanded(!isExpanded) : undefined}
       >
         {isCorrect ? (
           <Badge tone="success" label={t('debrief.evidence.correct')} />
@@ -40,7 +42,7 @@ export function DiagnosisReviewCard({
         {isFinal && <Badge label={t('player.diagnosis.final')} />}
         {mustNotMiss && <Badge tone="danger" icon="warning" label={t('common.mustNotMiss')} />}
       </DisclosureHeader>
-      {(isExpanded || review.rank !== null) && <AppText color="textSecondary">{rationale}</AppText>}
+      {(isExpanded || isRanked) && <AppText color="textSecondary">{rationale}</AppText>}
       {isExpanded && <FindingList findings={review.findings} />}
     </Card>
   );

@@ -19,6 +19,9 @@ export function ReadNextSection({ clinicalCase, nextCase, onOpenCase }: Props): 
   const { t } = useTranslation();
   const sheets = useContentList('sheets').items;
   const { relatedSheetIds, similarCaseIds } = clinicalCase;
+  const suggestedCases = useContentList('cases').items.filter(
+    ({ id }) => similarCaseIds.includes(id) || id === nextCase?.id,
+  );
   return (
     <Section title={t('debrief.readNext')}>
       {relatedSheetIds
@@ -26,17 +29,18 @@ export function ReadNextSection({ clinicalCase, nextCase, onOpenCase }: Props): 
         .map((sheetId) => (
           <RelatedSheetLink key={sheetId} sheetId={sheetId} />
         ))}
-      {nextCase && (
+      {suggestedCases.map((summary) => (
         <ListRow
+          key={summary.id}
           {...moduleIcons.cases}
-          title={nextCase.title}
+          title={summary.title}
           subtitle={t(
-            similarCaseIds.includes(nextCase.id) ? 'debrief.similarCase' : 'debrief.unplayedCase',
+            `debrief.${similarCaseIds.includes(summary.id) ? 'similarCase' : 'unplayedCase'}`,
           )}
-          trailing={nextCase.locked ? <LockIcon /> : undefined}
-          onPress={() => onOpenCase(nextCase)}
+          trailing={summary.locked ? <LockIcon /> : undefined}
+          onPress={() => onOpenCase(summary)}
         />
-      )}
+      ))}
     </Section>
   );
 }

@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes } from '../../constants/theme';
+import { getRankedDiagnoses } from '../../domain/cases/evidence';
 import { MAX_DIFFERENTIAL_COUNT } from '../../domain/cases/limits';
 import type { CasePlayer } from '../../hooks/useCasePlayer';
+import { usePlayerLayout } from '../../hooks/usePlayerLayout';
 import type { Confidence } from '../../schemas/api';
-import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Chip } from '../Chip';
+import { ChipBar } from '../ChipBar';
 import { Row } from '../Row';
 import { SectionLabel } from '../SectionLabel';
 import { DiagnosisPicker } from './DiagnosisPicker';
@@ -37,9 +39,9 @@ export function DiagnosisStep({ player }: Props): ReactElement {
 
 function SearchPage({ player, onSwitchPage }: PageProps): ReactElement {
   const { t } = useTranslation();
+  const { isMinimal } = usePlayerLayout();
   const { differentials } = player.attempt;
   const counts = { count: differentials.length, limit: MAX_DIFFERENTIAL_COUNT };
-  const isFull = counts.count >= counts.limit;
 
   function toggleDifferential(diagnosisId: string): void {
     const type = differentials.includes(diagnosisId) ? 'removeDifferential' : 'addDifferential';
@@ -48,10 +50,21 @@ function SearchPage({ player, onSwitchPage }: PageProps): ReactElement {
 
   const actions = (
     <>
-      {isFull && (
-        <AppText role="alert" variant="caption" color="textSecondary" centered>
-          {t('player.diagnosis.limitReached', counts)}
-        </AppText>
+      {counts.count > 0 && !isMinimal && (
+        <ChipBar>
+          {getRankedDiagnoses(player)
+            .reverse()
+            .map(({ id, label }) => (
+              <Chip
+                key={id}
+                selected
+                role="checkbox"
+                label={label}
+                trailingIcon="close"
+                onPress={() => toggleDifferential(id)}
+              />
+            ))}
+        </ChipBar>
       )}
       <Button
         label={t('player.diagnosis.rank', counts)}
@@ -73,7 +86,7 @@ function SearchPage({ player, onSwitchPage }: PageProps): ReactElement {
         clinicalCase={player.clinicalCase}
         rowRole="checkbox"
         selectedIds={differentials}
-        isFull={isFull}
+        isFull={counts.count >= counts.limit}
         onPress={toggleDifferential}
       />
     </StepPage>
@@ -104,7 +117,7 @@ function RankingPage({ player, onSwitchPage }: PageProps): ReactElement {
         <Button
           variant="text"
           icon="search"
-          label={t('player.diagnosis.search')}
+          label={t('player.diagnosis.edit')}
           onPress={onSwitchPage}
         />
       </View>

@@ -63,7 +63,7 @@ function DecisionPage({ player }: Props): ReactElement {
         <AppText color="textSecondary">{event.prompt}</AppText>
       </Card>
       <AppText role="heading" variant="heading">
-        {t('player.event.question')}
+        {t('player.event.decision')}
       </AppText>
       <OptionList showsLetters selection={selection} />
     </StepPage>

@@ -61,7 +61,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   enlargeIcon: {
     position: 'absolute',
     right: spacing.xs,
-    bottom: spacing.xs,
+    top: spacing.xs,
     padding: spacing.xs,
     borderRadius: radii.small,
     backgroundColor: colors.brandFill,

@@ -46,7 +46,7 @@ export function HistoryStep({ player }: Props): ReactElement {
     <View style={styles.opening}>
       {isShort && vitalSigns}
       <AppText variant="caption" color="textMuted" centered>
-        {t('player.history.introduction')}
+        {`${clinicalCase.summary} ${t('player.history.introduction')}`}
       </AppText>
       {currentNode.prompt !== '' && (
         <ChatBubble speaker="patient">

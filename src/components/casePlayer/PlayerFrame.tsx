@@ -5,6 +5,7 @@ import { Keyboard, View } from 'react-native';
 
 import type { CasePlayer } from '../../hooks/useCasePlayer';
 import { usePlayerLayout } from '../../hooks/usePlayerLayout';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { BottomSheet } from '../BottomSheet';
 import { ConfirmationSheet } from '../ConfirmationSheet';
 import { IconButton } from '../IconButton';
@@ -28,6 +29,7 @@ export function PlayerFrame({ player, ...screenProps }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isShort, isMinimal } = usePlayerLayout();
+  const { hasStorageFailure } = useSyncStatus();
   const [openSheet, setOpenSheet] = useState<'record' | 'restart' | null>(null);
   const { title, patientSummary } = player.clinicalCase;
 
@@ -55,7 +57,7 @@ export function PlayerFrame({ player, ...screenProps }: Props): ReactElement {
         step={player.step}
         onRestart={player.attempt.actions.length > 0 ? () => showSheet('restart') : undefined}
       />
-      <SaveFailureNotices />
+      {hasStorageFailure && <SaveFailureNotices />}
     </>
   );
 

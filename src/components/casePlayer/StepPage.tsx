@@ -17,7 +17,9 @@ interface Props {
 export function StepPage({ player, actions, children }: Props): ReactElement {
   return (
     <PlayerFrame player={player} footer={<DoubleTapGuard>{actions}</DoubleTapGuard>}>
-      <Reveal style={styles.content}>{children}</Reveal>
+      <DoubleTapGuard>
+        <Reveal style={styles.content}>{children}</Reveal>
+      </DoubleTapGuard>
     </PlayerFrame>
   );
 }

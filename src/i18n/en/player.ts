@@ -41,7 +41,7 @@ export const player = {
     flags: { high: 'high', low: 'low', normal: 'normal' },
   },
   history: {
-    introduction: 'Take the history in your own words, as you would at the bedside.',
+    introduction: 'Take the history in your own words.',
     placeholder: 'Ask the patient…',
     inputLabel: 'Your question',
     send: 'Send',
@@ -108,7 +108,7 @@ export const player = {
     rankHint: 'Drag to rank, then tap your final diagnosis.',
     search: 'Search diagnoses',
     noResult: 'No diagnosis in this case matches. Try another word, or clear the search.',
-    limitReached: '{{limit}} is the limit. Remove one to add another.',
+    edit: 'Add or remove diagnoses',
     rank: 'Rank ({{count}} of {{limit}})',
     final: 'Final',
     remove: 'Remove {{label}}',
@@ -134,7 +134,7 @@ export const player = {
     skipTitle: 'Finish without any action?',
   },
   event: {
-    question: 'What do you do now?',
+    decision: 'Your decision',
     confirm: 'Confirm decision',
     outcome: 'What happens',
   },

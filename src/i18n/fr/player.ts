@@ -44,7 +44,7 @@ export const player: Translation<typeof english> = {
     flags: { high: 'élevée', low: 'basse', normal: 'normale' },
   },
   history: {
-    introduction: 'Menez l’interrogatoire avec vos propres mots, comme au lit du malade.',
+    introduction: 'Posez vos questions avec vos propres mots.',
     placeholder: 'Posez votre question…',
     inputLabel: 'Votre question',
     send: 'Envoyer',
@@ -113,7 +113,7 @@ export const player: Translation<typeof english> = {
     search: 'Rechercher un diagnostic',
     noResult:
       'Aucun diagnostic de ce cas ne correspond. Essayez un autre mot ou effacez la recherche.',
-    limitReached: '{{limit}} au maximum. Retirez-en un pour en ajouter.',
+    edit: 'Modifier la liste',
     rank: 'Classer ({{count}} sur {{limit}})',
     final: 'Retenu',
     remove: 'Retirer {{label}}',
@@ -139,7 +139,7 @@ export const player: Translation<typeof english> = {
     skipTitle: 'Terminer sans aucune mesure ?',
   },
   event: {
-    question: 'Que faites-vous ?',
+    decision: 'Votre décision',
     confirm: 'Valider la décision',
     outcome: 'Évolution',
   },
