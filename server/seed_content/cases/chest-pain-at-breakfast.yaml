@@ -348,8 +348,8 @@ history:
     - id: allergies
       topic: allergies
       reply:
-        en: I’m not allergic to anything. I’ve taken aspirin before with no trouble.
-        fr: Je ne suis allergique à rien. J’ai déjà pris de l’aspirine sans problème.
+        en: I’m not allergic to anything. I took aspirin years ago with no trouble.
+        fr: Je ne suis allergique à rien. J’ai pris de l’aspirine il y a des années, sans problème.
       key: true
       explanation:
         en: He is about to receive aspirin, heparin and iodinated contrast. Asking takes five seconds.
@@ -613,8 +613,8 @@ investigation:
         fr: Un diabétique pâle et en sueur peut être en hypoglycémie. Il a au contraire une hyperglycémie de stress, à surveiller.
     - id: repeat-troponin
       label:
-        en: Repeat troponin at 3 hours
-        fr: Seconde troponine à 3 heures
+        en: Wait for a second troponin at 3 hours
+        fr: Attendre une seconde troponine à 3 heures
       reply:
         en: "Troponin T: **1,240 ng/L ↑** (normal < 14)"
         fr: "Troponine T : **1 240 ng/L ↑** (normale < 14)"
@@ -1234,8 +1234,8 @@ events:
     options:
       - id: atropine
         label:
-          en: Lie him flat and give atropine
-          fr: L’allonger et injecter de l’atropine
+          en: Keep him flat and give atropine
+          fr: Le garder allongé et injecter de l’atropine
         reply:
           en: His pulse rises to 62 and his pressure to 100/64 mmHg. The chest pain is still there.
           fr: Le pouls remonte à 62 et la pression à 100/64 mmHg. La douleur thoracique est toujours là.

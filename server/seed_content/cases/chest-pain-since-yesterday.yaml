@@ -25,6 +25,7 @@ cost_budget: 9
 expert_summary:
   en: "A healthy 27-year-old has a day of sharp central chest pain, worse on inspiration and lying flat, ten days after a cold. A friction rub, widespread concave ST elevation with PR depression, and a small effusion establish acute pericarditis. The real decision is whether he needs a bed: he has no fever above 38 °C, large effusion, tamponade, troponin rise, immunosuppression, trauma or anticoagulant. He can go home on an anti-inflammatory drug and colchicine, off sport, with a review in a week."
   fr: "Homme de 27 ans sans antécédent, présentant depuis la veille une douleur rétrosternale vive, majorée par l’inspiration et le décubitus, dix jours après une rhinopharyngite. Le frottement, le sus-décalage concave diffus avec sous-décalage du PQ et le petit épanchement affirment la péricardite aiguë. La vraie question est celle de l’hospitalisation : il n’a ni fièvre supérieure à 38 °C, ni épanchement abondant, ni tamponnade, ni élévation de la troponine, ni immunodépression, traumatisme ou anticoagulant. Il peut rentrer sous anti-inflammatoire et colchicine, avec arrêt du sport et consultation à une semaine."
+source_citation: "European Society of Cardiology. Management of acute pericarditis: treatment and follow-up. E-Journal of Cardiology Practice, volume 15 (abstract)."
 related_sheets:
   - acute-pericarditis
   - acute-coronary-syndrome
@@ -508,7 +509,7 @@ exam:
           Ni souffle ni galop
       useful: true
       explanation:
-        en: A rub that continues without breathing is pericardial, not pleural. It is almost specific, but comes and goes.
+        en: A rub that continues when the breath is held is pericardial, not pleural. It is almost specific, but comes and goes.
         fr: Un frottement qui persiste en apnée est péricardique, et non pleural. Il est quasi spécifique, mais fugace.
     - id: meningism
       label:
@@ -674,12 +675,12 @@ investigation:
           Sinus rhythm, 92/min
           **Concave ST elevation of 1–2 mm in I, II, aVF and V2–V6**
           **PR depression**
-          No reciprocal change outside aVR, no Q waves
+          No reciprocal change outside aVR and V1, no Q waves
         fr: |-
           Rythme sinusal à 92/min
           **Sus-décalage concave du ST de 1 à 2 mm en DI, DII, aVF et de V2 à V6**
           **Sous-décalage du PQ**
-          Pas de miroir en dehors d’aVR, pas d’onde Q
+          Pas de miroir en dehors d’aVR et de V1, pas d’onde Q
       useful: true
       cost: 1
       explanation:
@@ -1062,12 +1063,12 @@ management:
   dispositions:
     - disposition: home
       label:
-        en: Home, with a planned review
-        fr: Retour à domicile avec suivi programmé
+        en: Discharge home
+        fr: Retour à domicile
       useful: true
       explanation:
-        en: He has no high-risk feature, is not alone and lives close by. Treatment at home is safe.
-        fr: Il n’a aucun critère de gravité, n’est pas seul et habite à proximité. Le traitement ambulatoire est sûr.
+        en: He has no high-risk feature, is not alone and lives close by. Treatment at home is safe, with a planned review.
+        fr: Il n’a aucun critère de gravité, n’est pas seul et habite à proximité. Le traitement ambulatoire est sûr, avec un suivi programmé.
     - disposition: ward
       label:
         en: Admit to a medical ward
@@ -1138,8 +1139,8 @@ management:
         fr: Arrêt du sport jusqu’à nouvel avis
       useful: true
       explanation:
-        en: Exercise sustains the inflammation. He misses Sunday’s match, and waits until symptoms, CRP and ECG are normal.
-        fr: "L’effort entretient l’inflammation. Pas de match dimanche : il attendra la normalisation des symptômes, de la CRP et de l’ECG."
+        en: Exercise sustains the inflammation. He misses Sunday’s match, and waits at least a month, until symptoms, CRP and ECG are normal.
+        fr: "L’effort entretient l’inflammation. Pas de match dimanche : il s’arrête au moins un mois, jusqu’à disparition des symptômes et normalisation de la CRP et de l’ECG."
     - id: gastroprotection
       label:
         en: Proton pump inhibitor
@@ -1238,7 +1239,7 @@ events:
   - id: contrast-reaction
     time_label:
       en: Minutes after the contrast
-      fr: Peu après l’injection d’iode
+      fr: Peu après le produit de contraste
     title:
       en: He cannot breathe
       fr: Il étouffe

@@ -39,7 +39,7 @@
 - slug: cardiology-right-ventricular-infarct
   stem:
     en: A man with an inferior infarct has a blood pressure of 92/60 mmHg, distended neck veins, clear lungs and ST elevation in V4R. Which treatments should be avoided?
-    fr: Un patient en infarctus inférieur a une pression à 92/60 mmHg, une turgescence jugulaire, des poumons libres et un sus-décalage en V4R. Quels traitements faut-il éviter ?
+    fr: Au cours d’un infarctus inférieur, un patient a une pression à 92/60 mmHg, une turgescence jugulaire, des poumons libres et un sus-décalage en V4R. Quels traitements faut-il éviter ?
   options:
     - en: Unfractionated heparin
       fr: L’héparine non fractionnée
@@ -157,7 +157,7 @@
       fr: Le résultat est ininterprétable à son âge
   explanation:
     en: "Below 300 ng/L, acute heart failure is very unlikely at any age: only the thresholds that support the diagnosis rise with age. The peptide is often normal in pulmonary embolism, so that still has to be considered."
-    fr: "En dessous de 300 ng/L, l’insuffisance cardiaque aiguë est très improbable quel que soit l’âge : seuls les seuils de confirmation augmentent avec lui. Le peptide est souvent normal dans l’embolie pulmonaire, qui reste à évoquer."
+    fr: "En dessous de 300 ng/L, l’insuffisance cardiaque aiguë est très improbable quel que soit l’âge : ce sont les seuils de confirmation qui augmentent avec l’âge. Le peptide est souvent normal dans l’embolie pulmonaire, qui reste à évoquer."
   related_sheet: acute-heart-failure
 
 - slug: cardiology-hypertensive-pulmonary-oedema
@@ -265,7 +265,7 @@
 - slug: cardiology-ace-inhibitor-effects
   stem:
     en: You start ramipril in a 58-year-old woman. Which adverse effects can it cause?
-    fr: Vous débutez du ramipril chez une femme de 58 ans. Quels effets indésirables peut-il provoquer ?
+    fr: Vous introduisez du ramipril chez une femme de 58 ans. Quels effets indésirables peut-il provoquer ?
   options:
     - en: Bradycardia
       fr: Une bradycardie
@@ -430,7 +430,7 @@
   premium: true
   stem:
     en: A 30-year-old man starts ibuprofen for a first viral pericarditis. Which additional drug lowers his risk of recurrence?
-    fr: Un homme de 30 ans débute de l’ibuprofène pour une première péricardite virale. Quel médicament associé diminue son risque de récidive ?
+    fr: Un homme de 30 ans est mis sous ibuprofène pour une première péricardite virale. Quel médicament associé diminue son risque de récidive ?
   options:
     - en: Colchicine
       fr: La colchicine
@@ -708,7 +708,7 @@
   premium: true
   stem:
     en: You review the prescription of a man whose ejection fraction is 28%. Which drugs should be stopped because they can worsen his heart failure?
-    fr: Vous révisez l’ordonnance d’un patient dont la FEVG est à 28 %. Quels médicaments faut-il arrêter parce qu’ils peuvent aggraver son insuffisance cardiaque ?
+    fr: Vous réévaluez l’ordonnance d’un patient dont la FEVG est à 28 %. Quels médicaments faut-il arrêter parce qu’ils peuvent aggraver son insuffisance cardiaque ?
   options:
     - en: Diltiazem
       fr: Le diltiazem

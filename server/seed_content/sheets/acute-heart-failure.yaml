@@ -42,7 +42,7 @@ course_of_action:
   en: |-
     1. Sit the patient up and monitor. Obtain an ECG, chest imaging, a natriuretic peptide, troponin, electrolytes and creatinine, then echocardiography.
     2. Give oxygen if the saturation is below 90%. Start **non-invasive ventilation** early if distress persists.
-    3. Give **intravenous furosemide**: 20–40 mg, or once to twice the usual daily oral dose. Double it if urine output stays below 100–150 mL an hour.
+    3. Give **intravenous furosemide**: 20–40 mg, or one to two times the usual daily oral dose. Double it if urine output stays below 100–150 mL an hour.
     4. Consider an intravenous **nitrate** if systolic pressure is above 110 mmHg, except in severe aortic stenosis.
     5. Treat the trigger and prevent venous thrombosis. Avoid routine morphine, NSAIDs, verapamil and diltiazem; do not start a beta-blocker until the patient is stable.
     6. In shock: intensive care, urgent echocardiography and inotropic support.

@@ -45,7 +45,7 @@ course_of_action:
     3. Give **ibuprofen 600 mg** or **aspirin 750–1,000 mg every 8 hours** for 1 to 2 weeks, with a proton pump inhibitor. Taper once the pain has gone and CRP is normal.
     4. Add **colchicine for at least 3 months**: 0.5 mg daily under 70 kg, otherwise 0.5 mg twice daily. It halves recurrences. Check renal function and interactions, above all macrolides; diarrhoea is the first sign of overdose.
     5. Avoid corticosteroids as first-line treatment, since they favour recurrence.
-    6. No sport until symptoms, CRP and ECG have returned to normal and a clinician has reviewed the patient.
+    6. No sport for **at least a month**, and until a review shows no symptoms and a normal CRP and ECG.
     7. Review at **one week**.
   fr: |-
     1. Éliminer un infarctus, une dissection aortique et une embolie pulmonaire.
@@ -53,5 +53,6 @@ course_of_action:
     3. **Ibuprofène 600 mg** ou **aspirine 750 à 1 000 mg toutes les 8 heures** pendant 1 à 2 semaines, avec un inhibiteur de la pompe à protons. Diminuer une fois la douleur disparue et la CRP normalisée.
     4. Associer la **colchicine pendant au moins 3 mois** : 0,5 mg par jour en dessous de 70 kg, sinon 0,5 mg deux fois par jour. Elle divise les récidives par deux. Vérifier la fonction rénale et les interactions, surtout macrolides et pristinamycine ; la diarrhée est le premier signe de surdosage.
     5. Pas de corticoïdes en première intention : ils favorisent les récidives.
-    6. Pas de sport avant la normalisation des symptômes, de la CRP et de l’ECG, ni sans réévaluation médicale.
+    6. Pas de sport pendant **au moins un mois** ; reprise après réévaluation, si les symptômes ont disparu et si la CRP et l’ECG sont normaux.
     7. Revoir le patient à **une semaine**.
+source_citation: "European Society of Cardiology. Management of acute pericarditis: treatment and follow-up. E-Journal of Cardiology Practice, volume 15 (abstract)."

@@ -42,13 +42,14 @@ course_of_action:
     1. Assess tolerance and treat the trigger.
     2. **Anticoagulate** if the score is 2 or more, and consider it at 1. Choose a direct oral anticoagulant, except with a mechanical valve or moderate-to-severe mitral stenosis, which need a vitamin K antagonist.
     3. **Slow the rate** to below 110/min at rest with a beta-blocker or digoxin. Use diltiazem or verapamil only if the ejection fraction is above 40%.
-    4. Before a planned **cardioversion**, give 3 weeks of effective anticoagulation or exclude a thrombus by transoesophageal echocardiography. Only an episode known to have lasted under 24 hours is exempt. Continue for at least 4 weeks afterwards.
+    4. Before a planned **cardioversion**, give 3 weeks of effective anticoagulation or exclude a thrombus by transoesophageal echocardiography. Only an episode known to have lasted under 24 hours (formerly 48) is exempt from this wait. Anticoagulate from before the cardioversion until at least 4 weeks afterwards.
     5. Discuss an antiarrhythmic drug or catheter ablation if symptoms persist or the ventricle weakens.
     6. Treat what sustains it: hypertension, heart failure, obesity, sleep apnoea, diabetes and alcohol.
   fr: |-
     1. Évaluer la tolérance et traiter le facteur déclenchant.
     2. **Anticoaguler** si le score est d’au moins 2, l’envisager s’il est de 1. Choisir un anticoagulant oral direct, sauf valve mécanique ou rétrécissement mitral modéré à serré, qui relèvent des AVK.
     3. **Ralentir** sous 110/min au repos par un bêtabloquant ou la digoxine. Diltiazem ou vérapamil seulement si la FEVG dépasse 40 %.
-    4. Avant une **cardioversion** programmée : 3 semaines d’anticoagulation efficace, ou échographie transœsophagienne sans thrombus. Seul un épisode datant avec certitude de moins de 24 heures en dispense. Poursuivre au moins 4 semaines après.
+    4. Avant une **cardioversion** programmée : 3 semaines d’anticoagulation efficace, ou échographie transœsophagienne sans thrombus. Seul un épisode datant avec certitude de moins de 24 heures (48 auparavant) dispense de ce délai. L’anticoagulation débute avant la cardioversion et se poursuit au moins 4 semaines après.
     5. Discuter un antiarythmique ou une ablation si les symptômes persistent ou si la fonction ventriculaire s’altère.
     6. Traiter ce qui l’entretient : HTA, insuffisance cardiaque, obésité, apnées du sommeil, diabète et alcool.
+source_citation: "Rienstra M et al. Spotlight on the 2024 ESC/EACTS management of atrial fibrillation guidelines: 10 novel key aspects. Europace 2024;26(12):euae298 (abstract)."

@@ -15,7 +15,7 @@
   must_not_miss: true
   explanation:
     en: Instantly maximal, migrating pain with unequal arm pressures and aortic regurgitation indicates a dissection of the ascending aorta. Infarct pain builds up and stays put, and treating him for one with antithrombotics could be fatal.
-    fr: Une douleur d’emblée maximale et migratrice, avec asymétrie tensionnelle et insuffisance aortique, signe une dissection de l’aorte ascendante. La douleur d’infarctus monte progressivement et ne migre pas ; lui donner des antithrombotiques pourrait être fatal.
+    fr: Une douleur d’emblée maximale et migratrice, avec asymétrie tensionnelle et insuffisance aortique, signe une dissection de l’aorte ascendante. La douleur d’infarctus monte progressivement et ne migre pas ; des antithrombotiques pourraient être fatals à ce patient.
 
 - slug: cardiology-diabetic-nausea
   text:
@@ -226,12 +226,12 @@
       correct: true
     - en: Acute sciatica
       fr: Sciatique aiguë
-    - en: Thrombosis on arterial plaque
+    - en: In situ arterial thrombosis
       fr: Thrombose sur artériopathie
     - en: Deep vein thrombosis
       fr: Thrombose veineuse profonde
   must_not_miss: true
   explanation:
-    en: "Sudden ischaemia with untreated atrial fibrillation and normal pulses on the other side is embolic. Numbness means that the limb is threatened: give heparin and call the surgeon. Thrombosis on plaque usually follows claudication, with poor pulses in both legs."
+    en: "Sudden ischaemia with untreated atrial fibrillation and normal pulses on the other side is embolic. Numbness means that the limb is threatened: give heparin and call the surgeon. Thrombosis in situ usually follows claudication, with poor pulses in both legs."
     fr: "Une ischémie brutale sur fibrillation atriale non traitée, avec des pouls controlatéraux normaux, est embolique. Le déficit sensitif signe la menace : héparine et appel du chirurgien. Une thrombose sur artériopathie suit en général une claudication, avec des pouls diminués des deux côtés."
   related_sheet: atrial-fibrillation
