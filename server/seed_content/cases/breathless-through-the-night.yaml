@@ -429,7 +429,7 @@ history:
       topic: living_situation
       reply:
         en: I live alone on the first floor, with no help. My daughter calls in at weekends.
-        fr: Je vis seule, au premier étage, sans aide. Ma fille passe le week-end.
+        fr: Je vis seule, au premier étage, sans aide. Ma fille passe me voir le week-end.
     - id: family-status
       topic: family_status
       reply:
@@ -621,7 +621,7 @@ investigation:
       cost: 4
       explanation:
         en: It lays her flat and gives her contrast, to show what the X-ray already could.
-        fr: Il impose le décubitus et une injection d’iode, pour montrer ce que la radiographie suffisait à voir.
+        fr: Il impose le décubitus et une injection de produit de contraste, pour montrer ce qu’une radiographie suffit à révéler.
       event: too-much-oxygen
       priority: 1
     - id: chest-x-ray
@@ -692,12 +692,14 @@ investigation:
           Haemoglobin: 13.1 g/dL (normal 12–16)
           White cells: 8.2 × 10⁹/L (normal 4–10)
           CRP: 4 mg/L (normal < 5)
+          Sodium: 136 mmol/L (normal 135–145)
           Potassium: 4.3 mmol/L (normal 3.5–5.0)
           Creatinine: **98 µmol/L ↑** (normal 45–90)
         fr: |-
           Hémoglobine : 13,1 g/dL (normale 12–16)
           Leucocytes : 8,2 G/L (normale 4–10)
           CRP : 4 mg/L (normale < 5)
+          Natrémie : 136 mmol/L (normale 135–145)
           Kaliémie : 4,3 mmol/L (normale 3,5–5,0)
           Créatinine : **98 µmol/L ↑** (normale 45–90)
       useful: true
@@ -1469,7 +1471,7 @@ events:
       fr: Peu après le vérapamil
     title:
       en: Slower, but much worse
-      fr: Ralentie, mais bien plus grave
+      fr: Le cœur ralentit, elle s’aggrave
     prompt:
       en: She is cold, mottled and confused, and her crackles have spread. Lactate is 4.6 mmol/L. What do you do?
       fr: Elle est froide, marbrée, confuse, et les crépitants s’étendent. Les lactates sont à 4,6 mmol/L. Que faites-vous ?

@@ -24,6 +24,7 @@ cost_budget: 13
 expert_summary:
   en: "A 34-year-old woman has sudden dyspnoea, pleuritic pain and hypoxaemia with clear lungs, after three weeks of leg immobilisation and on a combined pill. With a swollen calf, the clinical probability of pulmonary embolism is high: anticoagulate at once and go straight to CT pulmonary angiography, without a D-dimer. Her blood pressure is normal, but a simplified PESI of 2, a dilated right ventricle and a raised troponin put her at intermediate-high risk. She needs full-dose heparin and continuous monitoring, with thrombolysis held in reserve for haemodynamic collapse."
   fr: "Femme de 34 ans présentant une dyspnée brutale, une douleur pleurale et une hypoxémie à auscultation normale, après trois semaines d’immobilisation d’un membre inférieur et sous œstroprogestatif. Avec un gros mollet, la probabilité clinique d’embolie pulmonaire est forte : on anticoagule d’emblée et on demande l’angioscanner sans passer par les D-dimères. La pression artérielle est conservée, mais le PESI simplifié à 2, la dilatation du ventricule droit et la troponine élevée définissent un risque intermédiaire élevé. Il faut une héparine à dose curative et une surveillance scopée, la thrombolyse étant réservée à une dégradation hémodynamique."
+source_citation: "PEITHO trial. Fibrinolysis for patients with intermediate-risk pulmonary embolism, 2014 (abstract)."
 related_sheets:
   - pulmonary-embolism
 similar_cases:
@@ -203,8 +204,8 @@ history:
     - id: treatment-tried
       topic: treatment_tried
       reply:
-        en: I took a gram of paracetamol at nine. It did nothing.
-        fr: J’ai pris un gramme de paracétamol à neuf heures. Ça n’a rien fait.
+        en: I haven’t taken anything today. A colleague had me sit down and breathe slowly, but it did nothing.
+        fr: Je n’ai rien pris aujourd’hui. Une collègue m’a fait asseoir et respirer lentement, mais ça n’a rien changé.
     - id: associated-symptoms
       topic: associated_symptoms
       reply:
@@ -733,8 +734,8 @@ investigation:
       harmful: true
       cost: 2
       explanation:
-        en: Forced expiration cuts venous return to a failing right ventricle, and takes an unstable patient away from monitoring.
-        fr: L’expiration forcée diminue le retour veineux d’un ventricule droit défaillant, et l’examen éloigne la patiente de toute surveillance.
+        en: Forced expiration cuts venous return to a failing right ventricle, and takes a hypoxaemic patient away from monitoring.
+        fr: L’expiration forcée diminue le retour veineux d’un ventricule droit défaillant, et l’examen éloigne une patiente hypoxémique de toute surveillance.
       event: desaturation-in-transit
       priority: 1
     - id: baseline-bloods
@@ -853,8 +854,8 @@ diagnosis:
         fr: [inflammation du péricarde]
       plausibility: high
       rationale:
-        en: Worth considering for pain on inspiration in a young adult, but it is central and positional and does not cause hypoxaemia.
-        fr: À évoquer devant une douleur inspiratoire de l’adulte jeune, mais elle est médiane, positionnelle et n’entraîne pas d’hypoxémie.
+        en: Worth considering for pain on inspiration in a young adult, but its pain is central and positional, and it does not cause hypoxaemia.
+        fr: À évoquer devant une douleur inspiratoire de l’adulte jeune, mais la douleur serait médiane et positionnelle, sans hypoxémie.
       evidence:
         - option: chest-pain
           direction: for
@@ -1024,8 +1025,8 @@ diagnosis:
       plausibility: high
       must_not_miss: true
       rationale:
-        en: Sudden hypoxaemia with clear lungs, a swollen calf and two strong risk factors make it the leading diagnosis; CT confirms it.
-        fr: Une hypoxémie brutale à auscultation normale, un gros mollet et deux facteurs de risque importants en font la première hypothèse ; l’angioscanner la confirme.
+        en: Sudden hypoxaemia with clear lungs, a swollen calf and two clear risk factors make it the leading diagnosis; CT confirms it.
+        fr: Une hypoxémie brutale à auscultation normale, un gros mollet et deux facteurs de risque nets en font la première hypothèse ; l’angioscanner la confirme.
       evidence:
         - option: onset-mode
           direction: for
@@ -1376,7 +1377,7 @@ events:
       - id: stop-and-scan
         label:
           en: Stop all antithrombotics and scan her head
-          fr: Arrêter tout antithrombotique et faire un scanner
+          fr: Arrêter tout antithrombotique, puis scanner cérébral
         reply:
           en: CT shows a small haemorrhage. Her clotting is corrected and she goes to neurological intensive care.
           fr: Le scanner montre un petit hématome. L’hémostase est corrigée et elle est admise en neuroréanimation.
@@ -1405,7 +1406,7 @@ events:
       fr: Elle est en état de choc
     prompt:
       en: She is rushed to the resuscitation room, mottled and confused. Her pressure has been low for 20 minutes. Echocardiography shows a hugely dilated right ventricle and no effusion. Noradrenaline is being started. What else?
-      fr: Elle est conduite en urgence au déchocage, marbrée et confuse. L’hypotension dure depuis 20 minutes. L’échographie montre un ventricule droit très dilaté, sans épanchement. La noradrénaline est en cours d’installation. Que décidez-vous ?
+      fr: Elle est conduite en urgence au déchocage, marbrée et confuse. L’hypotension dure depuis 20 minutes. L’échographie montre un ventricule droit très dilaté, sans épanchement. On débute la noradrénaline. Que décidez-vous ?
     vital_signs:
       heart_rate: 136
       systolic_pressure: 76

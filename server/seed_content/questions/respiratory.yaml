@@ -16,6 +16,7 @@
     en: After 50, the cut-off is age × 10, which is 720 µg/L for her. With a low probability, a result below it safely excludes embolism. Using 500 would send many older patients for a needless CT.
     fr: Après 50 ans, le seuil est l’âge × 10, soit 720 µg/L pour elle. Avec une probabilité faible, un résultat inférieur exclut l’embolie. S’en tenir à 500 enverrait beaucoup de patients âgés au scanner pour rien.
   related_sheet: pulmonary-embolism
+  source_citation: "Righini M et al. Age-adjusted D-dimer cutoff levels to rule out pulmonary embolism: the ADJUST-PE study. JAMA 2014;311:1117-1124 (abstract)."
 
 - slug: respiratory-high-probability-embolism
   stem:
@@ -284,7 +285,7 @@
 - slug: respiratory-smoker-with-haemoptysis
   stem:
     en: A 64-year-old man with 45 pack-years has coughed up streaks of blood several times in a month. He has no fever, and his chest X-ray is normal. What is the next step?
-    fr: Un homme de 64 ans, à 45 paquets-années, a eu plusieurs crachats hémoptoïques en un mois. Il est apyrétique et sa radiographie du thorax est normale. Quelle est l’étape suivante ?
+    fr: Un homme de 64 ans, tabagique à 45 paquets-années, a eu plusieurs crachats hémoptoïques en un mois. Il est apyrétique et sa radiographie du thorax est normale. Quelle est l’étape suivante ?
   options:
     - en: Serum tumour markers
       fr: Des marqueurs tumoraux
@@ -454,7 +455,7 @@
   premium: true
   stem:
     en: A woman who is 22 weeks pregnant has a confirmed pulmonary embolism. Her blood pressure and renal function are normal. Which treatment do you choose?
-    fr: Une femme enceinte de 22 semaines a une embolie pulmonaire confirmée. Sa pression artérielle et sa fonction rénale sont normales. Quel traitement choisissez-vous ?
+    fr: Une femme enceinte, à 22 SA, a une embolie pulmonaire confirmée. Sa pression artérielle et sa fonction rénale sont normales. Quel traitement choisissez-vous ?
   options:
     - en: Warfarin
       fr: La warfarine
@@ -762,7 +763,7 @@
       fr: L’oméprazole
   explanation:
     en: Her reaction comes from cyclo-oxygenase-1 inhibition, so it extends to ibuprofen and similar NSAIDs. Timolol is absorbed from the eye and blocks bronchial beta-2 receptors in any patient with asthma. Montelukast opposes the leukotrienes involved and is safe.
-    fr: "Sa réaction tient à l’inhibition de la COX-1 : elle s’étend donc à l’ibuprofène et aux AINS classiques. Le timolol passe dans la circulation et bloque les récepteurs bêta-2 bronchiques de tout asthmatique. Le montélukast s’oppose aux leucotriènes en cause."
+    fr: "Sa réaction tient à l’inhibition de la COX-1 : elle s’étend donc à l’ibuprofène et aux AINS classiques. Le timolol passe dans la circulation et bloque les récepteurs bêta-2 bronchiques de tout asthmatique. Le montélukast s’oppose aux leucotriènes en cause et reste autorisé."
   related_sheet: acute-asthma
 
 - slug: respiratory-after-a-pneumothorax
@@ -792,7 +793,7 @@
   premium: true
   stem:
     en: On a winter morning, a couple and their son all have headache and nausea, and the mother has fainted. Their flat has an old gas heater. Her pulse oximeter reads 99%. Once she is out of the flat, what do you give?
-    fr: Un matin d’hiver, un couple et son fils ont tous des céphalées et des nausées, et la mère a perdu connaissance. Le logement est chauffé par un vieil appareil à gaz. Son oxymètre de pouls affiche 99 %. Une fois la patiente évacuée, que lui administrez-vous ?
+    fr: Un matin d’hiver, un couple et son fils ont tous des céphalées et des nausées, et la mère a perdu connaissance. Le logement est chauffé par un vieil appareil à gaz. Sa saturation est à 99 % à l’oxymètre de pouls. Une fois la patiente évacuée, que lui administrez-vous ?
   options:
     - en: Oxygen only if her saturation falls below 94%
       fr: De l’oxygène seulement si la saturation passe sous 94 %
@@ -804,7 +805,7 @@
     - en: Intravenous methylene blue
       fr: Du bleu de méthylène intraveineux
   explanation:
-    en: This is carbon monoxide poisoning. A standard oximeter reads carboxyhaemoglobin as oxyhaemoglobin, so titrating to saturation would leave her untreated. High-concentration oxygen speeds elimination; after a loss of consciousness, discuss hyperbaric treatment.
+    en: This is carbon monoxide poisoning. A standard oximeter reads carboxyhaemoglobin as oxyhaemoglobin, so titrating to saturation would leave her untreated. High-concentration oxygen speeds elimination; after a loss of consciousness, call the hyperbaric centre.
     fr: "C’est une intoxication au monoxyde de carbone. Un oxymètre standard confond carboxyhémoglobine et oxyhémoglobine : se fier à la saturation la priverait de traitement. L’oxygène à haute concentration accélère l’élimination ; la perte de connaissance fait appeler le centre hyperbare."
 
 - slug: respiratory-legionella-antigen

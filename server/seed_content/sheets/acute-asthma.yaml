@@ -14,14 +14,14 @@ pathophysiology:
 key_points:
   en: |-
     - Grade the attack on speech, respiratory rate, pulse, saturation and **peak flow**, not on how loud the wheeze is.
-    - **Mild or moderate:** speaks in phrases, saturation at least 90%, peak flow above 50% of best or predicted.
-    - **Severe:** speaks in single words, respiratory rate above 30/min, pulse above 120/min, saturation below 90% or peak flow of 50% or less.
+    - **Mild or moderate:** speaks in phrases, saturation at least 92%, peak flow above 50% of best or predicted.
+    - **Severe:** speaks in single words, saturation below 92%, peak flow of 50% or less, respiratory rate above 30/min or pulse above 120/min (25 and 110 in some guidelines).
     - Risk factors for death: previous intubation, admission in the past year, no inhaled corticosteroid, heavy reliever use, psychosocial difficulties and food allergy.
     - A chest X-ray is needed only for suspected pneumothorax or pneumonia, or a poor response. Keep blood gases for severe attacks that do not improve.
   fr: |-
     - La gravité se juge sur la parole, la fréquence respiratoire, le pouls, la saturation et le **débit expiratoire de pointe (DEP)**, pas sur l’intensité des sibilants.
-    - **Légère à modérée :** parle par phrases, saturation d’au moins 90 %, DEP supérieur à 50 % de la meilleure valeur ou de la théorique.
-    - **Sévère :** parle par mots, fréquence respiratoire supérieure à 30/min, pouls supérieur à 120/min, saturation inférieure à 90 % ou DEP ≤ 50 %.
+    - **Légère à modérée :** parle par phrases, saturation d’au moins 92 %, DEP supérieur à 50 % de la meilleure valeur ou de la théorique.
+    - **Sévère :** parle par mots, saturation inférieure à 92 %, DEP ≤ 50 %, fréquence respiratoire supérieure à 30/min ou pouls supérieur à 120/min (25 et 110 selon certaines recommandations).
     - Facteurs de risque de décès : antécédent d’intubation, hospitalisation dans l’année, absence de corticoïde inhalé, surconsommation du traitement de secours, difficultés psychosociales et allergie alimentaire.
     - Radiographie seulement si l’on suspecte un pneumothorax ou une pneumonie, ou en cas de mauvaise réponse. Réserver les gaz du sang aux formes sévères qui ne s’améliorent pas.
 red_flags:
@@ -41,16 +41,16 @@ course_of_action:
   en: |-
     1. Give **salbutamol**: 4 to 10 puffs through a spacer, or 5 mg nebulised if severe, every 20 minutes for the first hour.
     2. If severe, add nebulised **ipratropium 0.5 mg**.
-    3. Give oxygen if needed, aiming for a saturation of 93–95%.
+    3. Give oxygen if the saturation is below 92%, aiming for 93–95% (94–98% in some guidelines).
     4. Give **prednisolone 40–50 mg** within the first hour, and continue for 5 to 7 days without a taper.
-    5. If a severe attack does not respond, give magnesium sulfate 2 g intravenously over 20 minutes and call intensive care. **Never sedate.** Antibiotics are not routine.
+    5. If a severe attack does not respond, call intensive care and consider magnesium sulfate, 2 g intravenously over 20 minutes. **Never sedate.** Antibiotics are not routine.
     6. Reassess at one hour. Discharge is possible if symptoms have settled, peak flow is above 60–80% and there is support at home.
     7. Send every patient home with an **inhaled corticosteroid**, a checked inhaler technique, a written action plan and a review within a week.
   fr: |-
     1. **Salbutamol** : 4 à 10 bouffées en chambre d’inhalation, ou 5 mg en nébulisation si la crise est sévère, toutes les 20 minutes la première heure.
     2. Dans les formes sévères, ajouter **0,5 mg d’ipratropium** en nébulisation.
-    3. Oxygène si besoin, pour une saturation de 93 à 95 %.
+    3. Oxygène si la saturation est inférieure à 92 %, avec une cible de 93 à 95 % (94 à 98 % selon certaines recommandations).
     4. **Prednisolone 40 à 50 mg** dès la première heure, poursuivie 5 à 7 jours, sans décroissance.
-    5. Si une forme sévère résiste : sulfate de magnésium 2 g IV en 20 minutes et appel du réanimateur. **Jamais de sédatif.** Pas d’antibiotique systématique.
+    5. Si une forme sévère résiste : appeler le réanimateur et discuter le sulfate de magnésium, 2 g IV en 20 minutes. **Jamais de sédatif.** Pas d’antibiotique systématique.
     6. Réévaluer à une heure. La sortie est possible si les symptômes ont cédé, si le DEP dépasse 60 à 80 % et si l’entourage le permet.
     7. Tout patient repart avec un **corticoïde inhalé**, une technique d’inhalation vérifiée, un plan d’action écrit et une consultation dans la semaine.

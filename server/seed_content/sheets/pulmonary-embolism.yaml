@@ -17,7 +17,7 @@ key_points:
     - Risk factors: recent surgery, leg fracture, immobility, cancer, previous thrombosis, oestrogen, pregnancy and the postpartum period.
     - Estimate the **clinical probability** (Wells or revised Geneva score) before any test.
     - D-dimer only rules out, and only when the probability is not high: below **500 µg/L**, or **age × 10** after 50.
-    - **Simplified PESI**, one point each: age over 80, cancer, chronic heart or lung disease, pulse ≥ 110/min, systolic pressure < 100 mmHg, saturation < 90%.
+    - **Simplified PESI**, one point each: age over 80, cancer, chronic heart failure or lung disease, pulse ≥ 110/min, systolic pressure < 100 mmHg, saturation < 90%.
     - A normal ECG, blood gas or echocardiogram does not exclude it in a stable patient.
   fr: |-
     - Y penser devant toute dyspnée, douleur pleurale, hémoptysie ou syncope inexpliquée, surtout si **l’auscultation et la radiographie sont normales**.
@@ -41,7 +41,7 @@ course_of_action:
   en: |-
     1. **Unstable:** bedside echocardiography, unfractionated heparin and thrombolysis (alteplase 100 mg over 2 hours); embolectomy or catheter treatment if thrombolysis is contraindicated.
     2. **Stable, high probability:** anticoagulate now, then CT pulmonary angiography.
-    3. **Stable, other probabilities:** D-dimer, then CT if positive.
+    3. **Stable, other probabilities:** D-dimer, then CT if positive. With an intermediate probability, do not let a slow work-up delay anticoagulation.
     4. Give oxygen if the saturation is below 90%.
     5. **Intermediate-high risk:** low-molecular-weight heparin and a monitored bed for 48 to 72 hours.
     6. **Lower risk:** apixaban (10 mg twice daily for 7 days, then 5 mg twice daily) or rivaroxaban (15 mg twice daily for 21 days, then 20 mg daily). Not in pregnancy, antiphospholipid syndrome or severe renal failure.
@@ -50,7 +50,7 @@ course_of_action:
   fr: |-
     1. **Patient instable :** échocardiographie au lit, héparine non fractionnée et thrombolyse (altéplase 100 mg en 2 heures) ; embolectomie ou traitement percutané si elle est contre-indiquée.
     2. **Stable, probabilité forte :** anticoaguler d’emblée, puis angioscanner.
-    3. **Stable, probabilité non forte :** D-dimères, puis angioscanner s’ils sont positifs.
+    3. **Stable, probabilité non forte :** D-dimères, puis angioscanner s’ils sont positifs. Si la probabilité est intermédiaire, un bilan qui tarde ne doit pas retarder l’anticoagulation.
     4. Oxygène si la saturation est inférieure à 90 %.
     5. **Risque intermédiaire élevé :** HBPM et surveillance en soins intensifs pendant 48 à 72 heures.
     6. **Risque moindre :** apixaban (10 mg deux fois par jour pendant 7 jours, puis 5 mg deux fois par jour) ou rivaroxaban (15 mg deux fois par jour pendant 21 jours, puis 20 mg par jour). Pas en cas de grossesse, de syndrome des antiphospholipides ou d’insuffisance rénale sévère.

@@ -15,7 +15,7 @@
   must_not_miss: true
   explanation:
     en: Sudden hypoxaemia with a normal X-ray after major orthopaedic surgery is a pulmonary embolism until CT says otherwise. Fat embolism occurs in the first three days, and pneumonia or collapse would show on the film.
-    fr: Une hypoxémie brutale à radiographie normale après une chirurgie orthopédique lourde est une embolie pulmonaire jusqu’à l’angioscanner. L’embolie graisseuse survient dans les trois premiers jours ; une pneumonie ou une atélectasie se verrait sur le cliché.
+    fr: Une hypoxémie brutale à radiographie normale après une chirurgie orthopédique lourde est une embolie pulmonaire tant que l’angioscanner ne l’a pas écartée. L’embolie graisseuse survient dans les trois premiers jours ; une pneumonie ou une atélectasie se verrait sur le cliché.
   related_sheet: pulmonary-embolism
 
 - slug: respiratory-tall-young-smoker
@@ -31,7 +31,8 @@
     - en: Pleural effusion
       fr: Épanchement pleural liquidien
     - en: Acute viral pericarditis
-      fr: Péricardite aiguë
+      fr: Péricardite aiguë virale
+  must_not_miss: true
   explanation:
     en: A quiet, hyperresonant side after sudden pain means air in the pleura, typically from an apical bleb in a tall young smoker. An effusion also reduces breath sounds and fremitus, but it is dull to percussion.
     fr: Un hémithorax silencieux et tympanique après une douleur brutale traduit de l’air dans la plèvre, typiquement par rupture d’un bleb apical chez un jeune fumeur longiligne. Un épanchement liquidien diminue aussi murmure et vibrations, mais il est mat.
@@ -78,7 +79,7 @@
 - slug: respiratory-green-sputum
   text:
     en: A 70-year-old man with 50 pack-years and an FEV₁ of 45% has been more breathless for four days, with more sputum, now green. He has a diffuse wheeze and a prolonged expiration, with no crackles or oedema. The chest X-ray shows only hyperinflation.
-    fr: Un homme de 70 ans, à 50 paquets-années et dont le VEMS est à 45 %, est plus essoufflé depuis quatre jours, avec des crachats plus abondants et verdâtres. Il a des sibilants diffus et une expiration prolongée, sans crépitants ni œdèmes. La radiographie ne montre qu’une distension.
+    fr: Un homme de 70 ans, tabagique à 50 paquets-années et dont le VEMS est à 45 %, est plus essoufflé depuis quatre jours, avec des crachats plus abondants et verdâtres. Il a des sibilants diffus et une expiration prolongée, sans crépitants ni œdèmes. La radiographie ne montre qu’une distension.
   choices:
     - en: Bronchopneumonia
       fr: Bronchopneumonie
@@ -164,7 +165,7 @@
     - en: Idiopathic pulmonary fibrosis
       fr: Fibrose pulmonaire idiopathique
       correct: true
-    - en: Chronic heart failure
+    - en: Left-sided heart failure
       fr: Insuffisance cardiaque gauche
     - en: Fibrotic sarcoidosis
       fr: Sarcoïdose fibrosante
@@ -197,7 +198,7 @@
 - slug: respiratory-ankles-and-red-lumps
   premium: true
   text:
-    en: A 29-year-old woman has a mild fever, swelling of both ankles and tender red lumps on her shins. She has no cough or weight loss. The chest X-ray shows symmetrical enlargement of the hilar lymph nodes, with clear lungs.
+    en: A 29-year-old woman has a mild fever, arthritis of both ankles and tender red lumps on her shins. She has no cough or weight loss. The chest X-ray shows symmetrical enlargement of the hilar lymph nodes, with clear lungs.
     fr: Une femme de 29 ans a une fébricule, une arthrite des deux chevilles et des nouures rouges et douloureuses sur les jambes. Elle ne tousse pas et n’a pas maigri. La radiographie montre des adénopathies hilaires bilatérales et symétriques, sans atteinte du parenchyme.
   choices:
     - en: Systemic lupus
