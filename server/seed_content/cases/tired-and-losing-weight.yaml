@@ -25,6 +25,7 @@ cost_budget: 9
 expert_summary:
   en: "A 31-year-old smoker has lost 7 kg in three months despite eating more, with heat intolerance, tremor and a resting tachycardia: this is thyrotoxicosis. Nine months after childbirth, the question is whether it is Graves’ disease or postpartum thyroiditis, since only the first responds to antithyroid drugs. A goitre with a bruit and bulging eyes answer it at the bedside, and TSH receptor antibodies confirm it without imaging. With no cardiac complication or sign of storm, she is treated as an outpatient with an endocrinologist: a beta-blocker, carbimazole with reliable contraception, and help to stop smoking."
   fr: "Femme de 31 ans, fumeuse, ayant perdu 7 kg en trois mois malgré un appétit augmenté, avec thermophobie, tremblement et tachycardie de repos : c’est une thyrotoxicose. À neuf mois d’un accouchement, il faut trancher entre maladie de Basedow et thyroïdite du post-partum, car seule la première répond aux antithyroïdiens. Le goitre soufflant et l’exophtalmie donnent la réponse dès l’examen, et les anticorps anti-récepteur de la TSH la confirment sans imagerie. Sans cardiothyréose ni signe de crise aiguë, la prise en charge est ambulatoire, avec l’endocrinologue : bêtabloquant, carbimazole sous contraception efficace et sevrage tabagique."
+source_citation: "Kahaly GJ et al. 2018 European Thyroid Association guideline for the management of Graves’ hyperthyroidism. Eur Thyroid J 2018;7:167-186 (abstract)."
 related_sheets:
   - hyperthyroidism
 similar_cases:
@@ -270,7 +271,7 @@ history:
       key: true
       explanation:
         en: A tachycardia that persists at rest and at night is unlikely to be anxiety. It calls for an ECG, to look for atrial fibrillation.
-        fr: Une tachycardie qui persiste au repos et la nuit n’est guère anxieuse. Elle impose un ECG, à la recherche d’une fibrillation atriale.
+        fr: Une tachycardie qui persiste au repos et la nuit est rarement d’origine anxieuse. Elle impose un ECG, à la recherche d’une fibrillation atriale.
     - id: eye-symptoms
       topic: eye_symptoms
       reply:
@@ -309,12 +310,12 @@ history:
       topic: last_menstrual_period
       reply:
         en: My last period was five weeks ago, and very light.
-        fr: Mes dernières règles datent de cinq semaines, et elles étaient très légères.
+        fr: Mes dernières règles datent de cinq semaines, et elles étaient très peu abondantes.
     - id: menstrual-history
       topic: menstrual_history
       reply:
         en: They came back when I stopped breastfeeding, six months ago. Lately they’ve been lighter and further apart.
-        fr: Elles sont revenues à l’arrêt de l’allaitement, il y a six mois. Ces derniers temps, elles sont plus légères et plus espacées.
+        fr: Elles sont revenues à l’arrêt de l’allaitement, il y a six mois. Ces derniers temps, elles sont moins abondantes et plus espacées.
     - id: pregnancy-status
       topic: pregnancy_status
       reply:
@@ -578,7 +579,7 @@ investigation:
   options:
     - id: body-ct
       label:
-        en: Whole-body CT with contrast
+        en: Contrast CT of chest, abdomen and pelvis
         fr: Scanner thoraco-abdomino-pelvien injecté
       reply:
         en: |-
@@ -603,7 +604,7 @@ investigation:
         fr: "Thyroglobuline : **120 µg/L ↑** (normale < 55)"
       cost: 1
       explanation:
-        en: It rises in nearly every thyroid disease. It helps only when hidden hormone intake is suspected, which her goitre rules against.
+        en: It rises in nearly every thyroid disease. It helps only when hidden hormone intake is suspected, which her goitre argues against.
         fr: Elle s’élève dans presque toutes les maladies thyroïdiennes. Elle ne sert que si l’on suspecte une prise cachée d’hormones, ce que son goitre dément.
     - id: liver-tests
       label:
@@ -691,8 +692,8 @@ investigation:
       useful: true
       cost: 2
       explanation:
-        en: Once TSH is low, this one test settles the cause and spares her any imaging.
-        fr: Une fois la TSH basse, ce seul dosage établit la cause et dispense de toute imagerie.
+        en: Once TSH is low, this one test settles the cause and spares her scintigraphy.
+        fr: Une fois la TSH basse, ce seul dosage établit la cause et dispense de la scintigraphie.
     - id: tumour-markers
       label:
         en: Tumour markers
@@ -733,8 +734,8 @@ investigation:
       useful: true
       cost: 1
       explanation:
-        en: A suppressed TSH proves thyrotoxicosis, and free T4 measures it and sets the starting dose. Neither gives the cause.
-        fr: La TSH effondrée affirme la thyrotoxicose ; la T4 libre la quantifie et fixe la dose d’attaque. Aucune ne donne la cause.
+        en: A suppressed TSH with a high free T4 proves thyrotoxicosis, and the T4 level sets the starting dose. Neither gives the cause.
+        fr: Une TSH effondrée avec une T4 libre élevée affirme la thyrotoxicose ; le taux de T4 fixe la dose d’attaque. Aucun de ces dosages ne donne la cause.
     - id: glucose
       label:
         en: Blood glucose

@@ -197,7 +197,7 @@ history:
     - id: fever
       topic: fever
       reply:
-        en: I had 37.9 on the first day, and nothing since.
+        en: My temperature was 37.9 on the first day, and normal since.
         fr: J’ai eu 37,9 le premier jour, et plus rien depuis.
     - id: fatigue
       topic: fatigue
@@ -324,8 +324,8 @@ history:
     - id: hypertension-history
       topic: hypertension_history
       reply:
-        en: I’ve had it for twenty years, and it takes three tablets to keep it at 140.
-        fr: J’en ai depuis vingt ans, et il faut trois médicaments pour la tenir à 14.
+        en: I’ve had high blood pressure for twenty years, and it takes three tablets to keep it at 140.
+        fr: J’ai de la tension depuis vingt ans, et il faut trois médicaments pour la tenir à 14.
     - id: diabetes-history
       topic: diabetes_history
       reply:
@@ -343,8 +343,8 @@ history:
         fr: Je prends du ramipril 10, de l’amlodipine 10, de la spironolactone 25 et de la metformine. Il n’y a rien d’autre sur mon ordonnance.
       key: true
       explanation:
-        en: Ramipril and spironolactone both retain potassium, and metformin accumulates in renal failure. Nothing on the list explains a slow pulse.
-        fr: Ramipril et spironolactone retiennent tous deux le potassium, et la metformine s’accumule en cas d’insuffisance rénale. Rien sur l’ordonnance n’explique la bradycardie.
+        en: Ramipril and spironolactone both retain potassium, and metformin accumulates in renal failure. None of his drugs slows the heart directly.
+        fr: Ramipril et spironolactone retiennent tous deux le potassium, et la metformine s’accumule en cas d’insuffisance rénale. Aucun de ses médicaments n’est directement bradycardisant.
     - id: medication-adherence
       topic: medication_adherence
       reply:
@@ -398,7 +398,7 @@ history:
         en: [salt substitute, salt, bananas, potassium]
         fr: [sel de régime, sel, bananes, potassium]
       reply:
-        en: I use a salt substitute for my blood pressure. This week I’ve lived on bananas and broth, with plenty of it.
+        en: I use a salt substitute for my blood pressure. This week I’ve lived on bananas and broth, well seasoned with that salt.
         fr: J’utilise du sel de régime pour ma tension. Cette semaine, je n’ai pris que des bananes et du bouillon, bien assaisonné avec ce sel.
       key: true
       explanation:
@@ -537,8 +537,8 @@ exam:
           Pas de signe de Babinski ni de niveau sensitif
       useful: true
       explanation:
-        en: The pattern is peripheral, with no sign of a cord lesion. A potassium disorder mimics Guillain–Barré syndrome exactly.
-        fr: L’atteinte est de type périphérique, sans signe médullaire. Une dyskaliémie imite en tout point un syndrome de Guillain-Barré.
+        en: The pattern is peripheral, with no sign of a cord lesion. A potassium disorder can closely mimic Guillain–Barré syndrome.
+        fr: L’atteinte est de type périphérique, sans signe médullaire. Une dyskaliémie peut mimer de très près un syndrome de Guillain-Barré.
     - id: hydration
       label:
         en: Hydration and perfusion
@@ -606,7 +606,7 @@ investigation:
       cost: 4
       explanation:
         en: His abdomen is soft and his lactate normal. It adds a contrast load to failing kidneys and delays treatment.
-        fr: L’abdomen est souple et les lactates sont normaux. C’est une injection d’iode sur des reins défaillants, et un retard de traitement.
+        fr: L’abdomen est souple et les lactates sont normaux. C’est une injection de produit de contraste sur des reins défaillants, et un retard de traitement.
       event: sine-wave
       priority: 1
     - id: renal-function
@@ -648,7 +648,7 @@ investigation:
       cost: 1
       explanation:
         en: This tracing precedes cardiac arrest. It is enough to give calcium, without waiting for the laboratory.
-        fr: Ce tracé précède l’arrêt cardiaque. Il suffit pour injecter du calcium, sans attendre le laboratoire.
+        fr: Ce tracé précède l’arrêt cardiaque. Il justifie à lui seul l’injection de calcium, sans attendre le laboratoire.
       image:
         file: ecg-hyperkalaemia.png
         alt_text:
@@ -1192,7 +1192,7 @@ management:
       useful: true
       explanation:
         en: If he stays oliguric or his potassium does not fall, only dialysis will remove it.
-        fr: S’il reste oligurique ou si la kaliémie ne baisse pas, seule la dialyse l’épurera.
+        fr: S’il reste oligurique ou si la kaliémie ne baisse pas, seule la dialyse éliminera le potassium.
     - id: immunoglobulin
       label:
         en: Intravenous immunoglobulin
@@ -1370,8 +1370,8 @@ events:
       en: His heart is slowing further
       fr: Le cœur ralentit encore
     prompt:
-      en: He collapses and is given emergency calcium, insulin with glucose, and fluid. Despite this, potassium is 8.1 mmol/L and he has passed only 15 mL of urine. What now?
-      fr: Il fait un malaise et reçoit en urgence calcium, insuline–glucose et remplissage. La kaliémie reste pourtant à 8,1 mmol/L et il n’a uriné que 15 mL. Que décidez-vous ?
+      en: He collapses and is rushed to the resuscitation room, where he is given calcium, insulin with glucose, and fluid. Despite this, potassium is 8.1 mmol/L and he has passed only 15 mL of urine. What now?
+      fr: Il fait un malaise et est conduit en urgence au déchocage, où il reçoit calcium, insuline–glucose et remplissage. La kaliémie reste pourtant à 8,1 mmol/L et il n’a uriné que 15 mL. Que décidez-vous ?
     vital_signs:
       heart_rate: 40
       systolic_pressure: 92

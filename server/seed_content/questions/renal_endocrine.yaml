@@ -219,8 +219,8 @@
     - en: Two litres of 0.9% saline
       fr: Deux litres de NaCl à 0,9 %
   explanation:
-    en: "A seizure means cerebral oedema: give 150 mL of 3% saline, repeated until sodium has risen by about 5 mmol/L. Isotonic saline is unreliable while ADH is high, and fluid restriction is far too slow."
-    fr: "La convulsion traduit un œdème cérébral : 150 mL de NaCl à 3 %, à répéter jusqu’à gagner environ 5 mmol/L. Le sérum isotonique est aléatoire tant que l’ADH est élevée, et la restriction hydrique bien trop lente."
+    en: "A seizure means cerebral oedema: give 150 mL of 3% saline over 20 minutes, repeated until sodium has risen by about 5 mmol/L. Isotonic saline is unreliable while ADH is high, and fluid restriction is far too slow."
+    fr: "La convulsion traduit un œdème cérébral : 150 mL de NaCl à 3 % en 20 minutes, à répéter jusqu’à gagner environ 5 mmol/L. Le sérum isotonique est aléatoire tant que l’ADH est élevée, et la restriction hydrique bien trop lente."
 
 - slug: renal-endocrine-complicated-renal-colic
   stem:
@@ -347,8 +347,8 @@
       fr: La metformine
       correct: true
   explanation:
-    en: "During dehydration, perindopril favours kidney injury, metformin lactic acidosis and dapagliflozin ketoacidosis. Long-term prednisone must never be stopped: her adrenal glands are suppressed and she may need more. Levothyroxine continues."
-    fr: "En cas de déshydratation, le périndopril expose à l’insuffisance rénale, la metformine à l’acidose lactique et la dapagliflozine à l’acidocétose. La prednisone au long cours ne s’arrête jamais : ses surrénales sont freinées et il peut en falloir davantage. La lévothyroxine se poursuit."
+    en: "During dehydration, perindopril favours kidney injury, metformin lactic acidosis and dapagliflozin ketoacidosis. Long-term prednisone must never be stopped abruptly: her adrenal glands are suppressed and she may need more. Levothyroxine continues."
+    fr: "En cas de déshydratation, le périndopril expose à l’insuffisance rénale, la metformine à l’acidose lactique et la dapagliflozine à l’acidocétose. La prednisone au long cours ne s’arrête jamais brutalement : les surrénales sont freinées et il faut parfois augmenter la dose. La lévothyroxine se poursuit."
   related_sheet: acute-kidney-injury
 
 - slug: renal-endocrine-painless-haematuria
@@ -400,7 +400,7 @@
       fr: Un résultat comparable à trois mois
       correct: true
     - en: Nothing more, since two results agree
-      fr: Rien de plus, les deux résultats concordant
+      fr: Rien de plus, les deux résultats concordent
     - en: An eGFR that falls below 30
       fr: Un DFG devenu inférieur à 30
     - en: A kidney biopsy that shows fibrosis
@@ -424,7 +424,7 @@
       fr: Ajouter du glucosé et poursuivre l’insuline
       correct: true
     - en: Stop insulin until glucose rises
-      fr: Suspendre l’insuline quelques heures
+      fr: Suspendre l’insuline jusqu’à la remontée de la glycémie
   explanation:
     en: Glucose corrects before ketosis does. Infusing glucose lets you keep giving the insulin that switches off ketone production; stopping it would let the acidosis return.
     fr: La glycémie se corrige avant la cétose. Perfuser du glucosé permet de poursuivre l’insuline, qui seule éteint la cétogenèse ; l’arrêter ferait repartir l’acidose.
@@ -444,7 +444,7 @@
     - en: Glycated haemoglobin
       fr: L’hémoglobine glyquée
     - en: Morning cortisol
-      fr: La cortisolémie
+      fr: La cortisolémie du matin
   explanation:
     en: SGLT2 inhibitors can cause ketoacidosis with a nearly normal glucose, especially with fasting or surgery, because glucose is lost in the urine. Adrenal failure also causes vomiting after surgery, but not this wide anion gap.
     fr: Les inhibiteurs de SGLT2 peuvent provoquer une acidocétose à glycémie presque normale, surtout après un jeûne ou une chirurgie, car le glucose fuit dans les urines. Une insuffisance surrénale fait aussi vomir en postopératoire, mais sans un tel trou anionique.
@@ -497,7 +497,7 @@
   premium: true
   stem:
     en: A 30-year-old woman who takes levothyroxine after a thyroidectomy is six weeks pregnant. Her last TSH was 2.1 mU/L. What do you advise?
-    fr: Une femme de 30 ans, sous lévothyroxine après une thyroïdectomie, est enceinte de six semaines. Sa dernière TSH était à 2,1 mUI/L. Que lui conseillez-vous ?
+    fr: Une femme de 30 ans, sous lévothyroxine après une thyroïdectomie, est enceinte, à 6 SA. Sa dernière TSH était à 2,1 mUI/L. Que lui conseillez-vous ?
   options:
     - en: Increase the dose by 20 to 30% now
       fr: Augmenter la dose de 20 à 30 % dès maintenant
@@ -557,7 +557,7 @@
 - slug: renal-endocrine-hypertension-with-low-potassium
   premium: true
   stem:
-    en: A 43-year-old man has a blood pressure of 168/102 mmHg on amlodipine and a potassium of 3.0 mmol/L, with renal potassium loss. He takes no diuretic or liquorice and looks well. Which test do you request once his potassium is corrected?
+    en: A 43-year-old man has a blood pressure of 168/102 mmHg on amlodipine and a potassium of 3.0 mmol/L, with renal potassium loss. He takes no diuretic or liquorice, and his examination is normal. Which test do you request once his potassium is corrected?
     fr: Un homme de 43 ans a une pression à 168/102 mmHg sous amlodipine et une kaliémie à 3,0 mmol/L, avec une kaliurèse inadaptée. Il ne prend ni diurétique ni réglisse, et son examen est normal. Quel examen demandez-vous une fois la kaliémie corrigée ?
   options:
     - en: Morning cortisol
@@ -565,7 +565,7 @@
     - en: Adrenal CT
       fr: Un scanner des surrénales
     - en: Plasma metanephrines
-      fr: Les métanéphrines libres
+      fr: Les métanéphrines plasmatiques
     - en: Aldosterone-to-renin ratio
       fr: Le rapport aldostérone/rénine
       correct: true

@@ -16,14 +16,14 @@ key_points:
   en: |-
     - **Weight loss despite a good appetite**, heat intolerance, palpitations, tremor, irritability and frequent stools. In older people, atrial fibrillation or wasting may be the only sign.
     - Measure **TSH first**; if it is low, measure free T4, and free T3 if T4 is normal.
-    - **Graves’ disease:** diffuse goitre, sometimes with a bruit, eye signs and TSH receptor antibodies. Positive antibodies make imaging unnecessary in a typical case.
+    - **Graves’ disease:** diffuse goitre, sometimes with a bruit, eye signs and TSH receptor antibodies. Positive antibodies make scintigraphy unnecessary in a typical case.
     - If antibodies are negative, scintigraphy separates hot nodules from the low uptake of thyroiditis, iodine overload or hormone intake.
     - A painful gland after a viral illness suggests subacute thyroiditis; a painless one in the year after childbirth, postpartum thyroiditis.
     - Ask about amiodarone, iodinated contrast, slimming products and biotin, which distorts the assays.
   fr: |-
     - **Amaigrissement malgré un appétit conservé**, thermophobie, palpitations, tremblement, irritabilité et transit accéléré. Chez le sujet âgé, une fibrillation atriale ou une altération de l’état général peut être isolée.
     - Doser **la TSH en premier** ; si elle est basse, la T4 libre, puis la T3 libre si la T4 est normale.
-    - **Maladie de Basedow :** goitre diffus, parfois soufflant, orbitopathie et anticorps anti-récepteur de la TSH. Leur positivité rend l’imagerie inutile dans une forme typique.
+    - **Maladie de Basedow :** goitre diffus, parfois soufflant, orbitopathie et anticorps anti-récepteur de la TSH. Leur positivité rend la scintigraphie inutile dans une forme typique.
     - Si les anticorps sont négatifs, la scintigraphie distingue les nodules hyperfixants des formes à fixation basse : thyroïdite, surcharge iodée, prise d’hormones.
     - Une thyroïde douloureuse après une virose évoque une thyroïdite subaiguë ; indolore dans l’année suivant un accouchement, une thyroïdite du post-partum.
     - Rechercher amiodarone, produit de contraste iodé, produits amaigrissants et biotine, qui fausse les dosages.
@@ -57,3 +57,4 @@ course_of_action:
     5. Aider au sevrage tabagique : le tabac aggrave l’orbitopathie.
     6. **Récidive ou nodules toxiques :** discuter l’iode radioactif ou la chirurgie. L’iode est contre-indiqué pendant la grossesse et l’allaitement, et peut aggraver une orbitopathie active.
     7. **Thyroïdite :** pas d’antithyroïdien. Traiter les symptômes et guetter la phase d’hypothyroïdie.
+source_citation: "Kahaly GJ et al. 2018 European Thyroid Association guideline for the management of Graves’ hyperthyroidism. Eur Thyroid J 2018;7:167-186 (abstract)."

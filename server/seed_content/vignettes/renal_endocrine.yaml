@@ -27,7 +27,7 @@
       fr: Acidocétose diabétique
       correct: true
     - en: Hyperosmolar state
-      fr: État hyperosmolaire
+      fr: Syndrome hyperosmolaire
     - en: Acute appendicitis
       fr: Appendicite aiguë
     - en: Acute pancreatitis
@@ -197,8 +197,8 @@
 - slug: renal-endocrine-cramps-after-thyroidectomy
   premium: true
   text:
-    en: The day after a total thyroidectomy, a 47-year-old woman has tingling around her mouth and in her fingers. Her hand goes into spasm when the blood pressure cuff is inflated. She is calm and breathing normally, and her neck is flat. Her QT interval is prolonged.
-    fr: Au lendemain d’une thyroïdectomie totale, une femme de 47 ans a des fourmillements autour de la bouche et dans les doigts. Sa main se contracte au gonflage du brassard. Elle est calme, respire normalement, et son cou est plat. L’intervalle QT est allongé.
+    en: The day after a total thyroidectomy, a 47-year-old woman has tingling around her mouth and in her fingers. Her hand goes into spasm when the blood pressure cuff is inflated. She is calm and breathing normally, and her neck is not swollen. Her QT interval is prolonged.
+    fr: Au lendemain d’une thyroïdectomie totale, une femme de 47 ans a des fourmillements autour de la bouche et dans les doigts. Sa main se contracte au gonflage du brassard. Elle est calme, respire normalement, et son cou n’est pas gonflé. L’intervalle QT est allongé.
   choices:
     - en: Hypoparathyroidism
       fr: Hypoparathyroïdie
