@@ -220,7 +220,7 @@ history:
         fr: Une dizaine de fois depuis hier, bien avant d’avoir mal. Je ne garde même plus l’eau.
       key: true
       explanation:
-        en: Vomiting before pain favours a medical cause. It also stopped her from replacing her urinary losses, which is why she has collapsed.
+        en: Vomiting before pain favours a medical cause. It also stopped her from replacing her urinary losses, which is why she has worsened so fast.
         fr: Des vomissements précédant la douleur orientent vers une cause médicale. Ils l’ont aussi empêchée de compenser ses pertes urinaires, d’où la décompensation.
     - id: thirst-fluid-intake
       topic: thirst_fluid_intake
@@ -279,8 +279,8 @@ history:
     - id: menstrual-history
       topic: menstrual_history
       reply:
-        en: They started when I was 13. They come every four to six weeks.
-        fr: Je suis réglée depuis mes 13 ans. Elles viennent toutes les quatre à six semaines.
+        en: They started when I was 13. They come about every month, sometimes a few days late.
+        fr: Je suis réglée depuis mes 13 ans. J’ai mes règles à peu près tous les mois, parfois avec quelques jours de retard.
     - id: pregnancy-status
       topic: pregnancy_status
       reply:
@@ -314,8 +314,8 @@ history:
     - id: fatigue
       topic: fatigue
       reply:
-        en: I’ve been shattered for weeks. I keep dozing off in class.
-        fr: Je suis crevée depuis des semaines. Je m’endors en cours.
+        en: I’ve been shattered for weeks. I was dozing off in class.
+        fr: Je suis crevée depuis des semaines. Je m’endormais en cours.
     - id: fever
       topic: fever
       reply:
@@ -1015,8 +1015,8 @@ diagnosis:
         fr: Acidocétose alcoolique ou de jeûne
       plausibility: low
       rationale:
-        en: Glucose would be normal or low, and she hardly drinks.
-        fr: La glycémie serait normale ou basse, et elle ne boit presque pas.
+        en: Glucose would be normal or low, and she hardly drinks alcohol.
+        fr: La glycémie serait normale ou basse, et elle ne boit presque pas d’alcool.
     - id: eating-disorder
       label:
         en: Eating disorder
@@ -1227,8 +1227,8 @@ management:
         fr: Seule l’hyperventilation maintient son pH au-dessus de 7.
     - id: add-glucose
       label:
-        en: Add 10% glucose once below 14 mmol/L
-        fr: Ajouter du glucosé à 10 % sous 14 mmol/L
+        en: Add 10% glucose once blood glucose is below 14 mmol/L
+        fr: Ajouter du glucosé à 10 % quand la glycémie passe sous 14 mmol/L
       useful: true
       explanation:
         en: Glucose falls hours before the ketones clear. Infusing it lets the insulin continue safely.
@@ -1361,7 +1361,7 @@ events:
       - id: subcutaneous-insulin
         label:
           en: Give subcutaneous insulin and oral rehydration
-          fr: Faire de l’insuline sous-cutanée et réhydrater par la bouche
+          fr: Injecter l’insuline en sous-cutané et réhydrater per os
         reply:
           en: She vomits and keeps getting worse until the intensivist takes over.
           fr: Elle vomit et continue de s’aggraver jusqu’à l’arrivée du réanimateur.

@@ -5,7 +5,7 @@ title:
   fr: Mal au ventre depuis hier soir
 summary:
   en: A student has had abdominal pain since yesterday evening and has vomited once. He blames a takeaway.
-  fr: Un étudiant a mal au ventre depuis hier soir et a vomi une fois. Il accuse un repas pris sur le pouce.
+  fr: Un étudiant a mal au ventre depuis hier soir et a vomi une fois. Il met en cause un repas à emporter.
 patient_summary:
   en: Man, 22
   fr: Homme, 22 ans
@@ -22,7 +22,7 @@ vital_signs:
   temperature: 38.1
 expert_summary:
   en: A healthy 22-year-old man has 16 hours of abdominal pain that moved from the navel to the right iliac fossa, followed by anorexia, one vomit and a low fever. Localised guarding shows that the parietal peritoneum is inflamed, which gastroenteritis does not do. Normal testes, hernial orifices, urine and glucose remove the dangerous mimics, and in a slim young adult ultrasound confirms appendicitis without radiation. It is not yet perforated, but the appendicolith makes antibiotics alone a poor choice. Relieve his pain, keep him fasting and arrange laparoscopic appendicectomy within 24 hours.
-  fr: Un homme de 22 ans sans antécédent a depuis 16 heures une douleur périombilicale ayant migré en fosse iliaque droite, suivie d’une anorexie, d’un vomissement et d’une fièvre modérée. La défense localisée traduit une irritation du péritoine pariétal, absente dans une gastro-entérite. Des testicules, des orifices herniaires, une bandelette et une glycémie normaux écartent les pièges, et chez cet adulte jeune et mince l’échographie confirme l’appendicite sans irradier. Elle n’est pas perforée, mais le stercolithe rend l’antibiothérapie seule peu fiable. Il faut le soulager, le laisser à jeun et organiser une appendicectomie par cœlioscopie dans les 24 heures.
+  fr: Un homme de 22 ans sans antécédent a depuis 16 heures une douleur périombilicale ayant migré en fosse iliaque droite, suivie d’une anorexie, d’un vomissement et d’une fièvre modérée. La défense localisée traduit une irritation du péritoine pariétal, absente dans une gastro-entérite. La normalité des testicules, des orifices herniaires, de la bandelette et de la glycémie écarte les pièges, et chez cet adulte jeune et mince l’échographie confirme l’appendicite sans irradier. Elle n’est pas perforée, mais le stercolithe rend l’antibiothérapie seule peu fiable. Il faut le soulager, le laisser à jeun et organiser une appendicectomie par cœlioscopie dans les 24 heures.
 related_sheets:
   - acute-appendicitis
 similar_cases:
@@ -459,7 +459,7 @@ exam:
         fr: Toucher rectal
       reply:
         en: Soft stool, no blood or mass
-        fr: Selles molles, pas de sang ni de masse
+        fr: Selles de consistance normale, pas de sang ni de masse
       explanation:
         en: Once routine, it neither confirms nor excludes appendicitis, and he has no bleeding or obstruction.
         fr: Autrefois systématique, il ne confirme ni n’écarte une appendicite, et il n’y a ici ni saignement ni occlusion.
@@ -1043,8 +1043,8 @@ diagnosis:
         - option: fever
           direction: for
           text:
-            en: Febrile right-sided pain
-            fr: Douleur droite fébrile
+            en: Low fever
+            fr: Fièvre modérée
         - option: ultrasound
           direction: against
           text:
@@ -1254,7 +1254,7 @@ events:
       fr: Tout l’abdomen est contracturé
     prompt:
       en: The operation was put off, and the pain has suddenly spread. He is grey and mottled, with a board-like abdomen. What do you do?
-      fr: L’intervention a été différée, et la douleur s’est brutalement généralisée. Il est gris et marbré, avec un ventre de bois. Que faites-vous ?
+      fr: L’intervention a été différée, et la douleur s’est brutalement généralisée. Il a le teint gris, des marbrures et un ventre de bois. Que faites-vous ?
     vital_signs:
       heart_rate: 128
       systolic_pressure: 88

@@ -7,14 +7,14 @@
       fr: La lipasémie
     - en: Serum procalcitonin
       fr: La procalcitonine
-    - en: Faecal calprotectin
-      fr: La calprotectine fécale
+    - en: Urine culture
+      fr: L’ECBU
     - en: A pregnancy test
       fr: Un test de grossesse
       correct: true
   explanation:
-    en: A positive test makes ectopic pregnancy the first concern and steers you away from CT. Procalcitonin neither confirms nor excludes appendicitis and would not change the imaging.
-    fr: Un test positif fait d’abord craindre une grossesse extra-utérine et éviter le scanner. La procalcitonine ne confirme ni n’écarte une appendicite, et ne changerait pas l’imagerie.
+    en: A positive test makes ectopic pregnancy the first concern and steers you away from CT. A urine culture takes a day or more, and procalcitonin neither confirms nor excludes appendicitis.
+    fr: Un test positif fait d’abord craindre une grossesse extra-utérine et éviter le scanner. La culture de l’ECBU demande au moins un jour, et la procalcitonine ne confirme ni n’écarte une appendicite.
   related_sheet: acute-appendicitis
 
 - slug: digestive-uncomplicated-appendicitis-care
@@ -43,7 +43,7 @@
 - slug: digestive-appendicitis-in-pregnancy
   premium: true
   stem:
-    en: At 22 weeks of pregnancy, a woman has right-sided abdominal pain and a temperature of 38.1 °C. Her urine is clear, and ultrasound does not find the appendix. All tests are available at once. Which do you choose?
+    en: At 22 weeks of pregnancy, a woman has right-sided abdominal pain and a temperature of 38.1 °C. Her urine dipstick is negative, and ultrasound does not find the appendix. All tests are available at once. Which do you choose?
     fr: À 22 SA, une femme a une douleur du flanc droit et 38,1 °C. La bandelette est négative et l’échographie ne retrouve pas l’appendice. Tous les examens sont disponibles sans délai. Lequel choisissez-vous ?
   options:
     - en: Repeat ultrasound in three days
@@ -160,7 +160,7 @@
       fr: L’injection intraveineuse d’acide tranexamique
   explanation:
     en: He is in haemorrhagic shock; haemoglobin is still near normal only because dilution takes hours. Endoscopy follows resuscitation, since sedating a shocked patient can cause cardiac arrest.
-    fr: Il est en choc hémorragique ; l’hémoglobine n’est encore subnormale que parce que l’hémodilution prend des heures. L’endoscopie vient après la stabilisation, car sédater un patient en choc expose à l’arrêt cardiaque.
+    fr: Il est en choc hémorragique ; si l’hémoglobine est encore presque normale, c’est que l’hémodilution prend des heures. L’endoscopie vient après la stabilisation, car sédater un patient en choc expose à l’arrêt cardiaque.
   related_sheet: upper-gastrointestinal-bleeding
 
 - slug: digestive-blatchford-components
@@ -183,9 +183,11 @@
       correct: true
     - en: The appearance of the lesion at endoscopy
       fr: L’aspect endoscopique de la lésion
+    - en: The patient’s age
+      fr: L’âge du patient
   explanation:
-    en: The score uses only bedside and blood findings, so it can be applied on arrival; 0 or 1 allows outpatient care. The endoscopic appearance belongs to the Forrest classification.
-    fr: Le score ne repose que sur la clinique et la biologie, et se calcule donc dès l’arrivée ; à 0 ou 1, il autorise l’ambulatoire. L’aspect endoscopique relève de la classification de Forrest.
+    en: The score uses only bedside and blood findings, so it can be applied on arrival; 0 or 1 allows outpatient care. Age counts in the Rockall score but not in this one, and the endoscopic appearance belongs to the Forrest classification.
+    fr: Le score ne repose que sur la clinique et la biologie, et se calcule donc dès l’arrivée ; à 0 ou 1, il autorise l’ambulatoire. L’âge compte dans le score de Rockall mais pas dans celui-ci, et l’aspect endoscopique relève de la classification de Forrest.
   related_sheet: upper-gastrointestinal-bleeding
 
 - slug: digestive-incidental-gallstones
@@ -525,19 +527,19 @@
       fr: Abdomen sans préparation
     - en: Colonoscopy within 24 hours
       fr: Coloscopie dans les 24 heures
-    - en: Barium enema
-      fr: Lavement baryté
+    - en: CT colonography
+      fr: Coloscopie virtuelle
   explanation:
-    en: CT shows the inflamed diverticula and any abscess or perforation. Colonoscopy is avoided during the attack, since insufflation may perforate the colon.
-    fr: Le scanner montre la diverticulite, ainsi qu’un éventuel abcès ou une perforation. La coloscopie est à éviter pendant la poussée, car l’insufflation peut perforer le côlon.
+    en: CT shows the inflamed diverticula and any abscess or perforation. Colonoscopy and CT colonography are avoided during the attack, since insufflation may perforate the colon.
+    fr: Le scanner montre la diverticulite, ainsi qu’un éventuel abcès ou une perforation. La coloscopie, même virtuelle, est à éviter pendant la poussée, car l’insufflation peut perforer le côlon.
 
 - slug: digestive-fever-with-ascites
   stem:
     en: A 61-year-old man with cirrhosis and ascites has a temperature of 38.2 °C and mild abdominal pain. His INR is 1.8 and platelets 70 × 10⁹/L. What is the key step?
     fr: Un homme de 61 ans, cirrhotique avec ascite, a 38,2 °C et de légères douleurs abdominales. L’INR est à 1,8 et les plaquettes à 70 G/L. Quel est le geste essentiel ?
   options:
-    - en: Give an NSAID and review tomorrow
-      fr: Donner un AINS et réévaluer le lendemain
+    - en: Wait for the blood culture results
+      fr: Attendre le résultat des hémocultures
     - en: Tap the ascites without delay
       fr: Ponctionner l’ascite sans délai
       correct: true
@@ -546,8 +548,8 @@
     - en: Transfuse plasma, then tap the ascites
       fr: Transfuser du plasma, puis ponctionner l’ascite
   explanation:
-    en: Spontaneous bacterial peritonitis is diagnosed by 250 or more neutrophils per mm³ of fluid, and is treated with an antibiotic and albumin. The tap is safe with these clotting results, so plasma only causes delay.
-    fr: 'L’infection du liquide d’ascite se définit par au moins 250 neutrophiles par mm³ et se traite par antibiotique et albumine. La ponction est sans danger avec cette hémostase : le plasma ne ferait que la retarder.'
+    en: Spontaneous bacterial peritonitis is diagnosed by 250 or more neutrophils per mm³ of fluid, and is treated with an antibiotic and albumin. The tap is safe with these clotting results, so plasma only causes delay, and blood cultures are often negative.
+    fr: 'L’infection du liquide d’ascite se définit par au moins 250 neutrophiles par mm³ et se traite par antibiotique et albumine. La ponction est sans danger avec cette hémostase : le plasma ne ferait que la retarder, et les hémocultures sont souvent négatives.'
 
 - slug: digestive-encephalopathy-triggers
   premium: true
@@ -675,8 +677,8 @@
     en: A 48-year-old man has fatigue, painful second and third knuckles and a ferritin of 950 µg/L. His CRP is normal. Which test comes next?
     fr: Un homme de 48 ans a une asthénie, des douleurs des deuxième et troisième métacarpophalangiennes et une ferritine à 950 µg/L. La CRP est normale. Quel examen demandez-vous ensuite ?
   options:
-    - en: Bone marrow aspiration
-      fr: Myélogramme
+    - en: Liver MRI to measure iron
+      fr: IRM hépatique avec mesure de la charge en fer
     - en: Serum caeruloplasmin
       fr: Céruloplasmine
     - en: Liver biopsy with iron staining
@@ -685,8 +687,8 @@
       fr: Coefficient de saturation de la transferrine
       correct: true
   explanation:
-    en: A saturation above 45% suggests haemochromatosis and leads to HFE testing; a normal one points to alcohol or metabolic syndrome. Liver biopsy is no longer needed for the diagnosis.
-    fr: Une saturation supérieure à 45 % évoque une hémochromatose et fait rechercher la mutation HFE ; normale, elle oriente vers l’alcool ou le syndrome métabolique. La biopsie hépatique n’est plus nécessaire au diagnostic.
+    en: A saturation above 45% suggests haemochromatosis and leads to HFE testing; a normal one points to alcohol or metabolic syndrome. MRI measures the overload later without giving its cause, and liver biopsy is no longer needed for the diagnosis.
+    fr: Une saturation supérieure à 45 % évoque une hémochromatose et fait rechercher la mutation HFE ; normale, elle oriente vers l’alcool ou le syndrome métabolique. L’IRM quantifie ensuite la surcharge sans en donner la cause, et la biopsie hépatique n’est plus nécessaire au diagnostic.
 
 - slug: digestive-chronic-pancreatitis-complications
   premium: true
@@ -705,11 +707,11 @@
     - en: Compression of the common bile duct
       fr: Une compression de la voie biliaire principale
       correct: true
-    - en: Toxic megacolon
-      fr: Un mégacôlon toxique
+    - en: Primary sclerosing cholangitis
+      fr: Une cholangite sclérosante primitive
   explanation:
-    en: 'Fibrosis destroys both enzyme and insulin secretion, and can narrow the bile duct in the head of the gland. His malabsorption comes from poor digestion: villous atrophy would indicate another disease, such as coeliac disease.'
-    fr: 'La fibrose détruit les sécrétions exocrine et endocrine, et peut enserrer le cholédoque dans la tête du pancréas. Sa malabsorption est une maldigestion : une atrophie villositaire signerait une autre maladie, comme la maladie cœliaque.'
+    en: 'Fibrosis destroys both enzyme and insulin secretion, and can narrow the bile duct in the head of the gland. His malabsorption comes from poor digestion: villous atrophy would indicate another disease, such as coeliac disease. Primary sclerosing cholangitis goes with inflammatory bowel disease.'
+    fr: 'La fibrose détruit les sécrétions exocrine et endocrine, et peut enserrer le cholédoque dans la tête du pancréas. Sa malabsorption est une maldigestion : une atrophie villositaire signerait une autre maladie, comme la maladie cœliaque. La cholangite sclérosante primitive s’associe aux MICI.'
 
 - slug: digestive-painful-defecation
   stem:

@@ -51,11 +51,12 @@ course_of_action:
     1. Request a blood count, CRP, liver tests, lipase and an **ultrasound**. Take blood cultures if febrile.
     2. **Biliary colic**: give an NSAID, with an antispasmodic or opioid if needed, and plan an early cholecystectomy.
     3. **Cholecystitis**: admit, give fluids, analgesia and antibiotics, and arrange **laparoscopic cholecystectomy early**, ideally within 72 hours.
-    4. **Cholangitis**: start antibiotics at once, for example ceftriaxone with metronidazole. **Drain the duct by ERCP** within 48 to 72 hours, or within 12 hours in septic shock.
+    4. **Cholangitis**: start antibiotics at once, for example ceftriaxone with metronidazole. **Drain the duct by ERCP** within 48 hours as a rule. With shock or another organ failure, drain it as soon as resuscitation allows, within 12 hours in septic shock.
     5. Once the duct is clear, remove the gallbladder to prevent recurrence.
   fr: |-
     1. Demander hémogramme, CRP, bilan hépatique, lipasémie et **échographie**. Prélever des hémocultures en cas de fièvre.
     2. **Colique hépatique** : AINS, avec antispasmodique ou morphinique si besoin, puis cholécystectomie programmée rapidement.
     3. **Cholécystite** : hospitalisation, perfusion, antalgiques, antibiotiques et **cholécystectomie cœlioscopique précoce**, idéalement dans les 72 heures.
-    4. **Angiocholite** : antibiothérapie immédiate, par exemple ceftriaxone et métronidazole. **Drainage biliaire par CPRE** dans les 48 à 72 heures, ou dans les 12 heures en cas de choc septique.
+    4. **Angiocholite** : antibiothérapie immédiate, par exemple ceftriaxone et métronidazole. **Drainage biliaire par CPRE** en règle dans les 48 heures. En cas de choc ou d’une autre défaillance d’organe, drainer dès que la réanimation le permet, dans les 12 heures pour un choc septique.
     5. Une fois la voie biliaire libérée, retirer la vésicule pour prévenir la récidive.
+source_citation: "Buxbaum JL et al. ASGE guideline on the management of cholangitis. Gastrointest Endosc 2021;94:207-221 (abstract)."
