@@ -2,8 +2,8 @@ specialty: neurology
 difficulty: 2
 premium: true
 title:
-  en: A headache like no other
-  fr: Un mal de tête inhabituel
+  en: Headache and vomiting
+  fr: Mal de tête et vomissements
 summary:
   en: A woman who is used to headaches has had one since this morning, with vomiting. She would like an injection so that she can go home.
   fr: Une femme sujette aux maux de tête souffre depuis ce matin et a vomi. Elle voudrait une piqûre pour pouvoir rentrer chez elle.
@@ -738,7 +738,7 @@ investigation:
       cost: 3
       explanation:
         en: The collapse was not a seizure and she is fully awake. The recording only costs time.
-        fr: La perte de connaissance n’était pas une crise et elle est bien réveillée. L’enregistrement ne fait que perdre du temps.
+        fr: La perte de connaissance n’était pas une crise et elle est bien réveillée. L’enregistrement n’est qu’une perte de temps.
       event: harder-to-wake
       priority: 1
     - id: head-ct
@@ -948,8 +948,8 @@ diagnosis:
         - option: nausea-vomiting
           direction: for
           text:
-            en: Signs of raised pressure
-            fr: Signes d’hypertension intracrânienne
+            en: Repeated vomiting
+            fr: Vomissements répétés
         - option: contraception
           direction: against
           text:
@@ -1151,7 +1151,7 @@ management:
         fr: Hospitalisation en service de médecine
       harmful: true
       explanation:
-        en: She looks well now, but a general ward can neither detect nor treat a rebleed or hydrocephalus in time.
+        en: She seems stable, but a general ward can neither detect nor treat a rebleed or hydrocephalus in time.
         fr: Elle paraît stable, mais un service conventionnel ne peut ni dépister ni traiter à temps un resaignement ou une hydrocéphalie.
       event: sudden-coma
       priority: 8
@@ -1305,7 +1305,7 @@ events:
           en: Get a CT now and call the neurosurgeon
           fr: Scanner immédiat et appel du neurochirurgien
         reply:
-          en: The ventricles are enlarged. An external drain is placed at the bedside and she wakes up.
+          en: The ventricles are enlarged. An external drain is placed urgently and she wakes up.
           fr: Les ventricules sont dilatés. Une dérivation externe est posée en urgence et elle se réveille.
         useful: true
         explanation:
@@ -1343,8 +1343,8 @@ events:
       en: She suddenly collapses
       fr: Elle s’effondre brutalement
     prompt:
-      en: She cries out, clutches her head and becomes unresponsive. She is rushed to the resuscitation room, snoring, with a Glasgow score of 6. What do you do first?
-      fr: Elle pousse un cri, se tient la tête et ne répond plus. Amenée au déchocage, elle a une respiration stertoreuse et un score de Glasgow à 6. Que faites-vous d’abord ?
+      en: She cries out, clutches her head and becomes unresponsive. By the time you see her she is snoring, with a Glasgow score of 6. What do you do first?
+      fr: Elle pousse un cri, se tient la tête et ne répond plus. Quand vous la voyez, elle a une respiration stertoreuse et un score de Glasgow à 6. Que faites-vous d’abord ?
     vital_signs:
       heart_rate: 48
       systolic_pressure: 214

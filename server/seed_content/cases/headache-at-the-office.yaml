@@ -22,7 +22,7 @@ vital_signs:
   temperature: 36.8
 expert_summary:
   en: 'A 26-year-old woman has a gradual, one-sided throbbing headache with nausea and intolerance of light and noise, after visual then sensory symptoms that spread slowly and cleared. She has had identical attacks for seven years and her examination is normal: this is migraine with typical aura, and it needs no imaging. The slow march of positive symptoms separates it from a TIA, and the hour-long build-up from a haemorrhage. Treat with an NSAID and a triptan, never an opioid. Her real danger is aura combined with oestrogen and tobacco, so change her contraception today.'
-  fr: 'Une femme de 26 ans présente une hémicrânie pulsatile progressive, avec nausées, photophobie et phonophobie, précédée de troubles visuels puis sensitifs lentement extensifs et régressifs. Les crises sont identiques depuis sept ans et l’examen est normal : c’est une migraine avec aura typique, qui ne demande aucune imagerie. La marche lente de symptômes positifs la distingue d’un AIT, et l’installation en une heure d’une hémorragie méningée. On traite par AINS et triptan, jamais par opioïde. Le vrai danger est l’association aura, œstrogènes et tabac : la contraception doit être changée dès aujourd’hui.'
+  fr: 'Une femme de 26 ans présente une hémicrânie pulsatile progressive, avec nausées, photophobie et phonophobie, précédée de troubles visuels puis sensitifs lentement extensifs et régressifs. Les crises sont identiques depuis sept ans et l’examen est normal : c’est une migraine avec aura typique, qui ne demande aucune imagerie. La progression lente de symptômes positifs plaide contre un AIT, et une céphalée installée en une heure contre une hémorragie méningée. On traite par AINS et triptan, jamais par opioïde. Le vrai danger est l’association aura, œstrogènes et tabac : la contraception doit être changée dès aujourd’hui.'
 related_sheets:
   - migraine
   - ischaemic-stroke
@@ -398,7 +398,7 @@ history:
     - id: smoking
       topic: smoking
       reply:
-        en: I smoke about ten a day, since I was 18.
+        en: I’ve smoked about ten a day since I was 18.
         fr: Je fume une dizaine de cigarettes par jour depuis mes 18 ans.
       key: true
       explanation:
@@ -495,8 +495,8 @@ exam:
           Bien orientée, langage fluide
       useful: true
       explanation:
-        en: Drowsiness or aphasia would have ruled out a simple attack. She is in pain but entirely lucid.
-        fr: Une somnolence ou une aphasie auraient exclu une simple crise. Elle est algique mais parfaitement lucide.
+        en: Drowsiness or a persisting aphasia would have ruled out a simple attack. She is in pain but entirely lucid.
+        fr: Une somnolence ou une aphasie persistante auraient exclu une simple crise. Elle est algique mais parfaitement lucide.
     - id: meningeal-signs
       label:
         en: Meningeal signs
@@ -688,8 +688,8 @@ investigation:
         fr: Tracé de fond normal, sans anomalie épileptique
       cost: 3
       explanation:
-        en: Occipital seizures last seconds to a few minutes. A twenty-minute march needs no EEG.
-        fr: Une crise occipitale dure de quelques secondes à quelques minutes. Une marche de vingt minutes ne justifie pas d’EEG.
+        en: Occipital seizures last seconds to a few minutes. Symptoms that spread over twenty minutes need no EEG.
+        fr: Une crise occipitale dure de quelques secondes à quelques minutes. Des symptômes qui progressent en vingt minutes ne justifient pas d’EEG.
     - id: inflammatory-markers
       label:
         en: CRP and ESR
@@ -718,8 +718,8 @@ investigation:
           Sinus veineux perméables
       cost: 4
       explanation:
-        en: Without a sudden onset, neck pain or a lasting deficit, the risk of contrast buys no information.
-        fr: Sans début brutal, cervicalgie ni déficit persistant, le risque de l’injection n’apporte aucune information.
+        en: Without a sudden onset, neck pain or a lasting deficit, it exposes her to contrast for no benefit.
+        fr: Sans début brutal, cervicalgie ni déficit persistant, il l’expose au produit de contraste sans bénéfice.
       event: reaction-in-the-scanner
       priority: 2
     - id: sinus-ct
@@ -746,8 +746,8 @@ investigation:
           Parenchyme et sinus veineux normaux
       cost: 5
       explanation:
-        en: 'MRI is for an atypical aura: sudden, motor, longer than an hour or always on the same side. Hers is none of these.'
-        fr: 'L’IRM se justifie devant une aura atypique : brutale, motrice, de plus d’une heure ou toujours du même côté. Ce n’est pas son cas.'
+        en: 'MRI is for a first aura or an atypical one: sudden, motor, longer than an hour or always on the same side. Hers is none of these.'
+        fr: 'L’IRM se justifie devant une première aura ou une aura atypique : brutale, motrice, de plus d’une heure ou toujours du même côté. Ce n’est pas son cas.'
     - id: lumbar-puncture
       label:
         en: Lumbar puncture
@@ -799,6 +799,7 @@ diagnosis:
           - hémorragie méningée
           - rupture d’anévrisme
       plausibility: high
+      must_not_miss: true
       rationale:
         en: 'Every severe acute headache raises it. The speed of onset settles it here: an hour, not a minute.'
         fr: 'Toute céphalée aiguë intense la fait évoquer. Le mode d’installation tranche ici : une heure, et non une minute.'
@@ -1088,7 +1089,6 @@ diagnosis:
           - TVC
           - thrombophlébite cérébrale
       plausibility: high
-      must_not_miss: true
       rationale:
         en: The pill raises the question. It causes a new headache that usually worsens over days, whereas she recognises this one.
         fr: La pilule fait poser la question. Elle donne une céphalée inhabituelle, s’aggravant souvent en quelques jours, alors que la patiente reconnaît la sienne.
@@ -1128,7 +1128,7 @@ management:
     - disposition: icu
       label:
         en: Intensive care or stroke unit
-        fr: Soins intensifs neurovasculaires
+        fr: Réanimation ou unité neurovasculaire
       explanation:
         en: She has no deficit and no vascular event to monitor.
         fr: Elle n’a ni déficit ni accident vasculaire à surveiller.

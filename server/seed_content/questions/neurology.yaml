@@ -14,7 +14,7 @@
       fr: Écho-Doppler carotidien
   explanation:
     en: Hypoglycaemia, likely enough on a sulfonylurea, mimics stroke and is checked in seconds on the way to imaging. The ECG looks for atrial fibrillation but must not delay the scan.
-    fr: L’hypoglycémie, plausible sous sulfamide, mime un AVC et se vérifie en quelques secondes avant l’imagerie. L’ECG cherche une fibrillation atriale, mais ne doit pas retarder celle-ci.
+    fr: L’hypoglycémie, plausible sous sulfamide, mime un AVC et se vérifie en quelques secondes avant l’imagerie. L’ECG cherche une fibrillation atriale, mais ne doit pas retarder l’imagerie.
   related_sheet: ischaemic-stroke
 
 - slug: neurology-large-vessel-occlusion
@@ -115,12 +115,12 @@
     - en: Left Horner’s syndrome
       fr: Signe de Claude Bernard-Horner gauche
       correct: true
-    - en: Loss of pain sensation in the right limbs
+    - en: Loss of pain and temperature sense in the right limbs
       fr: Anesthésie thermoalgique des membres droits
       correct: true
   explanation:
     en: Wallenberg’s syndrome affects the sympathetic tract, the nucleus ambiguus and the already crossed spinothalamic tract. The pyramidal tract lies medially, so there is no hemiplegia, which is why this stroke is missed.
-    fr: 'Le syndrome de Wallenberg touche la voie sympathique, le noyau ambigu et le faisceau spinothalamique, déjà croisé. La voie pyramidale, médiane, est épargnée : l’absence d’hémiplégie explique qu’on le méconnaisse.'
+    fr: 'Le syndrome de Wallenberg touche la voie sympathique, le noyau ambigu et le faisceau spinothalamique, déjà croisé. La voie pyramidale, plus médiale, est épargnée : l’absence d’hémiplégie explique qu’on le méconnaisse.'
   related_sheet: ischaemic-stroke
 
 - slug: neurology-stroke-with-atrial-fibrillation
@@ -185,7 +185,7 @@
       correct: true
   explanation:
     en: Migraine throbs, worsens with routine activity and brings nausea. Band-like pressure and tender scalp muscles are typical of tension-type headache, during which people usually carry on.
-    fr: La migraine est pulsatile, aggravée par l’activité courante et nauséeuse. Le serrement en casque et la sensibilité péricrânienne évoquent la céphalée de tension, qui n’interrompt guère les activités.
+    fr: La migraine est pulsatile, aggravée par l’activité courante et accompagnée de nausées. Le serrement en casque et la sensibilité péricrânienne évoquent la céphalée de tension, qui n’interrompt guère les activités.
   related_sheet: migraine
 
 - slug: neurology-aura-and-contraception
@@ -333,8 +333,8 @@
 - slug: neurology-deficit-on-day-seven
   premium: true
   stem:
-    en: Seven days after a ruptured aneurysm was coiled, a 53-year-old woman develops right arm weakness and aphasia over a few hours. CT shows no new blood and normal ventricles. What is the most likely cause?
-    fr: Sept jours après l’embolisation d’un anévrisme rompu, une femme de 53 ans présente en quelques heures un déficit du bras droit et une aphasie. Le scanner ne montre ni nouveau saignement ni dilatation ventriculaire. Quelle est la cause la plus probable ?
+    en: Seven days after a ruptured aneurysm was coiled, a 53-year-old woman develops right arm weakness and aphasia over a few hours. She is fully alert and has no new headache. What is the most likely cause?
+    fr: Sept jours après l’embolisation d’un anévrisme rompu, une femme de 53 ans présente en quelques heures un déficit du bras droit et une aphasie. Sa vigilance est normale, sans nouvelle céphalée. Quelle est la cause la plus probable ?
   options:
     - en: Aneurysm rebleeding
       fr: Un resaignement de l’anévrisme
@@ -346,8 +346,8 @@
     - en: Acute hydrocephalus
       fr: Une hydrocéphalie aiguë
   explanation:
-    en: A new focal deficit between days 4 and 14 suggests ischaemia linked to vasospasm, and needs urgent vascular imaging. Rebleeding is abrupt and would show on CT.
-    fr: Un nouveau déficit focal entre J4 et J14 évoque une ischémie liée au vasospasme et impose une imagerie vasculaire urgente. Un resaignement est brutal et serait visible au scanner.
+    en: A new focal deficit between days 4 and 14 suggests ischaemia linked to vasospasm, and needs urgent vascular imaging. Rebleeding is abrupt and rare after coiling, and hydrocephalus causes drowsiness rather than a focal deficit.
+    fr: Un nouveau déficit focal entre J4 et J14 évoque une ischémie liée au vasospasme et impose une imagerie vasculaire urgente. Un resaignement est brutal et rare après embolisation, et l’hydrocéphalie donne une somnolence plutôt qu’un déficit focal.
   related_sheet: subarachnoid-haemorrhage
 
 - slug: neurology-headache-red-flags
@@ -369,7 +369,7 @@
       fr: Une femme avec des vomissements matinaux et un œdème papillaire
       correct: true
   explanation:
-    en: 'The first weeks after childbirth raise venous thrombosis and pre-eclampsia, a tender scalp at 72 arteritis, and papilloedema raised pressure. A usual menstrual attack, even severe, is not a red flag: change matters more than intensity.'
+    en: 'Think of venous thrombosis or pre-eclampsia after childbirth, of arteritis with a tender scalp at 72, and of raised intracranial pressure with papilloedema. A usual menstrual attack, even severe, is not a red flag: change matters more than intensity.'
     fr: 'Le post-partum fait craindre une thrombose veineuse ou une prééclampsie, le cuir chevelu sensible à 72 ans une artérite, et l’œdème papillaire une hypertension intracrânienne. Une crise cataméniale habituelle, même sévère, n’alarme pas : le changement compte plus que l’intensité.'
   related_sheet: migraine
 
@@ -415,6 +415,7 @@
     en: Levetiracetam, valproate and fosphenytoin each stop about half of these seizures; give one at a full loading dose. A third benzodiazepine bolus mainly adds respiratory depression.
     fr: Lévétiracétam, valproate et fosphénytoïne arrêtent chacun environ la moitié de ces crises ; on en choisit un, à pleine dose de charge. Un troisième bolus de benzodiazépine ajoute surtout une dépression respiratoire.
   related_sheet: status-epilepticus
+  source_citation: "Kapur J et al. Randomized trial of three anticonvulsant medications for status epilepticus. N Engl J Med 2019;381:2103-2113 (abstract)."
 
 - slug: neurology-seizure-or-syncope
   stem:
@@ -480,8 +481,8 @@
     en: An hour after treatment stopped his convulsions, a 64-year-old man remains unresponsive, with faint eyelid twitching. Glucose, sodium, blood gases and head CT are normal. What is the priority?
     fr: Une heure après l’arrêt des convulsions sous traitement, un homme de 64 ans reste inconscient, avec de fines clonies palpébrales. Glycémie, natrémie, gaz du sang et scanner sont normaux. Quelle est la priorité ?
   options:
-    - en: Measure serum prolactin
-      fr: Doser la prolactine
+    - en: Request a brain MRI
+      fr: Demander une IRM cérébrale
     - en: Observe him until morning
       fr: Le surveiller jusqu’au lendemain
     - en: Record an urgent EEG
@@ -490,8 +491,8 @@
     - en: Inject flumazenil
       fr: Injecter du flumazénil
   explanation:
-    en: Failure to wake with subtle twitching suggests that seizure activity continues, which only EEG can show. Flumazenil would remove the benzodiazepine’s protection and could restart the convulsions.
-    fr: L’absence de réveil avec de fines clonies fait craindre un état de mal larvé, que seul l’EEG peut montrer. Le flumazénil lèverait l’effet de la benzodiazépine et pourrait relancer les convulsions.
+    en: Failure to wake with subtle twitching suggests that seizure activity continues, which only EEG can show; MRI can look for the cause afterwards. Flumazenil would remove the benzodiazepine’s protection and could restart the convulsions.
+    fr: L’absence de réveil avec de fines clonies fait craindre un état de mal larvé, que seul l’EEG peut montrer ; l’IRM en cherchera ensuite la cause. Le flumazénil lèverait l’effet de la benzodiazépine et pourrait relancer les convulsions.
   related_sheet: status-epilepticus
 
 - slug: neurology-parkinson-features
@@ -694,7 +695,7 @@
       fr: Polyradiculonévrite inflammatoire chronique
   explanation:
     en: Spreading upper and lower motor neuron signs without sensory loss define this disease. Cervical myelopathy can waste the hands and quicken the reflexes, but cannot affect the tongue.
-    fr: Une atteinte extensive des deux motoneurones, sans trouble sensitif, définit cette maladie. Une myélopathie cervicale peut amyotrophier les mains et aviver les réflexes, mais n’atteint pas la langue.
+    fr: Une atteinte extensive des deux motoneurones, sans trouble sensitif, définit cette maladie. Une myélopathie cervicale peut donner une amyotrophie des mains et des réflexes vifs, mais n’atteint pas la langue.
 
 - slug: neurology-night-time-hand-tingling
   stem:
@@ -795,7 +796,7 @@
       correct: true
   explanation:
     en: Fluctuation, visual hallucinations, REM sleep behaviour disorder and parkinsonism are its four core features; antipsychotics can be dangerous. Alzheimer’s disease begins with memory loss, and hallucinations come late.
-    fr: Fluctuations, hallucinations visuelles, trouble du comportement en sommeil paradoxal et parkinsonisme en sont les quatre signes cardinaux ; les neuroleptiques y sont dangereux. La maladie d’Alzheimer débute par la mémoire, et les hallucinations y sont tardives.
+    fr: Fluctuations, hallucinations visuelles, trouble du comportement en sommeil paradoxal et parkinsonisme en sont les quatre signes cardinaux ; les neuroleptiques y sont dangereux. La maladie d’Alzheimer débute par des troubles de la mémoire, et les hallucinations y sont tardives.
 
 - slug: neurology-lucid-interval
   stem:

@@ -39,7 +39,7 @@ red_flags:
     - Pain that peaks **within a minute**: subarachnoid haemorrhage until proved otherwise
     - A headache that the patient calls **different from usual**
     - Fever, neck stiffness, a seizure, papilloedema or any abnormal neurological sign
-    - An aura that is sudden, includes weakness or lasts over an hour
+    - A first aura, or one that is sudden, includes weakness or lasts over an hour
     - A new headache after 50: think of giant cell arteritis
     - A new headache in pregnancy, after childbirth, or with cancer or immunosuppression
     - Several people unwell in the same place: carbon monoxide
@@ -47,7 +47,7 @@ red_flags:
     - Douleur maximale **en moins d’une minute** : hémorragie méningée jusqu’à preuve du contraire
     - Céphalée que le patient dit **inhabituelle**
     - Fièvre, raideur de nuque, crise épileptique, œdème papillaire ou toute anomalie de l’examen neurologique
-    - Aura brutale, motrice ou durant plus d’une heure
+    - Première aura, ou aura brutale, motrice ou durant plus d’une heure
     - Céphalée récente après 50 ans : penser à l’artérite à cellules géantes
     - Céphalée récente pendant la grossesse, en post-partum, ou sur un terrain de cancer ou d’immunodépression
     - Plusieurs personnes atteintes dans un même lieu : monoxyde de carbone

@@ -17,14 +17,14 @@ key_points:
     - A **thunderclap headache** peaks in **under a minute**. Speed matters more than severity.
     - The examination may be normal: neck stiffness takes hours to appear. Relief with painkillers excludes nothing.
     - **Unenhanced CT** finds nearly every bleed within **6 hours**, but only about half after a week.
-    - After a normal CT done more than 6 hours from onset, do a **lumbar puncture**. Xanthochromia is reliable from **12 hours**.
+    - If imaging finds no cause, do a **lumbar puncture**; xanthochromia is reliable from **12 hours**. Some guidelines omit it after a normal CT done within 6 hours and read by an experienced radiologist, if the neurological examination is normal.
     - **WFNS grade**: I, Glasgow 15; II, 13 to 14; III, 13 to 14 with a motor deficit; IV, 7 to 12; V, 3 to 6.
     - Other causes of thunderclap headache need vessel imaging: reversible cerebral vasoconstriction, cervical dissection, venous thrombosis.
   fr: |-
     - Une **céphalée en coup de tonnerre** est maximale en **moins d’une minute**. La brutalité compte plus que l’intensité.
     - L’examen peut être normal : la raideur de nuque met des heures à apparaître. Un soulagement sous antalgiques n’élimine rien.
     - Le **scanner sans injection** détecte presque tous les saignements dans les **6 heures**, mais environ la moitié après une semaine.
-    - Après un scanner normal réalisé au-delà de 6 heures, faire une **ponction lombaire**. La xanthochromie est fiable à partir de **12 heures**.
+    - Si l’imagerie ne trouve pas de cause, faire une **ponction lombaire** ; la xanthochromie est fiable à partir de **12 heures**. Certaines recommandations en dispensent après un scanner normal réalisé dans les 6 heures et lu par un radiologue expérimenté, si l’examen neurologique est normal.
     - **Grade WFNS** : I, Glasgow 15 ; II, 13 à 14 ; III, 13 à 14 avec déficit moteur ; IV, 7 à 12 ; V, 3 à 6.
     - Les autres causes de coup de tonnerre demandent une imagerie vasculaire : vasoconstriction cérébrale réversible, dissection cervicale, thrombose veineuse.
 red_flags:

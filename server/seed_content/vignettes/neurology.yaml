@@ -77,7 +77,7 @@
 - slug: neurology-weak-legs-after-diarrhoea
   text:
     en: Two weeks after a bout of diarrhoea, a 38-year-old man has tingling feet and weakness that has climbed from his legs to his hands in four days. All tendon reflexes are absent. There is no sensory level or bladder disturbance.
-    fr: Deux semaines après une diarrhée, un homme de 38 ans a des paresthésies des pieds et une faiblesse qui a gagné les mains en quatre jours. Tous les réflexes ostéotendineux sont abolis. Il n’y a ni niveau sensitif ni trouble sphinctérien.
+    fr: Deux semaines après une diarrhée, un homme de 38 ans a des paresthésies des pieds et une faiblesse des jambes qui a gagné les mains en quatre jours. Tous les réflexes ostéotendineux sont abolis. Il n’y a ni niveau sensitif ni trouble sphinctérien.
   choices:
     - en: Myasthenia gravis
       fr: Myasthénie auto-immune
@@ -191,7 +191,7 @@
   must_not_miss: true
   explanation:
     en: Fever with temporal lobe signs calls for intravenous aciclovir before any confirmation. Enteroviral meningitis spares the brain itself, so language and behaviour stay normal.
-    fr: 'De la fièvre avec des signes temporaux impose l’aciclovir intraveineux avant toute confirmation. Une méningite à entérovirus épargne le parenchyme : le langage et le comportement restent normaux.'
+    fr: 'Une fièvre associée à des signes temporaux impose l’aciclovir intraveineux avant toute confirmation. Une méningite à entérovirus épargne le parenchyme : le langage et le comportement restent normaux.'
 
 - slug: neurology-back-pain-and-retention
   premium: true
