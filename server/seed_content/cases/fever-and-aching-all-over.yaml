@@ -398,7 +398,7 @@ history:
       topic: vaccinations
       reply:
         en: I’m up to date, and I had yellow fever and hepatitis A jabs before my holiday. Not typhoid or flu.
-        fr: Je suis à jour, et j’ai fait la fièvre jaune et l’hépatite A avant mes vacances. Pas la typhoïde ni la grippe.
+        fr: Je suis à jour, et je me suis fait vacciner contre la fièvre jaune et l’hépatite A avant mes vacances. Pas contre la typhoïde ni la grippe.
     - id: sick-contacts
       topic: sick_contacts
       reply:
@@ -651,12 +651,14 @@ investigation:
         fr: Ionogramme, créatinine, glycémie et bilan hépatique
       reply:
         en: |-
+          Sodium: 136 mmol/L (normal 135–145)
           Potassium: 3.7 mmol/L (normal 3.5–5.0)
           Creatinine: 98 µmol/L (normal 60–110)
           Glucose: 5.6 mmol/L (normal 3.9–7.8)
           Bilirubin: **28 µmol/L ↑** (normal < 21)
           ALT: **58 U/L ↑** (normal < 45)
         fr: |-
+          Sodium : 136 mmol/L (normale 135–145)
           Potassium : 3,7 mmol/L (normale 3,5–5,0)
           Créatinine : 98 µmol/L (normale 60–110)
           Glycémie : 5,6 mmol/L (normale 3,9–7,8)
@@ -847,7 +849,7 @@ diagnosis:
           direction: against
           text:
             en: Alert and walking
-            fr: Conscient et valide
+            fr: Vigilance normale, marche sans aide
         - option: lactate
           direction: against
           text:
@@ -922,8 +924,8 @@ diagnosis:
         - option: chills
           direction: for
           text:
-            en: Rigors and sweats
-            fr: Frissons et sueurs
+            en: True rigors
+            fr: Grands frissons
         - option: blood-count
           direction: for
           text:
@@ -968,8 +970,8 @@ diagnosis:
         - option: cough
           direction: against
           text:
-            en: No respiratory symptoms
-            fr: Aucun signe respiratoire
+            en: No cough
+            fr: Pas de toux
         - option: blood-count
           direction: against
           text:
@@ -1031,8 +1033,8 @@ diagnosis:
         fr: Chikungunya
       plausibility: low
       rationale:
-        en: Severe pain in the small joints dominates, and his joints are normal.
-        fr: Des arthralgies distales intenses dominent le tableau, or ses articulations sont normales.
+        en: Severe pain in the small joints dominates, and he has no joint pain.
+        fr: Des arthralgies distales intenses dominent le tableau, or il n’en a aucune.
     - id: typhoid-fever
       label:
         en: Typhoid fever
@@ -1111,8 +1113,8 @@ diagnosis:
         - option: headache
           direction: for
           text:
-            en: Febrile headache with vomiting
-            fr: Céphalée fébrile avec vomissements
+            en: Headache with a high fever
+            fr: Céphalée fébrile
         - option: meningeal-signs
           direction: against
           text:
@@ -1387,8 +1389,8 @@ events:
       en: He is confused and jaundiced
       fr: Il est confus et ictérique
     prompt:
-      en: He has had no effective treatment. Brought to the resuscitation room, he is drowsy and does not recognise his partner. Parasitaemia is 9%, lactate 4.8 mmol/L and glucose 4.4 mmol/L. What do you do?
-      fr: Il n’a reçu aucun traitement efficace. Amené au déchocage, il est somnolent et ne reconnaît pas sa compagne. La parasitémie est à 9 %, le lactate à 4,8 mmol/L et la glycémie à 4,4 mmol/L. Que faites-vous ?
+      en: The infection has not been brought under control. Brought to the resuscitation room, he is drowsy and does not recognise his partner. Parasitaemia is 9%, lactate 4.8 mmol/L and glucose 4.4 mmol/L. What do you do?
+      fr: L’infection n’a pas été contrôlée. Amené au déchocage, il est somnolent et ne reconnaît pas sa compagne. La parasitémie est à 9 %, le lactate à 4,8 mmol/L et la glycémie à 4,4 mmol/L. Que faites-vous ?
     vital_signs:
       heart_rate: 126
       systolic_pressure: 98

@@ -23,7 +23,7 @@ vital_signs:
   temperature: 39.2
 expert_summary:
   en: An independent 79-year-old woman with diabetes and a past kidney stone has two days of colicky right loin pain, then rigors, delirium, fast breathing and a low blood pressure. She has sepsis, with brain, kidney and platelet dysfunction, so cultures, antibiotics and fluids belong in the first hour. A positive dipstick proves little at her age; it is the loin pain that locates the source, and the colic and kidney injury that demand immediate imaging. CT shows a stone blocking an infected kidney, which no antibiotic can cure. She goes to theatre for drainage while resuscitation continues, then to critical care; the stone is removed weeks later.
-  fr: 'Une femme autonome de 79 ans, diabétique et aux antécédents de lithiase, a depuis deux jours une douleur lombaire droite paroxystique, puis des frissons, une confusion, une polypnée et une hypotension. C’est un sepsis, avec dysfonction cérébrale, rénale et thrombopénie : prélèvements, antibiotiques et remplissage se font dans l’heure. À son âge, une bandelette positive prouve peu ; c’est la douleur lombaire qui désigne la porte d’entrée, et la colique avec insuffisance rénale qui impose l’imagerie immédiate. Le scanner montre un calcul obstruant un rein infecté, ce qu’aucun antibiotique ne peut guérir. Elle part au bloc pour une dérivation, sans interrompre la réanimation, puis en soins critiques ; le calcul sera traité à distance.'
+  fr: 'Une femme autonome de 79 ans, diabétique et aux antécédents de lithiase, a depuis deux jours une douleur lombaire droite paroxystique, puis des frissons, une confusion, une polypnée et une hypotension. C’est un sepsis, avec encéphalopathie, insuffisance rénale et thrombopénie : prélèvements, antibiotiques et remplissage se font dans l’heure. À son âge, une bandelette positive prouve peu ; c’est la douleur lombaire qui désigne la porte d’entrée, et la colique avec insuffisance rénale qui impose l’imagerie immédiate. Le scanner montre un calcul obstruant un rein infecté, ce qu’aucun antibiotique ne peut guérir. Elle part au bloc pour une dérivation, sans interrompre la réanimation, puis en soins critiques ; le calcul sera traité à distance.'
 related_sheets:
   - sepsis
   - urinary-tract-infection
@@ -226,7 +226,7 @@ history:
       topic: fever
       reply:
         en: It was 39.5 when I took it this morning.
-        fr: Elle avait 39,5 quand je l’ai prise ce matin.
+        fr: Elle avait 39,5 quand j’ai pris sa température ce matin.
     - id: chills
       topic: chills
       reply:
@@ -244,8 +244,8 @@ history:
     - id: urinary-symptoms
       topic: urinary_symptoms
       reply:
-        en: She mentioned some stinging a few days ago. Since last night she’s hardly passed any water, and it was cloudy.
-        fr: Elle a parlé de brûlures il y a quelques jours. Depuis hier soir, elle n’a presque pas uriné, et c’était trouble.
+        en: She mentioned some stinging a few days ago. Last night she told me she was hardly passing any water, and that it was cloudy.
+        fr: Elle a parlé de brûlures il y a quelques jours. Hier soir, elle m’a dit qu’elle n’urinait presque plus, et que c’était trouble.
       key: true
       explanation:
         en: Recent dysuria points to the source, and a falling urine output warns of kidney injury.
@@ -642,7 +642,7 @@ exam:
       useful: true
       explanation:
         en: 'A septic patient with diabetes is undressed completely: purpura or an infected foot would change the treatment.'
-        fr: 'Une diabétique septique se déshabille entièrement : un purpura ou un pied infecté changeraient le traitement.'
+        fr: 'Chez une diabétique en sepsis, on examine toute la peau : un purpura ou un pied infecté changeraient le traitement.'
 investigation:
   options:
     - id: blood-cultures
@@ -920,8 +920,8 @@ diagnosis:
         - option: chills
           direction: for
           text:
-            en: Right-sided pain, then rigors
-            fr: Douleur droite, puis frissons
+            en: Rigors
+            fr: Grands frissons
         - option: chemistry
           direction: against
           text:
@@ -1247,8 +1247,8 @@ management:
       priority: 7
     - disposition: icu
       label:
-        en: Intensive care for medical treatment
-        fr: Réanimation pour traitement médical
+        en: Intensive care for medical treatment alone
+        fr: Réanimation pour traitement médical seul
       explanation:
         en: She will need critical care afterwards, but she will not stabilise until the kidney is drained.
         fr: Elle aura besoin de soins critiques ensuite, mais ne se stabilisera pas tant que le rein n’est pas drainé.
@@ -1345,8 +1345,8 @@ management:
         fr: Donner de l’halopéridol contre la confusion
       harmful: true
       explanation:
-        en: She is drowsy, not dangerous. Sedation would lower her pressure and hide any deterioration.
-        fr: Elle est somnolente et non dangereuse. La sédater ferait baisser sa pression et masquerait une aggravation.
+        en: She is drowsy, not agitated. Sedation would lower her pressure and hide any deterioration.
+        fr: Elle est somnolente, pas agitée. La sédater ferait baisser sa pression et masquerait une aggravation.
     - id: monitoring
       label:
         en: Monitor hourly urine output and repeat lactate
@@ -1369,8 +1369,8 @@ management:
         fr: Injecter du céfotaxime et une dose d’amikacine
       useful: true
       explanation:
-        en: Give them within the hour. Amikacin covers a possible ESBL producer, and one full dose is justified despite her kidney injury.
-        fr: À injecter dans l’heure. L’amikacine couvre une éventuelle BLSE, et une dose unique complète se justifie malgré l’insuffisance rénale.
+        en: Give them within the hour. Amikacin covers a possible ESBL producer, and one full dose is justified despite her kidney injury. If she were in septic shock, her recent ciprofloxacin would call for a carbapenem instead of cefotaxime.
+        fr: À injecter dans l’heure. L’amikacine couvre une éventuelle BLSE, et une dose unique complète se justifie malgré l’insuffisance rénale. En cas de choc septique, la prise récente de ciprofloxacine ferait remplacer le céfotaxime par un carbapénème.
 events:
   - id: collapse-on-standing
     time_label:
@@ -1381,7 +1381,7 @@ events:
       fr: Elle s’affaisse dans vos bras
     prompt:
       en: As soon as she is upright she turns grey and stops answering. She is breathing and has a fast, weak pulse. What do you do?
-      fr: À peine debout, elle devient grise et ne répond plus. Elle respire, et son pouls est rapide et filant. Que faites-vous ?
+      fr: À peine debout, elle blêmit et ne répond plus. Elle respire, et son pouls est rapide et filant. Que faites-vous ?
     vital_signs:
       heart_rate: 128
       systolic_pressure: 76

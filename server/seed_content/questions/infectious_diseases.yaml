@@ -243,11 +243,11 @@
     - en: The flatmate who lives with him
       fr: Le colocataire qui vit avec lui
       correct: true
-    - en: The clerk who registered him at the hospital
-      fr: L’agent qui a enregistré son admission
+    - en: The masked nurse who took his blood cultures
+      fr: L’infirmière masquée qui a prélevé ses hémocultures
   explanation:
-    en: The organism spreads by droplets during close, prolonged or intimate contact, so household members and partners are treated urgently. Sharing a lecture theatre, or being a contact of a contact, is not enough.
-    fr: 'Le germe se transmet par gouttelettes lors de contacts proches et prolongés, ou intimes : on traite en urgence le foyer et les partenaires. Partager un amphithéâtre ou être contact d’un contact ne suffit pas.'
+    en: The organism spreads by droplets during close, prolonged or intimate contact, so household members and partners are treated urgently. Sharing a lecture theatre, giving care with a mask on or being a contact of a contact is not enough.
+    fr: 'Le germe se transmet par gouttelettes lors de contacts proches et prolongés, ou intimes : on traite en urgence le foyer et les partenaires. Partager un amphithéâtre, donner des soins avec un masque ou être contact d’un contact ne suffit pas.'
   related_sheet: bacterial-meningitis
 
 - slug: infectious-diseases-simple-cystitis-treatment
@@ -397,7 +397,7 @@
   premium: true
   stem:
     en: One blood culture bottle from a febrile 60-year-old inpatient with an inflamed cannula site grows meticillin-sensitive Staphylococcus aureus. What does management include?
-    fr: Chez un patient fébrile de 60 ans, dont le point de perfusion est inflammatoire, un flacon d’hémoculture pousse à Staphylococcus aureus sensible à la méticilline. Que comprend la prise en charge ?
+    fr: Chez un patient fébrile de 60 ans, dont le point de perfusion est inflammatoire, un flacon d’hémoculture est positif à Staphylococcus aureus sensible à la méticilline. Que comprend la prise en charge ?
   options:
     - en: Intravenous cefazolin or cloxacillin
       fr: De la céfazoline ou de la cloxacilline intraveineuse
@@ -459,8 +459,8 @@
     en: A 72-year-old gardener has a deep, soil-contaminated wound. She has never been vaccinated against tetanus. What does she need today?
     fr: Une femme de 72 ans s’est fait en jardinant une plaie profonde, souillée de terre. Elle n’a jamais été vaccinée contre le tétanos. Que lui faut-il aujourd’hui ?
   options:
-    - en: Admission in isolation
-      fr: Une hospitalisation en isolement
+    - en: An antibody level before any injection
+      fr: Un dosage des anticorps avant toute injection
     - en: A first dose of tetanus vaccine
       fr: Une première dose de vaccin antitétanique
       correct: true
@@ -473,8 +473,8 @@
       fr: Des immunoglobulines antitétaniques
       correct: true
   explanation:
-    en: Immunoglobulin protects her at once, while the vaccine, given at another site, starts lasting immunity. A wound swab can neither predict nor exclude tetanus, which is not contagious.
-    fr: Les immunoglobulines la protègent tout de suite, tandis que le vaccin, injecté en un autre site, amorce une immunité durable. Un prélèvement ne peut ni prédire ni exclure le tétanos, qui n’est pas contagieux.
+    en: Immunoglobulin protects her at once, while the vaccine, given at another site, starts lasting immunity. A wound swab can neither predict nor exclude tetanus, and in someone never vaccinated an antibody level only causes delay.
+    fr: Les immunoglobulines la protègent tout de suite, tandis que le vaccin, injecté en un autre site, amorce une immunité durable. Un prélèvement ne peut ni prédire ni exclure le tétanos, et chez une personne jamais vaccinée le dosage des anticorps ne fait que retarder la prévention.
 
 - slug: infectious-diseases-needlestick-injury
   stem:
@@ -495,8 +495,8 @@
       fr: Débuter un traitement post-exposition dans les premières heures
       correct: true
   explanation:
-    en: Prophylaxis works best in the first 4 hours and lasts 28 days, and hepatitis B is even more transmissible than HIV. Squeezing the wound damages tissue without removing the virus.
-    fr: Le traitement post-exposition est d’autant plus efficace qu’il débute dans les 4 heures, et dure 28 jours ; l’hépatite B est encore plus transmissible que le VIH. Faire saigner lèse les tissus sans éliminer le virus.
+    en: Prophylaxis works best in the first 4 hours and lasts about a month, and hepatitis B is even more transmissible than HIV. Squeezing the wound damages tissue without removing the virus.
+    fr: Le traitement post-exposition est d’autant plus efficace qu’il débute dans les 4 heures, et dure environ un mois ; l’hépatite B est encore plus transmissible que le VIH. Faire saigner lèse les tissus sans éliminer le virus.
 
 - slug: infectious-diseases-early-hiv-test
   premium: true
@@ -670,16 +670,16 @@
     - en: Contact precautions, washing hands with soap
       fr: Précautions contact et lavage des mains au savon
       correct: true
-    - en: Alcohol hand rub as the only hand hygiene
-      fr: Friction hydroalcoolique comme seule hygiène des mains
+    - en: Loperamide after each loose stool
+      fr: Lopéramide après chaque selle liquide
     - en: Intravenous vancomycin
       fr: Vancomycine intraveineuse
     - en: Oral fidaxomicin or oral vancomycin
       fr: Fidaxomicine ou vancomycine par voie orale
       correct: true
   explanation:
-    en: The drug must reach the gut lumen, which intravenous vancomycin does not. The spores resist alcohol, and tests can stay positive for weeks after recovery, so cure is judged clinically.
-    fr: 'L’antibiotique doit atteindre la lumière colique, ce que ne fait pas la vancomycine intraveineuse. Les spores résistent à l’alcool, et les tests peuvent rester positifs des semaines : la guérison se juge sur la clinique.'
+    en: The drug must reach the gut lumen, which intravenous vancomycin does not. The spores resist alcohol rub, hence the soap, and loperamide risks toxic megacolon. Tests can stay positive for weeks after recovery, so cure is judged clinically.
+    fr: 'L’antibiotique doit atteindre la lumière colique, ce que ne fait pas la vancomycine intraveineuse. Les spores résistent à la friction hydroalcoolique, d’où le savon, et le lopéramide expose à la colectasie. Les tests peuvent rester positifs des semaines : la guérison se juge sur la clinique.'
 
 - slug: infectious-diseases-vomiting-after-a-buffet
   stem:
@@ -706,16 +706,16 @@
   options:
     - en: Amoxicillin for 6 days
       fr: De l’amoxicilline pendant 6 jours
-    - en: Azithromycin for 3 days
-      fr: De l’azithromycine pendant 3 jours
+    - en: Prednisolone for 7 days
+      fr: De la prednisolone pendant 7 jours
     - en: Paracetamol, with return advice
       fr: Du paracétamol, avec des consignes de surveillance
       correct: true
     - en: Co-amoxiclav for 7 days
       fr: De l’amoxicilline-acide clavulanique pendant 7 jours
   explanation:
-    en: A negative test makes a virus the likely cause, and only symptoms need treating. Exudate does not prove a bacterial infection, so amoxicillin would bring adverse effects without benefit.
-    fr: 'Un test négatif rend l’origine virale probable : le traitement est symptomatique. L’aspect pultacé ne prouve pas une infection bactérienne, et l’amoxicilline n’apporterait que ses effets indésirables.'
+    en: A negative test makes a virus the likely cause, and only symptoms need treating. Exudate does not prove a bacterial infection, so amoxicillin would bring adverse effects without benefit. A week of prednisolone is out of proportion and can hide an abscess.
+    fr: 'Un test négatif rend l’origine virale probable : le traitement est symptomatique. L’aspect pultacé ne prouve pas une infection bactérienne, et l’amoxicilline n’apporterait que ses effets indésirables. Une semaine de prednisolone serait disproportionnée et pourrait masquer un phlegmon.'
 
 - slug: infectious-diseases-shingles-on-the-forehead
   premium: true
@@ -799,7 +799,7 @@
       fr: Rubéole
   explanation:
     en: 'Febrile catarrh, Koplik’s spots and a descending rash are measles: isolate, notify and trace contacts. Rubella also spreads downwards, but with little fever and no such catarrh.'
-    fr: 'Catarrhe fébrile, signe de Köplik et éruption descendante signent la rougeole : isoler, signaler et rechercher les contacts. La rubéole donne aussi une éruption descendante, mais peu fébrile et sans ce catarrhe.'
+    fr: 'Catarrhe fébrile, signe de Koplik et éruption descendante signent la rougeole : isoler, signaler et rechercher les contacts. La rubéole donne aussi une éruption descendante, mais peu fébrile et sans ce catarrhe.'
 
 - slug: infectious-diseases-heel-pain-on-antibiotics
   premium: true

@@ -53,17 +53,18 @@ course_of_action:
     1. Undress the patient to look for purpura. Use droplet precautions.
     2. Take **blood cultures** and do the **lumbar puncture** at once, with a blood glucose.
     3. Treat **within an hour** of arrival, and always before a scan.
-    4. Give **dexamethasone 10 mg** just before or with the antibiotic, then every 6 hours for 4 days.
+    4. Give **dexamethasone 10 mg** just before or with the antibiotic, then every 6 hours for 4 days. Stop it if bacterial meningitis is excluded; French guidance also withholds it in listeriosis.
     5. Give high-dose **cefotaxime or ceftriaxone** (in France, 300 or 100 mg/kg a day respectively).
-    6. Add **amoxicillin** if Listeria is possible, since it resists cephalosporins. Add **aciclovir** if herpes encephalitis is possible.
+    6. Add **amoxicillin** (200 mg/kg a day) if Listeria is possible, since it resists cephalosporins. Add **aciclovir** if herpes encephalitis is possible.
     7. For meningococcus, notify public health at once so that close contacts receive prophylaxis.
     8. Look for the portal of entry, and test hearing.
   fr: |-
     1. Déshabiller le patient à la recherche d’un purpura. Appliquer les précautions gouttelettes.
     2. Prélever des **hémocultures** et faire aussitôt la **ponction lombaire**, avec une glycémie.
     3. Traiter **dans l’heure** qui suit l’arrivée, et toujours avant un scanner.
-    4. Injecter **10 mg de dexaméthasone** juste avant ou avec l’antibiotique, puis toutes les 6 heures pendant 4 jours.
+    4. Injecter **10 mg de dexaméthasone** juste avant ou avec l’antibiotique, puis toutes les 6 heures pendant 4 jours. L’arrêter si la méningite bactérienne est écartée ; les recommandations françaises l’excluent aussi dans la listériose.
     5. Donner du **céfotaxime ou de la ceftriaxone** à forte dose (en France, respectivement 300 ou 100 mg/kg par jour).
-    6. Ajouter de l’**amoxicilline** si une listériose est possible, car Listeria résiste aux céphalosporines. Ajouter de l’**aciclovir** si une encéphalite herpétique est possible.
+    6. Ajouter de l’**amoxicilline** (200 mg/kg par jour) si une listériose est possible, car Listeria résiste aux céphalosporines. Ajouter de l’**aciclovir** si une encéphalite herpétique est possible.
     7. En cas de méningocoque, signaler sans délai aux autorités sanitaires pour la prophylaxie des sujets contacts.
     8. Chercher la porte d’entrée et contrôler l’audition.
+source_citation: "Méningites aiguës infectieuses de l’adulte. EM-consulte, article 1633254, 2023 (abstract)."

@@ -70,3 +70,4 @@ course_of_action:
     4. **Vomissements** : hospitaliser et débuter par voie veineuse. Relayer dès que possible par une cure orale complète.
     5. Contrôle clinique et parasitologique à **J3, J7 et J28**. Après artésunate, hémogramme hebdomadaire pendant un mois (hémolyse retardée).
     6. Pour P. vivax ou P. ovale, ajouter la primaquine après avoir écarté un déficit en G6PD et une grossesse.
+source_citation: "Askling HH et al. Management of imported malaria in Europe. Malar J 2012;11:328 (abstract). Bruneel F et al. Prise en charge du paludisme grave d’importation de l’adulte, 2018 (abstract)."

@@ -59,3 +59,4 @@ course_of_action:
     5. Si la pression moyenne reste sous 65 mmHg, débuter la **noradrénaline**, au besoin sur voie périphérique.
     6. **Contrôler la source** au plus tôt : drainer, opérer ou retirer le cathéter.
     7. Suivre diurèse et lactate. Réduire le spectre dès le retour des cultures.
+source_citation: "Singer M et al. The Third International Consensus Definitions for Sepsis and Septic Shock (Sepsis-3), 2016 (abstract)."

@@ -151,7 +151,7 @@
       fr: Hépatite B aiguë
   must_not_miss: true
   explanation:
-    en: A glandular-fever-like illness with ulcers and rash, two to four weeks after exposure, calls for an HIV test and viral load. Secondary syphilis looks similar but appears after six weeks or more.
+    en: A flu-like illness with ulcers and rash, two to four weeks after exposure, calls for an HIV test and viral load. Secondary syphilis looks similar but appears after six weeks or more.
     fr: Un tableau pseudo-grippal avec ulcérations et exanthème, deux à quatre semaines après une exposition, impose une sérologie et une charge virale VIH. La syphilis secondaire lui ressemble, mais survient après six semaines au moins.
 
 - slug: infectious-diseases-diarrhoea-after-antibiotics
@@ -217,7 +217,7 @@
   premium: true
   text:
     en: A 36-year-old man who lives in a crowded hostel has coughed for two months, lately with streaks of blood. He has night sweats and has lost 8 kg. Amoxicillin made no difference. His chest X-ray shows nodules and a cavity at the right apex.
-    fr: Un homme de 36 ans vivant en foyer tousse depuis deux mois, avec depuis peu des crachats striés de sang. Il a des sueurs nocturnes et a perdu 8 kg. L’amoxicilline est restée sans effet. La radiographie montre des nodules et une caverne de l’apex droit.
+    fr: Un homme de 36 ans vivant en foyer tousse depuis deux mois, avec depuis peu des crachats striés de sang. Il a des sueurs nocturnes et a perdu 8 kg. L’amoxicilline est restée sans effet. La radiographie montre des nodules et une image excavée de l’apex droit.
   choices:
     - en: Sarcoidosis
       fr: Sarcoïdose
