@@ -12,6 +12,7 @@ export async function fillField(label: string, text: string) {
 }
 
 export async function openSettings() {
+  await pressControl('Settings');
   await screen.findByRole('heading', { name: 'Settings' });
 }
 

@@ -3,7 +3,13 @@ import type { ReactElement } from 'react';
 
 import { PasswordRemovedSheet } from '../components/account/PasswordRemovedSheet';
 import { TabBar } from './TabBar';
-import { CasesTabStack, HomeTabStack, SheetsTabStack } from './tabStacks';
+import {
+  CasesTabStack,
+  FlashTabStack,
+  HomeTabStack,
+  QuizTabStack,
+  SheetsTabStack,
+} from './tabStacks';
 import type { TabParams } from './types';
 
 const Tab = createBottomTabNavigator<TabParams>();
@@ -17,7 +23,9 @@ export function MainTabs(): ReactElement {
       >
         <Tab.Screen name="HomeTab" component={HomeTabStack} />
         <Tab.Screen name="CasesTab" component={CasesTabStack} />
+        <Tab.Screen name="FlashTab" component={FlashTabStack} />
         <Tab.Screen name="SheetsTab" component={SheetsTabStack} />
+        <Tab.Screen name="QuizTab" component={QuizTabStack} />
       </Tab.Navigator>
       <PasswordRemovedSheet />
     </>

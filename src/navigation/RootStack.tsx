@@ -5,6 +5,9 @@ import { useAccount } from '../hooks/useAccount';
 import { CaseDebriefScreen } from '../screens/CaseDebriefScreen';
 import { CasePlayerScreen } from '../screens/CasePlayerScreen';
 import { ForgotPasswordScreen } from '../screens/ForgotPasswordScreen';
+import { PaywallScreen } from '../screens/PaywallScreen';
+import { PracticeResultsScreen } from '../screens/PracticeResultsScreen';
+import { PracticeRunScreen } from '../screens/PracticeRunScreen';
 import { ResetPasswordScreen } from '../screens/ResetPasswordScreen';
 import { SheetDetailScreen } from '../screens/SheetDetailScreen';
 import { SignInScreen } from '../screens/SignInScreen';
@@ -28,7 +31,14 @@ export function RootStack(): ReactElement {
             getId={({ params }) => params.caseId}
           />
           <Stack.Screen name="CaseDebrief" component={CaseDebriefScreen} />
+          <Stack.Screen name="PracticeRun" component={PracticeRunScreen} />
+          <Stack.Screen name="PracticeResults" component={PracticeResultsScreen} />
           <Stack.Screen name="SheetDetail" component={SheetDetailScreen} />
+          <Stack.Screen
+            name="Paywall"
+            component={PaywallScreen}
+            options={{ animation: 'slide_from_bottom' }}
+          />
         </Stack.Group>
       ) : (
         <Stack.Group>

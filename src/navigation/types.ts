@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { PracticeMode } from '../domain/practice/run';
+
 export type LockedItem =
   { kind: 'case' | 'sheet'; id: string } | { kind: 'vignettes' | 'questions' };
 
@@ -8,6 +10,13 @@ export type LockedItem =
 export interface MailCodeParams {
   email?: string;
   code?: string;
+}
+
+export interface PracticeParams {
+  mode: PracticeMode;
+  runId: string;
+  /** The results of a review offer the items that are still due. */
+  isReview?: boolean;
 }
 
 export type HomeStackParams = {
@@ -47,10 +56,8 @@ export type RootStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   CasePlayer: { caseId: string };
   CaseDebrief: { attemptId: string };
-  FlashRun: { sessionId: string };
-  FlashSummary: { sessionId: string };
-  QuizRun: { attemptId: string };
-  QuizResults: { attemptId: string };
+  PracticeRun: PracticeParams;
+  PracticeResults: PracticeParams;
   SheetDetail: SheetsStackParams['SheetDetail'];
   Paywall: { lockedItem?: LockedItem } | undefined;
 };

@@ -10,7 +10,8 @@ export interface PracticeOption {
 /** `expected` is the correct option of a single-answer item, when it was not chosen. */
 export type OptionOutcome = 'correct' | 'wrong' | 'missed' | 'expected' | 'distractor';
 
-export type AnswerOutcome = 'correct' | 'wrong' | 'incomplete' | 'timeout';
+export type StoredVerdict = 'correct' | 'wrong' | 'timeout';
+export type AnswerOutcome = StoredVerdict | 'incomplete';
 
 /** Returns the options in display order, which is the same whenever the run is reopened. */
 export function getShuffledOptions(item: PracticeItem, runId: string): PracticeOption[] {
@@ -29,12 +30,21 @@ export function getOptionOutcome(
   return item.multi && chosenIndexes.length > 0 ? 'missed' : 'expected';
 }
 
+/** Reads the answer alone, so that editing its item changes no past verdict. */
+export function getStoredVerdict({ correct, chosenIndexes }: PracticeAnswer): StoredVerdict {
+  if (correct) return 'correct';
+  return chosenIndexes.length === 0 ? 'timeout' : 'wrong';
+}
+
+export function getSolutionText({ correctIndexes, options }: PracticeItem): string {
+  return correctIndexes.map((index) => options[index]).join(', ');
+}
+
 /** `incomplete` means that every chosen option is correct and at least one is missing. */
 export function getAnswerOutcome(item: PracticeItem, answer: PracticeAnswer): AnswerOutcome {
-  if (answer.correct) return 'correct';
-  if (answer.chosenIndexes.length === 0) return 'timeout';
+  const verdict = getStoredVerdict(answer);
   const hasWrongChoice = answer.chosenIndexes.some((index) => !item.correctIndexes.includes(index));
-  return hasWrongChoice ? 'wrong' : 'incomplete';
+  return verdict === 'wrong' && !hasWrongChoice ? 'incomplete' : verdict;
 }
 
 /** Returns the selection after a tap on the option at `authoredIndex`. */

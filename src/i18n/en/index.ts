@@ -3,7 +3,12 @@ import { caseLibrary } from './caseLibrary';
 import { common } from './common';
 import { debrief } from './debrief';
 import { errors } from './errors';
+import { home } from './home';
+import { paywall } from './paywall';
 import { player } from './player';
+import { practice } from './practice';
+import { progress } from './progress';
+import { recovery } from './recovery';
 import { settings } from './settings';
 import { sheets } from './sheets';
 
@@ -13,7 +18,12 @@ export const en = {
   common,
   debrief,
   errors,
+  home,
+  paywall,
   player,
+  practice,
+  progress,
+  recovery,
   settings,
   sheets,
 };

@@ -5,7 +5,12 @@ import { caseLibrary } from './caseLibrary';
 import { common } from './common';
 import { debrief } from './debrief';
 import { errors } from './errors';
+import { home } from './home';
+import { paywall } from './paywall';
 import { player } from './player';
+import { practice } from './practice';
+import { progress } from './progress';
+import { recovery } from './recovery';
 import { settings } from './settings';
 import { sheets } from './sheets';
 
@@ -15,7 +20,12 @@ export const fr: Translation<typeof en> = {
   common,
   debrief,
   errors,
+  home,
+  paywall,
   player,
+  practice,
+  progress,
+  recovery,
   settings,
   sheets,
 };

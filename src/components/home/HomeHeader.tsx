@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+
+import { useCurrentHour } from '../../hooks/useCurrentHour';
+import { useFormatters } from '../../hooks/useFormatters';
+import { AppText } from '../AppText';
+import { IconButton } from '../IconButton';
+import { TitleBar } from '../TitleBar';
+
+// In a narrower window, the longest greeting would wrap beside the two buttons.
+const MIN_DISPLAY_TITLE_WIDTH = 360;
+
+interface Props {
+  onOpenProgress: () => void;
+  onOpenSettings: () => void;
+}
+
+function getDayPeriod(hour: number): 'morning' | 'afternoon' | 'evening' {
+  if (hour < 5 || hour >= 18) return 'evening';
+  return hour < 12 ? 'morning' : 'afternoon';
+}
+
+export function HomeHeader({ onOpenProgress, onOpenSettings }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { formatWeekdayDate } = useFormatters();
+  const { width } = useWindowDimensions();
+  const currentHour = useCurrentHour();
+  return (
+    <TitleBar
+      actions={
+        <>
+          <IconButton icon="stats-chart" label={t('progress.title')} onPress={onOpenProgress} />
+          <IconButton
+            icon="settings-outline"
+            label={t('settings.title')}
+            onPress={onOpenSettings}
+          />
+        </>
+      }
+    >
+      <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
+        {formatWeekdayDate(currentHour)}
+      </AppText>
+      <AppText
+        role="heading"
+        variant={width < MIN_DISPLAY_TITLE_WIDTH ? 'title' : 'display'}
+        maxFontSizeMultiplier={1.4}
+      >
+        {t(`home.greetings.${getDayPeriod(currentHour.getHours())}`)}
+      </AppText>
+    </TitleBar>
+  );
+}

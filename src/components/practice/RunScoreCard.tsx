@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { getScoreTone, spacing } from '../../constants/theme';
+import { getMeanDurationSeconds, type PracticeRun } from '../../domain/practice/run';
+import { getAccuracy } from '../../domain/progress/answerStatistics';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useFormatters } from '../../hooks/useFormatters';
+import { AppText } from '../AppText';
+import { Badge } from '../Badge';
+import { Card } from '../Card';
+import { ProgressRing } from '../ProgressRing';
+
+interface Props {
+  run: PracticeRun;
+}
+
+export function RunScoreCard({ run }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { formatPercent } = useFormatters();
+  const { correctCount, answerCount, ratio } = getAccuracy(run.answers);
+  const mistakeCount = answerCount - correctCount;
+  const spokenScore = t('practice.results.score', { count: correctCount, total: answerCount });
+  useAnnouncement(spokenScore);
+
+  return (
+    <Card prominent style={styles.card}>
+      <ProgressRing
+        label={spokenScore}
+        progress={ratio}
+        tone={getScoreTone(ratio)}
+        size={104}
+        strokeWidth={9}
+      >
+        <AppText tabular variant="hero" allowFontScaling={false}>
+          {correctCount}
+        </AppText>
+        <AppText variant="badge" color="textMuted" maxFontSizeMultiplier={1.3}>
+          {t('debrief.score.outOf', { max: answerCount })}
+        </AppText>
+      </ProgressRing>
+      <View style={styles.texts}>
+        <AppText role="heading" variant="title">
+          {t('practice.percentCorrect', { percent: formatPercent(ratio) })}
+        </AppText>
+        {run.mode === 'flash' && (
+          <Badge
+            tone="warning"
+            icon="timer"
+            label={t('practice.results.meanTime', { seconds: getMeanDurationSeconds(run.answers) })}
+          />
+        )}
+        <AppText variant="caption" color="textSecondary">
+          {mistakeCount === 0
+            ? t('practice.results.noMistake')
+            : t('practice.results.reviewLater', { count: mistakeCount })}
+        </AppText>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  texts: { flex: 1, alignItems: 'flex-start', gap: spacing.sm },
+});

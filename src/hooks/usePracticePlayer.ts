@@ -1,0 +1,84 @@
+import { useState } from 'react';
+
+import { toggleOptionIndex } from '../domain/practice/feedback';
+import type { PracticeItem } from '../domain/practice/items';
+import { applySubmission, findAnswer, getRemainingItems } from '../domain/practice/run';
+import type { PracticeAnswer, PracticeMode, PracticeRun } from '../domain/practice/run';
+import { useAppServices } from './useAppServices';
+import { useItemBank } from './useItemBank';
+import { usePracticeRun } from './usePracticeRun';
+
+interface OpenItem {
+  item: PracticeItem;
+  shownAtMs: number;
+  /** The authored indexes that are selected and not yet validated. */
+  selectedIndexes: number[];
+}
+
+export interface PracticePlayer extends OpenItem {
+  status: 'playing';
+  run: PracticeRun;
+  /** Set once `item` is answered. */
+  answer: PracticeAnswer | undefined;
+  /** The 1-based position of `item` among the `itemCount` answered and remaining items. */
+  itemNumber: number;
+  itemCount: number;
+  toggleOption: (authoredIndex: number) => void;
+  /** Grades and saves the answer. The first answer creates the record. */
+  submitAnswer: (chosenIndexes: readonly number[]) => void;
+  openNextItem: () => void;
+}
+
+type InactivePlayer =
+  | { status: 'loading' | 'offline' | 'error'; retry: () => void }
+  | { status: 'deleted' }
+  | { status: 'ended' };
+
+export function usePracticePlayer(
+  mode: PracticeMode,
+  runId: string,
+): PracticePlayer | InactivePlayer {
+  const { getCurrentTime } = useAppServices();
+  const { bank, status, refresh } = useItemBank(mode);
+  const { run, updateRun } = usePracticeRun(mode, runId);
+  // Holding the item keeps it on screen after its answer, and unchanged by a content update.
+  const [heldItem, setHeldItem] = useState<OpenItem>();
+
+  if (!run) return { status: 'deleted' };
+  if (status !== 'ready') return { status, retry: refresh };
+
+  const remainingItems = getRemainingItems(run, bank);
+  let openItem = heldItem;
+  if (!openItem && remainingItems[0]) {
+    openItem = {
+      item: remainingItems[0],
+      shownAtMs: getCurrentTime().getTime(),
+      selectedIndexes: [],
+    };
+    setHeldItem(openItem);
+  }
+  const answer = openItem && findAnswer(run, openItem.item.id);
+  if (!openItem || (!answer && run.finishedAt !== null)) return { status: 'ended' };
+
+  const { item, shownAtMs, selectedIndexes } = openItem;
+  const itemNumber = run.answers.length + (answer ? 0 : 1);
+  return {
+    ...openItem,
+    status: 'playing',
+    run,
+    answer,
+    itemNumber,
+    itemCount: itemNumber + remainingItems.filter(({ id }) => id !== item.id).length,
+    toggleOption(authoredIndex) {
+      const nextIndexes = toggleOptionIndex(item, selectedIndexes, authoredIndex);
+      setHeldItem({ item, shownAtMs, selectedIndexes: nextIndexes });
+    },
+    submitAnswer(chosenIndexes) {
+      updateRun((currentRun, now) => {
+        const elapsedMs = now.getTime() - shownAtMs;
+        return applySubmission(currentRun, { item, chosenIndexes, elapsedMs }, bank, now);
+      });
+    },
+    openNextItem: () => setHeldItem(undefined),
+  };
+}
