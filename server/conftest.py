@@ -5,6 +5,8 @@ from accounts.tests.factories import UserFactory
 from billing.tests.factories import EntitlementFactory
 from common.tests.clients import create_api_client
 
+pytest_plugins = ["accounts.tests.smtp", "common.tests.processes"]
+
 
 @pytest.fixture(autouse=True)
 def temporary_media_root(settings, tmp_path):

@@ -49,7 +49,7 @@ class GroupAdmin(auth_admin.GroupAdmin, ModelAdmin):
 
 
 @admin.register(User)
-class UserAdmin(auth_admin.UserAdmin[User], ModelAdmin):
+class UserAdmin(auth_admin.UserAdmin[Any], ModelAdmin):
     form = unfold_forms.UserChangeForm
     add_form = unfold_forms.UserCreationForm
     change_password_form = RevokingPasswordChangeForm

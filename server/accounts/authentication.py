@@ -2,16 +2,18 @@ from rest_framework.authentication import TokenAuthentication
 from rest_framework.exceptions import AuthenticationFailed
 from rest_framework.request import Request
 
-from accounts.models import DeviceToken, User
-from accounts.tokens import hash_token
+from accounts.models import User
+from accounts.tokens import find_token_user
 
 
 class BearerAuthentication(TokenAuthentication):
     keyword = "Bearer"
-    model = DeviceToken
 
-    def authenticate_credentials(self, key: str) -> tuple[User, DeviceToken]:
-        return super().authenticate_credentials(hash_token(key))
+    def authenticate_credentials(self, key: str) -> tuple[User, str]:
+        user = find_token_user(key)
+        if user is None:
+            raise AuthenticationFailed("The bearer token is unknown or revoked.")
+        return user, key
 
 
 def find_signed_in_user(request: Request) -> User | None:

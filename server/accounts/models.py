@@ -75,7 +75,7 @@ class DeviceToken(Token):
     """One signed-in device. `key` is the SHA-256 digest of its bearer token."""
 
     key = models.CharField(max_length=64, primary_key=True)
-    user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="tokens")  # type: ignore[assignment]
+    user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="tokens")
 
 
 class CodePurpose(models.TextChoices):

@@ -5,7 +5,7 @@ from uuid import UUID
 from django.contrib.admin.models import LogEntry
 from django.contrib.auth import authenticate
 from django.contrib.auth.hashers import make_password
-from django.db import IntegrityError, transaction
+from django.db import IntegrityError, connection, transaction
 from django.utils import timezone
 from rest_framework.exceptions import NotAuthenticated, ValidationError
 
@@ -32,8 +32,10 @@ class AuthResult:
 
 def lock_user(user_id: UUID) -> None:
     """Serialize the current transaction with the user's other writes and with account deletion."""
-    if not User.objects.select_for_update().filter(pk=user_id).values_list("pk"):
-        raise NotAuthenticated
+    with connection.cursor() as cursor:
+        cursor.execute("SELECT FROM accounts_user WHERE id = %s FOR UPDATE", [user_id])
+        if cursor.rowcount == 0:
+            raise NotAuthenticated
 
 
 def queue_code_mail(

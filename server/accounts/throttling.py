@@ -40,9 +40,11 @@ class Throttle:
     def count_request(self, subject: str) -> None:
         """Count one request by `subject`, and raise `Throttled` if it exceeds the limit."""
         now = timezone.now()
-        parameters = {"key": self.get_key(subject), "now": now, "window_end": now + THROTTLE_WINDOW}
         with connection.cursor() as cursor:
-            cursor.execute(INCREMENT_COUNTER_SQL, parameters)
+            cursor.execute(
+                INCREMENT_COUNTER_SQL,
+                {"key": self.get_key(subject), "now": now, "window_end": now + THROTTLE_WINDOW},
+            )
             request_count, expires_at = cursor.fetchone()
         if request_count > self.request_limit:
             raise Throttled(wait=(expires_at - now).total_seconds())

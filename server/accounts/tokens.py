@@ -2,7 +2,13 @@ import hashlib
 import secrets
 
 from accounts.models import DeviceToken, User
+from common.database import find_row
 from realtime.services import notify_tokens_revoked
+
+TOKEN_USER_SQL = """
+    SELECT * FROM accounts_user
+    WHERE is_active AND id = (SELECT user_id FROM accounts_devicetoken WHERE key = %s)
+"""
 
 
 def hash_token(token: str) -> str:
@@ -16,9 +22,13 @@ def issue_token(user: User) -> str:
     return token
 
 
-def revoke_token(token: DeviceToken) -> None:
-    token.delete()
-    notify_tokens_revoked(token.user_id)
+def find_token_user(token: str) -> User | None:
+    return find_row(User, TOKEN_USER_SQL, [hash_token(token)])
+
+
+def revoke_token(user: User, token: str) -> None:
+    user.tokens.filter(key=hash_token(token)).delete()
+    notify_tokens_revoked(user.pk)
 
 
 def revoke_all_tokens(user: User) -> None:

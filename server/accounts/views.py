@@ -82,7 +82,7 @@ class LogoutView(APIView):
     @extend_schema(request=None, responses={204: None})
     def post(self, request: AuthenticatedRequest) -> Response:
         """Revokes this device's token."""
-        revoke_token(request.auth)
+        revoke_token(request.user, request.auth)
         return Response(status=status.HTTP_204_NO_CONTENT)
 
 

@@ -1,7 +1,19 @@
-from django.db import connection
+from typing import Any, TypeVar
+
+from django.db import connection, models
 from psycopg.conninfo import make_conninfo
 
+ModelT = TypeVar("ModelT", bound=models.Model)
+
 CONNECT_TIMEOUT_SECONDS = 5
+
+
+def find_row(model: type[ModelT], query: str, parameters: list[Any]) -> ModelT | None:
+    """Return the first row of the SQL `query`.
+
+    For lookups on the most frequent routes, where compiling a queryset costs more than the query.
+    """
+    return next(iter(model._default_manager.raw(query, parameters)), None)
 
 
 def get_connection_string() -> str:

@@ -7,12 +7,18 @@ import django_stubs_ext
 from django.core.exceptions import ImproperlyConfigured
 
 from config.admin_theme import ADMIN_THEME
-
 from config.environment import BASE_DIR, env
 
 django_stubs_ext.monkeypatch()
 
-REQUIRED_VARIABLES = ["SECRET_KEY", "DATABASE_URL", "PUBLIC_URL", "EMAIL_URL", "DEFAULT_FROM_EMAIL"]
+REQUIRED_VARIABLES = [
+    "SECRET_KEY",
+    "DATABASE_URL",
+    "PUBLIC_URL",
+    "EMAIL_URL",
+    "DEFAULT_FROM_EMAIL",
+    "SUPPORT_EMAIL",
+]
 if missing_variables := [name for name in REQUIRED_VARIABLES if not env.str(name, default="")]:
     raise ImproperlyConfigured(f"Set the environment variables {', '.join(missing_variables)}.")
 
@@ -47,6 +53,7 @@ INSTALLED_APPS = [
     "accounts",
     "billing",
     "content",
+    "legal",
     "progress",
     "realtime",
 ]
@@ -116,6 +123,23 @@ SIGN_IN_LIMIT_PER_IP_ADDRESS = env.int("SIGN_IN_LIMIT_PER_IP_ADDRESS", default=3
 vars().update(env.email_url("EMAIL_URL"))
 EMAIL_TIMEOUT = 20
 DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL")
+
+# Stores and legal pages, which docs/release.md describes
+
+# The iOS bundle identifier and Android package of app.config.ts.
+APP_IDENTIFIER = "com.ausculta.app"
+RECEIPT_VERIFIERS = {
+    "apple": "billing.stores.apple.verify_receipt",
+    "google": "billing.stores.google.verify_receipt",
+}
+APPLE_APP_ID = env.int("APPLE_APP_ID", default=None)
+APPLE_ISSUER_ID = env.str("APPLE_ISSUER_ID", default="")
+APPLE_KEY_ID = env.str("APPLE_KEY_ID", default="")
+APPLE_PRIVATE_KEY_FILE = env.str("APPLE_PRIVATE_KEY_FILE", default="")
+APPLE_ROOT_CERTIFICATE_FILES = env.list("APPLE_ROOT_CERTIFICATE_FILES", default=[])
+GOOGLE_SERVICE_ACCOUNT_FILE = env.str("GOOGLE_SERVICE_ACCOUNT_FILE", default="")
+PUBLISHER_NAME = env.str("PUBLISHER_NAME", default="")
+SUPPORT_EMAIL = env.str("SUPPORT_EMAIL")
 
 # Languages
 
@@ -197,6 +221,7 @@ CELERY_BEAT_SCHEDULE = {
     for task, interval in {
         "accounts.tasks.send_pending_code_mails": timedelta(seconds=30),
         "accounts.tasks.delete_expired_rows": timedelta(minutes=15),
+        "billing.tasks.refresh_due_entitlements": timedelta(minutes=1),
         "content.tasks.delete_unused_case_versions": timedelta(days=1),
         "common.tasks.delete_consumed_messages": timedelta(hours=1),
     }.items()

@@ -7,6 +7,7 @@ urlpatterns = [
     path("health", HealthView.as_view()),
     path("", include("accounts.urls")),
     path("", include("billing.urls")),
+    path("", include("legal.urls")),
     path("", include("progress.urls")),
     path("", include("content.urls")),
     path("admin/", include("content.admin.urls")),

@@ -1,13 +1,13 @@
 import json
 
-from django.conf import settings
 from django.contrib.auth.models import Group
 from django.db import transaction
 
 from accounts.models import User
 from billing.models import Entitlement, EntitlementStatus, Store
+from config.environment import BASE_DIR
 
-ACCOUNTS_PATH = settings.BASE_DIR.parent / "dev" / "accounts.json"
+ACCOUNTS_PATH = BASE_DIR.parent / "dev" / "accounts.json"
 
 
 @transaction.atomic

@@ -1,16 +1,15 @@
 """Development settings: the production settings with local defaults and without TLS."""
 
 import os
-from pathlib import Path
 
-import environ
+from config.environment import env
 
-environ.Env.read_env(Path(__file__).resolve().parent.parent / ".env")
 os.environ.setdefault("SECRET_KEY", "development-only")
 os.environ.setdefault("DATABASE_URL", "postgresql:///ausculta")
-os.environ.setdefault("PUBLIC_URL", f"http://localhost:{os.environ.get('API_PORT', '8000')}")
+os.environ.setdefault("PUBLIC_URL", f"http://localhost:{env.int('API_PORT', default=8000)}")
 os.environ.setdefault("EMAIL_URL", "consolemail://")
 os.environ.setdefault("DEFAULT_FROM_EMAIL", "Ausculta <no-reply@ausculta.test>")
+os.environ.setdefault("SUPPORT_EMAIL", "support@example.org")
 os.environ.setdefault("NUM_PROXIES", "0")
 
 from config import settings as production
@@ -45,5 +44,7 @@ STORAGES = {
     "staticfiles": {"BACKEND": "django.contrib.staticfiles.storage.StaticFilesStorage"},
 }
 
-if os.environ["EMAIL_URL"] == "consolemail://":
+RECEIPT_VERIFIERS = dict.fromkeys(production.RECEIPT_VERIFIERS, "dev.receipts.verify_fake_receipt")
+
+if env.str("EMAIL_URL") == "consolemail://":
     EMAIL_BACKEND = "dev.mail.TextConsoleBackend"

@@ -1,6 +1,6 @@
 """Pure rules that combine a stored record with the copy that a phone sends."""
 
-from progress.models import CaseAttempt, PracticeRecord, SheetNote
+from progress.models import AttemptStatus, CaseAttempt, PracticeRecord, SheetNote
 
 # Undismissed conflicts accumulate. Beyond ten full notes, the oldest text is dropped.
 MAX_CONFLICTING_NOTE_LENGTH = 20_000
@@ -13,6 +13,15 @@ def should_replace(stored: Exercise, incoming: Exercise) -> bool:
     if stored.is_finished:
         return False
     return incoming.is_finished or incoming.updated_at > stored.updated_at
+
+
+def becomes_in_progress(stored: Exercise | None, incoming: CaseAttempt) -> bool:
+    was_in_progress = (
+        isinstance(stored, CaseAttempt)
+        and stored.status == AttemptStatus.IN_PROGRESS
+        and stored.case_id == incoming.case_id
+    )
+    return incoming.status == AttemptStatus.IN_PROGRESS and not was_in_progress
 
 
 def append_conflict(conflicting_note: str | None, text: str) -> str:

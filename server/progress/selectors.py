@@ -1,9 +1,10 @@
 from typing import NamedTuple
 
-from django.db.models import Q
+from django.db import connection
 from rest_framework import status
 
 from accounts.models import User
+from common.database import find_row
 from common.errors import ApiError
 from progress.models import (
     CaseAttempt,
@@ -14,7 +15,7 @@ from progress.models import (
     QuizAttempt,
     SheetNote,
 )
-from progress.services import generate_epoch
+from progress.services import create_counter
 
 CHANGE_PAGE_SIZE = 100
 
@@ -25,6 +26,17 @@ MODELS_BY_PAGE_FIELD: dict[str, type[ChangeRow]] = {
     "notes": SheetNote,
     "deletions": Deletion,
 }
+
+COUNTER_SQL = "SELECT * FROM progress_changecounter WHERE user_id = %s"
+ORDER_CLAUSES = f"ORDER BY sequence LIMIT {CHANGE_PAGE_SIZE}"
+PAGE_CLAUSES = (
+    f"WHERE user_id = %(user_id)s AND sequence > %(start)s AND sequence <= %(end)s {ORDER_CLAUSES}"
+)
+ALL_TABLES_SQL = " UNION ALL ".join(
+    f"(SELECT sequence, '{field}' FROM {model._meta.db_table} {PAGE_CLAUSES})"
+    for field, model in MODELS_BY_PAGE_FIELD.items()
+)
+CHANGE_LIST_SQL = f"{ALL_TABLES_SQL} {ORDER_CLAUSES}"
 
 
 class CursorExpiredError(ApiError):
@@ -41,25 +53,23 @@ class Cursor(NamedTuple):
         return f"{self.epoch}.{self.sequence}"
 
 
-def build_range_filter(user: User, start: int, end: int) -> Q:
-    return Q(user_id=user.pk, sequence__range=(start + 1, end))
+def get_counter(user: User) -> ChangeCounter:
+    counter = find_row(ChangeCounter, COUNTER_SQL, [user.pk])
+    return counter or create_counter(user)
 
 
-def find_page_end(user: User, start: int, latest: int) -> int:
-    """Return the sequence number that ends the page of changes after `start`."""
-    if latest - start <= CHANGE_PAGE_SIZE:
-        return latest
-    # Sequence numbers are sparse, because a row keeps only that of its last change.
-    in_range = build_range_filter(user, start, latest)
-    first_query, *other_queries = (
-        model._default_manager.filter(in_range)
-        .values_list("sequence", flat=True)
-        .order_by("sequence")[:CHANGE_PAGE_SIZE]
-        for model in MODELS_BY_PAGE_FIELD.values()
-    )
-    all_sequences = first_query.union(*other_queries, all=True).order_by("sequence")
-    sequences: list[int] = list(all_sequences[:CHANGE_PAGE_SIZE])
-    return sequences[-1] if len(sequences) == CHANGE_PAGE_SIZE else latest
+def list_changes(user: User, start: int, end: int) -> list[tuple[int, str]]:
+    """Return the sequence number and page field of each change in the first page of the range."""
+    if start == end:
+        return []
+    with connection.cursor() as cursor:
+        cursor.execute(CHANGE_LIST_SQL, {"user_id": user.pk, "start": start, "end": end})
+        return list(cursor.fetchall())
+
+
+def list_rows(model: type[ChangeRow], user: User, start: int, end: int) -> list[ChangeRow]:
+    query = f"SELECT * FROM {model._meta.db_table} {PAGE_CLAUSES}"
+    return list(model._default_manager.raw(query, {"user_id": user.pk, "start": start, "end": end}))
 
 
 def get_change_page(user: User, cursor: Cursor | None) -> dict[str, object]:
@@ -68,17 +78,16 @@ def get_change_page(user: User, cursor: Cursor | None) -> dict[str, object]:
     The counter is read first. A row that changes during the later queries gets a higher sequence
     number than the returned cursor, so the next pull reports it.
     """
-    counter, _ = ChangeCounter.objects.get_or_create(
-        user_id=user.pk, defaults={"epoch": generate_epoch}
-    )
+    counter = get_counter(user)
     epoch, start = cursor or Cursor(counter.epoch, 0)
     if epoch != counter.epoch or start > counter.sequence:
         raise CursorExpiredError
 
-    end = find_page_end(user, start, counter.sequence)
-    in_page = build_range_filter(user, start, end)
+    changes = list_changes(user, start, counter.sequence)
+    end = changes[-1][0] if len(changes) == CHANGE_PAGE_SIZE else counter.sequence
+    changed_fields = {field for _sequence, field in changes}
     rows_by_field = {
-        name: model._default_manager.filter(in_page).order_by("sequence") if end > start else []
-        for name, model in MODELS_BY_PAGE_FIELD.items()
+        field: list_rows(model, user, start, end) if field in changed_fields else []
+        for field, model in MODELS_BY_PAGE_FIELD.items()
     }
     return {**rows_by_field, "cursor": Cursor(epoch, end), "has_more": end < counter.sequence}

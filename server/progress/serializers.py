@@ -5,7 +5,14 @@ from rest_framework import serializers
 
 from common.choices import Language, Specialty
 from common.serializers import CamelCaseSerializer, TimestampField, format_timestamp
-from progress.fields import JsonListField, JsonObjectSerializer, JsonTimestampField, UUIDTextField
+from content.models import Vignette
+from progress.fields import (
+    JsonListField,
+    JsonObjectSerializer,
+    JsonTimestampField,
+    JsonUUIDField,
+    VerbatimTextField,
+)
 from progress.merging import MAX_CONFLICTING_NOTE_LENGTH
 from progress.models import AttemptStatus, Confidence, HypothesisStep, RecordKind
 from progress.selectors import Cursor
@@ -26,14 +33,11 @@ MAX_QUIZ_OPTION_COUNT = 6
 
 
 def create_slug_field(**options: Any) -> serializers.CharField:
-    return serializers.CharField(max_length=MAX_SLUG_LENGTH, **options)
+    return VerbatimTextField(max_length=MAX_SLUG_LENGTH, **options)
 
 
 def create_text_field(max_length: int, **options: Any) -> serializers.CharField:
-    """Create a field that stores the learner's text unaltered."""
-    return serializers.CharField(
-        max_length=max_length, allow_blank=True, trim_whitespace=False, **options
-    )
+    return VerbatimTextField(max_length=max_length, allow_blank=True, **options)
 
 
 def create_step_score_field() -> serializers.IntegerField:
@@ -67,7 +71,7 @@ class ScoreByStepSerializer(JsonObjectSerializer):
 
 
 class CaseAttemptSerializer(RecordSerializer):
-    case_id = UUIDTextField()
+    case_id = serializers.UUIDField()
     case_version = serializers.IntegerField(min_value=1, max_value=MAX_CASE_VERSION)
     language = serializers.ChoiceField(Language.choices, default=Language.ENGLISH.value)
     status = serializers.ChoiceField(AttemptStatus.choices)
@@ -96,20 +100,30 @@ class PracticeRecordSerializer(RecordSerializer):
 
 
 class FlashAnswerSerializer(JsonObjectSerializer):
-    vignette_id = UUIDTextField()
+    vignette_id = JsonUUIDField()
     chosen_index = serializers.IntegerField(
         min_value=0, max_value=VIGNETTE_CHOICE_COUNT - 1, allow_null=True, default=None
     )
     correct = serializers.BooleanField()
     ms = serializers.IntegerField(min_value=0, max_value=FLASH_TIMEOUT_MS)
-    specialty = serializers.ChoiceField(Specialty.choices)
+    specialty = serializers.ChoiceField(Specialty.choices, required=False)
     answered_at = JsonTimestampField(required=False)
     item_updated_at = JsonTimestampField(required=False)
+
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        if "specialty" in attrs and "itemUpdatedAt" in attrs:
+            return attrs
+        vignette = Vignette.objects.filter(pk=attrs["vignetteId"]).first()
+        if vignette is None:
+            message = "An unknown vignetteId requires specialty and itemUpdatedAt."
+            raise serializers.ValidationError(message, code="required")
+        item_updated_at = format_timestamp(vignette.updated_at)
+        return {"specialty": vignette.specialty, "itemUpdatedAt": item_updated_at, **attrs}
 
 
 class FlashSessionSerializer(PracticeRecordSerializer):
     vignette_ids = JsonListField(
-        child=UUIDTextField(), max_length=MAX_VIGNETTE_COUNT, required=False
+        child=JsonUUIDField(), max_length=MAX_VIGNETTE_COUNT, required=False
     )
     answers = JsonListField(child=FlashAnswerSerializer(), max_length=MAX_VIGNETTE_COUNT)
 
@@ -117,12 +131,11 @@ class FlashSessionSerializer(PracticeRecordSerializer):
         attrs.setdefault("vignette_ids", [answer["vignetteId"] for answer in attrs["answers"]])
         for answer in attrs["answers"]:
             answer.setdefault("answeredAt", format_timestamp(attrs["started_at"]))
-            answer.setdefault("itemUpdatedAt", answer["answeredAt"])
         return attrs
 
 
 class QuizResultSerializer(JsonObjectSerializer):
-    question_id = UUIDTextField()
+    question_id = JsonUUIDField()
     correct = serializers.BooleanField()
     specialty = serializers.ChoiceField(Specialty.choices)
     answered_at = JsonTimestampField()
@@ -130,7 +143,7 @@ class QuizResultSerializer(JsonObjectSerializer):
 
 
 class QuizAttemptSerializer(PracticeRecordSerializer):
-    question_ids = JsonListField(child=UUIDTextField(), max_length=MAX_QUIZ_QUESTION_COUNT)
+    question_ids = JsonListField(child=JsonUUIDField(), max_length=MAX_QUIZ_QUESTION_COUNT)
     answers = JsonListField(
         child=JsonListField(
             child=serializers.IntegerField(min_value=0, max_value=MAX_QUIZ_OPTION_COUNT - 1),

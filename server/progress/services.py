@@ -1,6 +1,7 @@
 """Writes to learner records. Each holds the user's row lock, so they commit in sequence order."""
 
 import time
+from typing import TypeVar
 from uuid import UUID
 
 from django.db import connection, transaction
@@ -10,17 +11,22 @@ from rest_framework import status
 
 from accounts.models import User
 from accounts.services import lock_user
+from common.database import find_row
 from common.errors import ApiError
-from progress.merging import Exercise, merge_note, should_replace
+from progress.merging import Exercise, becomes_in_progress, merge_note, should_replace
 from progress.models import (
     AttemptStatus,
     CaseAttempt,
     ChangeCounter,
     ChangeRow,
     Deletion,
+    Record,
+    RecordKind,
     SheetNote,
 )
 from realtime.services import notify_all_users, notify_user
+
+RecordT = TypeVar("RecordT", bound=Record)
 
 INCREMENT_COUNTER_SQL = """
     INSERT INTO progress_changecounter AS counter (user_id, epoch, sequence) VALUES (%s, %s, 1)
@@ -40,11 +46,26 @@ def generate_epoch() -> int:
     return time.time_ns() // 1_000_000
 
 
+@transaction.atomic
+def create_counter(user: User) -> ChangeCounter:
+    lock_user(user.pk)
+    return ChangeCounter.objects.get_or_create(user=user, defaults={"epoch": generate_epoch})[0]
+
+
 def raise_epochs() -> int:
     """Expire every cursor, so that phones resend their records. Return the number of users."""
     user_count = ChangeCounter.objects.update(epoch=Greatest(F("epoch") + 1, generate_epoch()))
     notify_all_users("records")
     return user_count
+
+
+def find_stored_copy(record: RecordT) -> RecordT | None:
+    query = f"SELECT * FROM {record._meta.db_table} WHERE user_id = %s AND record_id = %s"
+    return find_row(type(record), query, [record.user_id, record.record_id])
+
+
+def is_deleted(kind: RecordKind, user_id: UUID, record_id: UUID) -> bool:
+    return Deletion.objects.filter(kind=kind, user_id=user_id, record_id=record_id).exists()
 
 
 def save_change(row: ChangeRow) -> None:
@@ -77,16 +98,15 @@ def abandon_older_attempt(incoming: CaseAttempt) -> None:
 def save_exercise(incoming: Exercise) -> Exercise:
     """Merge the unsaved `incoming` into its user's records and return the stored record."""
     lock_user(incoming.user_id)
-    identity = {"user_id": incoming.user_id, "record_id": incoming.record_id}
-    stored = type(incoming)._default_manager.filter(**identity).first()
+    stored = find_stored_copy(incoming)
     if stored is not None:
         if not should_replace(stored, incoming):
             return stored
         incoming.pk = stored.pk
-    elif Deletion.objects.filter(kind=incoming.kind, **identity).exists():
+    elif is_deleted(incoming.kind, incoming.user_id, incoming.record_id):
         raise RecordDeletedError
 
-    if isinstance(incoming, CaseAttempt) and incoming.status == AttemptStatus.IN_PROGRESS:
+    if isinstance(incoming, CaseAttempt) and becomes_in_progress(stored, incoming):
         abandon_older_attempt(incoming)
     save_change(incoming)
     return incoming
@@ -95,19 +115,16 @@ def save_exercise(incoming: Exercise) -> Exercise:
 @transaction.atomic
 def delete_exercise(model: type[Exercise], user: User, record_id: UUID) -> None:
     lock_user(user.pk)
-    identity = {"user_id": user.pk, "record_id": record_id}
-    model._default_manager.filter(**identity).delete()
-    if not Deletion.objects.filter(kind=model.kind, **identity).exists():
-        save_change(Deletion(kind=model.kind, **identity))
+    model._default_manager.filter(user=user, record_id=record_id).delete()
+    if not is_deleted(model.kind, user.pk, record_id):
+        save_change(Deletion(kind=model.kind, user=user, record_id=record_id))
 
 
 @transaction.atomic
 def save_note(incoming: SheetNote, base_note: str | None, dismissed_note: str | None) -> SheetNote:
     """Merge the unsaved `incoming` into its user's notes and return the stored note."""
     lock_user(incoming.user_id)
-    stored = SheetNote.objects.filter(
-        user_id=incoming.user_id, record_id=incoming.record_id
-    ).first()
+    stored = find_stored_copy(incoming)
     if stored is None:
         save_change(incoming)
         return incoming

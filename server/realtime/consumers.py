@@ -1,12 +1,11 @@
 import asyncio
 import json
-from uuid import UUID
 
 from channels.db import database_sync_to_async
 from channels.generic.websocket import AsyncWebsocketConsumer
 
-from accounts.models import DeviceToken
-from accounts.tokens import hash_token
+from accounts.models import User
+from accounts.tokens import find_token_user
 from realtime.relay import NotificationRelay
 from realtime.services import ALL_USERS_GROUP, get_user_group
 
@@ -24,18 +23,14 @@ def parse_token(message: str | None) -> str:
         return ""
 
 
-def find_user_id(token_key: str | None) -> UUID | None:
-    tokens = DeviceToken.objects.filter(key=token_key, user__is_active=True)
-    return tokens.values_list("user_id", flat=True).first()
-
-
 class LiveUpdateConsumer(AsyncWebsocketConsumer):
     """Tells a device what to refetch. The token comes in the first message, as URLs are logged."""
 
     def __init__(self, relay: NotificationRelay) -> None:
         super().__init__()
         self.relay = relay
-        self.token_key: str | None = None
+        self.token: str | None = None
+        self.user: User | None = None
 
     async def connect(self) -> None:
         self.timeout_task = asyncio.create_task(self.close_after_timeout())
@@ -49,28 +44,28 @@ class LiveUpdateConsumer(AsyncWebsocketConsumer):
         await self.close(AUTHENTICATION_TIMEOUT_CLOSE_CODE)
 
     async def receive(self, text_data: str | None = None, bytes_data: bytes | None = None) -> None:
-        if self.token_key is not None:
+        if self.token is not None:
             return
         self.timeout_task.cancel()
-        self.token_key = hash_token(parse_token(text_data))
-        if not await self.check_token():
+        self.token = parse_token(text_data)
+        await self.check_token()
+        if self.user is None:
             return
 
         await self.relay.wait_until_listening()
         # Channels leaves `self.groups` on disconnection.
-        self.groups = [ALL_USERS_GROUP, get_user_group(self.user_id)]
+        self.groups = [ALL_USERS_GROUP, get_user_group(self.user.pk)]
         for group in self.groups:
             await self.channel_layer.group_add(group, self.channel_name)
         # A revocation before the groups were joined sent this socket no event.
         await self.check_token()
         await self.send_topic({"topic": "ready"})
 
-    async def check_token(self, event: object = None) -> bool:
-        self.user_id = await database_sync_to_async(find_user_id)(self.token_key)
-        if self.user_id is None:
+    async def check_token(self, event: object = None) -> None:
+        self.user = await database_sync_to_async(find_token_user)(self.token)
+        if self.user is None:
             await self.close(UNAUTHENTICATED_CLOSE_CODE)
-        return self.user_id is not None
 
     async def send_topic(self, event: dict[str, str]) -> None:
-        if self.user_id is not None:
+        if self.user is not None:
             await self.send(json.dumps({"topic": event["topic"]}))

@@ -1,9 +1,9 @@
 from typing import Any
 
-from django.conf import settings
 from django.core.management import call_command
 from django.core.management.base import BaseCommand, CommandParser
 
+from config.environment import BASE_DIR
 from dev.database import create_database
 from dev.logins import create_test_logins
 
@@ -16,7 +16,7 @@ class Command(BaseCommand):
         parser.add_argument(
             "--content",
             nargs="*",
-            default=[str(settings.BASE_DIR / "seed_content")],
+            default=[str(BASE_DIR / "seed_content")],
             metavar="DIRECTORY",
             help="Import these directories, or none, instead of the starter library.",
         )

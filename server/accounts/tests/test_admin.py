@@ -1,0 +1,27 @@
+import pytest
+
+from accounts.models import User
+from accounts.tests.api import NEW_PASSWORD
+
+PASSWORD_FIELDS = {"password1": NEW_PASSWORD, "password2": NEW_PASSWORD}
+
+
+@pytest.mark.parametrize("path", ["", "{id}/change/", "{id}/password/"])
+def test_user_page_shows_the_address(admin_client, user, path):
+    response = admin_client.get("/admin/accounts/user/" + path.format(id=user.pk))
+
+    assert user.email in response.text
+
+
+def test_added_editor_has_a_lower_case_address(admin_client):
+    form = {"email": "Editor@Example.com", "is_staff": "on", **PASSWORD_FIELDS}
+
+    admin_client.post("/admin/accounts/user/add/", form)
+
+    assert User.objects.get(email="editor@example.com").check_password(NEW_PASSWORD)
+
+
+def test_password_change_revokes_the_users_tokens(admin_client, user, user_client):
+    admin_client.post(f"/admin/accounts/user/{user.pk}/password/", PASSWORD_FIELDS)
+
+    assert user_client.get("/me").status_code == 401
