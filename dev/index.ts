@@ -2,12 +2,15 @@ import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
-import { createElement } from 'react';
+import { createElement, Fragment } from 'react';
 import { Platform } from 'react-native';
 
 import { App } from '../App';
 import { createDeviceServices } from '../src/services/deviceServices';
 import { browserServices } from './browserServices';
+import { createConsoleCrashReporter } from './consoleCrashReporter';
+import { connectPaymentSheet, FakePaymentSheet } from './fakeBilling/FakePaymentSheet';
+import { FakeStoreClient } from './fakeBilling/fakeStoreClient';
 
 const isBrowser = Platform.OS === 'web';
 
@@ -19,12 +22,17 @@ function getApiUrl(): string {
   return localStorage.getItem('apiUrl') ?? `http://${window.location.hostname}:${port}`;
 }
 
-const services = {
+const deviceServices = {
   ...createDeviceServices({
     apiUrl: getApiUrl(),
     supportEmail: 'support@example.org',
   }),
   ...(isBrowser && browserServices),
 };
+const storeClient = new FakeStoreClient(deviceServices);
+connectPaymentSheet(storeClient);
+const services = { ...deviceServices, storeClient, crashReporter: createConsoleCrashReporter() };
 
-registerRootComponent(() => createElement(App, { services }));
+registerRootComponent(() =>
+  createElement(Fragment, null, createElement(App, { services }), createElement(FakePaymentSheet)),
+);

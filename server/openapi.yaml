@@ -407,6 +407,32 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /entitlements/receipt:
+    post:
+      operationId: entitlements_receipt_create
+      tags:
+      - entitlements
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReceiptRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EntitlementList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /flash-sessions/{id}:
     put:
       operationId: flash_sessions_update
@@ -1523,7 +1549,6 @@ components:
       required:
       - correct
       - ms
-      - specialty
       - vignetteId
     FlashSession:
       type: object
@@ -2007,6 +2032,18 @@ components:
       - itemUpdatedAt
       - questionId
       - specialty
+    ReceiptRequest:
+      type: object
+      properties:
+        store:
+          $ref: '#/components/schemas/Store'
+        receipt:
+          type: string
+          minLength: 1
+          maxLength: 20000
+      required:
+      - receipt
+      - store
     RecordKind:
       enum:
       - attempts

@@ -9,6 +9,7 @@ import { createFakeApi } from '../fakeApi/fakeApi';
 import { selectRecords } from '../fakeApi/recordRoutes';
 import { createAccount, grantPremium, issueToken, storeRow } from '../fakeApi/state';
 import type { FakeAccount, FakeApiState, Library } from '../fakeApi/state';
+import { FakeStoreClient } from '../fakeBilling/fakeStoreClient';
 import { MemoryStorage, MemoryTokenStorage } from './memoryStorage';
 import { TestNetwork } from './testNetwork';
 import type { RequestHandler } from './testNetwork';
@@ -56,6 +57,12 @@ export function createTestDevice(handleRequest: RequestHandler, overrides?: Part
   const storage = new MemoryStorage();
   const tokenStorage = new MemoryTokenStorage();
   const foregroundListeners = new Set<() => void>();
+  const createId = () => crypto.randomUUID();
+  const storeClient = new FakeStoreClient({
+    storage: new MemoryStorage(),
+    deviceLanguage: 'en',
+    createId,
+  });
   const services: AppServices = {
     apiUrl: 'http://localhost',
     supportEmail: 'support@example.org',
@@ -63,6 +70,8 @@ export function createTestDevice(handleRequest: RequestHandler, overrides?: Part
     httpAdapter: network.httpAdapter,
     storage,
     tokenStorage,
+    storeClient,
+    crashReporter: { setCollectionEnabled() {}, recordError() {} },
     openSocket: network.openSocket,
     subscribeToConnectivity: network.subscribeToConnectivity,
     subscribeToForeground(listener) {
@@ -70,12 +79,12 @@ export function createTestDevice(handleRequest: RequestHandler, overrides?: Part
       return () => foregroundListeners.delete(listener);
     },
     getCurrentTime: () => new Date(),
-    createId: () => crypto.randomUUID(),
+    createId,
     getRandomNumber: () => 0.5,
     ...overrides,
   };
   const enterForeground = () => foregroundListeners.forEach((listener) => listener());
-  return { services, network, storage, tokenStorage, enterForeground };
+  return { services, network, storage, tokenStorage, storeClient, enterForeground };
 }
 
 export type TestDevice = ReturnType<typeof createTestDevice>;

@@ -29,7 +29,23 @@ class Entitlement(models.Model):
     expires_at = models.DateTimeField(null=True, blank=True)
     source = models.CharField(choices=EntitlementSource, default=EntitlementSource.STORE)
     store = models.CharField(choices=Store)
+    # Apple's originalTransactionId or Google's purchase token. A renewal keeps it.
+    purchase_id = models.CharField()
+    # Google's linkedPurchaseToken. The purchase that it names no longer grants access.
+    replaced_purchase_id = models.CharField(null=True, db_index=True)
+    # As the phone sent it. Each check verifies it again.
+    receipt = models.TextField()
+    # When the store reported `status` and `expires_at`.
+    verified_at = models.DateTimeField(default=timezone.now)
+    next_check_at = models.DateTimeField(null=True, db_index=True)
     updated_at = models.DateTimeField(auto_now=True)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(
+                name="one_entitlement_per_purchase", fields=["store", "purchase_id"]
+            ),
+        ]
 
     def __str__(self) -> str:
         return f"{self.product_id} ({self.status})"

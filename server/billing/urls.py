@@ -4,4 +4,5 @@ from billing import views
 
 urlpatterns = [
     path("entitlements", views.EntitlementListView.as_view()),
+    path("entitlements/receipt", views.ReceiptView.as_view()),
 ]

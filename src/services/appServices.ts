@@ -1,7 +1,9 @@
 import type { AxiosAdapter } from 'axios';
 
+import type { StoreClient } from '../../modules/store-billing';
 import type { KeyValueStorage } from '../db/localDatabase';
 import type { Language } from '../schemas/api';
+import type { CrashReporter } from './crashReports/crashReporter';
 
 export type Unsubscribe = () => void;
 
@@ -22,6 +24,8 @@ export interface AppServices {
   httpAdapter?: AxiosAdapter;
   storage: KeyValueStorage;
   tokenStorage: TokenStorage;
+  storeClient: StoreClient;
+  crashReporter: CrashReporter;
   openSocket: (url: string) => LiveSocket;
   subscribeToConnectivity: (listener: (isOnline: boolean) => void) => Unsubscribe;
   subscribeToForeground: (listener: () => void) => Unsubscribe;

@@ -37,7 +37,7 @@ function subscribeToForeground(listener: () => void): Unsubscribe {
 
 export function createDeviceServices(
   settings: Pick<AppServices, 'apiUrl' | 'supportEmail'>,
-): AppServices {
+): Omit<AppServices, 'storeClient' | 'crashReporter'> {
   // netinfo probes a Google address unless it is given ours.
   configure({
     reachabilityUrl: `${settings.apiUrl}/health`,

@@ -71,6 +71,14 @@ export async function openAppRuntime(services: AppServices): Promise<AppRuntime>
     if (session !== previous.session) linkSession(session);
   });
 
+  const { setCollectionEnabled } = services.crashReporter;
+  setCollectionEnabled(preferencesStore.getState().diagnosticsEnabled);
+  preferencesStore.subscribe(({ diagnosticsEnabled }, previous) => {
+    if (diagnosticsEnabled !== previous.diagnosticsEnabled) {
+      setCollectionEnabled(diagnosticsEnabled);
+    }
+  });
+
   return {
     services,
     preferencesStore,

@@ -12,6 +12,8 @@ import type { ContentLoader } from '../services/contentLoader';
 import { createBackgroundTask } from '../services/sync/backgroundTask';
 import { startLiveUpdates } from '../services/sync/liveUpdates';
 import type { LiveTopic } from '../services/sync/liveUpdates';
+import { createBillingStore } from './billingStore';
+import type { BillingState } from './billingStore';
 import { createCaseDetailStore } from './caseDetailStore';
 import type { CaseDetailState } from './caseDetailStore';
 import { createCaseDraftStore } from './caseDraftStore';
@@ -34,6 +36,7 @@ export interface LearnerSession {
   profileStore: StoreApi<ProfileState>;
   recordStore: StoreApi<RecordState>;
   entitlementStore: StoreApi<EntitlementState>;
+  billingStore: StoreApi<BillingState>;
   contentListStore: StoreApi<ContentListState>;
   caseDetailStore: StoreApi<CaseDetailState>;
   caseDraftStore: StoreApi<CaseDraftState>;
@@ -81,10 +84,12 @@ export async function openLearnerSession(options: LearnerSessionOptions): Promis
     openRecordStore(context),
     openEntitlementStore(context, contentListStore.getState().refreshOpenLists),
   ]);
+  const billingStore = createBillingStore(context, entitlementStore.getState().applyEntitlements);
   const syncedStores = {
     profileStore,
     recordStore,
     entitlementStore,
+    billingStore,
     contentListStore,
     caseDetailStore,
   };
@@ -105,7 +110,12 @@ export async function openLearnerSession(options: LearnerSessionOptions): Promis
     else requestFullSync();
   }
 
+  const storeSubscription = services.storeClient.addListener(
+    'onPurchasesChanged',
+    billingStore.getState().requestSync,
+  );
   const subscriptions = [
+    () => storeSubscription.remove(),
     services.subscribeToForeground(requestFullSync),
     services.subscribeToConnectivity((isOnline) => {
       setOnline(isOnline);

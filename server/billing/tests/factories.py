@@ -12,3 +12,4 @@ class EntitlementFactory(factory.django.DjangoModelFactory):
     product_id = "premium_yearly"
     status = EntitlementStatus.ACTIVE
     store = Store.APPLE
+    purchase_id = factory.Sequence(lambda index: f"purchase-{index}")

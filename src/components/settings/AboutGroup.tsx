@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ExternalLinkRow } from './ExternalLinkRow';
 import { SettingsGroup } from './SettingsGroup';
 import { SettingsRow } from './SettingsRow';
 
@@ -17,6 +18,12 @@ export function AboutGroup(): ReactElement {
         icon="document-text-outline"
         label={t('settings.about.content')}
         description={t('settings.about.contentDetail')}
+      />
+      <ExternalLinkRow page="terms" icon="reader-outline" label={t('paywall.termsTitle')} />
+      <ExternalLinkRow
+        page="privacy"
+        icon="shield-checkmark-outline"
+        label={t('paywall.privacyTitle')}
       />
     </SettingsGroup>
   );

@@ -10,6 +10,7 @@ import { DisplayNameSheet } from './DisplayNameSheet';
 import { SettingsGroup } from './SettingsGroup';
 import { SettingsPickerRow } from './SettingsPickerRow';
 import { SettingsRow } from './SettingsRow';
+import { SubscriptionRow } from './SubscriptionRow';
 
 interface Props {
   user: User;
@@ -47,6 +48,7 @@ export function AccountGroup({ user }: Props): ReactElement {
         getValueLabel={(level) => t(`common.levels.${level}`)}
         onChange={(level) => changeProfile({ level })}
       />
+      <SubscriptionRow />
       <SettingsRow
         icon="key-outline"
         label={t(user.hasPassword ? 'account.reset.title' : 'settings.addPassword')}

@@ -1,0 +1,6 @@
+export const recovery = {
+  title: 'Something went wrong',
+  message: 'Ausculta had to stop. Your saved progress is safe.',
+  restart: 'Restart Ausculta',
+  support: 'If it happens again, write to {{email}}.',
+};
