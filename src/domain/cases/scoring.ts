@@ -3,6 +3,7 @@ import { filterChosen, getManagementOptions, getNode, getAttemptState } from './
 import type { MainStep } from './flow';
 
 export const MAX_TOTAL_SCORE = 100;
+export const CORRECT_FINAL_POINTS = 25;
 export const MAX_STEP_SCORES: Record<MainStep, number> = {
   history: 20,
   exam: 15,
@@ -12,7 +13,6 @@ export const MAX_STEP_SCORES: Record<MainStep, number> = {
 };
 
 const USELESS_OPTION_WEIGHT = 0.5;
-const CORRECT_FINAL_POINTS = 25;
 const CORRECT_DIFFERENTIAL_POINTS = 10;
 const DISPOSITION_POINTS = 10;
 const ACTION_POINTS = 10;
