@@ -24,7 +24,7 @@ vital_signs:
 cost_budget: 9
 expert_summary:
   en: "A 29-year-old woman has sudden right pelvic pain, dark spotting and a near-faint, seven weeks after her last true period. Shoulder-tip pain, pallor and a heart rate above her systolic pressure mean blood in the peritoneum, even though the pressure still looks acceptable. A coil makes pregnancy rare, not impossible: a positive urine test with an empty uterus and abundant free fluid is a ruptured ectopic pregnancy. Everything needed is done at the bedside, and resuscitation runs alongside the transfer to theatre, because only surgery stops the bleeding."
-  fr: "Femme de 29 ans présentant une douleur pelvienne droite brutale, des métrorragies noirâtres et une lipothymie, à sept semaines de ses dernières vraies règles. La scapulalgie, la pâleur et une fréquence cardiaque supérieure à la pression systolique traduisent un hémopéritoine, même si la pression paraît encore correcte. Un stérilet rend la grossesse rare, pas impossible : test urinaire positif, utérus vide et épanchement abondant signent une GEU rompue. Tout le bilan se fait au lit, et la réanimation accompagne le transfert au bloc, car seule la chirurgie arrête le saignement."
+  fr: "Femme de 29 ans présentant une douleur pelvienne droite brutale, des métrorragies noirâtres et une lipothymie, à sept semaines de ses dernières vraies règles. La scapulalgie, la pâleur et une fréquence cardiaque supérieure à la pression systolique traduisent un hémopéritoine, même si la pression paraît encore correcte. Un stérilet rend la grossesse rare, pas impossible : test urinaire positif, utérus vide et épanchement abondant signent une GEU rompue. Tout le bilan se fait au lit de la patiente, et la réanimation accompagne le transfert au bloc, car seule la chirurgie arrête le saignement."
 related_sheets:
   - ectopic-pregnancy
   - pelvic-inflammatory-disease
@@ -132,8 +132,8 @@ history:
     - id: symptom-onset
       topic: symptom_onset
       reply:
-        en: The bad pain began at seven, about two hours ago. I’d had a few twinges on that side for three or four days.
-        fr: La grosse douleur a commencé à sept heures, il y a deux heures environ. Ça me tiraillait un peu de ce côté depuis trois ou quatre jours.
+        en: The bad pain began at seven, about two hours ago. I’d had a few twinges low on the right for three or four days.
+        fr: La grosse douleur a commencé à sept heures, il y a deux heures environ. Ça me tiraillait un peu en bas à droite depuis trois ou quatre jours.
     - id: onset-mode
       topic: onset_mode
       reply:
@@ -259,8 +259,8 @@ history:
     - id: bleeding-bruising
       topic: bleeding_bruising
       reply:
-        en: I don’t bruise easily or get nosebleeds. There’s only that bit of spotting down below.
-        fr: Je ne fais pas de bleus et je ne saigne pas du nez. Il y a juste ces petites pertes de sang.
+        en: I don’t bruise easily or get nosebleeds. There’s only a bit of spotting down below.
+        fr: Je ne fais pas de bleus et je ne saigne pas du nez. J’ai juste de petites pertes de sang en bas.
     - id: orthopnea
       topic: orthopnea
       reply:
@@ -303,8 +303,8 @@ history:
     - id: bowel-habit
       topic: bowel_habit
       reply:
-        en: I went normally yesterday. Since this morning I keep feeling I need to go, but nothing comes.
-        fr: J’y suis allée normalement hier. Depuis ce matin, j’ai sans arrêt envie d’aller à la selle, mais rien ne vient.
+        en: I opened my bowels normally yesterday. Since this morning I keep feeling I need to go, but nothing comes.
+        fr: Je suis allée à la selle normalement hier. Depuis ce matin, j’ai sans arrêt envie d’y aller, mais rien ne vient.
     - id: bloating
       topic: bloating
       reply:
@@ -323,8 +323,8 @@ history:
     - id: genital-symptoms
       topic: genital_symptoms
       reply:
-        en: There’s only that brownish spotting. Nothing that smells or itches.
-        fr: Il y a seulement ces petites pertes marron. Pas d’odeur, pas de démangeaisons.
+        en: There’s only some brownish spotting. Nothing that smells or itches.
+        fr: J’ai seulement de petites pertes marron. Pas d’odeur, pas de démangeaisons.
     - id: joint-symptoms
       topic: joint_symptoms
       reply:
@@ -333,12 +333,12 @@ history:
     - id: last-menstrual-period
       topic: last_menstrual_period
       reply:
-        en: My last proper one was seven weeks ago, come to think of it. I thought it had finally come this week, but it isn’t like usual.
+        en: My last proper period was seven weeks ago, come to think of it. I thought it had finally come this week, but it isn’t like usual.
         fr: Mes dernières vraies règles datent de sept semaines, maintenant que j’y pense. Je croyais qu’elles arrivaient enfin cette semaine, mais ce n’est pas comme d’habitude.
       key: true
       explanation:
-        en: What she calls a period is three weeks late and unusual. Always date the last normal period.
-        fr: Ce qu’elle prend pour ses règles a trois semaines de retard et un aspect inhabituel. Il faut toujours dater les dernières règles normales.
+        en: What she calls a period came over two weeks late and is unusual. Always date the last normal period.
+        fr: Ce qu’elle prend pour ses règles a plus de deux semaines de retard et un aspect inhabituel. Il faut toujours dater les dernières règles normales.
     - id: menstrual-history
       topic: menstrual_history
       reply:
@@ -494,7 +494,7 @@ exam:
         en: |-
           **Guarding above the pubis and in the right iliac fossa**
           **Diffuse rebound tenderness**
-          Slight distension, soft flanks, no hernia
+          Slight distension, loins not tender, no hernia
         fr: |-
           **Défense hypogastrique et de la fosse iliaque droite**
           **Douleur diffuse à la décompression**
@@ -898,7 +898,7 @@ diagnosis:
         fr:
           - FCS
           - avortement spontané
-      plausibility: medium
+      plausibility: high
       rationale:
         en: It causes central cramps and red bleeding with clots. Any shock matches the visible loss, and the peritoneum stays free of blood.
         fr: Elle donne des douleurs médianes et un saignement rouge avec caillots. Un éventuel choc est en rapport avec les pertes visibles, sans hémopéritoine.
@@ -906,8 +906,8 @@ diagnosis:
         - option: urine-hcg
           direction: for
           text:
-            en: Pregnant and bleeding
-            fr: Grossesse avec métrorragies
+            en: Positive pregnancy test
+            fr: Test de grossesse positif
         - option: vaginal-bleeding
           direction: against
           text:
@@ -942,8 +942,8 @@ diagnosis:
         - option: onset-mode
           direction: for
           text:
-            en: Sudden one-sided pain
-            fr: Douleur latéralisée brutale
+            en: Sudden severe pain
+            fr: Douleur brutale et intense
         - option: bedside-ultrasound
           direction: against
           text:
@@ -1063,7 +1063,7 @@ diagnosis:
           - IGH
           - salpingite
           - abcès tubo-ovarien
-      plausibility: high
+      plausibility: medium
       rationale:
         en: Her past infection and adnexal tenderness fit, but it develops over days, is often bilateral and does not cause blood loss.
         fr: Son antécédent et la douleur annexielle sont compatibles, mais elle évolue sur plusieurs jours, est souvent bilatérale et ne fait pas déglobuliser.
@@ -1107,8 +1107,8 @@ diagnosis:
         - option: pain-radiation
           direction: for
           text:
-            en: Blood under the diaphragm
-            fr: Sang sous le diaphragme
+            en: Shoulder-tip pain
+            fr: Scapulalgie
         - option: urine-hcg
           direction: against
           text:
@@ -1444,7 +1444,7 @@ events:
       fr: La radiologie appelle à l’aide
     prompt:
       en: On the imaging table she has turned grey and barely answers. What do you do?
-      fr: Sur la table d’examen, elle est devenue grise et répond à peine. Que faites-vous ?
+      fr: Sur la table d’examen, elle est devenue livide et répond à peine. Que faites-vous ?
     vital_signs:
       heart_rate: 138
       systolic_pressure: 76
@@ -1519,7 +1519,7 @@ events:
       - id: saline-first
         label:
           en: Infuse saline until the pressure is normal
-          fr: Remplir jusqu’à normaliser la pression
+          fr: Remplir au NaCl 0,9 % jusqu’à normaliser la pression
         reply:
           en: After three litres she is cold and oozing from her puncture sites. The surgeon rushes her to theatre.
           fr: Après trois litres, elle est hypotherme et saigne aux points de ponction. Le chirurgien l’emmène au bloc en catastrophe.

@@ -23,8 +23,9 @@ vital_signs:
   temperature: 36.9
 cost_budget: 12
 expert_summary:
-  en: "A 36-year-old woman at 35 weeks of her first pregnancy has band-like epigastric pain with severe hypertension: this is pre-eclampsia until proved otherwise, whatever she ate. Headache, flashing lights and clonus warn of eclampsia, while haemolysis, raised transaminases and low platelets define HELLP syndrome. Normal glucose and clotting argue against acute fatty liver, and a soft uterus with a normal fetal trace against abruption. Stabilise her first in a high-dependency bed, with magnesium sulfate and nicardipine, since her asthma rules out labetalol. Birth should then follow without delay: at 35 weeks, waiting gains nothing."
-  fr: "Primigeste de 36 ans, à 35 SA, présentant une barre épigastrique et une HTA sévère : c’est une prééclampsie jusqu’à preuve du contraire, quel qu’ait été le dîner. Céphalées, phosphènes et réflexes polycinétiques annoncent l’éclampsie ; hémolyse, cytolyse et thrombopénie définissent le HELLP syndrome. Glycémie et hémostase normales plaident contre une stéatose aiguë gravidique, l’utérus souple et le rythme fœtal normal contre un hématome rétroplacentaire. On la stabilise d’abord en soins intensifs, par sulfate de magnésium et nicardipine, son asthme contre-indiquant le labétalol. La naissance doit suivre sans tarder : à 35 SA, l’expectative n’apporte rien."
+  en: "A 36-year-old woman at 35 weeks of her first pregnancy has band-like epigastric pain with severe hypertension: this is pre-eclampsia until proved otherwise, whatever she ate. Headache, flashing lights and clonus warn of eclampsia, while haemolysis, raised transaminases and low platelets define HELLP syndrome. Normal glucose and clotting argue against acute fatty liver, and a soft uterus with a normal fetal trace against abruption. Stabilise her first under continuous monitoring, with magnesium sulfate and nicardipine, since her asthma rules out labetalol. Birth should then follow without delay: at 35 weeks, waiting gains nothing."
+  fr: "Primigeste de 36 ans, à 35 SA, présentant une barre épigastrique et une HTA sévère : c’est une prééclampsie jusqu’à preuve du contraire, quel qu’ait été le dîner. Céphalées, phosphènes et réflexes polycinétiques annoncent l’éclampsie ; hémolyse, cytolyse et thrombopénie définissent le HELLP syndrome. Glycémie et hémostase normales plaident contre une stéatose aiguë gravidique, l’utérus souple et le rythme fœtal normal contre un hématome rétroplacentaire. On la stabilise d’abord sous surveillance continue, par sulfate de magnésium et nicardipine, son asthme contre-indiquant le labétalol. La naissance doit suivre sans tarder : à 35 SA, l’expectative n’apporte rien."
+source_citation: "The HELLP syndrome: clinical issues and management. A review. BMC Pregnancy Childbirth 2009;9:8 (abstract). The Magpie Trial. Lancet 2002;359:1877-1890 (abstract)."
 related_sheets:
   - pre-eclampsia
   - gallstone-complications
@@ -192,8 +193,8 @@ history:
     - id: aggravating-factors
       topic: aggravating_factors
       reply:
-        en: Pressing on it makes it worse. Eating or lying down changes nothing.
-        fr: C’est pire quand on appuie. Manger ou m’allonger n’y change rien.
+        en: Pressing on it makes it worse. Lying down changes nothing.
+        fr: C’est pire quand on appuie. M’allonger n’y change rien.
     - id: relieving-factors
       topic: relieving_factors
       reply:
@@ -317,7 +318,7 @@ history:
           - points lumineux
           - points brillants
       reply:
-        en: I keep seeing little sparkles, in both eyes, since I got up.
+        en: I’ve been seeing little sparkles, in both eyes, since I got up.
         fr: Je vois des petits points brillants, des deux yeux, depuis que je suis levée.
       key: true
       explanation:
@@ -384,8 +385,8 @@ history:
     - id: last-menstrual-period
       topic: last_menstrual_period
       reply:
-        en: It was about eight months ago. I’m 35 weeks and two days today.
-        fr: C’était il y a huit mois environ. Je suis à 35 semaines et deux jours aujourd’hui.
+        en: My last period was about eight months ago. I’m 35 weeks and two days today.
+        fr: Mes dernières règles remontent à huit mois environ. Je suis à 35 semaines et deux jours aujourd’hui.
     - id: menstrual-history
       topic: menstrual_history
       reply:
@@ -505,7 +506,7 @@ history:
     - id: hypertension-history
       topic: hypertension_history
       reply:
-        en: It’s always been normal, about 115 over 70. At my last visit it was 135 over 85.
+        en: My blood pressure has always been normal, about 110 over 70. At my last visit it was 135 over 85.
         fr: J’ai toujours eu une tension normale, autour de 11/7. À la dernière visite, j’avais 13,5/8,5.
       key: true
       explanation:
@@ -622,11 +623,11 @@ exam:
       reply:
         en: |-
           Soft, painless uterus, no contractions
-          Fundal height: **29 cm ↓** (small for dates)
+          Fundal height: **27 cm ↓** (small for dates)
           Head down, fetal heart 140/min
         fr: |-
           Utérus souple et indolore, sans contractions
-          Hauteur utérine : **29 cm ↓** (insuffisante pour le terme)
+          Hauteur utérine : **27 cm ↓** (insuffisante pour le terme)
           Présentation céphalique, bruits du cœur à 140/min
       useful: true
       explanation:
@@ -643,7 +644,7 @@ exam:
           Alert, no focal deficit, supple neck
         fr: |-
           **Réflexes vifs, diffusés et polycinétiques**
-          **Clonus de cheville de quatre secousses**
+          **Clonus de la cheville (quatre secousses)**
           Vigilance normale, pas de déficit, nuque souple
       useful: true
       explanation:
@@ -714,7 +715,7 @@ investigation:
     - id: blood-count
       label:
         en: Full blood count and film
-        fr: NFS, plaquettes et frottis
+        fr: NFS, plaquettes et frottis sanguin
       reply:
         en: |-
           Haemoglobin: **10.1 g/dL ↓** (normal ≥ 11)
@@ -1099,7 +1100,7 @@ diagnosis:
       plausibility: high
       must_not_miss: true
       rationale:
-        en: "It also causes pain and vomiting in the third trimester, but with liver failure: thirst, jaundice, low glucose and abnormal clotting."
+        en: "It also causes pain and vomiting in the third trimester, but with thirst and liver failure: jaundice, low glucose and abnormal clotting."
         fr: "Elle donne aussi douleur et vomissements au troisième trimestre, mais avec polydipsie et insuffisance hépatique : ictère, hypoglycémie, chute du TP."
       evidence:
         - option: nausea-vomiting
@@ -1173,8 +1174,8 @@ diagnosis:
         - option: repeat-pressure
           direction: for
           text:
-            en: Hypertension is the main risk factor
-            fr: L’HTA est le premier facteur de risque
+            en: Hypertension, a major risk factor
+            fr: HTA, facteur de risque majeur
         - option: vaginal-bleeding
           direction: against
           text:
@@ -1202,8 +1203,8 @@ diagnosis:
         - option: nausea-vomiting
           direction: for
           text:
-            en: Epigastric pain with vomiting
-            fr: Épigastralgie avec vomissements
+            en: Vomiting overnight
+            fr: Vomissements dans la nuit
         - option: pain-radiation
           direction: against
           text:
@@ -1346,8 +1347,8 @@ diagnosis:
         fr: Une première céphalée avec signes visuels chez une femme enceinte hypertendue ne doit jamais être étiquetée migraine.
 management:
   prompt:
-    en: Her blood pressure is still 172/114 and the fetal heart rate is normal. Where does she go first, and what do you prescribe?
-    fr: La pression reste à 172/114 et le rythme cardiaque fœtal est normal. Où l’orientez-vous d’abord, et que prescrivez-vous ?
+    en: Her blood pressure is now 172/114 and the fetal heart rate is normal. Where does she go first, and what do you prescribe?
+    fr: La pression est maintenant à 172/114 et le rythme cardiaque fœtal est normal. Où l’orientez-vous d’abord, et que prescrivez-vous ?
   dispositions:
     - disposition: home
       label:
@@ -1389,11 +1390,12 @@ management:
       priority: 5
     - disposition: operating_room
       label:
-        en: Straight to theatre for a caesarean
-        fr: Césarienne immédiate, sans autre préalable
+        en: Transfer to the obstetric theatre suite
+        fr: Transfert au bloc obstétrical
+      useful: true
       explanation:
-        en: She must give birth soon, but the fetus is well. Intubating her before her pressure is controlled risks a cerebral haemorrhage.
-        fr: La naissance doit être rapide, mais le fœtus va bien. L’intuber avant d’avoir contrôlé la pression l’expose à l’hémorragie cérébrale.
+        en: This suits a birth that must come soon, provided that she is stabilised there first. The fetus is well, and intubating her at this pressure risks a cerebral haemorrhage.
+        fr: Ce choix convient à une naissance proche, à condition d’y stabiliser d’abord la patiente. Le fœtus va bien, et une intubation à ce niveau de pression expose la mère à l’hémorragie cérébrale.
   options:
     - id: labetalol
       label:
@@ -1411,8 +1413,8 @@ management:
         fr: Nicardipine intraveineuse
       useful: true
       explanation:
-        en: A calcium-channel blocker is safe in asthma. Titrate it to bring her below 160/110 without an abrupt fall.
-        fr: Un inhibiteur calcique est utilisable chez l’asthmatique. On le titre pour passer sous 160/110, sans chute brutale.
+        en: A calcium-channel blocker is safe in asthma. Titrate it to bring her below 160/110 without an abrupt fall, which magnesium makes more likely.
+        fr: Un inhibiteur calcique est utilisable chez l’asthmatique. On le titre pour passer sous 160/110, sans chute brutale, d’autant que le magnésium en majore l’effet.
     - id: fluid-load
       label:
         en: Volume expansion with 1.5 L of saline
@@ -1506,7 +1508,7 @@ events:
       fr: Ses céphalées s’aggravent
     prompt:
       en: She comes back from the test holding her head, still untreated. She is alert, with no focal deficit. What do you do?
-      fr: Elle revient de l’examen en se tenant la tête, toujours sans traitement. Elle est vigilante, sans déficit focal. Que faites-vous ?
+      fr: Elle revient de l’examen en se tenant la tête, toujours sans traitement. Elle est bien consciente, sans déficit focal. Que faites-vous ?
     vital_signs:
       heart_rate: 98
       systolic_pressure: 194
@@ -1540,7 +1542,7 @@ events:
           fr: "Le placenta n’autorégule pas son débit : une chute brutale prive le fœtus d’oxygène."
       - id: titrate-pressure
         label:
-          en: Titrate a drug to bring it below 160/110
+          en: Titrate an antihypertensive to below 160/110
           fr: Titrer un antihypertenseur pour passer sous 160/110
         reply:
           en: The first dose lowers it for a while and her headache eases. She will need continued treatment.
@@ -1551,14 +1553,14 @@ events:
           fr: Une baisse rapide mais contrôlée protège son cerveau et préserve la perfusion placentaire.
   - id: seizure
     time_label:
-      en: Shortly afterwards
-      fr: Peu après
+      en: A few hours later
+      fr: Quelques heures plus tard
     title:
       en: She has a seizure
       fr: Elle convulse
     prompt:
-      en: Before she has left the unit, she stiffens and convulses for a minute. She is now on her side, with oxygen. What next?
-      fr: Avant d’avoir quitté les urgences, elle se raidit et convulse pendant une minute. Elle est mise sur le côté, sous oxygène. Et ensuite ?
+      en: Still pregnant, she stiffens and convulses for a minute. When you see her again she is on her side, with oxygen. What next?
+      fr: Alors qu’elle n’a toujours pas accouché, elle se raidit et convulse pendant une minute. Vous la retrouvez sur le côté, sous oxygène. Et ensuite ?
     vital_signs:
       heart_rate: 118
       systolic_pressure: 190
@@ -1572,8 +1574,8 @@ events:
           en: Diazepam, then a phenytoin infusion
           fr: Diazépam, puis perfusion de phénytoïne
         reply:
-          en: She convulses again. The obstetrician gives magnesium and prepares for the birth.
-          fr: Elle convulse de nouveau. L’obstétricien injecte du magnésium et prépare la naissance.
+          en: She convulses again. The obstetrician gives a magnesium bolus and prepares for the birth.
+          fr: Elle convulse de nouveau. L’obstétricien injecte un bolus de magnésium et prépare la naissance.
         points: -3
         explanation:
           en: Both prevent further eclamptic seizures less well than magnesium, and diazepam sedates the baby.

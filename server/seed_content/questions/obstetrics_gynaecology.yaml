@@ -26,7 +26,7 @@
       fr: Une salpingite
       correct: true
     - en: Past use of the combined pill
-      fr: Une prise ancienne de pilule
+      fr: Une prise ancienne de pilule œstroprogestative
     - en: Recurrent vaginal thrush
       fr: Des mycoses vaginales répétées
     - en: Current smoking
@@ -50,7 +50,7 @@
     - en: Perform a laparoscopy
       fr: Une cœlioscopie exploratrice
     - en: Wait for the routine 12-week scan
-      fr: D’attendre l’échographie de 12 SA
+      fr: L’attente de l’échographie de 12 SA
     - en: Repeat the hCG in 48 hours
       fr: Un contrôle des hCG à 48 heures
       correct: true
@@ -79,8 +79,8 @@
     - en: A wish for a future pregnancy
       fr: Un désir de grossesse ultérieure
   explanation:
-    en: Cardiac activity and a high hCG predict failure, and the tube can rupture during treatment, so follow-up is essential. An 18 mm mass is well within the limit of about 35 mm. Methotrexate does not reduce later fertility, though conception should wait at least 3 months.
-    fr: Une activité cardiaque et des hCG élevées prédisent l’échec, et la trompe peut se rompre sous traitement, d’où un suivi indispensable. Une masse de 18 mm reste bien en deçà de la limite d’environ 35 mm. Le méthotrexate n’altère pas la fertilité, mais impose d’attendre au moins 3 mois avant de concevoir.
+    en: Cardiac activity and a high hCG predict failure, and the tube can rupture during treatment, so follow-up is essential. An 18 mm mass is well within the limit of about 35 mm. Methotrexate does not reduce later fertility, though it is teratogenic and the next conception must be postponed.
+    fr: Une activité cardiaque et des hCG élevées prédisent l’échec, et la trompe peut se rompre sous traitement, d’où un suivi indispensable. Une masse de 18 mm reste bien en deçà de la limite d’environ 35 mm. Le méthotrexate n’altère pas la fertilité, mais il est tératogène et fait différer la conception suivante.
   related_sheet: ectopic-pregnancy
 
 - slug: obstetrics-gynaecology-severe-pre-eclampsia-features
@@ -122,9 +122,10 @@
     - en: Phenytoin
       fr: La phénytoïne
   explanation:
-    en: In eclampsia, magnesium sulfate (4 g IV, then 1 g/h) prevents recurrence better than diazepam or phenytoin. Diazepam, the reflex in other seizures, also depresses the newborn’s breathing.
+    en: In eclampsia, magnesium sulfate (4 g IV, then 1 g/h) prevents recurrence better than diazepam or phenytoin. Diazepam, a usual first choice in other seizures, also depresses the newborn’s breathing.
     fr: Dans l’éclampsie, le sulfate de magnésium (4 g IV, puis 1 g/h) prévient mieux la récidive que le diazépam ou la phénytoïne. Le diazépam, réflexe habituel devant une convulsion, déprime en outre la respiration du nouveau-né.
   related_sheet: pre-eclampsia
+  source_citation: "Which anticonvulsant for women with eclampsia? Evidence from the Collaborative Eclampsia Trial. Lancet 1995;345:1455-1463 (abstract)."
 
 - slug: obstetrics-gynaecology-magnesium-overdose
   premium: true
@@ -314,6 +315,7 @@
   explanation:
     en: A copper device fitted within 5 days fails in about 1 case in 1,000, and works after ovulation. Ulipristal can also be taken up to 5 days, but only delays an ovulation that has not yet happened. Levonorgestrel is licensed for 3 days.
     fr: Posé dans les 5 jours, le DIU au cuivre échoue environ 1 fois sur 1 000 et agit même après l’ovulation. L’ulipristal se prend aussi jusqu’à 5 jours, mais ne fait que retarder une ovulation qui n’a pas encore eu lieu. Le lévonorgestrel est limité à 3 jours.
+  source_citation: "Cleland K et al. The efficacy of intrauterine devices for emergency contraception: a systematic review of 35 years of experience. Hum Reprod 2012;27:1994-2000 (abstract)."
 
 - slug: obstetrics-gynaecology-preconception-supplement
   stem:
@@ -399,8 +401,8 @@
 
 - slug: obstetrics-gynaecology-gestational-diabetes-risks
   stem:
-    en: A woman has poorly controlled gestational diabetes that began at 26 weeks. What is her baby at increased risk of?
-    fr: Une femme a un diabète gestationnel mal équilibré, apparu à 26 SA. À quoi son enfant est-il davantage exposé ?
+    en: A woman has poorly controlled gestational diabetes that began at 26 weeks, after normal glucose levels in the first trimester. What is her baby at increased risk of?
+    fr: Une femme a un diabète gestationnel mal équilibré, apparu à 26 SA après des glycémies normales au premier trimestre. À quoi son enfant est-il davantage exposé ?
   options:
     - en: Macrosomia
       fr: À une macrosomie
@@ -410,14 +412,14 @@
     - en: Shoulder dystocia
       fr: À une dystocie des épaules
       correct: true
-    - en: Trisomy 21
-      fr: À une trisomie 21
+    - en: Spina bifida
+      fr: À un spina bifida
     - en: Neonatal hypoglycaemia
       fr: À une hypoglycémie néonatale
       correct: true
   explanation:
-    en: Maternal glucose crosses the placenta and stimulates fetal insulin, a growth factor that broadens the trunk and shoulders. At birth the glucose supply stops while insulin stays high, so the baby’s glucose falls rather than rises. Diabetes does not cause aneuploidy.
-    fr: "Le glucose maternel traverse le placenta et stimule l’insuline fœtale, facteur de croissance qui élargit le tronc et les épaules. À la naissance, l’apport de glucose cesse alors que l’insuline reste élevée : la glycémie chute au lieu de monter. Le diabète ne provoque pas d’aneuploïdie."
+    en: Maternal glucose crosses the placenta and stimulates fetal insulin, a growth factor that broadens the trunk and shoulders. At birth the glucose supply stops while insulin stays high, so the baby’s glucose falls rather than rises. Spina bifida is a risk of diabetes that predates the pregnancy, since the neural tube closes in the first month.
+    fr: "Le glucose maternel traverse le placenta et stimule l’insuline fœtale, facteur de croissance qui élargit le tronc et les épaules. À la naissance, l’apport de glucose cesse alors que l’insuline reste élevée : la glycémie chute au lieu de monter. Le spina bifida est un risque du diabète antérieur à la grossesse, car le tube neural se ferme dès le premier mois."
 
 - slug: obstetrics-gynaecology-preterm-labour-at-28-weeks
   premium: true
@@ -455,11 +457,11 @@
       correct: true
     - en: IV antibiotics until 37 weeks
       fr: Antibiothérapie IV jusqu’à 37 SA
-    - en: Corticosteroids alone
-      fr: Corticothérapie seule
+    - en: Corticosteroids and delivery in 48 hours
+      fr: Corticoïdes et naissance dans 48 heures
   explanation:
-    en: This is intrauterine infection, which antibiotics cannot cure while the uterus is full. Birth is needed whatever the gestation, and may be vaginal. Tocolysis is contraindicated, since it would keep the fetus in an infected cavity.
-    fr: "C’est une infection intra-utérine, que les antibiotiques ne guérissent pas tant que l’utérus n’est pas évacué. La naissance s’impose quel que soit le terme, et peut se faire par voie basse. La tocolyse est contre-indiquée : elle maintiendrait le fœtus en milieu infecté."
+    en: This is intrauterine infection, which antibiotics cannot cure while the pregnancy continues. Birth is needed whatever the gestation, without waiting for corticosteroids to act, and may be vaginal. Tocolysis is contraindicated, since it would keep the fetus in an infected cavity.
+    fr: "C’est une infection intra-utérine, que les antibiotiques ne guérissent pas tant que l’utérus n’est pas évacué. La naissance s’impose quel que soit le terme, sans attendre l’effet des corticoïdes, et peut se faire par voie basse. La tocolyse est contre-indiquée : elle maintiendrait le fœtus en milieu infecté."
 
 - slug: obstetrics-gynaecology-shoulder-dystocia
   premium: true
@@ -542,6 +544,7 @@
   explanation:
     en: The placenta makes alkaline phosphatase, and clotting factors rise. Filtration increases by half, so a creatinine of 105 µmol/L means kidney injury. Transaminases do not rise in normal pregnancy, and platelets fall only slightly.
     fr: "Le placenta produit des phosphatases alcalines, et les facteurs de coagulation augmentent. La filtration glomérulaire s’accroît de moitié : une créatinine à 105 µmol/L traduit donc une insuffisance rénale. Les transaminases ne s’élèvent pas, et les plaquettes ne baissent que légèrement."
+  source_citation: "Serum creatinine in pregnancy: a systematic review. Kidney Int Rep 2019;4:408-419 (abstract)."
 
 - slug: obstetrics-gynaecology-fever-after-caesarean
   stem:
@@ -570,7 +573,7 @@
     - en: Reassure the family that it is baby blues
       fr: Une simple réassurance sur le baby blues
     - en: Start sertraline and review in two weeks
-      fr: Une prescription de sertraline, revue à 15 jours
+      fr: De la sertraline, avec réévaluation à 15 jours
     - en: Prescribe a hypnotic at home
       fr: Une prescription d’hypnotique à domicile
     - en: Arrange emergency psychiatric admission

@@ -54,3 +54,4 @@ course_of_action:
     4. Sinon, **cœlioscopie** : salpingectomie ou salpingotomie, selon l’état des deux trompes et le désir de grossesse.
     5. Après méthotrexate ou salpingotomie, suivre les hCG jusqu’à négativation. Si la patiente est RhD négatif, appliquer le protocole local de prophylaxie anti-D.
     6. Proposer un soutien et une **échographie précoce** à la grossesse suivante : la récidive touche environ 1 femme sur 10.
+source_citation: "CNGOF. État des lieux et expertise sur l’utilisation hors AMM du méthotrexate en gynécologie, 2014 (abstract)."

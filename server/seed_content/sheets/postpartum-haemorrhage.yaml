@@ -57,4 +57,4 @@ course_of_action:
     5. Si l’atonie persiste, débuter un **utérotonique de deuxième ligne** dans les 30 minutes (sulprostone en France).
     6. Transfuser culots globulaires et plasma selon le saignement, et maintenir le fibrinogène à 2 g/L au moins.
     7. En cas d’échec : **ballonnet intra-utérin**, embolisation si la patiente est stable, chirurgie sinon (ligatures artérielles, capitonnage, hystérectomie).
-source_citation: "Sentilhes L et al. Postpartum hemorrhage: guidelines for clinical practice from the CNGOF, with the SFAR. Eur J Obstet Gynecol Reprod Biol 2016;198:12-21 (abstract)."
+source_citation: "Sentilhes L et al. Postpartum hemorrhage: guidelines for clinical practice from the CNGOF, with the SFAR. Eur J Obstet Gynecol Reprod Biol 2016;198:12-21 (abstract). WOMAN trial. Lancet 2017;389:2105-2116 (abstract)."

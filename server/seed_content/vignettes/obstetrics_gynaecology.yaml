@@ -157,6 +157,7 @@
   explanation:
     en: "Night-time itching of the palms and soles without a rash is typical. Measure bile acids: stillbirth risk rises at 100 µmol/L or more. Acute fatty liver makes a woman ill, with vomiting and liver failure, and pemphigoid causes plaques and blisters."
     fr: "Un prurit palmoplantaire nocturne sans éruption est typique. Il faut doser les acides biliaires : le risque de mort fœtale augmente à partir de 100 µmol/L. La stéatose aiguë altère l’état général, avec vomissements et insuffisance hépatique, et la pemphigoïde donne des plaques et des bulles."
+  source_citation: "Girling J et al. Intrahepatic cholestasis of pregnancy. BJOG 129(13). doi:10.1111/1471-0528.17206 (abstract)."
 
 - slug: obstetrics-gynaecology-large-uterus-at-11-weeks
   premium: true
@@ -213,7 +214,7 @@
   must_not_miss: true
   explanation:
     en: Breakthrough pain, fetal bradycardia and a presenting part that moves back up, with a scarred uterus, mean rupture and immediate laparotomy. Abruption makes the uterus hypertonic and does not raise the head; cord prolapse is painless.
-    fr: "Sur utérus cicatriciel, une douleur perçant la péridurale, une bradycardie fœtale et une ascension de la présentation signent la rupture : laparotomie immédiate. L’hématome rétroplacentaire donne une hypertonie sans faire remonter la tête ; la procidence est indolore."
+    fr: "Sur utérus cicatriciel, une douleur malgré la péridurale, une bradycardie fœtale et une ascension de la présentation signent la rupture : laparotomie immédiate. L’hématome rétroplacentaire donne une hypertonie sans faire remonter la tête ; la procidence est indolore."
 
 - slug: obstetrics-gynaecology-bleeding-at-66
   premium: true
