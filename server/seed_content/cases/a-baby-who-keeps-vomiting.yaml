@@ -22,8 +22,8 @@ vital_signs:
   temperature: 37.8
 cost_budget: 2
 expert_summary:
-  en: "A previously well 11-month-old has a day of non-bilious vomiting followed by watery, bloodless diarrhoea, during an outbreak at her nursery. Two questions matter: could it be something else, and how dehydrated is she? She is alert, has no bouts of screaming and has a soft abdomen, so nothing suggests a surgical or neurological cause; she has lost under 4% of her weight and is well perfused, so dehydration is mild. She needs no laboratory tests or imaging. Once she has shown that she can drink oral rehydration solution, she goes home on her usual food, with written advice and a planned review."
-  fr: "Nourrisson de 11 mois sans antécédent, présentant depuis un jour des vomissements non bilieux puis une diarrhée aqueuse non sanglante, en pleine épidémie à la crèche. Deux questions se posent : est-ce autre chose, et quel est le degré de déshydratation ? Elle est éveillée, sans accès de cris, avec un ventre souple : rien n’évoque une cause chirurgicale ou neurologique ; la perte de poids est inférieure à 4 % et la perfusion normale : la déshydratation est légère. Ni bilan sanguin ni imagerie ne sont utiles. Après un essai de SRO réussi, elle rentre à domicile avec son alimentation habituelle, des consignes écrites et une réévaluation programmée."
+  en: "A previously well 11-month-old has a day of non-bilious vomiting followed by watery, bloodless diarrhoea, during an outbreak at her nursery. Two questions matter: could it be something else, and how dehydrated is she? She is alert, has no bouts of screaming and has a soft abdomen, so nothing suggests a surgical or neurological cause; she has lost under 4% of her weight and is well perfused, so dehydration is mild. Apart from a capillary glucose after a day of poor intake, she needs no tests or imaging. Once she has shown that she can drink oral rehydration solution, she goes home on her usual food, with written advice and a planned review."
+  fr: "Nourrisson de 11 mois sans antécédent, présentant depuis un jour des vomissements non bilieux puis une diarrhée aqueuse non sanglante, en pleine épidémie à la crèche. Deux questions se posent : est-ce autre chose, et quel est le degré de déshydratation ? Elle est éveillée, sans accès de cris, avec un ventre souple : rien n’évoque une cause chirurgicale ou neurologique ; la perte de poids est inférieure à 4 % et la perfusion normale : la déshydratation est légère. Hormis une glycémie capillaire après un jour d’apports réduits, ni bilan sanguin ni imagerie ne sont utiles. Après un essai de SRO réussi, elle rentre à domicile avec son alimentation habituelle, des consignes écrites et une réévaluation programmée."
 source_citation: "Guarino A et al. ESPGHAN/ESPID evidence-based guidelines for the management of acute gastroenteritis in children in Europe: update 2014. J Pediatr Gastroenterol Nutr 2014;59:132-152 (abstract)."
 related_sheets:
   - gastroenteritis-in-children
@@ -102,7 +102,7 @@ history:
       topic: general_wellbeing
       reply:
         en: She’s a bit washed out, but she’s still herself.
-        fr: Elle est un peu à plat, mais ça reste bien elle.
+        fr: Elle est un peu à plat, mais elle reste elle-même.
     - id: chief-complaint
       topic: chief_complaint
       reply:
@@ -131,8 +131,8 @@ history:
     - id: onset-context
       topic: onset_context
       reply:
-        en: Nothing special had happened. She’d had an ordinary week at nursery.
-        fr: Il ne s’était rien passé de spécial. Elle avait eu une semaine normale à la crèche.
+        en: It began at home. She’d been perfectly well at nursery the day before.
+        fr: Ça a commencé à la maison. La veille, à la crèche, elle était en pleine forme.
     - id: symptom-course
       topic: symptom_course
       reply:
@@ -611,6 +611,9 @@ exam:
         en: At this age, an infection outside the gut, such as otitis, can also cause vomiting and loose stools.
         fr: À cet âge, une infection extradigestive, comme une otite, peut aussi donner vomissements et selles molles.
 investigation:
+  prompt:
+    en: She has been vomiting and feeding less for over a day. What do you need before you decide? Bedside checks count too.
+    fr: Elle vomit et s’alimente moins depuis plus d’un jour. Que vous faut-il avant de décider ? Les contrôles faits au lit de l’enfant comptent aussi.
   options:
     - id: electrolytes
       label:
@@ -1246,7 +1249,7 @@ management:
         fr: Un AINS expose un enfant déshydraté à l’insuffisance rénale aiguë. Le paracétamol suffit en cas d’inconfort.
     - id: hygiene
       label:
-        en: Hand washing, and home from nursery
+        en: Hand washing and time off nursery
         fr: Lavage des mains et garde à domicile
       useful: true
       explanation:
@@ -1318,8 +1321,8 @@ events:
         harmful: true
         points: -3
         explanation:
-          en: It is contraindicated under one year because of its neurological effects.
-          fr: Il est contre-indiqué avant un an en raison de ses effets neurologiques.
+          en: Its neurological effects rule it out at her age, and in gastroenteritis throughout childhood.
+          fr: Ses effets neurologiques le contre-indiquent à son âge, et le font proscrire dans toute gastro-entérite de l’enfant.
       - id: resume-sips
         label:
           en: Wait ten minutes, then offer small sips
@@ -1415,8 +1418,8 @@ events:
           fr: Une somnolence avec bradypnée est une intoxication, pas de la fatigue.
       - id: naloxone
         label:
-          en: Stop it, support breathing and give naloxone
-          fr: L’arrêter, oxygéner et injecter de la naloxone
+          en: Stop the drug, ventilate and give naloxone
+          fr: L’arrêter, ventiler et injecter de la naloxone
         reply:
           en: She wakes within minutes and is monitored in intensive care.
           fr: Elle se réveille en quelques minutes et reste surveillée en soins intensifs.

@@ -51,7 +51,6 @@ history:
     - hemoptysis
     - wheeze
     - palpitations
-    - syncope
     - leg_swelling
     - leg_pain
     - throat_symptoms
@@ -131,7 +130,7 @@ history:
     - id: symptom-course
       topic: symptom_course
       reply:
-        en: The fits are getting closer together, and he’s more worn out after each one.
+        en: The screaming attacks are getting closer together, and he’s more worn out after each one.
         fr: Les crises se rapprochent, et il est un peu plus épuisé après chacune.
     - id: symptom-pattern
       topic: symptom_pattern
@@ -145,7 +144,7 @@ history:
           - remonte les jambes
           - intervalle libre
       reply:
-        en: It comes in fits, every fifteen or twenty minutes. He screams for two or three minutes, goes white and pulls his legs up, then it stops dead.
+        en: It comes in attacks, every fifteen or twenty minutes. He screams for two or three minutes, goes white and pulls his legs up, then it stops dead.
         fr: Ça vient par crises, toutes les quinze ou vingt minutes. Il hurle deux ou trois minutes, devient tout blanc, replie les jambes, puis ça s’arrête net.
       key: true
       explanation:
@@ -159,7 +158,7 @@ history:
     - id: pain-presence
       topic: pain_presence
       reply:
-        en: I’m sure he’s in pain during the fits. In between, he doesn’t seem to be.
+        en: I’m sure he’s in pain when he screams. In between, he doesn’t seem to be.
         fr: Pendant les crises, je suis sûre qu’il a mal. Entre deux, on dirait que non.
     - id: pain-location
       topic: pain_location
@@ -223,7 +222,7 @@ history:
     - id: sweats
       topic: sweats
       reply:
-        en: He goes clammy during the fits.
+        en: He goes clammy when he screams.
         fr: Il devient moite pendant les crises.
     - id: fatigue
       topic: fatigue
@@ -253,7 +252,7 @@ history:
     - id: sleep
       topic: sleep
       reply:
-        en: He slept well last night. Today he drops off after each fit, until the next one wakes him.
+        en: He slept well last night. Today he drops off after each screaming attack, until the next one wakes him.
         fr: Il a bien dormi cette nuit. Aujourd’hui, il s’endort après chaque crise, jusqu’à ce que la suivante le réveille.
     - id: skin-symptoms
       topic: skin_symptoms
@@ -273,8 +272,13 @@ history:
     - id: limb-weakness
       topic: limb_weakness
       reply:
-        en: He’s a bit floppy after the fits, but he moves both arms and both legs.
+        en: He’s a bit floppy after screaming, but he moves both arms and both legs.
         fr: Il est un peu mou après les crises, mais il bouge bien les bras et les jambes.
+    - id: syncope
+      topic: syncope
+      reply:
+        en: He goes very pale and then limp, but he hasn’t passed out.
+        fr: Il devient tout pâle, puis tout mou, mais il n’a pas perdu connaissance.
     - id: dizziness
       topic: dizziness
       reply:
@@ -293,7 +297,7 @@ history:
     - id: confusion-memory
       topic: confusion_memory
       reply:
-        en: He’s unusually sleepy between the fits, though he wakes when I talk to him.
+        en: He’s unusually sleepy between the screaming attacks, though he wakes when I talk to him.
         fr: Il est anormalement endormi entre les crises, même s’il se réveille quand je lui parle.
     - id: gait-balance
       topic: gait_balance
@@ -317,7 +321,7 @@ history:
           - bile
           - bilieux
       reply:
-        en: He’s been sick four times, just after the fits. It was milk, then clear liquid, but not green.
+        en: He’s been sick four times, just after screaming. It was milk, then clear liquid, but not green.
         fr: Il a vomi quatre fois, juste après les crises. C’était du lait, puis du liquide clair, mais pas vert.
       key: true
       explanation:
@@ -405,7 +409,7 @@ history:
           - entre les crises
           - entre les épisodes
       reply:
-        en: At first he played between the screaming fits. Now he just lies there, limp and far too quiet.
+        en: At first he played between the screaming attacks. Now he just lies there, limp and far too quiet.
         fr: Au début, il rejouait entre les crises de hurlements. Maintenant, il reste tout mou, beaucoup trop sage.
       key: true
       explanation:
@@ -643,7 +647,7 @@ exam:
     - id: squint-test
       label:
         en: Cover test for a squint
-        fr: Dépistage d’un strabisme à l’écran
+        fr: Recherche d’un strabisme (test de l’écran)
       reply:
         en: Eyes aligned, poor cooperation
         fr: Yeux alignés, coopération médiocre
@@ -995,7 +999,6 @@ diagnosis:
         fr:
           - étranglement herniaire
       plausibility: high
-      must_not_miss: true
       rationale:
         en: It is a leading cause of sudden screaming and vomiting in a baby boy. A look at the groins excludes it.
         fr: C’est une grande cause de cris et de vomissements brutaux chez le petit garçon. L’examen des orifices herniaires l’élimine.
@@ -1028,8 +1031,8 @@ diagnosis:
         - option: nappy
           direction: for
           text:
-            en: Bleeding with sudden pain
-            fr: Saignement et douleur brutale
+            en: Blood-stained mucus
+            fr: Glaires sanglantes
         - option: nausea-vomiting
           direction: against
           text:
@@ -1062,8 +1065,8 @@ diagnosis:
         - option: child-behavior
           direction: for
           text:
-            en: Lethargy without fever
-            fr: Apathie sans fièvre
+            en: Lethargy
+            fr: Apathie
         - option: alertness
           direction: against
           text:
@@ -1267,8 +1270,8 @@ management:
         en: Immediate laparotomy on site
         fr: Laparotomie immédiate sur place
       explanation:
-        en: Surgery is for peritonitis, perforation, persistent shock or a failed enema. He has over an 80% chance of avoiding it.
-        fr: La chirurgie se réserve à la péritonite, à la perforation, au choc persistant ou à l’échec du lavement. Il a plus de 80 % de chances d’y échapper.
+        en: Surgery is for peritonitis, perforation, persistent shock or a failed enema. An enema avoids it in about 8 children out of 10.
+        fr: La chirurgie se réserve à la péritonite, à la perforation, au choc persistant ou à l’échec du lavement. Celui-ci l’évite environ 8 fois sur 10.
   options:
     - id: oral-rehydration
       label:
@@ -1289,10 +1292,10 @@ management:
     - id: intravenous-fluids
       label:
         en: Isotonic intravenous fluids with glucose
-        fr: Perfusion de soluté isotonique glucosé
+        fr: Perfusion de cristalloïde isotonique avec glucose
       useful: true
       explanation:
-        en: He has taken nothing for ten hours and is losing fluid into his bowel. He must be well filled before the reduction.
+        en: He has taken nothing for ten hours and is losing fluid into his bowel. Any hypovolaemia must be corrected before the reduction.
         fr: Il n’a rien pris depuis dix heures et constitue un troisième secteur. La volémie doit être correcte avant la réduction.
     - id: laxative
       label:
@@ -1353,7 +1356,7 @@ management:
     - id: enema-reduction
       label:
         en: Arrange an image-guided air or liquid enema
-        fr: Lavement à l’air ou à l’eau sous imagerie
+        fr: Organisation d’un lavement guidé par l’imagerie
       useful: true
       explanation:
         en: With a short history, a soft abdomen and a perfused bowel wall, it is very likely to succeed. About 1 in 10 recur.
@@ -1476,10 +1479,10 @@ events:
       fr: À quatre heures du matin
     title:
       en: He is grey and barely responds
-      fr: Il est gris et réagit à peine
+      fr: Il a le teint gris et réagit à peine
     prompt:
-      en: You are called to see him urgently. He is mottled, with a rigid, distended abdomen and dark red jelly in his nappy. What do you do?
-      fr: On vous appelle en urgence auprès de lui. Il est marbré, le ventre distendu et contracturé, avec une gelée rouge sombre dans la couche. Que faites-vous ?
+      en: You see him again as an emergency. He is mottled, with a rigid, distended abdomen and dark red jelly in his nappy. What do you do?
+      fr: Vous le revoyez en urgence. Il est marbré, le ventre distendu et contracturé, avec une gelée rouge sombre dans la couche. Que faites-vous ?
     vital_signs:
       heart_rate: 198
       systolic_pressure: 66
@@ -1505,8 +1508,8 @@ events:
           en: Fluid bolus, antibiotics and emergency surgery
           fr: Remplissage, antibiotiques et chirurgie en urgence
         reply:
-          en: The retrieval team takes over. A necrotic length of ileum is removed, and he recovers.
-          fr: Le SMUR pédiatrique prend le relais. Un segment d’iléon nécrosé est réséqué, et il se rétablit.
+          en: The paediatric surgical team takes over. A necrotic length of ileum is removed, and he recovers.
+          fr: L’équipe de chirurgie pédiatrique prend le relais. Un segment d’iléon nécrosé est réséqué, et il se rétablit.
         useful: true
         explanation:
           en: The bowel is now necrotic. Only resuscitation followed by surgery can save him.

@@ -13,8 +13,8 @@
     - en: 12% of body weight
       fr: 12 % du poids du corps
   explanation:
-    en: "Weight lost over a few days is water: 640 g out of 8,000 g is 8%, a moderate dehydration that needs supervised rehydration. The figure of 6.4% comes from forgetting to divide by her previous weight."
-    fr: "Le poids perdu en quelques jours est de l’eau : 640 g sur 8 000 g font 8 %, soit une déshydratation modérée, à corriger sous surveillance. On obtient 6,4 % si l’on oublie de rapporter la perte au poids antérieur."
+    en: "Weight lost over a few days is water: 640 g out of 8,000 g is 8%, a moderate dehydration that needs supervised rehydration. The figure of 6.4% comes from dividing by 10 kg instead of her previous weight."
+    fr: "Le poids perdu en quelques jours est de l’eau : 640 g sur 8 000 g font 8 %, soit une déshydratation modérée, à corriger sous surveillance. On obtient 6,4 % en rapportant la perte à 10 kg au lieu du poids antérieur."
   related_sheet: gastroenteritis-in-children
 
 - slug: paediatrics-home-care-for-diarrhoea
@@ -56,15 +56,16 @@
     - en: 1,600 mL
       fr: 1 600 mL
   explanation:
-    en: "Count 100 mL/kg for the first 10 kg, 50 mL/kg for the next 10 and 20 mL/kg beyond: 1,000 + 300 mL. Applying 100 mL/kg to the whole weight gives 1,600 mL, too much. Use an isotonic solution with glucose; acutely ill children often need less."
-    fr: "On compte 100 mL/kg pour les 10 premiers kilos, 50 mL/kg pour les 10 suivants et 20 mL/kg au-delà : 1 000 + 300 mL. Appliquer 100 mL/kg à tout le poids donne 1 600 mL, ce qui est excessif. On utilise un soluté isotonique glucosé, souvent en quantité moindre en cas de maladie aiguë."
+    en: "Count 100 mL/kg for the first 10 kg, 50 mL/kg for the next 10 and 20 mL/kg beyond: 1,000 + 300 mL. Applying 100 mL/kg to the whole weight gives 1,600 mL, too much. Use an isotonic crystalloid with glucose; acutely ill children often need less."
+    fr: "On compte 100 mL/kg pour les 10 premiers kilos, 50 mL/kg pour les 10 suivants et 20 mL/kg au-delà : 1 000 + 300 mL. Appliquer 100 mL/kg à tout le poids donne 1 600 mL, ce qui est excessif. On utilise un cristalloïde isotonique additionné de glucose, souvent en quantité moindre en cas de maladie aiguë."
+  source_citation: "ESPNIC guidelines on intravenous maintenance fluid therapy in children. doi:10.1007/s00134-022-06882-z (abstract)."
 
 - slug: paediatrics-imaging-for-bouts-of-pain
   stem:
     en: A 10-month-old has had bouts of screaming with pallor and vomiting for 5 hours. Between bouts, her examination is normal. What do you do?
     fr: Une fille de 10 mois a depuis 5 heures des accès de cris avec pâleur et vomissements. Entre les crises, l’examen est normal. Que faites-vous ?
   options:
-    - en: Request an abdominal radiograph
+    - en: Request an urgent abdominal radiograph
       fr: Une radiographie de l’abdomen en urgence
     - en: Request an abdominal CT
       fr: Un scanner abdominal injecté
@@ -96,7 +97,7 @@
     - en: Symptoms for 12 hours
       fr: Une évolution depuis 12 heures
     - en: One previous episode
-      fr: Un premier épisode antérieur
+      fr: Un antécédent d’invagination
   explanation:
     en: Perforation and peritonitis require surgery, as does shock that persists despite resuscitation. Rectal bleeding lowers the success rate a little but does not forbid an attempt. A 12-hour history or a first recurrence is still treated by enema.
     fr: Perforation et péritonite imposent la chirurgie, de même qu’un choc persistant malgré la réanimation. Les rectorragies diminuent un peu les chances de succès sans interdire le lavement. Une évolution de 12 heures ou une première récidive relève toujours du lavement.
@@ -208,7 +209,7 @@
 - slug: paediatrics-simple-febrile-seizure
   stem:
     en: A child has had a seizure with a temperature of 39.5 °C. What fits a simple febrile seizure?
-    fr: Un enfant a convulsé à 39,5 °C de fièvre. Qu’est-ce qui est compatible avec une crise fébrile simple ?
+    fr: Un enfant a convulsé lors d’une fièvre à 39,5 °C. Qu’est-ce qui est compatible avec une crise fébrile simple ?
   options:
     - en: Jerking of the left arm only
       fr: Des clonies limitées au bras gauche
@@ -224,9 +225,10 @@
       fr: Un examen normal une heure après
       correct: true
   explanation:
-    en: A simple febrile seizure is generalised, brief, single within 24 hours and followed by full recovery, in a child of the usual age. It needs no EEG or imaging. A focal seizure or an early recurrence makes it complex and calls for hospital assessment.
-    fr: Une crise fébrile simple est généralisée, brève, unique sur 24 heures et suivie d’une récupération complète, à l’âge habituel. Elle ne justifie ni EEG ni imagerie. Un caractère focal ou une récidive précoce la rend complexe et impose une évaluation hospitalière.
+    en: A simple febrile seizure is generalised, shorter than 15 minutes, single within 24 hours and followed by full recovery, in a child of the usual age. It needs no EEG or imaging. A focal seizure or an early recurrence makes it complex and calls for hospital assessment.
+    fr: Une crise fébrile simple est généralisée, de moins de 15 minutes, unique sur 24 heures et suivie d’une récupération complète, à l’âge habituel. Elle ne justifie ni EEG ni imagerie. Un caractère focal ou une récidive précoce la rend complexe et impose une évaluation hospitalière.
   related_sheet: fever-in-infants
+  source_citation: "Srour M, Périvier M. Crises fébriles : conduite à tenir, 2023. doi:10.1016/j.jpp.2022.11.003 (abstract)."
 
 - slug: paediatrics-meningitis-signs-in-infants
   premium: true
@@ -238,7 +240,7 @@
       fr: Une fontanelle bombée en dehors des pleurs
       correct: true
     - en: Crying that worsens when he is held
-      fr: Des pleurs majorés quand on le prend
+      fr: Des pleurs majorés quand on le prend dans les bras
       correct: true
     - en: Unusual floppiness
       fr: Une hypotonie inhabituelle
@@ -285,7 +287,7 @@
     - en: Up to five abdominal thrusts
       fr: Jusqu’à cinq compressions abdominales
     - en: A blind finger sweep
-      fr: Un balayage de la bouche au doigt
+      fr: Un balayage de la bouche au doigt, à l’aveugle
     - en: Five rescue breaths
       fr: Cinq insufflations
   explanation:
@@ -328,7 +330,7 @@
       fr: La ciprofloxacine
   explanation:
     en: Sudden lobar pneumonia is pneumococcal until proved otherwise, and oral amoxicillin is the best treatment, with review at 48 to 72 hours. A macrolide targets Mycoplasma, which begins gradually in older children, and many pneumococci resist it.
-    fr: "Une pneumonie lobaire brutale est à pneumocoque jusqu’à preuve du contraire : amoxicilline orale et réévaluation à 48 à 72 heures. Un macrolide vise le mycoplasme, de début progressif chez l’enfant plus grand, et de nombreux pneumocoques y résistent."
+    fr: "Une pneumonie lobaire brutale est à pneumocoque jusqu’à preuve du contraire : amoxicilline orale et réévaluation après 48 à 72 heures. Un macrolide vise le mycoplasme, de début progressif chez l’enfant plus grand, et de nombreux pneumocoques y résistent."
 
 - slug: paediatrics-whooping-cough-at-six-weeks
   premium: true
@@ -479,8 +481,8 @@
 - slug: paediatrics-faltering-growth-and-diarrhoea
   premium: true
   stem:
-    en: Since the age of 9 months, a 16-month-old on a varied diet has had bulky stools, a swollen abdomen and faltering weight. She is miserable and iron-deficient, with no chest symptoms. Which test comes first?
-    fr: Depuis l’âge de 9 mois, une enfant de 16 mois à l’alimentation diversifiée a des selles abondantes, un gros ventre et une cassure pondérale. Elle est triste et carencée en fer, sans signe respiratoire. Quel examen demandez-vous en premier ?
+    en: Since the age of 9 months, a 16-month-old on a varied diet has had bulky stools, a swollen abdomen and faltering weight. She is miserable and iron-deficient, with no chest symptoms. What is the first step?
+    fr: Depuis l’âge de 9 mois, une enfant de 16 mois à l’alimentation diversifiée a des selles abondantes, un gros ventre et une cassure pondérale. Elle est triste et carencée en fer, sans signe respiratoire. Que prescrivez-vous en premier ?
   options:
     - en: A month’s trial of a gluten-free diet
       fr: Un régime d’épreuve sans gluten pendant un mois
@@ -493,7 +495,7 @@
       fr: Les IgE spécifiques du blé
   explanation:
     en: "Malabsorption that begins after gluten is introduced suggests coeliac disease. Total IgA is measured too, because a deficiency makes the test falsely negative. A trial diet must not come first: it lowers the antibodies and blurs a lifelong diagnosis."
-    fr: "Une malabsorption apparue après l’introduction du gluten évoque une maladie cœliaque. On dose aussi les IgA totales, car un déficit négative faussement le test. Le régime d’épreuve est à proscrire : il fait baisser les anticorps et brouille un diagnostic qui engage à vie."
+    fr: "Une malabsorption apparue après l’introduction du gluten évoque une maladie cœliaque. On dose aussi les IgA totales, car un déficit rend le test faussement négatif. Le régime d’épreuve est à proscrire : il fait baisser les anticorps et brouille un diagnostic qui engage à vie."
 
 - slug: paediatrics-new-bedwetting-and-thirst
   stem:
@@ -511,7 +513,7 @@
       fr: Un essai de desmopressine au coucher
   explanation:
     en: Secondary enuresis with thirst and weight loss is type 1 diabetes until proved otherwise. A random glucose of 11.1 mmol/L or more sends him to hospital the same day. Waiting for a fasting sample leaves time for ketoacidosis to develop.
-    fr: Une énurésie secondaire avec soif et amaigrissement est un diabète de type 1 jusqu’à preuve du contraire. Une glycémie d’au moins 11,1 mmol/L (2 g/L) l’envoie aux urgences le jour même. Attendre un prélèvement à jeun laisse à l’acidocétose le temps de s’installer.
+    fr: Une énurésie secondaire avec soif et amaigrissement est un diabète de type 1 jusqu’à preuve du contraire. Une glycémie d’au moins 11,1 mmol/L (2 g/L) impose de l’adresser aux urgences le jour même. Attendre un prélèvement à jeun laisse à l’acidocétose le temps de s’installer.
 
 - slug: paediatrics-purpura-follow-up
   premium: true
@@ -534,6 +536,7 @@
   explanation:
     en: "The long-term outcome of IgA vasculitis depends on nephritis, which is silent and can appear after the rash has gone: check urine and blood pressure for at least 6 months. The IgA level predicts nothing, and platelets are not involved."
     fr: "Le pronostic à long terme du purpura rhumatoïde dépend de la néphropathie, silencieuse et parfois retardée : on surveille bandelette et pression artérielle pendant au moins 6 mois. Le taux d’IgA n’a pas de valeur pronostique, et les plaquettes ne sont pas en cause."
+  source_citation: "Narchi H. Risk of long term renal impairment and duration of follow up recommended for Henoch-Schönlein purpura with normal or minimal urinary findings. Arch Dis Child 2005;90:916-920 (abstract)."
 
 - slug: paediatrics-puffy-eyes-and-proteinuria
   premium: true
@@ -589,7 +592,7 @@
     - en: A forehead bump in a new walker
       fr: Une bosse du front à l’âge des premiers pas
     - en: A sharply edged scald of both feet
-      fr: Une brûlure des deux pieds en chaussettes
+      fr: Une brûlure à bords nets des deux pieds
       correct: true
   explanation:
     en: A baby who cannot move about does not bruise by accident. Fractures of different ages suggest repeated violence, and stocking scalds forced immersion. Protect the child and report. Shins and forehead are where mobile children ordinarily hurt themselves.
@@ -613,6 +616,7 @@
   explanation:
     en: A battery lodged in the oesophagus causes a deep alkaline burn within 2 hours, and can erode into the trachea or aorta. It is removed at once, even without symptoms and without waiting for an empty stomach.
     fr: Une pile enclavée dans l’œsophage provoque en 2 heures une brûlure alcaline profonde, avec un risque de fistule trachéale ou aortique. On l’extrait immédiatement, même sans symptôme et sans attendre que l’enfant soit à jeun.
+  source_citation: "Diagnosis, management, and prevention of button battery ingestion in childhood: an ESPGHAN position paper. J Pediatr Gastroenterol Nutr 2021 (abstract)."
 
 - slug: paediatrics-anaphylaxis-first-drug
   stem:
@@ -647,11 +651,11 @@
       correct: true
     - en: A daily lukewarm shower
       fr: Une douche tiède quotidienne
-    - en: Trimming the nails
-      fr: La coupe des ongles à ras
+    - en: An antihistamine at bedtime
+      fr: Un antihistaminique au coucher
   explanation:
-    en: NSAIDs are linked to severe skin and soft tissue infection in chickenpox, and aspirin to Reye’s syndrome. Paracetamol is the antipyretic to use. Washing and short nails reduce bacterial infection of the spots.
-    fr: Au cours de la varicelle, les AINS sont associés à des infections graves de la peau et des tissus mous, et l’aspirine au syndrome de Reye. Le paracétamol est l’antipyrétique de choix. La toilette et des ongles courts limitent la surinfection.
+    en: NSAIDs are linked to severe skin and soft tissue infection in chickenpox, and aspirin to Reye’s syndrome. Paracetamol is the antipyretic to use. An antihistamine can ease night-time itching, and washing reduces bacterial infection of the spots.
+    fr: Au cours de la varicelle, les AINS sont associés à des infections graves de la peau et des tissus mous, et l’aspirine au syndrome de Reye. Le paracétamol est l’antipyrétique de choix. Un antihistaminique peut calmer le prurit nocturne, et la toilette limite la surinfection.
 
 - slug: paediatrics-live-vaccines
   premium: true
@@ -763,11 +767,11 @@
       correct: true
     - en: An abdominal ultrasound
       fr: Une échographie abdominale
-    - en: A hearing test
-      fr: Un test auditif
+    - en: A cranial ultrasound
+      fr: Une échographie transfontanellaire
   explanation:
-    en: Spasms in clusters with regression suggest infantile spasms (West syndrome). An urgent EEG looks for hypsarrhythmia, because early treatment improves development. They are often mistaken for reflux or colic, neither of which causes loss of skills.
-    fr: Des spasmes en salves avec régression évoquent un syndrome de West. L’EEG, urgent, recherche une hypsarythmie, car un traitement précoce améliore le développement. On les confond souvent avec un reflux ou des coliques, qui ne font jamais perdre d’acquisitions.
+    en: Spasms in clusters with regression suggest infantile spasms (West syndrome). An urgent EEG looks for hypsarrhythmia, because early treatment improves development. They are often mistaken for reflux or colic, neither of which causes loss of skills. Imaging looks for the cause afterwards, by MRI rather than cranial ultrasound.
+    fr: Des spasmes en salves avec régression évoquent un syndrome de West. L’EEG, urgent, recherche une hypsarythmie, car un traitement précoce améliore le développement. On les confond souvent avec un reflux ou des coliques, qui ne font jamais perdre d’acquisitions. L’imagerie cherche ensuite la cause, par IRM plutôt que par échographie transfontanellaire.
 
 - slug: paediatrics-pale-toddler-on-milk
   premium: true
@@ -797,9 +801,9 @@
     en: A cheerful, bottle-fed 3-month-old brings up a little milk after most feeds, without effort. Her growth and examination are normal. What do you propose?
     fr: Une fille de 3 mois, souriante, nourrie au biberon, régurgite sans effort un peu de lait après la plupart des repas. Sa croissance et son examen sont normaux. Que proposez-vous ?
   options:
-    - en: A month’s trial of a proton pump inhibitor
+    - en: A trial of treatment with a proton pump inhibitor
       fr: Essayer un inhibiteur de la pompe à protons
-    - en: Putting her to sleep on her front
+    - en: Putting her to sleep on her front after feeds
       fr: La coucher sur le ventre après les repas
     - en: An ultrasound of the pylorus
       fr: Demander une échographie du pylore

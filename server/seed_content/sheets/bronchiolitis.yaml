@@ -22,7 +22,7 @@ key_points:
     - **Prevention:** nirsevimab for the infant or RSV vaccination in pregnancy, hand washing, a smoke-free home.
   fr: |-
     - **Le diagnostic est clinique :** avant 12 mois, rhinite suivie en 2 à 3 jours de toux, de polypnée, de signes de lutte et de crépitants ou de sibilants.
-    - Les symptômes culminent vers **le 3e au 5e jour**. La toux peut durer 3 à 4 semaines.
+    - Les symptômes culminent entre **le 3e et le 5e jour**. La toux peut durer 3 à 4 semaines.
     - La gravité s’évalue **après désobstruction nasale** : état général, fréquence respiratoire, signes de lutte, SpO₂ et prise alimentaire.
     - **Critères de vulnérabilité :** âge inférieur à 2 à 3 mois, prématurité, cardiopathie ou maladie pulmonaire, maladie neuromusculaire, déficit immunitaire, contexte social difficile.
     - Ni radiographie de thorax ni bilan sanguin systématiques.

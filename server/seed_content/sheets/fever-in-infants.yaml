@@ -14,7 +14,7 @@ pathophysiology:
     La plupart des fièvres sont virales. Mais avant 3 mois, l’immunité est immature, les bactéries diffusent facilement et les signes sont pauvres : à cet âge, environ **1 nourrisson fébrile sur 10** a une infection bactérienne sévère, le plus souvent urinaire.
 key_points:
   en: |-
-    - Fever is a temperature of **38 °C or more**. A septic newborn may be cold instead.
+    - Fever is a temperature of **38 °C or more**. A septic newborn may be hypothermic instead.
     - Examine the child **fully undressed**: colour, alertness, cry, breathing, capillary refill, fontanelle, skin, eardrums and limbs.
     - A fall in temperature after paracetamol does not exclude a bacterial infection.
     - With no focus, **test the urine**. Confirm a positive bag sample by clean catch or catheter.

@@ -14,7 +14,7 @@
       fr: Crise d’asthme
   explanation:
     en: A barking cough, hoarseness and stridor after a cold are croup, treated with one dose of oral corticosteroid. Epiglottitis gives a toxic, drooling child who sits forward and hardly coughs.
-    fr: Toux aboyante, voix rauque et stridor au cours d’un rhume signent la laryngite, traitée par corticoïde oral. L’épiglottite donne un enfant d’aspect toxique, assis penché en avant, qui bave et ne tousse presque pas.
+    fr: Toux aboyante, voix rauque et stridor au cours d’un rhume signent la laryngite, traitée par une dose de corticoïde oral. L’épiglottite donne un enfant d’aspect toxique, assis penché en avant, qui bave et ne tousse presque pas.
 
 - slug: paediatrics-hungry-after-vomiting
   text:
@@ -37,7 +37,7 @@
 - slug: paediatrics-screaming-and-pallor
   text:
     en: Since this morning, an 8-month-old has screamed and turned pale every 20 minutes, then lain quietly in between. She has vomited three times and refuses her bottle. She has no fever or diarrhoea, and her groins are normal.
-    fr: Depuis ce matin, une fille de 8 mois hurle et pâlit toutes les 20 minutes, puis reste prostrée entre les crises. Elle a vomi trois fois et refuse le biberon. Elle n’a ni fièvre ni diarrhée, et les aines sont normales.
+    fr: Depuis ce matin, une fille de 8 mois hurle et pâlit toutes les 20 minutes, puis reste prostrée entre les crises. Elle a vomi trois fois et refuse le biberon. Elle n’a ni fièvre ni diarrhée, et les orifices herniaires sont libres.
   choices:
     - en: Infantile colic
       fr: Coliques du nourrisson
@@ -111,7 +111,7 @@
   must_not_miss: true
   explanation:
     en: Five days of fever with changes in the eyes, mouth, skin, extremities and nodes is Kawasaki disease. Immunoglobulin before day 10 prevents most coronary aneurysms. Scarlet fever spares the eyes and responds to amoxicillin; measles comes with cough and coryza.
-    fr: Cinq jours de fièvre avec atteinte des yeux, de la bouche, de la peau, des extrémités et des ganglions définissent la maladie de Kawasaki. Les immunoglobulines avant le 10e jour préviennent la plupart des anévrismes coronaires. La scarlatine épargne les yeux et cède sous amoxicilline ; la rougeole fait tousser.
+    fr: Cinq jours de fièvre avec atteinte des yeux, de la bouche, de la peau, des extrémités et des ganglions définissent la maladie de Kawasaki. Les immunoglobulines avant le 10e jour préviennent la plupart des anévrismes coronaires. La scarlatine épargne les yeux et cède sous amoxicilline ; la rougeole s’accompagne de toux et de coryza.
   related_sheet: fever-in-infants
 
 - slug: paediatrics-pale-after-diarrhoea
@@ -153,7 +153,7 @@
   must_not_miss: true
   explanation:
     en: Green vomit with a flat abdomen after days of normal feeding is volvulus on a malrotation until proved otherwise; the bowel can die within hours. Duodenal atresia presents from the first feeds, and Hirschsprung’s disease with late meconium and distension.
-    fr: Des vomissements verts à ventre plat, après un intervalle libre, sont un volvulus sur malrotation jusqu’à preuve du contraire ; le grêle peut se nécroser en quelques heures. L’atrésie duodénale se révèle dès les premières tétées, et la maladie de Hirschsprung par un retard du méconium et un ballonnement.
+    fr: Des vomissements verts à ventre plat, après un intervalle libre, sont un volvulus sur malrotation jusqu’à preuve du contraire ; le grêle peut se nécroser en quelques heures. L’atrésie duodénale se révèle dès les premières tétées, et la maladie de Hirschsprung par un retard d’émission du méconium et un ballonnement.
 
 - slug: paediatrics-febrile-and-not-walking
   premium: true
@@ -219,7 +219,7 @@
   premium: true
   text:
     en: A 3-month-old is brought in pale and drowsy after vomiting and a brief seizure. He has no fever, and no fall is reported. His fontanelle is tense and there is a bruise on his chest. Fundoscopy shows many haemorrhages in both retinas. Platelets and clotting are normal.
-    fr: Un nourrisson de 3 mois est amené pâle et somnolent, après des vomissements et une brève convulsion. Il est apyrétique et aucune chute n’est rapportée. La fontanelle est tendue, avec une ecchymose thoracique et des hémorragies rétiniennes bilatérales diffuses. Plaquettes et hémostase sont normales.
+    fr: Un nourrisson de 3 mois est amené pâle et somnolent, après des vomissements et une brève convulsion. Il est apyrétique et aucune chute n’est rapportée. La fontanelle est tendue et il a une ecchymose thoracique. Le fond d’œil montre des hémorragies rétiniennes bilatérales diffuses. Plaquettes et hémostase sont normales.
   choices:
     - en: Bacterial meningitis
       fr: Méningite bactérienne
