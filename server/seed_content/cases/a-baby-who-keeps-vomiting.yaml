@@ -23,7 +23,7 @@ vital_signs:
 cost_budget: 2
 expert_summary:
   en: "A previously well 11-month-old has a day of non-bilious vomiting followed by watery, bloodless diarrhoea, during an outbreak at her nursery. Two questions matter: could it be something else, and how dehydrated is she? She is alert, has no bouts of screaming and has a soft abdomen, so nothing suggests a surgical or neurological cause; she has lost under 4% of her weight and is well perfused, so dehydration is mild. Apart from a capillary glucose after a day of poor intake, she needs no tests or imaging. Once she has shown that she can drink oral rehydration solution, she goes home on her usual food, with written advice and a planned review."
-  fr: "Nourrisson de 11 mois sans antécédent, présentant depuis un jour des vomissements non bilieux puis une diarrhée aqueuse non sanglante, en pleine épidémie à la crèche. Deux questions se posent : est-ce autre chose, et quel est le degré de déshydratation ? Elle est éveillée, sans accès de cris, avec un ventre souple : rien n’évoque une cause chirurgicale ou neurologique ; la perte de poids est inférieure à 4 % et la perfusion normale : la déshydratation est légère. Hormis une glycémie capillaire après un jour d’apports réduits, ni bilan sanguin ni imagerie ne sont utiles. Après un essai de SRO réussi, elle rentre à domicile avec son alimentation habituelle, des consignes écrites et une réévaluation programmée."
+  fr: "Nourrisson de 11 mois sans antécédent, présentant depuis un jour des vomissements non bilieux puis une diarrhée aqueuse non sanglante, en pleine épidémie à la crèche. Deux questions se posent : est-ce autre chose, et quel est le degré de déshydratation ? Elle est éveillée, sans accès de cris, avec un ventre souple : rien n’évoque une cause chirurgicale ou neurologique ; la perte de poids est inférieure à 4 % et la perfusion normale : la déshydratation est légère. Hormis une glycémie capillaire après un jour d’apports réduits, ni bilan sanguin ni imagerie ne sont utiles. Après un essai de SRO réussi, elle rentre à domicile avec son alimentation habituelle, des consignes écrites et une réévaluation programmée."
 source_citation: "Guarino A et al. ESPGHAN/ESPID evidence-based guidelines for the management of acute gastroenteritis in children in Europe: update 2014. J Pediatr Gastroenterol Nutr 2014;59:132-152 (abstract)."
 related_sheets:
   - gastroenteritis-in-children
@@ -221,7 +221,7 @@ history:
       topic: weight_height
       reply:
         en: Her health record says 9.2 kilos and 73 centimetres, five days ago.
-        fr: "Sur son carnet de santé, il y a cinq jours : 9,2 kilos et 73 centimètres."
+        fr: "Sur son carnet de santé, il y a cinq jours : 9,2 kilos et 73 centimètres."
     - id: appetite
       topic: appetite
       reply:
@@ -311,7 +311,7 @@ history:
           - gelée de groseille
       reply:
         en: I’ve checked every nappy, and there’s been no blood or slime.
-        fr: "J’ai regardé chaque couche : il n’y a ni sang ni glaires."
+        fr: "J’ai regardé chaque couche : il n’y a ni sang ni glaires."
       key: true
       explanation:
         en: Blood would suggest a bacterial infection, with a risk of haemolytic uraemic syndrome, or an intussusception.
@@ -360,7 +360,7 @@ history:
       topic: growth_development
       reply:
         en: She’s growing well. She crawls, pulls herself up and says “dada”.
-        fr: Elle grandit bien. Elle fait du quatre-pattes, se met debout et dit « papa ».
+        fr: Elle grandit bien. Elle fait du quatre-pattes, se met debout et dit « papa ».
     - id: child-behavior
       topic: child_behavior
       reply:
@@ -479,12 +479,12 @@ exam:
           Today: **8.85 kg ↓** (9.2 kg five days ago)
           Loss: **3.8%**
         fr: |-
-          Ce jour : **8,85 kg ↓** (9,2 kg il y a cinq jours)
-          Perte : **3,8 %**
+          Ce jour : **8,85 kg ↓** (9,2 kg il y a cinq jours)
+          Perte : **3,8 %**
       useful: true
       explanation:
         en: With a recent weight to compare, this is the best measure of dehydration. Under 5% is mild.
-        fr: Comparée à un poids récent, c’est la meilleure mesure de la déshydratation. En dessous de 5 %, elle est légère.
+        fr: Comparée à un poids récent, c’est la meilleure mesure de la déshydratation. En dessous de 5 %, elle est légère.
     - id: hydration
       label:
         en: Signs of dehydration
@@ -523,12 +523,12 @@ exam:
           Quiet breathing, normal heart and lung sounds
         fr: |-
           Extrémités chaudes, pouls bien frappés
-          Temps de recoloration : 1,5 s (N < 3)
+          Temps de recoloration : 1,5 s (N < 3)
           Respiration calme, auscultation normale
       useful: true
       explanation:
         en: "She has no sign of shock, and none of the deep breathing of acidosis: the oral route is safe."
-        fr: "Elle n’a ni signe de choc ni respiration ample d’acidose : la voie orale est possible."
+        fr: "Elle n’a ni signe de choc ni respiration ample d’acidose : la voie orale est possible."
     - id: fundoscopy
       label:
         en: Fundoscopy
@@ -594,7 +594,7 @@ exam:
         fr: Pas de gonflement, mobilité complète
       explanation:
         en: She crawls and pulls herself up as usual, so there is no reason to suspect a bone or joint infection.
-        fr: "Elle se déplace et se met debout comme d’habitude : rien ne fait suspecter une infection ostéoarticulaire."
+        fr: "Elle se déplace et se met debout comme d’habitude : rien ne fait suspecter une infection ostéoarticulaire."
     - id: skin-and-ears
       label:
         en: Skin, ears and throat
@@ -613,7 +613,7 @@ exam:
 investigation:
   prompt:
     en: She has been vomiting and feeding less for over a day. What do you need before you decide? Bedside checks count too.
-    fr: Elle vomit et s’alimente moins depuis plus d’un jour. Que vous faut-il avant de décider ? Les contrôles faits au lit de l’enfant comptent aussi.
+    fr: Elle vomit et s’alimente moins depuis plus d’un jour. Que vous faut-il avant de décider ? Les contrôles faits au lit de l’enfant comptent aussi.
   options:
     - id: electrolytes
       label:
@@ -627,15 +627,15 @@ investigation:
           Urea: 5.2 mmol/L (normal 1.8–6)
           Creatinine: 26 µmol/L (normal 15–35)
         fr: |-
-          Sodium : 138 mmol/L (N 135–145)
-          Potassium : 4,1 mmol/L (N 3,5–5,5)
-          Bicarbonates : 21 mmol/L (N 19–26)
-          Urée : 5,2 mmol/L (N 1,8–6)
-          Créatinine : 26 µmol/L (N 15–35)
+          Sodium : 138 mmol/L (N 135–145)
+          Potassium : 4,1 mmol/L (N 3,5–5,5)
+          Bicarbonates : 21 mmol/L (N 19–26)
+          Urée : 5,2 mmol/L (N 1,8–6)
+          Créatinine : 26 µmol/L (N 15–35)
       cost: 1
       explanation:
         en: They are for severe dehydration or intravenous treatment. With a 3.8% loss, the result would change nothing.
-        fr: Il se justifie en cas de déshydratation sévère ou de perfusion. Pour une perte de 3,8 %, le résultat ne changerait rien.
+        fr: Il se justifie en cas de déshydratation sévère ou de perfusion. Pour une perte de 3,8 %, le résultat ne changerait rien.
       event: after-the-needle
       priority: 1
     - id: stool-culture
@@ -644,7 +644,7 @@ investigation:
         fr: Coproculture
       reply:
         en: "After 48 hours: no bacterial pathogen"
-        fr: "À 48 heures : pas de bactérie pathogène"
+        fr: "À 48 heures : pas de bactérie pathogène"
       cost: 2
       explanation:
         en: She has no blood in her stools, high fever or recent travel. She will be better before the result arrives.
@@ -674,7 +674,7 @@ investigation:
           Kept down
           One wet nappy
         fr: |-
-          SRO : 220 mL en 2 heures, par petites gorgées
+          SRO : 220 mL en 2 heures, par petites gorgées
           Bien gardé
           Une couche mouillée
       useful: true
@@ -691,9 +691,9 @@ investigation:
           White cells: 9.8 × 10⁹/L (normal 6–17)
           Platelets: 320 × 10⁹/L (normal 150–450)
         fr: |-
-          Hémoglobine : 11,9 g/dL (N 10,5–13,5)
-          Leucocytes : 9,8 G/L (N 6–17)
-          Plaquettes : 320 G/L (N 150–450)
+          Hémoglobine : 11,9 g/dL (N 10,5–13,5)
+          Leucocytes : 9,8 G/L (N 6–17)
+          Plaquettes : 320 G/L (N 150–450)
       cost: 1
       explanation:
         en: Without pallor, bloody diarrhoea or oliguria, there is no haemolytic uraemic syndrome to look for.
@@ -706,7 +706,7 @@ investigation:
         fr: CRP
       reply:
         en: "CRP: 4 mg/L (normal < 5)"
-        fr: "CRP : 4 mg/L (N < 5)"
+        fr: "CRP : 4 mg/L (N < 5)"
       cost: 1
       explanation:
         en: It separates viral from bacterial diarrhoea poorly, and would not alter the treatment of a baby who looks well.
@@ -741,7 +741,7 @@ investigation:
         fr: Glycémie capillaire
       reply:
         en: "Glucose: 4.4 mmol/L (normal 3.5–7.8)"
-        fr: "Glycémie : 4,4 mmol/L (N 3,5–7,8)"
+        fr: "Glycémie : 4,4 mmol/L (N 3,5–7,8)"
       cost: 1
       useful: true
       explanation:
@@ -756,19 +756,19 @@ investigation:
           White cells: < 10/mm³ (normal < 10)
           No bacteria
         fr: |-
-          Leucocytes : < 10/mm³ (N < 10)
+          Leucocytes : < 10/mm³ (N < 10)
           Pas de germe
       cost: 2
       explanation:
         en: Urine must be tested in a fever with no focus. Hers was brief and low and has an obvious cause, so a catheter is unjustified.
-        fr: "L’examen des urines s’impose devant une fièvre sans foyer. La sienne a été brève, modérée, et sa cause est évidente : le sondage n’est pas justifié."
+        fr: "L’examen des urines s’impose devant une fièvre sans foyer. La sienne a été brève, modérée, et sa cause est évidente : le sondage n’est pas justifié."
     - id: blood-culture
       label:
         en: Blood culture
         fr: Hémoculture
       reply:
         en: "After 48 hours: no growth"
-        fr: "À 48 heures : stérile"
+        fr: "À 48 heures : stérile"
       cost: 2
       explanation:
         en: In a playful, well-perfused baby, a contaminant is likelier than a true bacteraemia.
@@ -786,8 +786,8 @@ investigation:
           Protein: 0.2 g/L (normal < 0.45)
         fr: |-
           Liquide clair
-          Leucocytes : 1/mm³ (N < 5)
-          Protéinorachie : 0,2 g/L (N < 0,45)
+          Leucocytes : 1/mm³ (N < 5)
+          Protéinorachie : 0,2 g/L (N < 0,45)
       cost: 5
       harmful: true
       explanation:
@@ -1150,7 +1150,7 @@ management:
       useful: true
       explanation:
         en: She has lost under 5% of her weight and drinks, and her parents can watch her and come back easily.
-        fr: Elle a perdu moins de 5 % de son poids, elle boit, et ses parents peuvent la surveiller et revenir facilement.
+        fr: Elle a perdu moins de 5 % de son poids, elle boit, et ses parents peuvent la surveiller et revenir facilement.
     - disposition: ward
       label:
         en: Admit to the children’s ward
@@ -1171,7 +1171,7 @@ management:
         fr: Transfert en centre de chirurgie pédiatrique
       explanation:
         en: With a soft abdomen, milky vomit and no bouts of pain, there is no surgical question to ask.
-        fr: "Ventre souple, vomissements alimentaires, absence de crises douloureuses : il n’y a pas de question chirurgicale."
+        fr: "Ventre souple, vomissements alimentaires, absence de crises douloureuses : il n’y a pas de question chirurgicale."
     - disposition: operating_room
       label:
         en: Transfer to the operating theatre
@@ -1179,7 +1179,7 @@ management:
       harmful: true
       explanation:
         en: There is nothing to operate on, and she would face the risks of anaesthesia for no benefit.
-        fr: "Il n’y a rien à opérer : elle courrait les risques d’une anesthésie sans aucun bénéfice."
+        fr: "Il n’y a rien à opérer : elle courrait les risques d’une anesthésie sans aucun bénéfice."
   options:
     - id: loperamide
       label:
@@ -1188,7 +1188,7 @@ management:
       harmful: true
       explanation:
         en: "It is contraindicated at her age: it can cause ileus and depress consciousness and breathing."
-        fr: "Il est contre-indiqué à son âge : il expose à l’iléus et à une dépression de la conscience et de la respiration."
+        fr: "Il est contre-indiqué à son âge : il expose à l’iléus et à une dépression de la conscience et de la respiration."
       event: drowsy-and-distended
       priority: 3
     - id: rehydration-solution
@@ -1343,7 +1343,7 @@ events:
       fr: Son état s’est aggravé
     prompt:
       en: She is listless, with sunken eyes, cold mottled legs and a capillary refill of 4 seconds. She has lost 11% of her weight; her glucose is normal. What do you do first?
-      fr: Elle est apathique, les yeux creux, les jambes froides et marbrées, avec un temps de recoloration de 4 secondes. Elle a perdu 11 % de son poids ; la glycémie est normale. Que faites-vous d’abord ?
+      fr: Elle est apathique, les yeux creux, les jambes froides et marbrées, avec un temps de recoloration de 4 secondes. Elle a perdu 11 % de son poids ; la glycémie est normale. Que faites-vous d’abord ?
     vital_signs:
       heart_rate: 188
       systolic_pressure: 78
@@ -1362,7 +1362,7 @@ events:
         useful: true
         explanation:
           en: This is hypovolaemic shock. Give 10 to 20 mL/kg, into a vein or a bone, and reassess.
-          fr: "C’est un choc hypovolémique : 10 à 20 mL/kg par voie veineuse ou intraosseuse, puis réévaluation."
+          fr: "C’est un choc hypovolémique : 10 à 20 mL/kg par voie veineuse ou intraosseuse, puis réévaluation."
       - id: oral-only
         label:
           en: Try rehydration solution by spoon
@@ -1377,7 +1377,7 @@ events:
       - id: glucose-bolus
         label:
           en: Infuse 5% glucose rapidly
-          fr: Perfuser rapidement du glucosé à 5 %
+          fr: Perfuser rapidement du glucosé à 5 %
         reply:
           en: She stays mottled and her sodium falls. The paediatrician changes to isotonic fluid.
           fr: Les marbrures persistent et la natrémie chute. Le pédiatre passe à un soluté isotonique.
@@ -1395,7 +1395,7 @@ events:
       fr: Elle est difficile à réveiller
     prompt:
       en: After three doses of loperamide, she is drowsy, with tiny pupils, slow breathing and a swollen, silent abdomen. What do you do?
-      fr: Après trois prises de lopéramide, elle est somnolente, en myosis, avec une respiration lente et un ventre ballonné et silencieux. Que faites-vous ?
+      fr: Après trois prises de lopéramide, elle est somnolente, en myosis, avec une respiration lente et un ventre ballonné et silencieux. Que faites-vous ?
     vital_signs:
       heart_rate: 108
       systolic_pressure: 86

@@ -24,7 +24,7 @@ vital_signs:
 cost_budget: 6
 expert_summary:
   en: "A 9-month-old has had eight hours of sudden bouts of screaming with pallor, vomits, refuses his bottle and is unusually quiet in between. One soft stool and a sister who was ill do not make this gastroenteritis: this history is intussusception until an ultrasound says otherwise, even when the baby looks peaceful. The mass and the trace of blood support it, but their absence would not have changed the plan. With no shock, peritonitis or perforation, the treatment is an image-guided enema rather than surgery. He is kept fasted, given fluids and analgesia, and transferred at once to a centre with a paediatric radiologist, surgeon and anaesthetist."
-  fr: "Nourrisson de 9 mois présentant depuis huit heures des accès brutaux de cris avec pâleur, des vomissements, un refus du biberon et une apathie entre les crises. Une selle molle et une sœur malade ne font pas une gastro-entérite : c’est une invagination jusqu’à preuve échographique du contraire, même si l’enfant paraît paisible. Le boudin et la trace de sang la confortent, mais leur absence n’aurait rien changé. Sans choc, péritonite ni perforation, le traitement est le lavement sous contrôle d’imagerie, et non la chirurgie. À jeun, perfusé et soulagé, il est transféré sans délai vers un centre disposant d’un radiologue, d’un chirurgien et d’un anesthésiste pédiatriques."
+  fr: "Nourrisson de 9 mois présentant depuis huit heures des accès brutaux de cris avec pâleur, des vomissements, un refus du biberon et une apathie entre les crises. Une selle molle et une sœur malade ne font pas une gastro-entérite : c’est une invagination jusqu’à preuve échographique du contraire, même si l’enfant paraît paisible. Le boudin et la trace de sang la confortent, mais leur absence n’aurait rien changé. Sans choc, péritonite ni perforation, le traitement est le lavement sous contrôle d’imagerie, et non la chirurgie. À jeun, perfusé et soulagé, il est transféré sans délai vers un centre disposant d’un radiologue, d’un chirurgien et d’un anesthésiste pédiatriques."
 source_citation: Hwang et al. Current diagnosis and image-guided reduction for intussusception in children. Clin Exp Pediatr 2023;66(1) (abstract).
 related_sheets:
   - intussusception
@@ -214,7 +214,7 @@ history:
       topic: fever
       reply:
         en: I’ve checked twice, and he was 37.2 and then 37.4.
-        fr: "J’ai vérifié deux fois : 37,2 puis 37,4."
+        fr: "J’ai vérifié deux fois : 37,2 puis 37,4."
       key: true
       explanation:
         en: Vomiting and lethargy without fever should turn you from infection towards a surgical, neurological or toxic cause.
@@ -532,11 +532,11 @@ exam:
           **Pâleur, bouche un peu sèche**
           Mains chaudes, recoloration en 2 s (N < 3)
           Auscultation cardiopulmonaire normale
-          Poids : 8,8 kg (9 kg il y a une semaine)
+          Poids : 8,8 kg (9 kg il y a une semaine)
       useful: true
       explanation:
         en: He is not in shock, which matters for the treatment. A 2% weight loss is far too small to explain his lethargy.
-        fr: Il n’est pas en choc, ce qui compte pour le traitement. Une perte de poids de 2 % est bien trop faible pour expliquer son apathie.
+        fr: Il n’est pas en choc, ce qui compte pour le traitement. Une perte de poids de 2 % est bien trop faible pour expliquer son apathie.
     - id: test-feed
       label:
         en: Coax him through a full test feed
@@ -690,7 +690,7 @@ investigation:
         fr: Glycémie capillaire
       reply:
         en: "Glucose: 4.8 mmol/L (normal 3.5–7.8)"
-        fr: "Glycémie : 4,8 mmol/L (N 3,5–7,8)"
+        fr: "Glycémie : 4,8 mmol/L (N 3,5–7,8)"
       cost: 1
       useful: true
       explanation:
@@ -722,8 +722,8 @@ investigation:
           Protein: 0.22 g/L (normal < 0.45)
         fr: |-
           Liquide clair
-          Leucocytes : 2/mm³ (N < 5)
-          Protéinorachie : 0,22 g/L (N < 0,45)
+          Leucocytes : 2/mm³ (N < 5)
+          Protéinorachie : 0,22 g/L (N < 0,45)
       cost: 5
       harmful: true
       explanation:
@@ -743,11 +743,11 @@ investigation:
           pH: 7.39 (normal 7.32–7.42)
           Lactate: 1.7 mmol/L (normal < 2)
         fr: |-
-          Sodium : 136 mmol/L (N 135–145)
-          Potassium : 4,0 mmol/L (N 3,5–5,5)
-          Créatinine : 27 µmol/L (N 15–35)
-          pH : 7,39 (N 7,32–7,42)
-          Lactate : 1,7 mmol/L (N < 2)
+          Sodium : 136 mmol/L (N 135–145)
+          Potassium : 4,0 mmol/L (N 3,5–5,5)
+          Créatinine : 27 µmol/L (N 15–35)
+          pH : 7,39 (N 7,32–7,42)
+          Lactate : 1,7 mmol/L (N < 2)
       cost: 1
       useful: true
       explanation:
@@ -810,7 +810,7 @@ investigation:
         fr: IgE spécifiques du lait de vache
       reply:
         en: "Specific IgE: < 0.1 kU/L (normal < 0.35)"
-        fr: "IgE spécifiques : < 0,1 kU/L (N < 0,35)"
+        fr: "IgE spécifiques : < 0,1 kU/L (N < 0,35)"
       cost: 2
       explanation:
         en: He has tolerated formula for months, and allergy does not cause regular bouts of pain while fasting.
@@ -827,10 +827,10 @@ investigation:
           CRP: 4 mg/L (normal < 5)
           Group O, RhD-positive
         fr: |-
-          Hémoglobine : 11,6 g/dL (N 10,5–13,5)
-          Leucocytes : 13,4 G/L (N 6–17)
-          Plaquettes : 360 G/L (N 150–450)
-          CRP : 4 mg/L (N < 5)
+          Hémoglobine : 11,6 g/dL (N 10,5–13,5)
+          Leucocytes : 13,4 G/L (N 6–17)
+          Plaquettes : 360 G/L (N 150–450)
+          CRP : 4 mg/L (N < 5)
           Groupe O, RhD positif
       cost: 1
       useful: true
@@ -859,8 +859,8 @@ investigation:
           Lipase: 18 U/L (normal < 60)
           ALT: 22 U/L (normal < 45)
         fr: |-
-          Lipase : 18 UI/L (N < 60)
-          ALAT : 22 UI/L (N < 45)
+          Lipase : 18 UI/L (N < 60)
+          ALAT : 22 UI/L (N < 45)
       cost: 1
       explanation:
         en: Pancreatic and biliary disease are very rare at this age, and he is not jaundiced.
@@ -1228,7 +1228,7 @@ diagnosis:
 management:
   prompt:
     en: Your hospital has a children’s ward and an adult surgical team. The children’s hospital is 40 minutes away. What do you decide?
-    fr: Votre hôpital dispose d’un service de pédiatrie et d’une équipe de chirurgie adulte. L’hôpital pédiatrique est à 40 minutes. Que décidez-vous ?
+    fr: Votre hôpital dispose d’un service de pédiatrie et d’une équipe de chirurgie adulte. L’hôpital pédiatrique est à 40 minutes. Que décidez-vous ?
   dispositions:
     - disposition: home
       label:
@@ -1304,7 +1304,7 @@ management:
       harmful: true
       explanation:
         en: "It is not a reduction: it is done blind, on a fragile bowel, with no paediatric surgeon at hand."
-        fr: "Ce n’est pas une réduction : il se fait à l’aveugle, sur un intestin fragilisé, sans chirurgien pédiatre à proximité."
+        fr: "Ce n’est pas une réduction : il se fait à l’aveugle, sur un intestin fragilisé, sans chirurgien pédiatre à proximité."
     - id: azithromycin
       label:
         en: A three-day course of azithromycin
@@ -1379,7 +1379,7 @@ events:
       fr: Il vomit et s’étouffe
     prompt:
       en: Lying on his back, he brings up the milk, splutters and coughs hard. What do you do?
-      fr: Allongé sur le dos, il rend le lait, s’étrangle et tousse vigoureusement. Que faites-vous ?
+      fr: Allongé sur le dos, il rend le lait, s’étrangle et tousse vigoureusement. Que faites-vous ?
     vital_signs:
       heart_rate: 172
       systolic_pressure: 96
@@ -1417,7 +1417,7 @@ events:
           fr: Le tourner sur le côté, aspirer, laisser à jeun
         reply:
           en: His breathing settles and his saturation returns to 99%.
-          fr: Sa respiration se calme et la saturation remonte à 99 %.
+          fr: Sa respiration se calme et la saturation remonte à 99 %.
         useful: true
         explanation:
           en: Clear the mouth, let him cough, and keep his stomach empty until you know the cause.
@@ -1431,7 +1431,7 @@ events:
       fr: Ses vomissements deviennent verts
     prompt:
       en: The test took a long time to arrange. He now vomits green fluid, and his abdomen is fuller but still soft. What do you do?
-      fr: L’examen a été long à organiser. Il vomit maintenant un liquide vert, et son ventre est plus ballonné, mais reste souple. Que faites-vous ?
+      fr: L’examen a été long à organiser. Il vomit maintenant un liquide vert, et son ventre est plus ballonné, mais reste souple. Que faites-vous ?
     vital_signs:
       heart_rate: 174
       systolic_pressure: 90
@@ -1482,7 +1482,7 @@ events:
       fr: Il a le teint gris et réagit à peine
     prompt:
       en: You see him again as an emergency. He is mottled, with a rigid, distended abdomen and dark red jelly in his nappy. What do you do?
-      fr: Vous le revoyez en urgence. Il est marbré, le ventre distendu et contracturé, avec une gelée rouge sombre dans la couche. Que faites-vous ?
+      fr: Vous le revoyez en urgence. Il est marbré, le ventre distendu et contracturé, avec une gelée rouge sombre dans la couche. Que faites-vous ?
     vital_signs:
       heart_rate: 198
       systolic_pressure: 66
@@ -1502,7 +1502,7 @@ events:
         points: -5
         explanation:
           en: "Peritonitis and shock contraindicate an enema: the bowel may already be perforated."
-          fr: "Péritonite et choc contre-indiquent le lavement : l’intestin est peut-être déjà perforé."
+          fr: "Péritonite et choc contre-indiquent le lavement : l’intestin est peut-être déjà perforé."
       - id: resuscitate-and-operate
         label:
           en: Fluid bolus, antibiotics and emergency surgery

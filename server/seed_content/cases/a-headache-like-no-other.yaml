@@ -23,7 +23,7 @@ vital_signs:
   temperature: 37.3
 expert_summary:
   en: A 47-year-old hypertensive smoker, whose mother died of a brain haemorrhage, has a headache that peaked in seconds during exertion, with a brief collapse, vomiting and a stiff neck. This is a subarachnoid haemorrhage until proved otherwise; her migraine is a distraction, since she says herself that this pain is different. Unenhanced CT shows the blood, which makes lumbar puncture needless, and CT angiography finds the aneurysm. She is WFNS grade I and has everything to lose from a rebleed. Control pain and blood pressure, start nimodipine and admit her to neurocritical care to have the aneurysm secured within 24 hours.
-  fr: Une femme de 47 ans, hypertendue et fumeuse, dont la mère est morte d’une hémorragie cérébrale, présente une céphalée d’effort maximale en quelques secondes, avec brève perte de connaissance, vomissements et raideur de nuque. C’est une hémorragie sous-arachnoïdienne jusqu’à preuve du contraire ; la migraine est un piège, car elle dit elle-même que cette douleur est différente. Le scanner sans injection montre le sang, ce qui rend la ponction lombaire inutile, et l’angioscanner trouve l’anévrisme. En grade WFNS I, elle a tout à perdre d’un resaignement. Il faut contrôler la douleur et la pression artérielle, débuter la nimodipine et l’admettre en neuroréanimation pour exclure l’anévrisme dans les 24 heures.
+  fr: Une femme de 47 ans, hypertendue et fumeuse, dont la mère est morte d’une hémorragie cérébrale, présente une céphalée d’effort maximale en quelques secondes, avec brève perte de connaissance, vomissements et raideur de nuque. C’est une hémorragie sous-arachnoïdienne jusqu’à preuve du contraire ; la migraine est un piège, car elle dit elle-même que cette douleur est différente. Le scanner sans injection montre le sang, ce qui rend la ponction lombaire inutile, et l’angioscanner trouve l’anévrisme. En grade WFNS I, elle a tout à perdre d’un resaignement. Il faut contrôler la douleur et la pression artérielle, débuter la nimodipine et l’admettre en neuroréanimation pour exclure l’anévrisme dans les 24 heures.
 related_sheets:
   - subarachnoid-haemorrhage
   - migraine
@@ -32,7 +32,7 @@ similar_cases:
 history:
   prompt:
     en: My head is splitting. It must be one of my migraines. Can you give me something so I can go home?
-    fr: J’ai la tête qui va éclater. Ça doit être une de mes migraines. Vous pouvez me donner quelque chose, que je rentre chez moi ?
+    fr: J’ai la tête qui va éclater. Ça doit être une de mes migraines. Vous pouvez me donner quelque chose, que je rentre chez moi ?
   default_topics:
     - greeting
     - additional_concerns
@@ -283,7 +283,7 @@ history:
       key: true
       explanation:
         en: Vomiting from the first minutes points to raised intracranial pressure. Each retch also strains the aneurysm, so it needs treating.
-        fr: 'Des vomissements dès les premières minutes évoquent une hypertension intracrânienne. Chaque effort sollicite aussi l’anévrisme : il faut les traiter.'
+        fr: 'Des vomissements dès les premières minutes évoquent une hypertension intracrânienne. Chaque effort sollicite aussi l’anévrisme : il faut les traiter.'
     - id: photophobia
       topic: photophobia
       reply:
@@ -584,7 +584,7 @@ exam:
       useful: true
       explanation:
         en: A third nerve palsy would locate an aneurysm, Horner’s syndrome suggest dissection and a field defect pituitary apoplexy.
-        fr: Une paralysie du III localiserait un anévrisme ; un Claude Bernard-Horner évoquerait une dissection, et une atteinte du champ visuel une apoplexie hypophysaire.
+        fr: Une paralysie du III localiserait un anévrisme ; un Claude Bernard-Horner évoquerait une dissection, et une atteinte du champ visuel une apoplexie hypophysaire.
 investigation:
   options:
     - id: neck-x-ray
@@ -609,22 +609,22 @@ investigation:
           INR: 1.0 (normal 0.8–1.2)
           Group A positive
         fr: |-
-          Hémoglobine : 13,8 g/dL (normale 12–16)
-          Plaquettes : 268 G/L (normale 150–400)
-          INR : 1,0 (normale 0,8–1,2)
+          Hémoglobine : 13,8 g/dL (normale 12–16)
+          Plaquettes : 268 G/L (normale 150–400)
+          INR : 1,0 (normale 0,8–1,2)
           Groupe A positif
       useful: true
       cost: 1
       explanation:
         en: 'She is bleeding inside the skull and faces a procedure: any clotting defect must be corrected first.'
-        fr: 'Elle saigne dans la boîte crânienne et va subir un geste : tout trouble de l’hémostase serait à corriger d’abord.'
+        fr: 'Elle saigne dans la boîte crânienne et va subir un geste : tout trouble de l’hémostase serait à corriger d’abord.'
     - id: esr
       label:
         en: Erythrocyte sedimentation rate
         fr: Vitesse de sédimentation
       reply:
         en: 'ESR: 12 mm/h (normal < 20)'
-        fr: 'VS : 12 mm/h (normale < 20)'
+        fr: 'VS : 12 mm/h (normale < 20)'
       cost: 1
       explanation:
         en: Neither her age nor the onset fits giant cell arteritis.
@@ -640,10 +640,10 @@ investigation:
           Creatinine: 68 µmol/L (normal 45–90)
           Glucose: 7.2 mmol/L (normal 3.9–7.8)
         fr: |-
-          Sodium : 138 mmol/L (normale 135–145)
-          Potassium : 3,7 mmol/L (normale 3,5–5,0)
-          Créatinine : 68 µmol/L (normale 45–90)
-          Glycémie : 7,2 mmol/L (normale 3,9–7,8)
+          Sodium : 138 mmol/L (normale 135–145)
+          Potassium : 3,7 mmol/L (normale 3,5–5,0)
+          Créatinine : 68 µmol/L (normale 45–90)
+          Glycémie : 7,2 mmol/L (normale 3,9–7,8)
       useful: true
       cost: 1
       explanation:
@@ -679,19 +679,19 @@ investigation:
         fr: |-
           Rythme sinusal à 74/min
           **Ondes T négatives de V2 à V5**
-          QTc : **478 ms ↑** (normale < 460)
+          QTc : **478 ms ↑** (normale < 460)
       useful: true
       cost: 1
       explanation:
         en: 'Any collapse needs an ECG. These changes are neurogenic: they call for monitoring, not antithrombotics.'
-        fr: 'Toute perte de connaissance impose un ECG. Ces anomalies sont neurogènes : elles demandent un monitorage, pas des antithrombotiques.'
+        fr: 'Toute perte de connaissance impose un ECG. Ces anomalies sont neurogènes : elles demandent un monitorage, pas des antithrombotiques.'
     - id: d-dimer
       label:
         en: D-dimer
         fr: D-dimères
       reply:
         en: 'D-dimer: **840 µg/L ↑** (normal < 500)'
-        fr: 'D-dimères : **840 µg/L ↑** (normale < 500)'
+        fr: 'D-dimères : **840 µg/L ↑** (normale < 500)'
       cost: 1
       explanation:
         en: Bleeding raises it too. The result could only push you towards a dangerous anticoagulant.
@@ -702,7 +702,7 @@ investigation:
         fr: Troponine
       reply:
         en: 'Troponin T: **26 ng/L ↑** (normal < 14)'
-        fr: 'Troponine T : **26 ng/L ↑** (normale < 14)'
+        fr: 'Troponine T : **26 ng/L ↑** (normale < 14)'
       useful: true
       cost: 1
       explanation:
@@ -719,7 +719,7 @@ investigation:
           No organisms
         fr: |-
           **Liquide uniformément sanglant dans les trois tubes**
-          Pression d’ouverture : **31 cmH₂O ↑** (normale < 25)
+          Pression d’ouverture : **31 cmH₂O ↑** (normale < 25)
           Pas de germe
       harmful: true
       cost: 5
@@ -974,7 +974,7 @@ diagnosis:
       plausibility: low
       rationale:
         en: 'The T waves and troponin are a trap: she has no chest pain, and the brain injury explains both.'
-        fr: 'Les ondes T et la troponine sont un piège : il n’y a pas de douleur thoracique, et l’agression cérébrale explique les deux.'
+        fr: 'Les ondes T et la troponine sont un piège : il n’y a pas de douleur thoracique, et l’agression cérébrale explique les deux.'
     - id: migraine
       label:
         en: Migraine attack
@@ -1179,7 +1179,7 @@ management:
         fr: Bloc opératoire d’emblée
       explanation:
         en: 'She is awake, with no haematoma to evacuate. Stabilise her first: this narrow-necked aneurysm will probably be coiled.'
-        fr: 'Elle est consciente, sans hématome à évacuer. On la stabilise d’abord : cet anévrisme à collet étroit sera probablement embolisé.'
+        fr: 'Elle est consciente, sans hématome à évacuer. On la stabilise d’abord : cet anévrisme à collet étroit sera probablement embolisé.'
   options:
     - id: ketoprofen
       label:
@@ -1291,7 +1291,7 @@ events:
       fr: Elle devient somnolente
     prompt:
       en: The extra tests have taken time. She has slowly become drowsy, opens her eyes only to voice and no longer knows the date. Her pupils are equal. What do you do?
-      fr: Les examens supplémentaires ont pris du temps. Elle s’est peu à peu assoupie, n’ouvre les yeux qu’à l’appel et ne sait plus la date. Les pupilles sont symétriques. Que faites-vous ?
+      fr: Les examens supplémentaires ont pris du temps. Elle s’est peu à peu assoupie, n’ouvre les yeux qu’à l’appel et ne sait plus la date. Les pupilles sont symétriques. Que faites-vous ?
     vital_signs:
       heart_rate: 58
       systolic_pressure: 196
@@ -1317,7 +1317,7 @@ events:
           fr: La laisser dormir et réévaluer dans deux heures
         reply:
           en: The nurse soon finds her barely rousable. CT shows enlarged ventricles, and she wakes slowly after emergency drainage.
-          fr: L’infirmière la retrouve à peine réveillable. Le scanner montre des ventricules dilatés ; elle se réveille lentement après une dérivation en urgence.
+          fr: L’infirmière la retrouve à peine réveillable. Le scanner montre des ventricules dilatés ; elle se réveille lentement après une dérivation en urgence.
         harmful: true
         points: -5
         explanation:
@@ -1329,7 +1329,7 @@ events:
           fr: Abaisser rapidement la systolique à 110
         reply:
           en: She becomes drowsier still. Your senior stops the infusion and orders a CT; she improves after ventricular drainage.
-          fr: La somnolence s’aggrave. Votre senior arrête la perfusion et demande un scanner ; elle s’améliore après une dérivation ventriculaire.
+          fr: La somnolence s’aggrave. Votre senior arrête la perfusion et demande un scanner ; elle s’améliore après une dérivation ventriculaire.
         harmful: true
         points: -4
         explanation:
@@ -1344,7 +1344,7 @@ events:
       fr: Elle s’effondre brutalement
     prompt:
       en: She cries out, clutches her head and becomes unresponsive. By the time you see her she is snoring, with a Glasgow score of 6. What do you do first?
-      fr: Elle pousse un cri, se tient la tête et ne répond plus. Quand vous la voyez, elle a une respiration stertoreuse et un score de Glasgow à 6. Que faites-vous d’abord ?
+      fr: Elle pousse un cri, se tient la tête et ne répond plus. Quand vous la voyez, elle a une respiration stertoreuse et un score de Glasgow à 6. Que faites-vous d’abord ?
     vital_signs:
       heart_rate: 48
       systolic_pressure: 214
@@ -1383,9 +1383,9 @@ events:
           fr: Intuber, puis scanner et avis neurochirurgical
         reply:
           en: Her oxygenation recovers. CT confirms a rebleed, and she goes for drainage and emergency coiling.
-          fr: L’oxygénation se corrige. Le scanner confirme un resaignement ; elle part pour une dérivation et une embolisation en urgence.
+          fr: L’oxygénation se corrige. Le scanner confirme un resaignement ; elle part pour une dérivation et une embolisation en urgence.
         useful: true
         explanation:
           en: Sudden coma means a rebleed. Hypoxia and hypercapnia worsen the injury, so the airway comes before the scan.
-          fr: 'Un coma brutal signe le resaignement. L’hypoxie et l’hypercapnie aggravent les lésions : les voies aériennes passent avant le scanner.'
+          fr: 'Un coma brutal signe le resaignement. L’hypoxie et l’hypercapnie aggravent les lésions : les voies aériennes passent avant le scanner.'
 cost_budget: 12

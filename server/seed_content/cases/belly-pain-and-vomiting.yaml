@@ -23,7 +23,7 @@ vital_signs:
   temperature: 36.6
 expert_summary:
   en: A 19-year-old woman has vomiting and diffuse abdominal pain after three weeks of thirst, polyuria and weight loss. She is dehydrated and breathes deeply with clear lungs, which signals a metabolic acidosis, and her abdomen is soft. Two finger-prick tests and a blood gas show severe ketoacidosis revealing type 1 diabetes; the pain comes from the acidosis and needs imaging only if it outlasts it. Give saline first, then an insulin infusion once the potassium is known, and replace potassium although its level looks normal. A bicarbonate of 6 mmol/L with drowsiness calls for intensive care.
-  fr: Une femme de 19 ans présente des vomissements et des douleurs abdominales diffuses après trois semaines de syndrome polyuropolydipsique et d’amaigrissement. Elle est déshydratée, son ventre est souple, et sa respiration ample à auscultation normale trahit une acidose métabolique. La glycémie et la cétonémie capillaires, avec les gaz du sang, montrent une acidocétose sévère révélant un diabète de type 1 ; la douleur vient de l’acidose et ne justifie une imagerie que si elle persiste après sa correction. On réhydrate d’abord, puis on débute l’insuline intraveineuse une fois la kaliémie connue, en apportant du potassium bien que son taux paraisse normal. Des bicarbonates à 6 mmol/L et une somnolence imposent les soins critiques.
+  fr: Une femme de 19 ans présente des vomissements et des douleurs abdominales diffuses après trois semaines de syndrome polyuropolydipsique et d’amaigrissement. Elle est déshydratée, son ventre est souple, et sa respiration ample à auscultation normale trahit une acidose métabolique. La glycémie et la cétonémie capillaires, avec les gaz du sang, montrent une acidocétose sévère révélant un diabète de type 1 ; la douleur vient de l’acidose et ne justifie une imagerie que si elle persiste après sa correction. On réhydrate d’abord, puis on débute l’insuline intraveineuse une fois la kaliémie connue, en apportant du potassium bien que son taux paraisse normal. Des bicarbonates à 6 mmol/L et une somnolence imposent les soins critiques.
 related_sheets:
   - diabetic-ketoacidosis
   - acute-appendicitis
@@ -33,7 +33,7 @@ similar_cases:
 history:
   prompt:
     en: I can’t stop being sick and my tummy hurts so much. Is it my appendix?
-    fr: Je n’arrête pas de vomir et j’ai tellement mal au ventre. C’est l’appendicite ?
+    fr: Je n’arrête pas de vomir et j’ai tellement mal au ventre. C’est l’appendicite ?
   default_topics:
     - greeting
     - additional_concerns
@@ -248,7 +248,7 @@ history:
       key: true
       explanation:
         en: 'Losing weight while eating well is the mark of insulin deficiency: she is burning fat and muscle.'
-        fr: 'Maigrir en mangeant bien est la marque de la carence en insuline : elle consomme sa graisse et ses muscles.'
+        fr: 'Maigrir en mangeant bien est la marque de la carence en insuline : elle consomme sa graisse et ses muscles.'
     - id: dyspnea
       topic: dyspnea
       reply:
@@ -257,7 +257,7 @@ history:
       key: true
       explanation:
         en: Deep breathing with a normal saturation is compensation for an acidosis, not anxiety. Vomiting alone would cause an alkalosis.
-        fr: Une respiration ample avec une saturation normale compense une acidose ; ce n’est pas de l’angoisse. Des vomissements seuls donneraient une alcalose.
+        fr: Une respiration ample avec une saturation normale compense une acidose ; ce n’est pas de l’angoisse. Des vomissements seuls donneraient une alcalose.
     - id: bowel-habit
       topic: bowel_habit
       reply:
@@ -445,7 +445,7 @@ exam:
           Orientated, no focal deficit
           Supple neck
         fr: |-
-          **Somnolente, ouvre les yeux à l’appel : score de Glasgow à 14**
+          **Somnolente, ouvre les yeux à l’appel : score de Glasgow à 14**
           Orientée, sans déficit focal
           Nuque souple
       useful: true
@@ -583,7 +583,7 @@ investigation:
         fr: Endoscopie œsogastroduodénale
       reply:
         en: 'Declined by the endoscopist: she is drowsy, with a full stomach'
-        fr: 'Récusée par l’endoscopiste : patiente somnolente, estomac plein'
+        fr: 'Récusée par l’endoscopiste : patiente somnolente, estomac plein'
       harmful: true
       cost: 5
       explanation:
@@ -598,8 +598,8 @@ investigation:
           Glucose: **27.5 mmol/L ↑** (normal 3.9–7.8)
           Ketones: **6.4 mmol/L ↑** (normal < 0.6)
         fr: |-
-          Glycémie : **27,5 mmol/L ↑**, soit 4,95 g/L (normale 3,9–7,8 mmol/L)
-          Cétonémie : **6,4 mmol/L ↑** (normale < 0,6)
+          Glycémie : **27,5 mmol/L ↑**, soit 4,95 g/L (normale 3,9–7,8 mmol/L)
+          Cétonémie : **6,4 mmol/L ↑** (normale < 0,6)
       useful: true
       cost: 1
       explanation:
@@ -617,16 +617,16 @@ investigation:
           Anion gap: **27 mmol/L ↑** (normal 8–12)
           Creatinine: **118 µmol/L ↑** (normal 45–90)
         fr: |-
-          Sodium : **131 mmol/L ↓** (normale 135–145)
-          Potassium : 4,6 mmol/L (normale 3,5–5,0)
-          Chlore : 98 mmol/L (normale 98–107)
-          Trou anionique : **27 mmol/L ↑** (normale 8–12)
-          Créatinine : **118 µmol/L ↑** (normale 45–90)
+          Sodium : **131 mmol/L ↓** (normale 135–145)
+          Potassium : 4,6 mmol/L (normale 3,5–5,0)
+          Chlore : 98 mmol/L (normale 98–107)
+          Trou anionique : **27 mmol/L ↑** (normale 8–12)
+          Créatinine : **118 µmol/L ↑** (normale 45–90)
       useful: true
       cost: 1
       explanation:
         en: Potassium must be known before insulin. Her normal level hides a large deficit, and the low sodium is dilution by glucose.
-        fr: La kaliémie doit être connue avant l’insuline. Normale, elle cache un déficit important ; l’hyponatrémie est liée à l’hyperglycémie.
+        fr: La kaliémie doit être connue avant l’insuline. Normale, elle cache un déficit important ; l’hyponatrémie est liée à l’hyperglycémie.
     - id: blood-gas
       label:
         en: Venous blood gas with lactate
@@ -638,10 +638,10 @@ investigation:
           PCO₂: **21 mmHg ↓** (normal 41–51)
           Lactate: 1.8 mmol/L (normal < 2)
         fr: |-
-          pH : **7,08 ↓** (normale 7,32–7,42)
-          Bicarbonates : **6 mmol/L ↓** (normale 22–28)
-          PCO₂ : **21 mmHg ↓** (normale 41–51)
-          Lactate : 1,8 mmol/L (normale < 2)
+          pH : **7,08 ↓** (normale 7,32–7,42)
+          Bicarbonates : **6 mmol/L ↓** (normale 22–28)
+          PCO₂ : **21 mmHg ↓** (normale 41–51)
+          Lactate : 1,8 mmol/L (normale < 2)
       useful: true
       cost: 1
       explanation:
@@ -659,7 +659,7 @@ investigation:
         fr: |-
           **Glucose ++++**
           **Corps cétoniques ++++**
-          Leucocytes, nitrites et sang : négatifs
+          Leucocytes, nitrites et sang : négatifs
       useful: true
       cost: 1
       explanation:
@@ -710,9 +710,9 @@ investigation:
           Haemoglobin: 15.6 g/dL (normal 12–16)
           CRP: 4 mg/L (normal < 5)
         fr: |-
-          Leucocytes : **15,8 G/L ↑** (normale 4–10)
-          Hémoglobine : 15,6 g/dL (normale 12–16)
-          CRP : 4 mg/L (normale < 5)
+          Leucocytes : **15,8 G/L ↑** (normale 4–10)
+          Hémoglobine : 15,6 g/dL (normale 12–16)
+          CRP : 4 mg/L (normale < 5)
       useful: true
       cost: 1
       explanation:
@@ -724,18 +724,18 @@ investigation:
         fr: D-dimères
       reply:
         en: 'D-dimer: 420 µg/L (normal < 500)'
-        fr: 'D-dimères : 420 µg/L (normale < 500)'
+        fr: 'D-dimères : 420 µg/L (normale < 500)'
       cost: 1
       explanation:
         en: Her breathing is deep rather than laboured, with a saturation of 99%. The acidosis explains it.
-        fr: Sa respiration est ample, sans lutte, avec une saturation à 99 %. L’acidose suffit à l’expliquer.
+        fr: Sa respiration est ample, sans lutte, avec une saturation à 99 %. L’acidose suffit à l’expliquer.
     - id: pregnancy-test
       label:
         en: Pregnancy test
         fr: Test de grossesse
       reply:
         en: 'hCG: < 2 IU/L (normal < 5)'
-        fr: 'hCG : < 2 UI/L (normale < 5)'
+        fr: 'hCG : < 2 UI/L (normale < 5)'
       useful: true
       cost: 1
       explanation:
@@ -1149,7 +1149,7 @@ management:
       useful: true
       explanation:
         en: 'Check glucose, ketones and consciousness hourly, and potassium and pH at 2 hours and then every 4: the treatment has its own dangers.'
-        fr: 'Glycémie, cétonémie et vigilance toutes les heures, kaliémie et pH à 2 heures puis toutes les 4 heures : le traitement a ses propres dangers.'
+        fr: 'Glycémie, cétonémie et vigilance toutes les heures, kaliémie et pH à 2 heures puis toutes les 4 heures : le traitement a ses propres dangers.'
     - id: potassium
       label:
         en: Add potassium chloride to the next fluids
@@ -1216,7 +1216,7 @@ management:
       useful: true
       explanation:
         en: 'Fluid comes first: it restores her circulation and kidney function. The rest of the deficit is replaced over 24 to 48 hours.'
-        fr: 'La réhydratation passe en premier : elle restaure la volémie et la fonction rénale. Le reste du déficit se corrige en 24 à 48 heures.'
+        fr: 'La réhydratation passe en premier : elle restaure la volémie et la fonction rénale. Le reste du déficit se corrige en 24 à 48 heures.'
     - id: sedative
       label:
         en: Give a benzodiazepine to slow her breathing
@@ -1228,7 +1228,7 @@ management:
     - id: add-glucose
       label:
         en: Add 10% glucose once blood glucose is below 14 mmol/L
-        fr: Ajouter du glucosé à 10 % quand la glycémie passe sous 14 mmol/L
+        fr: Ajouter du glucosé à 10 % quand la glycémie passe sous 14 mmol/L
       useful: true
       explanation:
         en: Glucose falls hours before the ketones clear. Infusing it lets the insulin continue safely.
@@ -1243,7 +1243,7 @@ events:
       fr: Elle fait un malaise en radiologie
     prompt:
       en: She has had no treatment during her trip to radiology, and has vomited again. Her knees are mottled and she answers slowly. What do you do first?
-      fr: Elle n’a reçu aucun traitement pendant son passage en radiologie et a de nouveau vomi. Ses genoux sont marbrés et elle répond avec lenteur. Que faites-vous d’abord ?
+      fr: Elle n’a reçu aucun traitement pendant son passage en radiologie et a de nouveau vomi. Ses genoux sont marbrés et elle répond avec lenteur. Que faites-vous d’abord ?
     vital_signs:
       heart_rate: 138
       systolic_pressure: 80
@@ -1296,7 +1296,7 @@ events:
       fr: Son pouls devient irrégulier
     prompt:
       en: She can hardly lift her arms. The monitor shows ventricular ectopic beats, flat T waves and U waves. Her potassium is 2.5 mmol/L. What do you do?
-      fr: Elle peut à peine lever les bras. Le scope montre des extrasystoles ventriculaires, des ondes T plates et des ondes U. La kaliémie est à 2,5 mmol/L. Que faites-vous ?
+      fr: Elle peut à peine lever les bras. Le scope montre des extrasystoles ventriculaires, des ondes T plates et des ondes U. La kaliémie est à 2,5 mmol/L. Que faites-vous ?
     vital_signs:
       heart_rate: 118
       systolic_pressure: 104
@@ -1349,7 +1349,7 @@ events:
       fr: Elle répond à peine
     prompt:
       en: Her treatment has lapsed, and she is rushed to the resuscitation room, mottled and very drowsy. Her pH is 7.01, glucose 33 mmol/L and potassium 5.2 mmol/L. What do you do?
-      fr: Son traitement n’a pas été poursuivi, et elle arrive au déchocage marbrée et très somnolente. Le pH est à 7,01, la glycémie à 33 mmol/L et la kaliémie à 5,2 mmol/L. Que faites-vous ?
+      fr: Son traitement n’a pas été poursuivi, et elle arrive au déchocage marbrée et très somnolente. Le pH est à 7,01, la glycémie à 33 mmol/L et la kaliémie à 5,2 mmol/L. Que faites-vous ?
     vital_signs:
       heart_rate: 140
       systolic_pressure: 78

@@ -201,7 +201,7 @@ history:
       key: true
       explanation:
         en: 'Migration from the navel to the right iliac fossa is the most telling symptom of appendicitis: visceral pain has become parietal.'
-        fr: 'La migration de l’ombilic vers la fosse iliaque droite est le symptôme le plus évocateur d’appendicite : la douleur viscérale est devenue pariétale.'
+        fr: 'La migration de l’ombilic vers la fosse iliaque droite est le symptôme le plus évocateur d’appendicite : la douleur viscérale est devenue pariétale.'
     - id: pain-character
       topic: pain_character
       reply:
@@ -366,7 +366,7 @@ history:
       topic: diet
       reply:
         en: 'Student food: lots of pasta, and takeaways.'
-        fr: 'Un régime d’étudiant : beaucoup de pâtes, et des plats à emporter.'
+        fr: 'Un régime d’étudiant : beaucoup de pâtes, et des plats à emporter.'
     - id: sexual-history
       topic: sexual_history
       reply:
@@ -479,7 +479,7 @@ exam:
       useful: true
       explanation:
         en: He is febrile but well perfused, so there is time for imaging before surgery.
-        fr: 'Il est fébrile mais bien perfusé : on a le temps d’une imagerie avant l’intervention.'
+        fr: 'Il est fébrile mais bien perfusé : on a le temps d’une imagerie avant l’intervention.'
     - id: leg-neurology
       label:
         en: Neurological examination of the legs
@@ -552,7 +552,7 @@ investigation:
         fr: Lipasémie
       reply:
         en: 'Lipase: 28 U/L (normal < 60)'
-        fr: 'Lipase : 28 U/L (normale < 60)'
+        fr: 'Lipase : 28 U/L (normale < 60)'
       cost: 1
       explanation:
         en: It is for upper abdominal or unexplained diffuse pain. His is sharply localised to the right iliac fossa.
@@ -585,7 +585,7 @@ investigation:
         fr: CRP
       reply:
         en: 'CRP: **42 mg/L ↑** (normal < 5)'
-        fr: 'CRP : **42 mg/L ↑** (normale < 5)'
+        fr: 'CRP : **42 mg/L ↑** (normale < 5)'
       useful: true
       cost: 1
       explanation:
@@ -613,10 +613,10 @@ investigation:
           Creatinine: 82 µmol/L (normal 60–110)
           Glucose: 5.4 mmol/L (normal 3.9–7.8)
         fr: |-
-          Sodium : 139 mmol/L (normale 135–145)
-          Potassium : 4,0 mmol/L (normale 3,5–5,0)
-          Créatinine : 82 µmol/L (normale 60–110)
-          Glycémie : 5,4 mmol/L (normale 3,9–7,8)
+          Sodium : 139 mmol/L (normale 135–145)
+          Potassium : 4,0 mmol/L (normale 3,5–5,0)
+          Créatinine : 82 µmol/L (normale 60–110)
+          Glycémie : 5,4 mmol/L (normale 3,9–7,8)
       useful: true
       cost: 1
       explanation:
@@ -639,7 +639,7 @@ investigation:
         fr: Procalcitonine
       reply:
         en: 'Procalcitonin: 0.12 µg/L (normal < 0.5)'
-        fr: 'Procalcitonine : 0,12 µg/L (normale < 0,5)'
+        fr: 'Procalcitonine : 0,12 µg/L (normale < 0,5)'
       cost: 1
       explanation:
         en: It is often normal in uncomplicated appendicitis and adds nothing to the CRP.
@@ -654,9 +654,9 @@ investigation:
           Blood: negative
           Glucose and ketones: negative
         fr: |-
-          Leucocytes et nitrites : négatifs
-          Sang : négatif
-          Glucose et corps cétoniques : négatifs
+          Leucocytes et nitrites : négatifs
+          Sang : négatif
+          Glucose et corps cétoniques : négatifs
       useful: true
       cost: 1
       explanation:
@@ -673,10 +673,10 @@ investigation:
           Haemoglobin: 15.1 g/dL (normal 13–17)
           Platelets: 276 × 10⁹/L (normal 150–400)
         fr: |-
-          Leucocytes : **14,2 G/L ↑** (normale 4–10)
-          Neutrophiles : **11,6 G/L ↑** (normale 1,5–7)
-          Hémoglobine : 15,1 g/dL (normale 13–17)
-          Plaquettes : 276 G/L (normale 150–400)
+          Leucocytes : **14,2 G/L ↑** (normale 4–10)
+          Neutrophiles : **11,6 G/L ↑** (normale 1,5–7)
+          Hémoglobine : 15,1 g/dL (normale 13–17)
+          Plaquettes : 276 G/L (normale 150–400)
       useful: true
       cost: 1
       explanation:
@@ -1128,7 +1128,7 @@ management:
       harmful: true
       explanation:
         en: 'This old rule only leaves him in pain: guarding persists under morphine.'
-        fr: 'Cette vieille règle ne fait que le laisser souffrir : la défense persiste sous morphine.'
+        fr: 'Cette vieille règle ne fait que le laisser souffrir : la défense persiste sous morphine.'
     - id: urinary-catheter
       label:
         en: Insert an indwelling urinary catheter
@@ -1202,7 +1202,7 @@ events:
       fr: La douleur s’aggrave
     prompt:
       en: He is still on a trolley, waiting for tomorrow’s test. His fever is climbing and the guarding is more marked, though still confined to the right side. What do you do?
-      fr: Il attend toujours sur un brancard l’examen du lendemain. La fièvre monte et la défense est plus nette, mais reste localisée à droite. Que faites-vous ?
+      fr: Il attend toujours sur un brancard l’examen du lendemain. La fièvre monte et la défense est plus nette, mais reste localisée à droite. Que faites-vous ?
     vital_signs:
       heart_rate: 112
       systolic_pressure: 120
@@ -1254,7 +1254,7 @@ events:
       fr: Tout l’abdomen est contracturé
     prompt:
       en: The operation was put off, and the pain has suddenly spread. He is grey and mottled, with a board-like abdomen. What do you do?
-      fr: L’intervention a été différée, et la douleur s’est brutalement généralisée. Il a le teint gris, des marbrures et un ventre de bois. Que faites-vous ?
+      fr: L’intervention a été différée, et la douleur s’est brutalement généralisée. Il a le teint gris, des marbrures et un ventre de bois. Que faites-vous ?
     vital_signs:
       heart_rate: 128
       systolic_pressure: 88

@@ -24,7 +24,7 @@ vital_signs:
 cost_budget: 11
 expert_summary:
   en: A 76-year-old with hypertension and COPD has a week of worsening dyspnoea and wheeze, which invites the label of an exacerbation. But her sputum has not changed, whereas orthopnoea, a 4 kg weight gain, distended neck veins and crackles all indicate congestion. This is acute heart failure, triggered by new, rapid atrial fibrillation and ten days of ibuprofen. She needs titrated oxygen, a loop diuretic, anticoagulation and rate control that spares a weak ventricle; more salbutamol, fluid or verapamil would make her worse.
-  fr: "Femme de 76 ans, hypertendue et atteinte de BPCO, dont la dyspnée sifflante s’aggrave depuis une semaine : l’étiquette d’exacerbation est tentante. Pourtant l’expectoration n’a pas changé, alors que l’orthopnée, la prise de 4 kg, la turgescence jugulaire et les crépitants signent la congestion. Il s’agit d’une insuffisance cardiaque aiguë, déclenchée par un passage en fibrillation atriale rapide et dix jours d’ibuprofène. Il faut une oxygénothérapie titrée, un diurétique de l’anse, une anticoagulation et un ralentisseur qui ménage le ventricule ; davantage de salbutamol, un remplissage ou du vérapamil l’aggraveraient."
+  fr: "Femme de 76 ans, hypertendue et atteinte de BPCO, dont la dyspnée sifflante s’aggrave depuis une semaine : l’étiquette d’exacerbation est tentante. Pourtant l’expectoration n’a pas changé, alors que l’orthopnée, la prise de 4 kg, la turgescence jugulaire et les crépitants signent la congestion. Il s’agit d’une insuffisance cardiaque aiguë, déclenchée par un passage en fibrillation atriale rapide et dix jours d’ibuprofène. Il faut une oxygénothérapie titrée, un diurétique de l’anse, une anticoagulation et un ralentisseur qui ménage le ventricule ; davantage de salbutamol, un remplissage ou du vérapamil l’aggraveraient."
 related_sheets:
   - acute-heart-failure
   - atrial-fibrillation
@@ -206,7 +206,7 @@ history:
       topic: prior_workup
       reply:
         en: I haven’t seen anyone this week. Last year my breathing test was 62% and my heart tracing was normal.
-        fr: Je n’ai vu personne cette semaine. L’an dernier, mon souffle était à 62 % et l’électrocardiogramme était normal.
+        fr: Je n’ai vu personne cette semaine. L’an dernier, mon souffle était à 62 % et l’électrocardiogramme était normal.
     - id: fatigue
       topic: fatigue
       reply:
@@ -331,7 +331,7 @@ history:
       topic: pregnancy_status
       reply:
         en: At 76? There’s no chance of that.
-        fr: À 76 ans ? Ça ne risque pas.
+        fr: À 76 ans ? Ça ne risque pas.
     - id: obstetric-history
       topic: obstetric_history
       reply:
@@ -456,12 +456,12 @@ exam:
           **Saturation falls to 80% after a few steps**
           She has to be laid on the trolley
         fr: |-
-          **Désaturation à 80 % en quelques pas**
+          **Désaturation à 80 % en quelques pas**
           Il faut l’allonger sur le brancard
       harmful: true
       explanation:
         en: She is hypoxaemic at rest; exertion can only do harm.
-        fr: Elle est hypoxémique au repos ; l’effort ne peut que lui nuire.
+        fr: Elle est hypoxémique au repos ; l’effort ne peut que lui nuire.
       event: flat-on-the-trolley
       priority: 1
     - id: meningism
@@ -539,11 +539,11 @@ exam:
           Capillary refill: 2 s (normal < 3)
         fr: |-
           Extrémités chaudes, pas de marbrures
-          Temps de recoloration : 2 s (normale < 3)
+          Temps de recoloration : 2 s (normale < 3)
       useful: true
       explanation:
         en: "She is congested but well perfused: she needs a diuretic, not an inotrope."
-        fr: "Elle est congestive mais bien perfusée : il lui faut un diurétique, pas un inotrope."
+        fr: "Elle est congestive mais bien perfusée : il lui faut un diurétique, pas un inotrope."
     - id: lungs
       label:
         en: Chest percussion and auscultation
@@ -560,7 +560,7 @@ exam:
       useful: true
       explanation:
         en: Symmetrical crackles rising from the bases mean alveolar fluid. Congested bronchi wheeze too, so the wheeze decides nothing.
-        fr: "Des crépitants symétriques montant des bases traduisent un œdème alvéolaire. Des bronches congestives sifflent aussi : les sibilants ne tranchent pas."
+        fr: "Des crépitants symétriques montant des bases traduisent un œdème alvéolaire. Des bronches congestives sifflent aussi : les sibilants ne tranchent pas."
     - id: throat
       label:
         en: Ears, nose and throat
@@ -650,7 +650,7 @@ investigation:
         fr: NT-proBNP
       reply:
         en: "NT-proBNP: **6,840 ng/L ↑** (unlikely < 300; likely > 1,800 over age 75)"
-        fr: "NT-proBNP : **6 840 ng/L ↑** (exclusion < 300 ; évocateur > 1 800 après 75 ans)"
+        fr: "NT-proBNP : **6 840 ng/L ↑** (exclusion < 300 ; évocateur > 1 800 après 75 ans)"
       useful: true
       cost: 1
       explanation:
@@ -662,11 +662,11 @@ investigation:
         fr: D-dimères
       reply:
         en: "D-dimer: **910 µg/L ↑** (normal < 760 at her age)"
-        fr: "D-dimères : **910 µg/L ↑** (normale < 760 à son âge)"
+        fr: "D-dimères : **910 µg/L ↑** (normale < 760 à son âge)"
       cost: 1
       explanation:
         en: Congestion explains everything. Heart failure and atrial fibrillation raise the D-dimer, so the result only misleads.
-        fr: "La congestion explique tout. L’insuffisance cardiaque et la fibrillation atriale élèvent les D-dimères : le résultat ne fait qu’égarer."
+        fr: "La congestion explique tout. L’insuffisance cardiaque et la fibrillation atriale élèvent les D-dimères : le résultat ne fait qu’égarer."
     - id: troponin
       label:
         en: High-sensitivity troponin
@@ -676,8 +676,8 @@ investigation:
           Troponin T: **24 ng/L ↑** (normal < 14)
           Two hours later: **25 ng/L ↑**
         fr: |-
-          Troponine T : **24 ng/L ↑** (normale < 14)
-          Deux heures plus tard : **25 ng/L ↑**
+          Troponine T : **24 ng/L ↑** (normale < 14)
+          Deux heures plus tard : **25 ng/L ↑**
       useful: true
       cost: 1
       explanation:
@@ -696,12 +696,12 @@ investigation:
           Potassium: 4.3 mmol/L (normal 3.5–5.0)
           Creatinine: **98 µmol/L ↑** (normal 45–90)
         fr: |-
-          Hémoglobine : 13,1 g/dL (normale 12–16)
-          Leucocytes : 8,2 G/L (normale 4–10)
-          CRP : 4 mg/L (normale < 5)
-          Natrémie : 136 mmol/L (normale 135–145)
-          Kaliémie : 4,3 mmol/L (normale 3,5–5,0)
-          Créatinine : **98 µmol/L ↑** (normale 45–90)
+          Hémoglobine : 13,1 g/dL (normale 12–16)
+          Leucocytes : 8,2 G/L (normale 4–10)
+          CRP : 4 mg/L (normale < 5)
+          Natrémie : 136 mmol/L (normale 135–145)
+          Kaliémie : 4,3 mmol/L (normale 3,5–5,0)
+          Créatinine : **98 µmol/L ↑** (normale 45–90)
       useful: true
       cost: 1
       explanation:
@@ -728,7 +728,7 @@ investigation:
       cost: 1
       explanation:
         en: Her sputum is not purulent; a culture could only show colonisation.
-        fr: Ses crachats ne sont pas purulents ; la culture ne pourrait montrer qu’une colonisation.
+        fr: Ses crachats ne sont pas purulents ; la culture ne pourrait montrer qu’une colonisation.
     - id: ecg
       label:
         en: 12-lead ECG
@@ -751,7 +751,7 @@ investigation:
         file: ecg-atrial-fibrillation.png
         alt_text:
           en: "Simulated 12-lead ECG: irregular narrow complexes at about 128 per minute, with no P waves."
-          fr: "ECG 12 dérivations simulé : QRS fins et irréguliers à 128 par minute environ, sans onde P."
+          fr: "ECG 12 dérivations simulé : QRS fins et irréguliers à 128 par minute environ, sans onde P."
     - id: blood-cultures
       label:
         en: Blood cultures
@@ -769,7 +769,7 @@ investigation:
         fr: Spirométrie
       reply:
         en: "Uninterpretable: she cannot sustain a forced breath"
-        fr: "Ininterprétable : elle ne peut pas tenir une expiration forcée"
+        fr: "Ininterprétable : elle ne peut pas tenir une expiration forcée"
       cost: 2
       explanation:
         en: Spirometry is for stable patients. Congestion itself narrows the airways and would distort the result.
@@ -788,23 +788,23 @@ investigation:
           Bicarbonate: 25 mmol/L (normal 22–26)
           Lactate: 1.6 mmol/L (normal < 2)
         fr: |-
-          En air ambiant, pH : 7,43 (normale 7,35–7,45)
-          PaO₂ : **53 mmHg ↓** (normale > 75)
-          PaCO₂ : 39 mmHg (normale 35–45)
-          Bicarbonates : 25 mmol/L (normale 22–26)
-          Lactates : 1,6 mmol/L (normale < 2)
+          En air ambiant, pH : 7,43 (normale 7,35–7,45)
+          PaO₂ : **53 mmHg ↓** (normale > 75)
+          PaCO₂ : 39 mmHg (normale 35–45)
+          Bicarbonates : 25 mmol/L (normale 22–26)
+          Lactates : 1,6 mmol/L (normale < 2)
       useful: true
       cost: 1
       explanation:
         en: With COPD and a saturation of 87%, you must know her PaCO₂ and pH. She has no acidosis yet.
-        fr: Avec une BPCO et une saturation à 87 %, il faut connaître la PaCO₂ et le pH. Elle n’est pas en acidose à ce stade.
+        fr: Avec une BPCO et une saturation à 87 %, il faut connaître la PaCO₂ et le pH. Elle n’est pas en acidose à ce stade.
     - id: tsh
       label:
         en: TSH
         fr: TSH
       reply:
         en: "TSH: 1.8 mU/L (normal 0.4–4.0)"
-        fr: "TSH : 1,8 mUI/L (normale 0,4–4,0)"
+        fr: "TSH : 1,8 mUI/L (normale 0,4–4,0)"
       useful: true
       cost: 1
       explanation:
@@ -821,7 +821,7 @@ investigation:
           **Diffuse B-lines in both lungs**
           No severe valve disease, effusion or right ventricular dilatation
         fr: |-
-          FEVG : **35 % ↓** (normale ≥ 50), hypokinésie globale
+          FEVG : **35 % ↓** (normale ≥ 50), hypokinésie globale
           **Oreillette gauche dilatée, pressions de remplissage élevées**
           **Lignes B diffuses et bilatérales**
           Ni valvulopathie sévère, ni épanchement péricardique, ni dilatation du ventricule droit
@@ -896,7 +896,7 @@ diagnosis:
           direction: for
           text:
             en: Ejection fraction of 35%, B-lines
-            fr: FEVG à 35 %, lignes B
+            fr: FEVG à 35 %, lignes B
     - id: ards
       label:
         en: Acute respiratory distress syndrome
@@ -929,7 +929,7 @@ diagnosis:
       plausibility: low
       rationale:
         en: "Her pressure is high and her lungs are wet: the opposite of tamponade."
-        fr: "Sa pression est haute et ses poumons sont inondés : l’inverse d’une tamponnade."
+        fr: "Sa pression est haute et ses poumons sont inondés : l’inverse d’une tamponnade."
     - id: cor-pulmonale
       label:
         en: Chronic cor pulmonale
@@ -1192,7 +1192,7 @@ management:
       useful: true
       explanation:
         en: A saturation of 87% with rapid atrial fibrillation justifies a cardiac intensive care bed, where ventilation is at hand.
-        fr: Une saturation à 87 % avec fibrillation atriale rapide justifie l’USIC, où la ventilation non invasive est disponible.
+        fr: Une saturation à 87 % avec fibrillation atriale rapide justifie l’USIC, où la ventilation non invasive est disponible.
     - disposition: referral
       label:
         en: Outpatient specialist referral
@@ -1214,7 +1214,7 @@ management:
     - id: saline
       label:
         en: One litre of saline over an hour
-        fr: Un litre de NaCl 0,9 % en une heure
+        fr: Un litre de NaCl 0,9 % en une heure
       harmful: true
       explanation:
         en: Her tachycardia and creatinine reflect congestion, not dehydration. The fluid goes to her lungs.
@@ -1236,7 +1236,7 @@ management:
       harmful: true
       explanation:
         en: It is tempting in COPD, but with an ejection fraction of 35% its negative inotropic effect can cause shock.
-        fr: Il est tentant en cas de BPCO, mais avec une FEVG à 35 % son effet inotrope négatif expose au choc.
+        fr: Il est tentant en cas de BPCO, mais avec une FEVG à 35 % son effet inotrope négatif expose au choc.
       event: low-output
       priority: 3
     - id: anticoagulation
@@ -1246,7 +1246,7 @@ management:
       useful: true
       explanation:
         en: "Her CHA₂DS₂-VA score is 4: heart failure, hypertension and two points for age."
-        fr: "Son score CHA₂DS₂-VA est de 4 : insuffisance cardiaque, HTA et deux points pour l’âge."
+        fr: "Son score CHA₂DS₂-VA est de 4 : insuffisance cardiaque, HTA et deux points pour l’âge."
     - id: digoxin
       label:
         en: Digoxin if the rate stays high
@@ -1254,7 +1254,7 @@ management:
       useful: true
       explanation:
         en: It slows the ventricle without weakening it. Her potassium is normal; adjust the dose to her age and kidneys.
-        fr: Elle ralentit le ventricule sans le déprimer. La kaliémie est normale ; la dose s’adapte à l’âge et à la fonction rénale.
+        fr: Elle ralentit le ventricule sans le déprimer. La kaliémie est normale ; la dose s’adapte à l’âge et à la fonction rénale.
     - id: furosemide
       label:
         en: Intravenous furosemide 40 mg
@@ -1277,7 +1277,7 @@ management:
       useful: true
       explanation:
         en: "Ibuprofen must stop: it retains salt, opposes the diuretic and would add to the bleeding risk of anticoagulation."
-        fr: "L’ibuprofène doit être arrêté : il retient le sel, s’oppose au diurétique et majorerait le risque hémorragique de l’anticoagulant."
+        fr: "L’ibuprofène doit être arrêté : il retient le sel, s’oppose au diurétique et majorerait le risque hémorragique de l’anticoagulant."
     - id: oxygen
       label:
         en: Sit upright, with titrated oxygen
@@ -1285,7 +1285,7 @@ management:
       useful: true
       explanation:
         en: She is hypoxaemic. With COPD, aim for 88–92% at first, and move to non-invasive ventilation if she tires.
-        fr: Elle est hypoxémique. Du fait de la BPCO, on vise d’abord 88 à 92 %, avec recours à la ventilation non invasive si elle s’épuise.
+        fr: Elle est hypoxémique. Du fait de la BPCO, on vise d’abord 88 à 92 %, avec recours à la ventilation non invasive si elle s’épuise.
     - id: nitrate
       label:
         en: Intravenous nitrate
@@ -1318,7 +1318,7 @@ events:
       fr: Elle suffoque
     prompt:
       en: Flat on the trolley, she turns blue, panics and claws at the rails. What do you do?
-      fr: À plat sur le brancard, elle se cyanose, panique et s’agrippe aux barrières. Que faites-vous ?
+      fr: À plat sur le brancard, elle se cyanose, panique et s’agrippe aux barrières. Que faites-vous ?
     vital_signs:
       heart_rate: 142
       systolic_pressure: 184
@@ -1333,7 +1333,7 @@ events:
           fr: L’asseoir jambes pendantes, sous oxygène
         reply:
           en: Within minutes her saturation is 91% and she can speak again.
-          fr: En quelques minutes, la saturation remonte à 91 % et elle peut de nouveau parler.
+          fr: En quelques minutes, la saturation remonte à 91 % et elle peut de nouveau parler.
         useful: true
         explanation:
           en: Sitting reduces venous return and frees the diaphragm. It works faster than any drug.
@@ -1370,7 +1370,7 @@ events:
       fr: Elle revient somnolente
     prompt:
       en: She was put on 15 L/min of oxygen for the trip to her test. She opens her eyes to voice and has asterixis. Her pH is now 7.26 and her PaCO₂ 64 mmHg (8.5 kPa). What do you do?
-      fr: Elle a été mise sous 15 L/min d’oxygène pour aller à son examen. Elle ouvre les yeux à l’appel et a un astérixis. Le pH est à 7,26 et la PaCO₂ à 64 mmHg. Que faites-vous ?
+      fr: Elle a été mise sous 15 L/min d’oxygène pour aller à son examen. Elle ouvre les yeux à l’appel et a un astérixis. Le pH est à 7,26 et la PaCO₂ à 64 mmHg. Que faites-vous ?
     vital_signs:
       heart_rate: 124
       systolic_pressure: 162
@@ -1385,7 +1385,7 @@ events:
           fr: Arrêter tout oxygène jusqu’à ce qu’elle se réveille
         reply:
           en: Her saturation plunges to 72%. She recovers with titrated oxygen and non-invasive ventilation.
-          fr: La saturation plonge à 72 %. Elle récupère sous oxygène titré et ventilation non invasive.
+          fr: La saturation plonge à 72 %. Elle récupère sous oxygène titré et ventilation non invasive.
         harmful: true
         points: -4
         explanation:
@@ -1401,7 +1401,7 @@ events:
         points: -5
         explanation:
           en: This is carbon dioxide narcosis, not sleep. A saturation of 100% is the warning.
-          fr: Ce n’est pas du sommeil, c’est une encéphalopathie hypercapnique. La saturation à 100 % doit alerter.
+          fr: Ce n’est pas du sommeil, c’est une encéphalopathie hypercapnique. La saturation à 100 % doit alerter.
       - id: titrate-and-ventilate
         label:
           en: Lower the oxygen and start non-invasive ventilation
@@ -1412,7 +1412,7 @@ events:
         useful: true
         explanation:
           en: Hypercapnic acidosis calls for non-invasive ventilation, with oxygen titrated to 88–92%.
-          fr: Une acidose hypercapnique impose la ventilation non invasive, avec un oxygène titré pour 88 à 92 %.
+          fr: Une acidose hypercapnique impose la ventilation non invasive, avec un oxygène titré pour 88 à 92 %.
   - id: flooded-lungs
     time_label:
       en: Two hours later
@@ -1422,7 +1422,7 @@ events:
       fr: Elle est en détresse respiratoire
     prompt:
       en: She is rushed to the resuscitation room, coughing pink froth, with crackles up to both apices. She is conscious but stays hypoxaemic on a mask. What do you do?
-      fr: Elle est conduite en urgence au déchocage, avec une expectoration mousseuse rosée et des crépitants jusqu’aux sommets. Elle est consciente mais reste hypoxémique au masque. Que faites-vous ?
+      fr: Elle est conduite en urgence au déchocage, avec une expectoration mousseuse rosée et des crépitants jusqu’aux sommets. Elle est consciente mais reste hypoxémique au masque. Que faites-vous ?
     vital_signs:
       heart_rate: 146
       systolic_pressure: 192
@@ -1474,7 +1474,7 @@ events:
       fr: Le cœur ralentit, elle s’aggrave
     prompt:
       en: She is cold, mottled and confused, and her crackles have spread. Lactate is 4.6 mmol/L. What do you do?
-      fr: Elle est froide, marbrée, confuse, et les crépitants s’étendent. Les lactates sont à 4,6 mmol/L. Que faites-vous ?
+      fr: Elle est froide, marbrée, confuse, et les crépitants s’étendent. Les lactates sont à 4,6 mmol/L. Que faites-vous ?
     vital_signs:
       heart_rate: 74
       systolic_pressure: 76
@@ -1486,7 +1486,7 @@ events:
       - id: shock-fluids
         label:
           en: Infuse two litres of saline as fast as possible
-          fr: Passer deux litres de NaCl 0,9 % en débit libre
+          fr: Passer deux litres de NaCl 0,9 % en débit libre
         reply:
           en: Her lungs flood and she has to be intubated.
           fr: L’œdème pulmonaire s’aggrave et il faut l’intuber.
@@ -1494,7 +1494,7 @@ events:
         points: -4
         explanation:
           en: The pump is failing; she already has too much volume.
-          fr: C’est la pompe qui défaille ; elle est déjà en surcharge.
+          fr: C’est la pompe qui défaille ; elle est déjà en surcharge.
       - id: shock-cardioversion
         label:
           en: Deliver a synchronised shock
@@ -1516,4 +1516,4 @@ events:
         useful: true
         explanation:
           en: "This is drug-induced cardiogenic shock: stop the verapamil, counter it with calcium and support the circulation."
-          fr: "C’est un choc cardiogénique iatrogène : on arrête le vérapamil, on l’antagonise par le calcium et l’on soutient la circulation."
+          fr: "C’est un choc cardiogénique iatrogène : on arrête le vérapamil, on l’antagonise par le calcium et l’on soutient la circulation."

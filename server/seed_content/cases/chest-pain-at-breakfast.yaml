@@ -23,7 +23,7 @@ vital_signs:
 cost_budget: 8
 expert_summary:
   en: "A 58-year-old smoker with diabetes and hypertension has had an hour of crushing chest pain with sweating, after two weeks of exertional angina. The ECG, due within ten minutes, shows inferior ST elevation with reciprocal depression: that is enough to call the catheter laboratory, without waiting for troponin. A borderline pressure, distended neck veins and clear lungs suggest right ventricular involvement, which V4R confirms. He needs antiplatelet drugs, heparin and immediate angioplasty; nitrates, diuretics and beta-blockers could each make him collapse."
-  fr: "Homme de 58 ans, fumeur, diabétique et hypertendu, présentant depuis une heure une douleur thoracique constrictive avec sueurs, après deux semaines d’angor d’effort. L’ECG, à obtenir dans les dix minutes, montre un sus-décalage inférieur avec miroir : cela suffit pour appeler la salle de coronarographie, sans attendre la troponine. La pression limite, la turgescence jugulaire et les poumons libres évoquent une extension au ventricule droit, confirmée en V4R. Il faut des antiagrégants, de l’héparine et une angioplastie immédiate ; dérivés nitrés, diurétiques et bêtabloquants exposent chacun au collapsus."
+  fr: "Homme de 58 ans, fumeur, diabétique et hypertendu, présentant depuis une heure une douleur thoracique constrictive avec sueurs, après deux semaines d’angor d’effort. L’ECG, à obtenir dans les dix minutes, montre un sus-décalage inférieur avec miroir : cela suffit pour appeler la salle de coronarographie, sans attendre la troponine. La pression limite, la turgescence jugulaire et les poumons libres évoquent une extension au ventricule droit, confirmée en V4R. Il faut des antiagrégants, de l’héparine et une angioplastie immédiate ; dérivés nitrés, diurétiques et bêtabloquants exposent chacun au collapsus."
 related_sheets:
   - acute-coronary-syndrome
 similar_cases:
@@ -184,7 +184,7 @@ history:
       key: true
       explanation:
         en: A diffuse, crushing pain suggests ischaemia. A tearing pain would point to the aorta, and a stabbing one to the pleura or pericardium.
-        fr: Une douleur large et constrictive évoque l’ischémie. Déchirante, elle orienterait vers l’aorte ; en coup de poignard, vers la plèvre ou le péricarde.
+        fr: Une douleur large et constrictive évoque l’ischémie. Déchirante, elle orienterait vers l’aorte ; en coup de poignard, vers la plèvre ou le péricarde.
     - id: pain-radiation
       topic: pain_radiation
       reply:
@@ -208,7 +208,7 @@ history:
       topic: relieving_factors
       reply:
         en: Nothing helps, not resting, not sitting forward, not burping.
-        fr: "Rien ne me soulage : ni le repos, ni me pencher en avant, ni roter."
+        fr: "Rien ne me soulage : ni le repos, ni me pencher en avant, ni roter."
     - id: treatment-tried
       topic: treatment_tried
       reply:
@@ -339,7 +339,7 @@ history:
       key: true
       explanation:
         en: He takes no anticoagulant, so usual antithrombotic doses apply, and no beta-blocker, so his slow pulse comes from the illness itself.
-        fr: Sans anticoagulant, il peut recevoir les antithrombotiques aux doses habituelles ; sans bêtabloquant, sa bradycardie vient bien de la maladie.
+        fr: Sans anticoagulant, il peut recevoir les antithrombotiques aux doses habituelles ; sans bêtabloquant, sa bradycardie vient bien de la maladie.
     - id: medication-adherence
       topic: medication_adherence
       reply:
@@ -417,11 +417,11 @@ exam:
         fr: |-
           **Pâleur et sueurs**
           Pas de marbrures, vigilance normale
-          Temps de recoloration : 2 s (normale < 3)
+          Temps de recoloration : 2 s (normale < 3)
       useful: true
       explanation:
         en: "He is not yet in shock, but has little reserve: anything that lowers his preload could tip him over."
-        fr: "Il n’est pas en choc, mais sa marge est faible : toute baisse de précharge peut le faire basculer."
+        fr: "Il n’est pas en choc, mais sa marge est faible : toute baisse de précharge peut le faire basculer."
     - id: carotid-massage
       label:
         en: Carotid sinus massage
@@ -520,8 +520,8 @@ exam:
           Left arm: **96/60 mmHg**
           All pulses present and equal
         fr: |-
-          Bras droit : **98/62 mmHg**
-          Bras gauche : **96/60 mmHg**
+          Bras droit : **98/62 mmHg**
+          Bras gauche : **96/60 mmHg**
           Pouls tous perçus et symétriques
       useful: true
       explanation:
@@ -563,7 +563,7 @@ investigation:
         fr: Épreuve d’effort
       reply:
         en: "Cancelled in the test room: **ST elevation at rest**"
-        fr: "Annulée en salle d’examen : **sus-décalage du ST au repos**"
+        fr: "Annulée en salle d’examen : **sus-décalage du ST au repos**"
       harmful: true
       cost: 3
       explanation:
@@ -577,7 +577,7 @@ investigation:
         fr: D-dimères
       reply:
         en: "D-dimer: 410 µg/L (normal < 580 at his age)"
-        fr: "D-dimères : 410 µg/L (normale < 580 à son âge)"
+        fr: "D-dimères : 410 µg/L (normale < 580 à son âge)"
       cost: 1
       explanation:
         en: He has no dyspnoea, hypoxaemia or risk factor for venous thrombosis, and the ECG already explains the pain.
@@ -605,7 +605,7 @@ investigation:
         fr: Glycémie capillaire
       reply:
         en: "Glucose: **10.4 mmol/L ↑** (normal 4.0–7.8)"
-        fr: "Glycémie : **1,87 g/L ↑**, soit 10,4 mmol/L (normale 0,70–1,40 g/L)"
+        fr: "Glycémie : **1,87 g/L ↑**, soit 10,4 mmol/L (normale 0,70–1,40 g/L)"
       useful: true
       cost: 1
       explanation:
@@ -617,7 +617,7 @@ investigation:
         fr: Attendre une seconde troponine à 3 heures
       reply:
         en: "Troponin T: **1,240 ng/L ↑** (normal < 14)"
-        fr: "Troponine T : **1 240 ng/L ↑** (normale < 14)"
+        fr: "Troponine T : **1 240 ng/L ↑** (normale < 14)"
       harmful: true
       cost: 1
       explanation:
@@ -662,7 +662,7 @@ investigation:
         fr: Lipasémie
       reply:
         en: "Lipase: 32 U/L (normal < 60)"
-        fr: "Lipase : 32 UI/L (normale < 60)"
+        fr: "Lipase : 32 UI/L (normale < 60)"
       cost: 1
       explanation:
         en: Pancreatitis does not radiate to the jaw and arms, and would make the epigastrium tender.
@@ -673,7 +673,7 @@ investigation:
         fr: Troponine ultrasensible
       reply:
         en: "Troponin T: 12 ng/L (normal < 14)"
-        fr: "Troponine T : 12 ng/L (normale < 14)"
+        fr: "Troponine T : 12 ng/L (normale < 14)"
       useful: true
       cost: 1
       explanation:
@@ -693,7 +693,7 @@ investigation:
       cost: 2
       explanation:
         en: His nausea and epigastric pain come from the inferior wall of the heart; the abdomen is not tender.
-        fr: Nausées et épigastralgie viennent de la paroi inférieure du cœur ; l’abdomen est indolore.
+        fr: Nausées et épigastralgie viennent de la paroi inférieure du cœur ; l’abdomen est indolore.
     - id: ecg
       label:
         en: 12-lead ECG
@@ -718,7 +718,7 @@ investigation:
         file: ecg-inferior-stemi.png
         alt_text:
           en: "Simulated 12-lead ECG: sinus rhythm at 56 per minute, ST elevation in II, III and aVF, and ST depression in I and aVL."
-          fr: "ECG 12 dérivations simulé : rythme sinusal à 56 par minute, sus-décalage du ST en DII, DIII et aVF, sous-décalage en DI et aVL."
+          fr: "ECG 12 dérivations simulé : rythme sinusal à 56 par minute, sus-décalage du ST en DII, DIII et aVF, sous-décalage en DI et aVL."
     - id: baseline-bloods
       label:
         en: Blood count, electrolytes and clotting
@@ -731,10 +731,10 @@ investigation:
           Creatinine: 88 µmol/L (normal 60–110)
           Normal prothrombin time and aPTT
         fr: |-
-          Hémoglobine : 15,1 g/dL (normale 13–17)
-          Plaquettes : 240 G/L (normale 150–400)
-          Kaliémie : 4,2 mmol/L (normale 3,5–5,0)
-          Créatinine : 88 µmol/L (normale 60–110)
+          Hémoglobine : 15,1 g/dL (normale 13–17)
+          Plaquettes : 240 G/L (normale 150–400)
+          Kaliémie : 4,2 mmol/L (normale 3,5–5,0)
+          Créatinine : 88 µmol/L (normale 60–110)
           TP et TCA normaux
       useful: true
       cost: 1
@@ -979,7 +979,7 @@ diagnosis:
       plausibility: low
       rationale:
         en: Panic speeds up the pulse and raises the pressure; his are both low.
-        fr: Une attaque de panique accélère le pouls et élève la pression ; chez lui, les deux sont bas.
+        fr: Une attaque de panique accélère le pouls et élève la pression ; chez lui, les deux sont bas.
     - id: pulmonary-embolism
       label:
         en: Pulmonary embolism
@@ -1030,7 +1030,7 @@ diagnosis:
       must_not_miss: true
       rationale:
         en: "Prolonged crushing pain with inferior ST elevation and reciprocal depression means an occluded artery: here the proximal right coronary, since the right ventricle is involved."
-        fr: "Une douleur constrictive prolongée avec sus-décalage inférieur et miroir signe une occlusion : ici celle de la coronaire droite proximale, puisque le ventricule droit est atteint."
+        fr: "Une douleur constrictive prolongée avec sus-décalage inférieur et miroir signe une occlusion : ici celle de la coronaire droite proximale, puisque le ventricule droit est atteint."
       evidence:
         - option: pain-character
           direction: for
@@ -1172,7 +1172,7 @@ management:
       useful: true
       explanation:
         en: "The hospital has a catheter laboratory: the artery should be open within 60 minutes of the ECG."
-        fr: "L’hôpital dispose d’une salle de coronarographie : l’artère doit être rouverte dans les 60 minutes qui suivent l’ECG."
+        fr: "L’hôpital dispose d’une salle de coronarographie : l’artère doit être rouverte dans les 60 minutes qui suivent l’ECG."
     - id: beta-blocker
       label:
         en: Intravenous beta-blocker
@@ -1196,7 +1196,7 @@ management:
         fr: Oxygène à haut débit
       explanation:
         en: Oxygen brings no benefit at a saturation of 96%. It is given below 90%.
-        fr: L’oxygène n’apporte rien à 96 % de saturation. Il est indiqué en dessous de 90 %.
+        fr: L’oxygène n’apporte rien à 96 % de saturation. Il est indiqué en dessous de 90 %.
     - id: p2y12-inhibitor
       label:
         en: Prasugrel or ticagrelor
@@ -1223,7 +1223,7 @@ events:
       fr: Il est au bord de la syncope
     prompt:
       en: He is ashen and barely answers. The monitor shows a sinus bradycardia that does not recover. What do you do?
-      fr: Il est livide et répond à peine. Le scope montre une bradycardie sinusale qui persiste. Que faites-vous ?
+      fr: Il est livide et répond à peine. Le scope montre une bradycardie sinusale qui persiste. Que faites-vous ?
     vital_signs:
       heart_rate: 38
       systolic_pressure: 76
@@ -1242,7 +1242,7 @@ events:
         useful: true
         explanation:
           en: "This bradycardia is vagal and poorly tolerated: 0.5 mg of intravenous atropine, repeated if needed, usually corrects it."
-          fr: "Cette bradycardie est vagale et mal tolérée : 0,5 mg d’atropine IV, à renouveler si besoin, la corrige en général."
+          fr: "Cette bradycardie est vagale et mal tolérée : 0,5 mg d’atropine IV, à renouveler si besoin, la corrige en général."
       - id: adrenaline-bolus
         label:
           en: Give 1 mg of intravenous adrenaline
@@ -1261,7 +1261,7 @@ events:
           fr: L’asseoir et lui donner une boisson sucrée
         reply:
           en: He faints. A colleague lays him flat and gives atropine, and he comes round.
-          fr: Il perd connaissance. Un collègue l’allonge et injecte de l’atropine ; il revient à lui.
+          fr: Il perd connaissance. Un collègue l’allonge et injecte de l’atropine ; il revient à lui.
         points: -2
         explanation:
           en: His brain lacks pressure, not sugar. Sitting up lowers it further.
@@ -1275,7 +1275,7 @@ events:
       fr: Il ne répond plus
     prompt:
       en: His eyes roll back and he has no pulse. The monitor shows ventricular fibrillation. A nurse starts compressions, and the defibrillator is beside you. What comes first?
-      fr: Ses yeux se révulsent, il n’a plus de pouls. Le scope montre une fibrillation ventriculaire. L’infirmier commence le massage et le défibrillateur est à côté de vous. Quelle est la priorité ?
+      fr: Ses yeux se révulsent, il n’a plus de pouls. Le scope montre une fibrillation ventriculaire. L’infirmier commence le massage et le défibrillateur est à côté de vous. Quelle est la priorité ?
     options:
       - id: arrest-adrenaline
         label:
@@ -1331,7 +1331,7 @@ events:
       fr: Sa pression s’effondre
     prompt:
       en: After your prescription he turns grey and drowsy. His neck veins are still visible and his lungs are clear. What do you do while the catheter laboratory gets ready?
-      fr: Après votre prescription, il devient gris et somnolent. Les jugulaires restent visibles et les poumons sont libres. Que faites-vous pendant que la salle de coronarographie se prépare ?
+      fr: Après votre prescription, il devient gris et somnolent. Les jugulaires restent visibles et les poumons sont libres. Que faites-vous pendant que la salle de coronarographie se prépare ?
     vital_signs:
       heart_rate: 64
       systolic_pressure: 68
@@ -1383,7 +1383,7 @@ events:
       fr: Il vient de faire une syncope
     prompt:
       en: His artery has not yet been opened when he is rushed to the resuscitation room. The ECG shows complete heart block with narrow complexes, and the ST segments are still raised. What do you do?
-      fr: Son artère n’a pas encore été rouverte quand il est conduit en urgence au déchocage. L’ECG montre un bloc atrioventriculaire complet à QRS fins, et le sus-décalage persiste. Que faites-vous ?
+      fr: Son artère n’a pas encore été rouverte quand il est conduit en urgence au déchocage. L’ECG montre un bloc atrioventriculaire complet à QRS fins, et le sus-décalage persiste. Que faites-vous ?
     vital_signs:
       heart_rate: 32
       systolic_pressure: 72
@@ -1425,4 +1425,4 @@ events:
         useful: true
         explanation:
           en: Atropine, with pacing pads ready, buys time; reperfusion treats the ischaemic node.
-          fr: L’atropine, électrodes de stimulation en place, fait gagner du temps ; la reperfusion traite l’ischémie du nœud.
+          fr: L’atropine, électrodes de stimulation en place, fait gagner du temps ; la reperfusion traite l’ischémie du nœud.

@@ -24,7 +24,7 @@ vital_signs:
 cost_budget: 9
 expert_summary:
   en: "A healthy 27-year-old has a day of sharp central chest pain, worse on inspiration and lying flat, ten days after a cold. A friction rub, widespread concave ST elevation with PR depression, and a small effusion establish acute pericarditis. The real decision is whether he needs a bed: he has no fever above 38 °C, large effusion, tamponade, troponin rise, immunosuppression, trauma or anticoagulant. He can go home on an anti-inflammatory drug and colchicine, off sport, with a review in a week."
-  fr: "Homme de 27 ans sans antécédent, présentant depuis la veille une douleur rétrosternale vive, majorée par l’inspiration et le décubitus, dix jours après une rhinopharyngite. Le frottement, le sus-décalage concave diffus avec sous-décalage du PQ et le petit épanchement affirment la péricardite aiguë. La vraie question est celle de l’hospitalisation : il n’a ni fièvre supérieure à 38 °C, ni épanchement abondant, ni tamponnade, ni élévation de la troponine, ni immunodépression, traumatisme ou anticoagulant. Il peut rentrer sous anti-inflammatoire et colchicine, avec arrêt du sport et consultation à une semaine."
+  fr: "Homme de 27 ans sans antécédent, présentant depuis la veille une douleur rétrosternale vive, majorée par l’inspiration et le décubitus, dix jours après une rhinopharyngite. Le frottement, le sus-décalage concave diffus avec sous-décalage du PQ et le petit épanchement affirment la péricardite aiguë. La vraie question est celle de l’hospitalisation : il n’a ni fièvre supérieure à 38 °C, ni épanchement abondant, ni tamponnade, ni élévation de la troponine, ni immunodépression, traumatisme ou anticoagulant. Il peut rentrer sous anti-inflammatoire et colchicine, avec arrêt du sport et consultation à une semaine."
 source_citation: "European Society of Cardiology. Management of acute pericarditis: treatment and follow-up. E-Journal of Cardiology Practice, volume 15 (abstract)."
 related_sheets:
   - acute-pericarditis
@@ -35,7 +35,7 @@ similar_cases:
 history:
   prompt:
     en: My chest has been hurting since yesterday and I hardly slept. You can’t have a heart attack at 27, can you?
-    fr: J’ai mal à la poitrine depuis hier, je n’ai presque pas dormi. On ne fait pas un infarctus à 27 ans, si ?
+    fr: J’ai mal à la poitrine depuis hier, je n’ai presque pas dormi. On ne fait pas un infarctus à 27 ans, si ?
   default_topics:
     - greeting
     - previous_episodes
@@ -133,7 +133,7 @@ history:
       topic: additional_concerns
       reply:
         en: I’ve got a football match on Sunday. Will I be able to play?
-        fr: J’ai un match de foot dimanche. Je vais pouvoir jouer ?
+        fr: J’ai un match de foot dimanche. Je vais pouvoir jouer ?
     - id: patient-perspective
       topic: patient_perspective
       reply:
@@ -242,7 +242,7 @@ history:
       topic: fever
       reply:
         en: I felt a bit warm. I checked three times, and the highest was 37.8.
-        fr: "Je me suis senti un peu chaud. J’ai pris ma température trois fois : 37,8 au maximum."
+        fr: "Je me suis senti un peu chaud. J’ai pris ma température trois fois : 37,8 au maximum."
       key: true
       explanation:
         en: A fever above 38 °C would raise the possibility of a bacterial cause and call for admission. His stays below that.
@@ -327,7 +327,7 @@ history:
       topic: past_medical_history
       reply:
         en: "I’ve never had anything serious: no tuberculosis, no kidney or immune problem, no stomach ulcer."
-        fr: "Je n’ai jamais rien eu de grave : ni tuberculose, ni problème de reins ou d’immunité, ni ulcère."
+        fr: "Je n’ai jamais rien eu de grave : ni tuberculose, ni problème de reins ou d’immunité, ni ulcère."
       key: true
       explanation:
         en: Immunosuppression, cancer or an autoimmune disease would change the work-up. An ulcer or kidney disease would change the treatment.
@@ -394,7 +394,7 @@ exam:
         fr: Recherche d’un pouls paradoxal
       reply:
         en: "Inspiratory fall in systolic pressure: 4 mmHg (normal ≤ 10)"
-        fr: "Baisse inspiratoire de la PAS : 4 mmHg (normale ≤ 10)"
+        fr: "Baisse inspiratoire de la PAS : 4 mmHg (normale ≤ 10)"
       useful: true
       explanation:
         en: A fall of more than 10 mmHg would mean that an effusion is compressing the heart.
@@ -449,8 +449,8 @@ exam:
           Left arm: 124/74 mmHg
           All pulses present and equal
         fr: |-
-          Bras droit : 126/76 mmHg
-          Bras gauche : 124/74 mmHg
+          Bras droit : 126/76 mmHg
+          Bras gauche : 124/74 mmHg
           Pouls tous perçus et symétriques
       useful: true
       explanation:
@@ -487,7 +487,7 @@ exam:
         fr: Montée d’escalier pour provoquer la douleur
       reply:
         en: "**He stops after two flights: deep breathing sharpens the pain**"
-        fr: "**Il s’arrête au deuxième étage : l’hyperventilation avive la douleur**"
+        fr: "**Il s’arrête au deuxième étage : l’hyperventilation avive la douleur**"
       harmful: true
       explanation:
         en: Never exercise a patient with unexplained, ongoing chest pain. If the myocardium is inflamed, effort can trigger an arrhythmia.
@@ -520,7 +520,7 @@ exam:
         fr: Nuque souple
       explanation:
         en: The pain at the base of his neck is referred through the phrenic nerve; he has no headache.
-        fr: La douleur à la base du cou est projetée par le nerf phrénique ; il n’a pas de céphalée.
+        fr: La douleur à la base du cou est projetée par le nerf phrénique ; il n’a pas de céphalée.
     - id: lungs
       label:
         en: Chest percussion and auscultation
@@ -558,14 +558,14 @@ investigation:
           No chamber collapse
           Ejection fraction: 62% (normal ≥ 50), normal wall motion
         fr: |-
-          **Épanchement péricardique de 6 mm** (minime : < 10)
+          **Épanchement péricardique de 6 mm** (minime : < 10)
           Pas de compression des cavités
-          FEVG : 62 % (normale ≥ 50), cinétique normale
+          FEVG : 62 % (normale ≥ 50), cinétique normale
       useful: true
       cost: 2
       explanation:
         en: "It decides where he is treated: the effusion is small and the ventricle contracts normally."
-        fr: "Elle décide de l’orientation : l’épanchement est minime et le ventricule se contracte normalement."
+        fr: "Elle décide de l’orientation : l’épanchement est minime et le ventricule se contracte normalement."
     - id: renal-function
       label:
         en: Electrolytes and creatinine
@@ -576,9 +576,9 @@ investigation:
           Urea: 4.8 mmol/L (normal 2.5–7.5)
           Creatinine: 79 µmol/L (normal 60–110)
         fr: |-
-          Kaliémie : 4,1 mmol/L (normale 3,5–5,0)
-          Urée : 4,8 mmol/L (normale 2,5–7,5)
-          Créatinine : 79 µmol/L (normale 60–110)
+          Kaliémie : 4,1 mmol/L (normale 3,5–5,0)
+          Urée : 4,8 mmol/L (normale 2,5–7,5)
+          Créatinine : 79 µmol/L (normale 60–110)
       useful: true
       cost: 1
       explanation:
@@ -590,7 +590,7 @@ investigation:
         fr: Ponction péricardique exploratrice
       reply:
         en: "Abandoned: too little fluid to reach safely"
-        fr: "Geste interrompu : épanchement trop mince pour être ponctionné"
+        fr: "Geste interrompu : épanchement trop mince pour être ponctionné"
       harmful: true
       cost: 5
       explanation:
@@ -622,9 +622,9 @@ investigation:
           White cells: 9.6 × 10⁹/L (normal 4–10)
           Haemoglobin: 14.8 g/dL (normal 13–17)
         fr: |-
-          CRP : **48 mg/L ↑** (normale < 5)
-          Leucocytes : 9,6 G/L (normale 4–10)
-          Hémoglobine : 14,8 g/dL (normale 13–17)
+          CRP : **48 mg/L ↑** (normale < 5)
+          Leucocytes : 9,6 G/L (normale 4–10)
+          Hémoglobine : 14,8 g/dL (normale 13–17)
       useful: true
       cost: 1
       explanation:
@@ -660,7 +660,7 @@ investigation:
         fr: Troponine ultrasensible
       reply:
         en: "Troponin T: 6 ng/L (normal < 14)"
-        fr: "Troponine T : 6 ng/L (normale < 14)"
+        fr: "Troponine T : 6 ng/L (normale < 14)"
       useful: true
       cost: 1
       explanation:
@@ -690,14 +690,14 @@ investigation:
         file: ecg-pericarditis.png
         alt_text:
           en: "Simulated 12-lead ECG: sinus rhythm at 92 per minute, with widespread concave ST elevation and PR depression."
-          fr: "ECG 12 dérivations simulé : rythme sinusal à 92 par minute, sus-décalage concave et diffus du ST, sous-décalage du PQ."
+          fr: "ECG 12 dérivations simulé : rythme sinusal à 92 par minute, sus-décalage concave et diffus du ST, sous-décalage du PQ."
     - id: d-dimer
       label:
         en: D-dimer
         fr: D-dimères
       reply:
         en: "D-dimer: **640 µg/L ↑** (normal < 500)"
-        fr: "D-dimères : **640 µg/L ↑** (normale < 500)"
+        fr: "D-dimères : **640 µg/L ↑** (normale < 500)"
       cost: 1
       explanation:
         en: Embolism was already excluded clinically. Inflammation raises the D-dimer, and this false positive invites a needless scan.
@@ -716,7 +716,7 @@ investigation:
       cost: 4
       explanation:
         en: He has no risk factor, dyspnoea or hypoxaemia. It exposes him to radiation and contrast for nothing.
-        fr: "Ni facteur de risque, ni dyspnée, ni hypoxémie : c’est une irradiation et une injection inutiles."
+        fr: "Ni facteur de risque, ni dyspnée, ni hypoxémie : c’est une irradiation et une injection inutiles."
       event: contrast-reaction
       priority: 1
     - id: autoantibodies
@@ -771,7 +771,7 @@ diagnosis:
       plausibility: high
       rationale:
         en: "He has all four classic features: typical pain, a rub, widespread ST elevation and an effusion, with a normal troponin."
-        fr: "Les quatre signes classiques sont réunis : douleur typique, frottement, sus-décalage diffus et épanchement, avec une troponine normale."
+        fr: "Les quatre signes classiques sont réunis : douleur typique, frottement, sus-décalage diffus et épanchement, avec une troponine normale."
       evidence:
         - option: aggravating-factors
           direction: for
@@ -949,7 +949,7 @@ diagnosis:
       plausibility: low
       rationale:
         en: The pain would be lateral and the base dull; a pleural rub stops when the breath is held.
-        fr: La douleur serait latérale et la base mate ; un frottement pleural disparaît en apnée.
+        fr: La douleur serait latérale et la base mate ; un frottement pleural disparaît en apnée.
     - id: pulmonary-embolism
       label:
         en: Pulmonary embolism
@@ -1140,7 +1140,7 @@ management:
       useful: true
       explanation:
         en: Exercise sustains the inflammation. He misses Sunday’s match, and waits at least a month, until symptoms, CRP and ECG are normal.
-        fr: "L’effort entretient l’inflammation. Pas de match dimanche : il s’arrête au moins un mois, jusqu’à disparition des symptômes et normalisation de la CRP et de l’ECG."
+        fr: "L’effort entretient l’inflammation. Pas de match dimanche : il s’arrête au moins un mois, jusqu’à disparition des symptômes et normalisation de la CRP et de l’ECG."
     - id: gastroprotection
       label:
         en: Proton pump inhibitor
@@ -1156,7 +1156,7 @@ management:
       useful: true
       explanation:
         en: At 78 kg he takes 0.5 mg twice daily. It halves a recurrence risk of up to 30%.
-        fr: À 78 kg, la dose est de 0,5 mg deux fois par jour. Elle divise par deux un risque de récidive qui atteint 30 %.
+        fr: À 78 kg, la dose est de 0,5 mg deux fois par jour. Elle divise par deux un risque de récidive qui atteint 30 %.
     - id: prednisone
       label:
         en: Prednisone 1 mg/kg for ten days
@@ -1194,7 +1194,7 @@ events:
       fr: La douleur redouble
     prompt:
       en: He is doubled over, frightened, and rates the pain 9 out of 10. What do you do?
-      fr: Il est plié en deux, effrayé, et cote sa douleur à 9 sur 10. Que faites-vous ?
+      fr: Il est plié en deux, effrayé, et cote sa douleur à 9 sur 10. Que faites-vous ?
     vital_signs:
       heart_rate: 118
       systolic_pressure: 134
@@ -1245,7 +1245,7 @@ events:
       fr: Il étouffe
     prompt:
       en: As the test ends, he breaks out in hives, wheezes and feels faint. What do you give first?
-      fr: À la fin de l’examen, il se couvre d’urticaire, siffle et se sent partir. Qu’administrez-vous en premier ?
+      fr: À la fin de l’examen, il se couvre d’urticaire, siffle et se sent partir. Qu’administrez-vous en premier ?
     vital_signs:
       heart_rate: 128
       systolic_pressure: 82
@@ -1296,7 +1296,7 @@ events:
       fr: Il est gris et dyspnéique
     prompt:
       en: He is brought to the resuscitation room with distended neck veins. The effusion now measures 22 mm and the right ventricle collapses in diastole. You stop all antithrombotics. What next?
-      fr: Il est amené au déchocage, jugulaires turgescentes. L’épanchement mesure maintenant 22 mm et le ventricule droit se collabe en diastole. Vous arrêtez tout antithrombotique. Et ensuite ?
+      fr: Il est amené au déchocage, jugulaires turgescentes. L’épanchement mesure maintenant 22 mm et le ventricule droit se collabe en diastole. Vous arrêtez tout antithrombotique. Et ensuite ?
     vital_signs:
       heart_rate: 132
       systolic_pressure: 78
@@ -1349,7 +1349,7 @@ events:
       fr: La douleur est revenue
     prompt:
       en: He felt so well on prednisone that he stopped everything when the course ended. Now the same pain has returned. CRP is 62 mg/L, troponin is normal and the effusion is still small. What do you prescribe?
-      fr: Il allait si bien sous prednisone qu’il a tout arrêté à la fin de la cure. La même douleur est revenue. La CRP est à 62 mg/L, la troponine est normale et l’épanchement reste minime. Que prescrivez-vous ?
+      fr: Il allait si bien sous prednisone qu’il a tout arrêté à la fin de la cure. La même douleur est revenue. La CRP est à 62 mg/L, la troponine est normale et l’épanchement reste minime. Que prescrivez-vous ?
     vital_signs:
       heart_rate: 90
       systolic_pressure: 124

@@ -22,7 +22,7 @@ vital_signs:
   temperature: 39.4
 expert_summary:
   en: 'A 35-year-old man has three days of fever, rigors, headache and vomiting with no focus, beginning nine days after a stay in Côte d’Ivoire without prophylaxis. That is malaria until a blood film says otherwise, and thrombocytopenia with a normal white count strengthens the suspicion. The film shows Plasmodium falciparum at 1.2%, and a deliberate search finds no clinical or laboratory sign of severity. Vomiting makes tablets unreliable, so he is admitted to start treatment intravenously, then completes an oral artemisinin combination. He does not mention the journey himself: ask every febrile patient about travel.'
-  fr: 'Un homme de 35 ans a depuis trois jours une fièvre avec frissons, céphalées et vomissements, sans foyer, apparue neuf jours après un séjour en Côte d’Ivoire sans prophylaxie. C’est un paludisme jusqu’à preuve du contraire, et la thrombopénie sans hyperleucocytose renforce la suspicion. Le frottis montre Plasmodium falciparum à 1,2 %, et la recherche systématique des critères de gravité, cliniques et biologiques, est négative. Les vomissements rendant la voie orale incertaine, il est hospitalisé pour un traitement d’abord intraveineux, relayé par une bithérapie orale à base d’artémisinine. Il ne parle pas spontanément de son séjour : toute fièvre doit faire demander s’il y a eu un voyage.'
+  fr: 'Un homme de 35 ans a depuis trois jours une fièvre avec frissons, céphalées et vomissements, sans foyer, apparue neuf jours après un séjour en Côte d’Ivoire sans prophylaxie. C’est un paludisme jusqu’à preuve du contraire, et la thrombopénie sans hyperleucocytose renforce la suspicion. Le frottis montre Plasmodium falciparum à 1,2 %, et la recherche systématique des critères de gravité, cliniques et biologiques, est négative. Les vomissements rendant la voie orale incertaine, il est hospitalisé pour un traitement d’abord intraveineux, relayé par une bithérapie orale à base d’artémisinine. Il ne parle pas spontanément de son séjour : toute fièvre doit faire demander s’il y a eu un voyage.'
 related_sheets:
   - malaria
 similar_cases:
@@ -131,7 +131,7 @@ history:
       key: true
       explanation:
         en: 'The date of onset gives the incubation period. It also measures the delay: untreated falciparum malaria grows more dangerous every day.'
-        fr: 'La date de début donne la durée d’incubation. Elle mesure aussi le retard : non traité, un accès à P. falciparum devient chaque jour plus dangereux.'
+        fr: 'La date de début donne la durée d’incubation. Elle mesure aussi le retard : non traité, un accès à P. falciparum devient chaque jour plus dangereux.'
     - id: onset-mode
       topic: onset_mode
       reply:
@@ -517,7 +517,7 @@ exam:
       useful: true
       explanation:
         en: He is mildly dehydrated but not in shock, so he needs measured fluids rather than large boluses.
-        fr: 'Il est un peu déshydraté, sans état de choc : il lui faut une hydratation mesurée et non un remplissage massif.'
+        fr: 'Il est un peu déshydraté, sans état de choc : il lui faut une hydratation mesurée et non un remplissage massif.'
     - id: meningeal-signs
       label:
         en: Meningeal signs
@@ -622,7 +622,7 @@ investigation:
         fr: |-
           **Antigène HRP2 positif**
           **Trophozoïtes de Plasmodium falciparum**
-          Parasitémie : **1,2 %** (grave au-delà de 4 %)
+          Parasitémie : **1,2 %** (grave au-delà de 4 %)
       useful: true
       cost: 1
       explanation:
@@ -658,12 +658,12 @@ investigation:
           Bilirubin: **28 µmol/L ↑** (normal < 21)
           ALT: **58 U/L ↑** (normal < 45)
         fr: |-
-          Sodium : 136 mmol/L (normale 135–145)
-          Potassium : 3,7 mmol/L (normale 3,5–5,0)
-          Créatinine : 98 µmol/L (normale 60–110)
-          Glycémie : 5,6 mmol/L (normale 3,9–7,8)
-          Bilirubine : **28 µmol/L ↑** (normale < 21)
-          ALAT : **58 U/L ↑** (normale < 45)
+          Sodium : 136 mmol/L (normale 135–145)
+          Potassium : 3,7 mmol/L (normale 3,5–5,0)
+          Créatinine : 98 µmol/L (normale 60–110)
+          Glycémie : 5,6 mmol/L (normale 3,9–7,8)
+          Bilirubine : **28 µmol/L ↑** (normale < 21)
+          ALAT : **58 U/L ↑** (normale < 45)
       useful: true
       cost: 1
       explanation:
@@ -680,10 +680,10 @@ investigation:
           White cells: 4.6 × 10⁹/L (normal 4–10), no eosinophilia
           CRP: **112 mg/L ↑** (normal < 5)
         fr: |-
-          Plaquettes : **78 G/L ↓** (normale 150–400)
-          Hémoglobine : 13,2 g/dL (normale 13–17)
-          Leucocytes : 4,6 G/L (normale 4–10), sans éosinophilie
-          CRP : **112 mg/L ↑** (normale < 5)
+          Plaquettes : **78 G/L ↓** (normale 150–400)
+          Hémoglobine : 13,2 g/dL (normale 13–17)
+          Leucocytes : 4,6 G/L (normale 4–10), sans éosinophilie
+          CRP : **112 mg/L ↑** (normale < 5)
       useful: true
       cost: 1
       explanation:
@@ -739,9 +739,9 @@ investigation:
           Bicarbonate: 26 mmol/L (normal 22–28)
           Lactate: 1.4 mmol/L (normal < 2)
         fr: |-
-          pH : 7,41 (normale 7,32–7,42)
-          Bicarbonates : 26 mmol/L (normale 22–28)
-          Lactate : 1,4 mmol/L (normale < 2)
+          pH : 7,41 (normale 7,32–7,42)
+          Bicarbonates : 26 mmol/L (normale 22–28)
+          Lactate : 1,4 mmol/L (normale < 2)
       useful: true
       cost: 1
       explanation:
@@ -756,13 +756,13 @@ investigation:
           NS1 antigen: negative
           Dengue, chikungunya and Zika PCR: negative
         fr: |-
-          Antigène NS1 : négatif
-          PCR dengue, chikungunya et Zika : négatives
+          Antigène NS1 : négatif
+          PCR dengue, chikungunya et Zika : négatives
       useful: true
       cost: 1
       explanation:
         en: His fever began within two weeks of return, so dengue is possible and also lowers the platelets.
-        fr: 'La fièvre a débuté moins de deux semaines après le retour : une dengue est possible, et donne aussi une thrombopénie.'
+        fr: 'La fièvre a débuté moins de deux semaines après le retour : une dengue est possible, et donne aussi une thrombopénie.'
     - id: malaria-serology
       label:
         en: Plasmodium serology
@@ -785,8 +785,8 @@ investigation:
           Protein: 0.32 g/L (normal < 0.45)
         fr: |-
           Liquide clair
-          Leucocytes : 2/mm³ (normale < 5)
-          Protéinorachie : 0,32 g/L (normale < 0,45)
+          Leucocytes : 2/mm³ (normale < 5)
+          Protéinorachie : 0,32 g/L (normale < 0,45)
       harmful: true
       cost: 5
       explanation:
@@ -804,12 +804,12 @@ investigation:
           QTc: 410 ms (normal < 450)
         fr: |-
           Rythme sinusal à 104/min
-          QTc : 410 ms (normale < 450)
+          QTc : 410 ms (normale < 450)
       useful: true
       cost: 1
       explanation:
         en: Several antimalarials and antiemetics prolong the QT interval, so check it first.
-        fr: 'Plusieurs antipaludiques et antiémétiques allongent le QT : on le mesure avant de traiter.'
+        fr: 'Plusieurs antipaludiques et antiémétiques allongent le QT : on le mesure avant de traiter.'
 diagnosis:
   options:
     - id: acute-schistosomiasis
@@ -935,7 +935,7 @@ diagnosis:
           direction: for
           text:
             en: P. falciparum at 1.2%
-            fr: P. falciparum à 1,2 %
+            fr: P. falciparum à 1,2 %
         - option: consciousness
           direction: for
           text:
@@ -1218,7 +1218,7 @@ management:
         fr: Réanimation ou soins intensifs
       explanation:
         en: He has no organ failure and his parasitaemia is 1.2%. Call intensive care if any criterion appears.
-        fr: Il n’a aucune défaillance d’organe et sa parasitémie est à 1,2 %. On appelle le réanimateur si un critère apparaît.
+        fr: Il n’a aucune défaillance d’organe et sa parasitémie est à 1,2 %. On appelle le réanimateur si un critère apparaît.
     - disposition: referral
       label:
         en: Outpatient specialist referral
@@ -1338,7 +1338,7 @@ events:
       fr: Il se sent partir
     prompt:
       en: The extra tests have taken all afternoon. He has vomited twice more, and turned pale and sweaty when he stood up. Lying down again, he is lucid and his hands are warm. What do you do?
-      fr: Les examens supplémentaires ont pris tout l’après-midi. Il a encore vomi deux fois, et il est devenu pâle et moite en se levant. Recouché, il est lucide et ses extrémités sont chaudes. Que faites-vous ?
+      fr: Les examens supplémentaires ont pris tout l’après-midi. Il a encore vomi deux fois, et il est devenu pâle et moite en se levant. Recouché, il est lucide et ses extrémités sont chaudes. Que faites-vous ?
     vital_signs:
       heart_rate: 118
       systolic_pressure: 104
@@ -1380,7 +1380,7 @@ events:
         points: -2
         explanation:
           en: He has kept nothing down since last night, so the oral route cannot replace his losses.
-          fr: 'Il ne garde rien depuis hier soir : la voie orale ne peut pas compenser ses pertes.'
+          fr: 'Il ne garde rien depuis hier soir : la voie orale ne peut pas compenser ses pertes.'
   - id: drowsy-the-next-day
     time_label:
       en: Thirty-six hours later
@@ -1390,7 +1390,7 @@ events:
       fr: Il est confus et ictérique
     prompt:
       en: The infection has not been brought under control. Brought to the resuscitation room, he is drowsy and does not recognise his partner. Parasitaemia is 9%, lactate 4.8 mmol/L and glucose 4.4 mmol/L. What do you do?
-      fr: L’infection n’a pas été contrôlée. Amené au déchocage, il est somnolent et ne reconnaît pas sa compagne. La parasitémie est à 9 %, le lactate à 4,8 mmol/L et la glycémie à 4,4 mmol/L. Que faites-vous ?
+      fr: L’infection n’a pas été contrôlée. Amené au déchocage, il est somnolent et ne reconnaît pas sa compagne. La parasitémie est à 9 %, le lactate à 4,8 mmol/L et la glycémie à 4,4 mmol/L. Que faites-vous ?
     vital_signs:
       heart_rate: 126
       systolic_pressure: 98

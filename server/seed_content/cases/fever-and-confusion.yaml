@@ -23,7 +23,7 @@ vital_signs:
   temperature: 39.2
 expert_summary:
   en: An independent 79-year-old woman with diabetes and a past kidney stone has two days of colicky right loin pain, then rigors, delirium, fast breathing and a low blood pressure. She has sepsis, with brain, kidney and platelet dysfunction, so cultures, antibiotics and fluids belong in the first hour. A positive dipstick proves little at her age; it is the loin pain that locates the source, and the colic and kidney injury that demand immediate imaging. CT shows a stone blocking an infected kidney, which no antibiotic can cure. She goes to theatre for drainage while resuscitation continues, then to critical care; the stone is removed weeks later.
-  fr: 'Une femme autonome de 79 ans, diabétique et aux antécédents de lithiase, a depuis deux jours une douleur lombaire droite paroxystique, puis des frissons, une confusion, une polypnée et une hypotension. C’est un sepsis, avec encéphalopathie, insuffisance rénale et thrombopénie : prélèvements, antibiotiques et remplissage se font dans l’heure. À son âge, une bandelette positive prouve peu ; c’est la douleur lombaire qui désigne la porte d’entrée, et la colique avec insuffisance rénale qui impose l’imagerie immédiate. Le scanner montre un calcul obstruant un rein infecté, ce qu’aucun antibiotique ne peut guérir. Elle part au bloc pour une dérivation, sans interrompre la réanimation, puis en soins critiques ; le calcul sera traité à distance.'
+  fr: 'Une femme autonome de 79 ans, diabétique et aux antécédents de lithiase, a depuis deux jours une douleur lombaire droite paroxystique, puis des frissons, une confusion, une polypnée et une hypotension. C’est un sepsis, avec encéphalopathie, insuffisance rénale et thrombopénie : prélèvements, antibiotiques et remplissage se font dans l’heure. À son âge, une bandelette positive prouve peu ; c’est la douleur lombaire qui désigne la porte d’entrée, et la colique avec insuffisance rénale qui impose l’imagerie immédiate. Le scanner montre un calcul obstruant un rein infecté, ce qu’aucun antibiotique ne peut guérir. Elle part au bloc pour une dérivation, sans interrompre la réanimation, puis en soins critiques ; le calcul sera traité à distance.'
 related_sheets:
   - sepsis
   - urinary-tract-infection
@@ -101,6 +101,11 @@ history:
         fr: Elle s’appelle Monique Garnier.
     - id: patient-age
       topic: patient_age
+      keywords:
+        en:
+          - your-mother|your-mum|your-mom how-old|age
+        fr:
+          - votre-mère|votre-maman âge
       reply:
         en: She’s 79.
         fr: Elle a 79 ans.
@@ -151,9 +156,14 @@ history:
         fr: Elle n’a jamais été confuse. Mais elle a eu une douleur de ce genre il y a huit ans, et c’était un calcul.
     - id: confusion-memory
       topic: confusion_memory
+      keywords:
+        en:
+          - your-mother|your-mum|your-mom confused|drowsy|memory|dementia
+        fr:
+          - votre-mère|votre-maman confuse|somnolente|mémoire|désorientée|démence
       reply:
         en: 'She doesn’t know what day it is and keeps drifting off. Normally she’s sharp as a tack: she does her own accounts and the crossword.'
-        fr: 'Elle ne sait plus quel jour on est et s’assoupit sans arrêt. D’habitude elle a toute sa tête : elle fait ses comptes et ses mots croisés.'
+        fr: 'Elle ne sait plus quel jour on est et s’assoupit sans arrêt. D’habitude elle a toute sa tête : elle fait ses comptes et ses mots croisés.'
       key: true
       explanation:
         en: An abrupt, fluctuating change from a normal baseline is delirium, not dementia. With an infection, it counts as organ dysfunction.
@@ -224,11 +234,21 @@ history:
         fr: Aujourd’hui elle ne tient même pas debout. La semaine dernière, elle conduisait et faisait ses courses.
     - id: fever
       topic: fever
+      keywords:
+        en:
+          - your-mother|your-mum|your-mom fever|temperature
+        fr:
+          - votre-mère|votre-maman fièvre|température
       reply:
         en: It was 39.5 when I took it this morning.
         fr: Elle avait 39,5 quand j’ai pris sa température ce matin.
     - id: chills
       topic: chills
+      keywords:
+        en:
+          - your-mother|your-mum|your-mom chills|shivers|rigors
+        fr:
+          - votre-mère|votre-maman frissons
       reply:
         en: She was shaking so hard this morning that the bed rattled.
         fr: Ce matin, elle grelottait tellement que le lit en tremblait.
@@ -243,6 +263,11 @@ history:
         fr: Sa chemise de nuit était trempée quand je l’ai trouvée.
     - id: urinary-symptoms
       topic: urinary_symptoms
+      keywords:
+        en:
+          - your-mother|your-mum|your-mom @urine
+        fr:
+          - votre-mère|votre-maman @urine
       reply:
         en: She mentioned some stinging a few days ago. Last night she told me she was hardly passing any water, and that it was cloudy.
         fr: Elle a parlé de brûlures il y a quelques jours. Hier soir, elle m’a dit qu’elle n’urinait presque plus, et que c’était trouble.
@@ -257,6 +282,11 @@ history:
         fr: Elle a trouvé ses urines un peu rosées il y a deux jours.
     - id: nausea-vomiting
       topic: nausea_vomiting
+      keywords:
+        en:
+          - your-mother|your-mum|your-mom @vomit|nausea
+        fr:
+          - votre-mère|votre-maman @vomi|nausées
       reply:
         en: She was sick twice yesterday, when the pain was at its worst.
         fr: Elle a vomi deux fois hier, au plus fort de la douleur.
@@ -332,6 +362,11 @@ history:
         fr: Ses genoux sont un peu violacés. Je n’ai vu ni boutons ni plaie.
     - id: trauma
       topic: trauma
+      keywords:
+        en:
+          - your-mother|your-mum|your-mom fall|fallen|fell
+        fr:
+          - votre-mère|votre-maman tombée|chute
       reply:
         en: She hasn’t fallen. She was in her bed, without a mark on her.
         fr: Elle n’est pas tombée. Elle était dans son lit, sans aucune marque.
@@ -339,9 +374,11 @@ history:
       topic: past_medical_history
       keywords:
         en:
+          - your-mother|your-mum|your-mom @illness|medical-problems|medical-history
           - kidney stone
           - renal colic
         fr:
+          - votre-mère|votre-maman @maladie|antécédents|problèmes-de-santé
           - calcul
           - colique néphrétique
           - lithiase
@@ -351,9 +388,14 @@ history:
       key: true
       explanation:
         en: Stones recur, so a past one makes obstruction likely. Diabetes makes urinary infections both more severe and less obvious.
-        fr: 'Les calculs récidivent : cet antécédent rend un obstacle probable. Le diabète rend les infections urinaires à la fois plus graves et moins parlantes.'
+        fr: 'Les calculs récidivent : cet antécédent rend un obstacle probable. Le diabète rend les infections urinaires à la fois plus graves et moins parlantes.'
     - id: diabetes-history
       topic: diabetes_history
+      keywords:
+        en:
+          - your-mother|your-mum|your-mom diabetes|diabetic
+        fr:
+          - votre-mère|votre-maman diabète|diabétique
       reply:
         en: She’s had type 2 diabetes for twelve years, on tablets. Her doctor is happy with it.
         fr: Elle a un diabète de type 2 depuis douze ans, sous comprimés. Son médecin le trouve bien équilibré.
@@ -364,6 +406,11 @@ history:
         fr: Elle est traitée pour ça. D’habitude, elle a 14/8.
     - id: medications
       topic: medications
+      keywords:
+        en:
+          - your-mother|your-mum|your-mom @medicine
+        fr:
+          - votre-mère|votre-maman @médicament
       reply:
         en: Metformin 1,000 mg twice a day and ramipril 5 mg. Nothing for sleep. And she’s been taking ibuprofen for the pain.
         fr: De la metformine 1 000 mg matin et soir, et du ramipril 5 mg. Rien pour dormir. Et elle a pris de l’ibuprofène pour la douleur.
@@ -399,6 +446,11 @@ history:
         fr: Elle a eu de la ciprofloxacine pour une cystite il y a deux mois. D’après le labo, c’était un microbe ordinaire, pas résistant.
     - id: allergies
       topic: allergies
+      keywords:
+        en:
+          - your-mother|your-mum|your-mom @allergy
+        fr:
+          - votre-mère|votre-maman @allergie
       reply:
         en: She isn’t allergic to anything. She’s had penicillin without any trouble.
         fr: Elle n’est allergique à rien. Elle a déjà eu de la pénicilline sans problème.
@@ -495,7 +547,7 @@ exam:
         fr: Mini-Mental State Examination (MMSE)
       reply:
         en: 'Abandoned: she cannot attend to the questions'
-        fr: 'Interrompu : elle ne peut pas fixer son attention'
+        fr: 'Interrompu : elle ne peut pas fixer son attention'
       explanation:
         en: A dementia screen cannot be interpreted during delirium, and it uses minutes that she does not have.
         fr: Un test de dépistage de démence est ininterprétable pendant une confusion, et coûte de précieuses minutes.
@@ -611,7 +663,7 @@ exam:
           **Cannot count backwards**
           No focal deficit, equal pupils
         fr: |-
-          **Score de Glasgow à 13 : ouvre les yeux à l’appel, désorientée**
+          **Score de Glasgow à 13 : ouvre les yeux à l’appel, désorientée**
           **Incapable de compter à rebours**
           Pas de déficit focal, pupilles symétriques
       useful: true
@@ -642,7 +694,7 @@ exam:
       useful: true
       explanation:
         en: 'A septic patient with diabetes is undressed completely: purpura or an infected foot would change the treatment.'
-        fr: 'Chez une diabétique en sepsis, on examine toute la peau : un purpura ou un pied infecté changeraient le traitement.'
+        fr: 'Chez une diabétique en sepsis, on examine toute la peau : un purpura ou un pied infecté changeraient le traitement.'
 investigation:
   options:
     - id: blood-cultures
@@ -685,7 +737,7 @@ investigation:
         fr: D-dimères
       reply:
         en: 'D-dimer: **2,900 µg/L ↑** (age-adjusted normal < 790)'
-        fr: 'D-dimères : **2 900 µg/L ↑** (normale ajustée à l’âge < 790)'
+        fr: 'D-dimères : **2 900 µg/L ↑** (normale ajustée à l’âge < 790)'
       cost: 1
       explanation:
         en: Sepsis nearly always raises it. The result invites a needless contrast scan.
@@ -744,11 +796,11 @@ investigation:
           CRP: **246 mg/L ↑** (normal < 5)
           INR: 1.2 (normal 0.8–1.2)
         fr: |-
-          Leucocytes : **19,6 G/L ↑** (normale 4–10)
-          Hémoglobine : 12,6 g/dL (normale 12–16)
-          Plaquettes : **118 G/L ↓** (normale 150–400)
-          CRP : **246 mg/L ↑** (normale < 5)
-          INR : 1,2 (normale 0,8–1,2)
+          Leucocytes : **19,6 G/L ↑** (normale 4–10)
+          Hémoglobine : 12,6 g/dL (normale 12–16)
+          Plaquettes : **118 G/L ↓** (normale 150–400)
+          CRP : **246 mg/L ↑** (normale < 5)
+          INR : 1,2 (normale 0,8–1,2)
       useful: true
       cost: 1
       explanation:
@@ -765,10 +817,10 @@ investigation:
           Bicarbonate: **16 mmol/L ↓** (normal 22–26)
           PaCO₂: **31 mmHg ↓** (normal 35–45)
         fr: |-
-          Lactate : **3,4 mmol/L ↑** (normale < 2)
-          pH artériel : **7,33 ↓** (normale 7,35–7,45)
-          Bicarbonates : **16 mmol/L ↓** (normale 22–26)
-          PaCO₂ : **31 mmHg ↓** (normale 35–45)
+          Lactate : **3,4 mmol/L ↑** (normale < 2)
+          pH artériel : **7,33 ↓** (normale 7,35–7,45)
+          Bicarbonates : **16 mmol/L ↓** (normale 22–26)
+          PaCO₂ : **31 mmHg ↓** (normale 35–45)
       useful: true
       cost: 1
       explanation:
@@ -787,12 +839,12 @@ investigation:
           Bilirubin: 14 µmol/L (normal < 21)
           ALT: 30 U/L (normal < 35)
         fr: |-
-          Créatinine : **212 µmol/L ↑** (normale 45–90)
-          Sodium : 137 mmol/L (normale 135–145)
-          Potassium : 4,9 mmol/L (normale 3,5–5,0)
-          Glycémie : **12,4 mmol/L ↑** (normale 3,9–7,8)
-          Bilirubine : 14 µmol/L (normale < 21)
-          ALAT : 30 U/L (normale < 35)
+          Créatinine : **212 µmol/L ↑** (normale 45–90)
+          Sodium : 137 mmol/L (normale 135–145)
+          Potassium : 4,9 mmol/L (normale 3,5–5,0)
+          Glycémie : **12,4 mmol/L ↑** (normale 3,9–7,8)
+          Bilirubine : 14 µmol/L (normale < 21)
+          ALAT : 30 U/L (normale < 35)
       useful: true
       cost: 1
       explanation:
@@ -807,8 +859,8 @@ investigation:
           TSH: 1.1 mU/L (normal 0.4–4.0)
           Vitamin B12: 240 pmol/L (normal 150–650)
         fr: |-
-          TSH : 1,1 mUI/L (normale 0,4–4,0)
-          Vitamine B12 : 240 pmol/L (normale 150–650)
+          TSH : 1,1 mUI/L (normale 0,4–4,0)
+          Vitamine B12 : 240 pmol/L (normale 150–650)
       cost: 1
       explanation:
         en: They investigate slow cognitive decline, not a febrile delirium that began this morning.
@@ -840,8 +892,8 @@ investigation:
           Protein: 0.40 g/L (normal < 0.45)
         fr: |-
           Liquide clair
-          Leucocytes : 2/mm³ (normale < 5)
-          Protéinorachie : 0,40 g/L (normale < 0,45)
+          Leucocytes : 2/mm³ (normale < 5)
+          Protéinorachie : 0,40 g/L (normale < 0,45)
       harmful: true
       cost: 5
       explanation:
@@ -883,7 +935,7 @@ diagnosis:
       plausibility: low
       rationale:
         en: That is how it began. With fever it is no longer uncomplicated, but an emergency.
-        fr: 'C’est ainsi que tout a commencé. Avec de la fièvre, elle n’est plus simple : c’est une urgence.'
+        fr: 'C’est ainsi que tout a commencé. Avec de la fièvre, elle n’est plus simple : c’est une urgence.'
     - id: endocarditis
       label:
         en: Infective endocarditis
@@ -976,7 +1028,7 @@ diagnosis:
       plausibility: high
       rationale:
         en: 'The dangerous half-answer: it leads to antibiotics alone. Colic before the fever and kidney injury should prompt imaging.'
-        fr: 'La demi-réponse dangereuse : elle conduit aux seuls antibiotiques. Une colique précédant la fièvre et une insuffisance rénale doivent faire demander l’imagerie.'
+        fr: 'La demi-réponse dangereuse : elle conduit aux seuls antibiotiques. Une colique précédant la fièvre et une insuffisance rénale doivent faire demander l’imagerie.'
       evidence:
         - option: urine
           direction: for
@@ -1338,7 +1390,7 @@ management:
       harmful: true
       explanation:
         en: She took it two months ago, so resistance is too likely to gamble on in sepsis.
-        fr: 'Elle en a reçu il y a deux mois : le risque de résistance est trop élevé pour un sepsis.'
+        fr: 'Elle en a reçu il y a deux mois : le risque de résistance est trop élevé pour un sepsis.'
     - id: haloperidol
       label:
         en: Give haloperidol for the confusion
@@ -1381,7 +1433,7 @@ events:
       fr: Elle s’affaisse dans vos bras
     prompt:
       en: As soon as she is upright she turns grey and stops answering. She is breathing and has a fast, weak pulse. What do you do?
-      fr: À peine debout, elle blêmit et ne répond plus. Elle respire, et son pouls est rapide et filant. Que faites-vous ?
+      fr: À peine debout, elle blêmit et ne répond plus. Elle respire, et son pouls est rapide et filant. Que faites-vous ?
     vital_signs:
       heart_rate: 128
       systolic_pressure: 76
@@ -1433,7 +1485,7 @@ events:
       fr: Sa pression chute
     prompt:
       en: The neurological tests have held everything up, and she has had no antibiotic yet. The mottling has reached her thighs. What do you do?
-      fr: Les explorations neurologiques ont tout retardé, et elle n’a encore reçu aucun antibiotique. Les marbrures atteignent les cuisses. Que faites-vous ?
+      fr: Les explorations neurologiques ont tout retardé, et elle n’a encore reçu aucun antibiotique. Les marbrures atteignent les cuisses. Que faites-vous ?
     vital_signs:
       heart_rate: 126
       systolic_pressure: 84
@@ -1486,7 +1538,7 @@ events:
       fr: Elle est en état de choc
     prompt:
       en: The infection is not under control. Despite 2 L of crystalloid and broad-spectrum antibiotics given on the spot, she is mottled and anuric, with a lactate of 6.2 mmol/L. Her right kidney is still dilated. What do you do?
-      fr: L’infection n’est pas contrôlée. Malgré 2 L de cristalloïde et une antibiothérapie à large spectre administrés en urgence, elle est marbrée et anurique, avec un lactate à 6,2 mmol/L. Le rein droit est toujours dilaté. Que faites-vous ?
+      fr: L’infection n’est pas contrôlée. Malgré 2 L de cristalloïde et une antibiothérapie à large spectre administrés en urgence, elle est marbrée et anurique, avec un lactate à 6,2 mmol/L. Le rein droit est toujours dilaté. Que faites-vous ?
     vital_signs:
       heart_rate: 134
       systolic_pressure: 74

@@ -22,7 +22,7 @@ vital_signs:
   temperature: 36.8
 expert_summary:
   en: 'A 26-year-old woman has a gradual, one-sided throbbing headache with nausea and intolerance of light and noise, after visual then sensory symptoms that spread slowly and cleared. She has had identical attacks for seven years and her examination is normal: this is migraine with typical aura, and it needs no imaging. The slow march of positive symptoms separates it from a TIA, and the hour-long build-up from a haemorrhage. Treat with an NSAID and a triptan, never an opioid. Her real danger is aura combined with oestrogen and tobacco, so change her contraception today.'
-  fr: 'Une femme de 26 ans présente une hémicrânie pulsatile progressive, avec nausées, photophobie et phonophobie, précédée de troubles visuels puis sensitifs lentement extensifs et régressifs. Les crises sont identiques depuis sept ans et l’examen est normal : c’est une migraine avec aura typique, qui ne demande aucune imagerie. La progression lente de symptômes positifs plaide contre un AIT, et une céphalée installée en une heure contre une hémorragie méningée. On traite par AINS et triptan, jamais par opioïde. Le vrai danger est l’association aura, œstrogènes et tabac : la contraception doit être changée dès aujourd’hui.'
+  fr: 'Une femme de 26 ans présente une hémicrânie pulsatile progressive, avec nausées, photophobie et phonophobie, précédée de troubles visuels puis sensitifs lentement extensifs et régressifs. Les crises sont identiques depuis sept ans et l’examen est normal : c’est une migraine avec aura typique, qui ne demande aucune imagerie. La progression lente de symptômes positifs plaide contre un AIT, et une céphalée installée en une heure contre une hémorragie méningée. On traite par AINS et triptan, jamais par opioïde. Le vrai danger est l’association aura, œstrogènes et tabac : la contraception doit être changée dès aujourd’hui.'
 related_sheets:
   - migraine
   - ischaemic-stroke
@@ -131,7 +131,7 @@ history:
       topic: patient_perspective
       reply:
         en: I thought I was just overtired, but my colleague scared me with her talk of strokes. Do I need a scan?
-        fr: Je pensais que c’était la fatigue, mais ma collègue m’a fait peur avec son histoire d’AVC. Il faut que je passe un scanner ?
+        fr: Je pensais que c’était la fatigue, mais ma collègue m’a fait peur avec son histoire d’AVC. Il faut que je passe un scanner ?
     - id: symptom-onset
       topic: symptom_onset
       reply:
@@ -294,7 +294,7 @@ history:
       topic: photophobia
       reply:
         en: Light really hurts, and so does noise. Could you turn that lamp off?
-        fr: La lumière me fait mal, et le bruit aussi. Vous pourriez éteindre cette lampe ?
+        fr: La lumière me fait mal, et le bruit aussi. Vous pourriez éteindre cette lampe ?
       key: true
       explanation:
         en: Intolerance of both light and noise is a migraine criterion. Without fever or a stiff neck, it does not suggest meningitis.
@@ -369,7 +369,7 @@ history:
       key: true
       explanation:
         en: Oestrogen multiplies the stroke risk that comes with aura, so her pill is contraindicated. The missed tablets also call for a pregnancy test.
-        fr: 'Les œstrogènes multiplient le risque d’infarctus cérébral lié à l’aura : sa pilule est contre-indiquée. Les oublis justifient aussi un test de grossesse.'
+        fr: 'Les œstrogènes multiplient le risque d’infarctus cérébral lié à l’aura : sa pilule est contre-indiquée. Les oublis justifient aussi un test de grossesse.'
     - id: last-menstrual-period
       topic: last_menstrual_period
       reply:
@@ -611,7 +611,7 @@ investigation:
         fr: D-dimères
       reply:
         en: 'D-dimer: 310 µg/L (normal < 500)'
-        fr: 'D-dimères : 310 µg/L (normale < 500)'
+        fr: 'D-dimères : 310 µg/L (normale < 500)'
       cost: 1
       explanation:
         en: Tempting because of the pill, but a normal value cannot exclude cerebral venous thrombosis. Real suspicion calls for venous imaging.
@@ -622,7 +622,7 @@ investigation:
         fr: Test de grossesse urinaire
       reply:
         en: 'Urine hCG: negative'
-        fr: 'hCG urinaires : négatives'
+        fr: 'hCG urinaires : négatives'
       useful: true
       cost: 1
       explanation:
@@ -638,9 +638,9 @@ investigation:
           White cells: 6.8 × 10⁹/L (normal 4–10)
           Platelets: 254 × 10⁹/L (normal 150–400)
         fr: |-
-          Hémoglobine : 13,4 g/dL (normale 12–16)
-          Leucocytes : 6,8 G/L (normale 4–10)
-          Plaquettes : 254 G/L (normale 150–400)
+          Hémoglobine : 13,4 g/dL (normale 12–16)
+          Leucocytes : 6,8 G/L (normale 4–10)
+          Plaquettes : 254 G/L (normale 150–400)
       cost: 1
       explanation:
         en: Nothing suggests anaemia or infection, and no blood test confirms a primary headache.
@@ -662,12 +662,12 @@ investigation:
         fr: Glycémie capillaire
       reply:
         en: 'Glucose: 4.9 mmol/L (normal 3.9–7.8)'
-        fr: 'Glycémie : 4,9 mmol/L (normale 3,9–7,8)'
+        fr: 'Glycémie : 4,9 mmol/L (normale 3,9–7,8)'
       useful: true
       cost: 1
       explanation:
         en: 'She has not eaten and had transient neurological symptoms: this takes seconds and removes one mimic.'
-        fr: 'Elle est à jeun et a eu des symptômes neurologiques transitoires : quelques secondes suffisent pour écarter ce piège.'
+        fr: 'Elle est à jeun et a eu des symptômes neurologiques transitoires : quelques secondes suffisent pour écarter ce piège.'
     - id: carotid-ultrasound
       label:
         en: Carotid Doppler ultrasound
@@ -678,7 +678,7 @@ investigation:
       cost: 2
       explanation:
         en: Her symptoms were positive and spread slowly, which is not how carotid disease presents.
-        fr: 'Ses symptômes étaient positifs et lentement extensifs : ce n’est pas ainsi que se révèle une atteinte carotidienne.'
+        fr: 'Ses symptômes étaient positifs et lentement extensifs : ce n’est pas ainsi que se révèle une atteinte carotidienne.'
     - id: eeg
       label:
         en: Electroencephalogram
@@ -699,8 +699,8 @@ investigation:
           CRP: 2 mg/L (normal < 5)
           ESR: 8 mm/h (normal < 20)
         fr: |-
-          CRP : 2 mg/L (normale < 5)
-          VS : 8 mm/h (normale < 20)
+          CRP : 2 mg/L (normale < 5)
+          VS : 8 mm/h (normale < 20)
       cost: 1
       explanation:
         en: They matter in a febrile headache or a new one after 50. She is 26 and afebrile.
@@ -747,7 +747,7 @@ investigation:
       cost: 5
       explanation:
         en: 'MRI is for a first aura or an atypical one: sudden, motor, longer than an hour or always on the same side. Hers is none of these.'
-        fr: 'L’IRM se justifie devant une première aura ou une aura atypique : brutale, motrice, de plus d’une heure ou toujours du même côté. Ce n’est pas son cas.'
+        fr: 'L’IRM se justifie devant une première aura ou une aura atypique : brutale, motrice, de plus d’une heure ou toujours du même côté. Ce n’est pas son cas.'
     - id: lumbar-puncture
       label:
         en: Lumbar puncture
@@ -759,8 +759,8 @@ investigation:
           Protein: 0.28 g/L (normal < 0.45)
         fr: |-
           Liquide clair, pression d’ouverture 15 cmH₂O (normale < 25)
-          Leucocytes : 1/mm³ (normale < 5)
-          Protéinorachie : 0,28 g/L (normale < 0,45)
+          Leucocytes : 1/mm³ (normale < 5)
+          Protéinorachie : 0,28 g/L (normale < 0,45)
       harmful: true
       cost: 5
       explanation:
@@ -802,7 +802,7 @@ diagnosis:
       must_not_miss: true
       rationale:
         en: 'Every severe acute headache raises it. The speed of onset settles it here: an hour, not a minute.'
-        fr: 'Toute céphalée aiguë intense la fait évoquer. Le mode d’installation tranche ici : une heure, et non une minute.'
+        fr: 'Toute céphalée aiguë intense la fait évoquer. Le mode d’installation tranche ici : une heure, et non une minute.'
       evidence:
         - option: pain-severity
           direction: for
@@ -1117,7 +1117,7 @@ management:
       useful: true
       explanation:
         en: 'Once relieved she can go home with her partner and see her GP: the attack is typical and her examination normal.'
-        fr: 'Une fois soulagée, elle peut rentrer avec son compagnon et revoir son médecin traitant : la crise est typique et l’examen normal.'
+        fr: 'Une fois soulagée, elle peut rentrer avec son compagnon et revoir son médecin traitant : la crise est typique et l’examen normal.'
     - disposition: ward
       label:
         en: Admit to a ward
@@ -1180,7 +1180,7 @@ management:
         fr: Administrer de l’oxygène à haut débit
       explanation:
         en: Oxygen treats cluster headache and carbon monoxide poisoning, and she has neither.
-        fr: L’oxygène traite l’algie vasculaire de la face et l’intoxication au monoxyde de carbone ; elle n’a ni l’une ni l’autre.
+        fr: L’oxygène traite l’algie vasculaire de la face et l’intoxication au monoxyde de carbone ; elle n’a ni l’une ni l’autre.
     - id: daily-aspirin
       label:
         en: Start daily low-dose aspirin
@@ -1256,7 +1256,7 @@ events:
       fr: Elle a du mal à respirer
     prompt:
       en: The radiographer calls you. Just after the contrast injection she has come out in hives, is wheezing and feels faint. What do you give first?
-      fr: Le manipulateur vous appelle. Juste après l’injection du produit de contraste, elle présente une urticaire, des sibilants et un malaise. Qu’administrez-vous en premier ?
+      fr: Le manipulateur vous appelle. Juste après l’injection du produit de contraste, elle présente une urticaire, des sibilants et un malaise. Qu’administrez-vous en premier ?
     vital_signs:
       heart_rate: 128
       systolic_pressure: 78
@@ -1287,7 +1287,7 @@ events:
         useful: true
         explanation:
           en: 'Hives with wheeze and hypotension is anaphylaxis: adrenaline comes first. Even a needless test carries real risk.'
-          fr: 'Urticaire, bronchospasme et hypotension signent l’anaphylaxie : l’adrénaline d’abord. Même inutile, un examen comporte un vrai risque.'
+          fr: 'Urticaire, bronchospasme et hypotension signent l’anaphylaxie : l’adrénaline d’abord. Même inutile, un examen comporte un vrai risque.'
       - id: antihistamine
         label:
           en: An intravenous antihistamine
@@ -1309,7 +1309,7 @@ events:
       fr: Elle devient toute pâle
     prompt:
       en: Still sitting on the edge of the trolley, she yawns, sweats and says that everything is going grey. What do you do?
-      fr: Encore assise au bord du brancard, elle bâille, transpire et dit voir un voile gris. Que faites-vous ?
+      fr: Encore assise au bord du brancard, elle bâille, transpire et dit voir un voile gris. Que faites-vous ?
     vital_signs:
       heart_rate: 46
       systolic_pressure: 82
@@ -1347,7 +1347,7 @@ events:
           fr: L’allonger, jambes surélevées
         reply:
           en: Her colour, pulse and pressure return within two minutes.
-          fr: Elle se recolore ; le pouls et la pression se normalisent en deux minutes.
+          fr: Elle se recolore ; le pouls et la pression se normalisent en deux minutes.
         useful: true
         explanation:
           en: Pallor, sweating and bradycardia after a painful procedure are vasovagal. Restoring venous return is enough.
@@ -1361,7 +1361,7 @@ events:
       fr: La pharmacienne vous la renvoie
     prompt:
       en: Her headache has gone. She mentioned the zigzags at the pharmacy, and the pharmacist will not dispense the contraceptive that you prescribed. What do you do?
-      fr: La céphalée a disparu. Elle a parlé de ses zigzags à la pharmacienne, qui refuse de délivrer le contraceptif prescrit. Que faites-vous ?
+      fr: La céphalée a disparu. Elle a parlé de ses zigzags à la pharmacienne, qui refuse de délivrer le contraceptif prescrit. Que faites-vous ?
     vital_signs:
       heart_rate: 72
       systolic_pressure: 116

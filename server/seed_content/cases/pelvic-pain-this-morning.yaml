@@ -24,7 +24,7 @@ vital_signs:
 cost_budget: 9
 expert_summary:
   en: "A 29-year-old woman has sudden right pelvic pain, dark spotting and a near-faint, seven weeks after her last true period. Shoulder-tip pain, pallor and a heart rate above her systolic pressure mean blood in the peritoneum, even though the pressure still looks acceptable. A coil makes pregnancy rare, not impossible: a positive urine test with an empty uterus and abundant free fluid is a ruptured ectopic pregnancy. Everything needed is done at the bedside, and resuscitation runs alongside the transfer to theatre, because only surgery stops the bleeding."
-  fr: "Femme de 29 ans présentant une douleur pelvienne droite brutale, des métrorragies noirâtres et une lipothymie, à sept semaines de ses dernières vraies règles. La scapulalgie, la pâleur et une fréquence cardiaque supérieure à la pression systolique traduisent un hémopéritoine, même si la pression paraît encore correcte. Un stérilet rend la grossesse rare, pas impossible : test urinaire positif, utérus vide et épanchement abondant signent une GEU rompue. Tout le bilan se fait au lit de la patiente, et la réanimation accompagne le transfert au bloc, car seule la chirurgie arrête le saignement."
+  fr: "Femme de 29 ans présentant une douleur pelvienne droite brutale, des métrorragies noirâtres et une lipothymie, à sept semaines de ses dernières vraies règles. La scapulalgie, la pâleur et une fréquence cardiaque supérieure à la pression systolique traduisent un hémopéritoine, même si la pression paraît encore correcte. Un stérilet rend la grossesse rare, pas impossible : test urinaire positif, utérus vide et épanchement abondant signent une GEU rompue. Tout le bilan se fait au lit de la patiente, et la réanimation accompagne le transfert au bloc, car seule la chirurgie arrête le saignement."
 related_sheets:
   - ectopic-pregnancy
   - pelvic-inflammatory-disease
@@ -190,7 +190,7 @@ history:
       key: true
       explanation:
         en: "Shoulder-tip pain is referred from the diaphragm: fluid has travelled all the way up from her pelvis, so there is a lot of it."
-        fr: "La scapulalgie est une douleur projetée du diaphragme : l’épanchement est remonté depuis le pelvis, il est donc abondant."
+        fr: "La scapulalgie est une douleur projetée du diaphragme : l’épanchement est remonté depuis le pelvis, il est donc abondant."
     - id: pain-severity
       topic: pain_severity
       reply:
@@ -225,7 +225,7 @@ history:
       topic: fever
       reply:
         en: I took my temperature before we left and it was 36.7.
-        fr: "J’ai pris ma température avant de partir : 36,7."
+        fr: "J’ai pris ma température avant de partir : 36,7."
     - id: sweats
       topic: sweats
       reply:
@@ -360,7 +360,7 @@ history:
       key: true
       explanation:
         en: Scanty dark bleeding is typical of an ectopic pregnancy. It is far too little to explain her tachycardia, so the blood is elsewhere.
-        fr: "Des métrorragies noirâtres peu abondantes sont typiques de la GEU. Elles sont bien trop minimes pour expliquer la tachycardie : le sang est ailleurs."
+        fr: "Des métrorragies noirâtres peu abondantes sont typiques de la GEU. Elles sont bien trop minimes pour expliquer la tachycardie : le sang est ailleurs."
     - id: pregnancy-status
       topic: pregnancy_status
       reply:
@@ -514,12 +514,12 @@ exam:
           Alert and orientated
         fr: |-
           **Conjonctives pâles, mains froides et moites**
-          Temps de recoloration : **3 s ↑** (N < 3)
+          Temps de recoloration : **3 s ↑** (N < 3)
           Consciente et orientée
       useful: true
       explanation:
         en: "She is in compensated shock: vasoconstriction and tachycardia are all that maintain her blood pressure."
-        fr: "Elle est en choc compensé : seules la vasoconstriction et la tachycardie maintiennent sa pression artérielle."
+        fr: "Elle est en choc compensé : seules la vasoconstriction et la tachycardie maintiennent sa pression artérielle."
     - id: standing-pressure
       label:
         en: Blood pressure after standing for 3 minutes
@@ -530,7 +530,7 @@ exam:
           Last reading: **78/50 mmHg ↓**
         fr: |-
           **Station debout impossible à tenir**
-          Dernière mesure : **78/50 mmHg ↓**
+          Dernière mesure : **78/50 mmHg ↓**
       harmful: true
       explanation:
         en: With a pulse of 116 lying down and a near-faint at home, hypovolaemia is already evident. Standing her up only risks a collapse.
@@ -546,7 +546,7 @@ exam:
         fr: Seins un peu tendus, sans nodule
       explanation:
         en: Tender breasts neither prove nor exclude a pregnancy; a urine test answers in three minutes.
-        fr: Une tension mammaire n’affirme ni n’élimine une grossesse ; le test urinaire répond en trois minutes.
+        fr: Une tension mammaire n’affirme ni n’élimine une grossesse ; le test urinaire répond en trois minutes.
     - id: speculum
       label:
         en: Speculum examination
@@ -672,7 +672,7 @@ investigation:
         fr: Lipasémie
       reply:
         en: "Lipase: 28 U/L (normal < 60)"
-        fr: "Lipase : 28 UI/L (N < 60)"
+        fr: "Lipase : 28 UI/L (N < 60)"
       cost: 1
       explanation:
         en: Her pain is pelvic, with no epigastric component or vomiting.
@@ -689,11 +689,11 @@ investigation:
           Platelets: 238 × 10⁹/L (normal 150–400)
           CRP: 3 mg/L (normal < 5)
         fr: |-
-          Hémoglobine : **9,1 g/dL ↓** (N 12–16)
-          VGM : 89 fL (N 80–100)
-          Leucocytes : **11,2 G/L ↑** (N 4–10)
-          Plaquettes : 238 G/L (N 150–400)
-          CRP : 3 mg/L (N < 5)
+          Hémoglobine : **9,1 g/dL ↓** (N 12–16)
+          VGM : 89 fL (N 80–100)
+          Leucocytes : **11,2 G/L ↑** (N 4–10)
+          Plaquettes : 238 G/L (N 150–400)
+          CRP : 3 mg/L (N < 5)
       cost: 1
       useful: true
       explanation:
@@ -705,7 +705,7 @@ investigation:
         fr: Progestéronémie
       reply:
         en: "Progesterone: **7 ng/mL ↓** (usually > 20 in a viable pregnancy)"
-        fr: "Progestérone : **7 ng/mL ↓** (en général > 20 si la grossesse est évolutive)"
+        fr: "Progestérone : **7 ng/mL ↓** (en général > 20 si la grossesse est évolutive)"
       cost: 1
       explanation:
         en: It hints at whether a pregnancy is viable, never at where it is, and changes nothing for her.
@@ -753,7 +753,7 @@ investigation:
         fr: D-dimères
       reply:
         en: "D-dimer: **1,240 µg/L ↑** (normal < 500)"
-        fr: "D-dimères : **1 240 µg/L ↑** (N < 500)"
+        fr: "D-dimères : **1 240 µg/L ↑** (N < 500)"
       cost: 1
       explanation:
         en: Pregnancy and bleeding both raise it. The result could lure you into anticoagulating a haemorrhage.
@@ -780,7 +780,7 @@ investigation:
         fr: CA 125
       reply:
         en: "CA-125: **58 U/mL ↑** (normal < 35)"
-        fr: "CA 125 : **58 U/mL ↑** (N < 35)"
+        fr: "CA 125 : **58 U/mL ↑** (N < 35)"
       cost: 2
       explanation:
         en: Any peritoneal irritation raises it, as does early pregnancy. It has no place in acute pain.
@@ -795,9 +795,9 @@ investigation:
           APTT ratio: 1.0 (normal < 1.2)
           Fibrinogen: 2.6 g/L (normal 2–4)
         fr: |-
-          TP : 86 % (N > 70)
-          Ratio du TCA : 1,0 (N < 1,2)
-          Fibrinogène : 2,6 g/L (N 2–4)
+          TP : 86 % (N > 70)
+          Ratio du TCA : 1,0 (N < 1,2)
+          Fibrinogène : 2,6 g/L (N 2–4)
       cost: 1
       useful: true
       explanation:
@@ -809,7 +809,7 @@ investigation:
         fr: hCG plasmatiques quantitatives
       reply:
         en: "hCG: **6,800 IU/L ↑** (normal < 5)"
-        fr: "hCG : **6 800 UI/L ↑** (N < 5)"
+        fr: "hCG : **6 800 UI/L ↑** (N < 5)"
       cost: 1
       useful: true
       explanation:
@@ -843,9 +843,9 @@ investigation:
           Lactate: **3.1 mmol/L ↑** (normal < 2)
           Glucose: 6.4 mmol/L (normal 4–7.8)
         fr: |-
-          pH : 7,34 (N 7,32–7,42)
-          Lactate : **3,1 mmol/L ↑** (N < 2)
-          Glycémie : 6,4 mmol/L (N 4–7,8)
+          pH : 7,34 (N 7,32–7,42)
+          Lactate : **3,1 mmol/L ↑** (N < 2)
+          Glycémie : 6,4 mmol/L (N 4–7,8)
       cost: 1
       useful: true
       explanation:
@@ -1102,7 +1102,7 @@ diagnosis:
       plausibility: high
       rationale:
         en: "This is the closest mimic: the same sudden pain and the same haemoperitoneum. A positive test with an empty uterus and a mass outside the ovary separates them."
-        fr: "C’est le tableau le plus proche : même douleur brutale, même hémopéritoine. Le test positif, l’utérus vide et la masse extra-ovarienne les départagent."
+        fr: "C’est le tableau le plus proche : même douleur brutale, même hémopéritoine. Le test positif, l’utérus vide et la masse extra-ovarienne les départagent."
       evidence:
         - option: pain-radiation
           direction: for
@@ -1283,7 +1283,7 @@ management:
       useful: true
       explanation:
         en: "Only surgery stops the bleeding: usually salpingectomy, by laparoscopy if her circulation allows."
-        fr: "Seule la chirurgie arrête le saignement : en général une salpingectomie, par cœlioscopie si l’hémodynamique le permet."
+        fr: "Seule la chirurgie arrête le saignement : en général une salpingectomie, par cœlioscopie si l’hémodynamique le permet."
   options:
     - id: venous-access
       label:
@@ -1309,7 +1309,7 @@ management:
         fr: Immunoglobulines anti-D
       explanation:
         en: She is RhD-positive, so she cannot become immunised against the D antigen.
-        fr: "Elle est RhD positif : elle ne peut pas s’immuniser contre l’antigène D."
+        fr: "Elle est RhD positif : elle ne peut pas s’immuniser contre l’antigène D."
     - id: call-team
       label:
         en: Call the gynaecologist and anaesthetist
@@ -1393,7 +1393,7 @@ events:
       fr: Elle perd connaissance dans vos bras
     prompt:
       en: Her eyes roll back and her knees give way. She is breathing, and her pulse is fast and thready. What do you do?
-      fr: Son regard se voile et ses genoux lâchent. Elle respire, le pouls est rapide et filant. Que faites-vous ?
+      fr: Son regard se voile et ses genoux lâchent. Elle respire, le pouls est rapide et filant. Que faites-vous ?
     vital_signs:
       heart_rate: 134
       systolic_pressure: 78
@@ -1444,7 +1444,7 @@ events:
       fr: La radiologie appelle à l’aide
     prompt:
       en: On the imaging table she has turned grey and barely answers. What do you do?
-      fr: Sur la table d’examen, elle est devenue livide et répond à peine. Que faites-vous ?
+      fr: Sur la table d’examen, elle est devenue livide et répond à peine. Que faites-vous ?
     vital_signs:
       heart_rate: 138
       systolic_pressure: 76
@@ -1486,7 +1486,7 @@ events:
         useful: true
         explanation:
           en: An unstable patient belongs where she can be resuscitated, and tests come to her.
-          fr: "Une patiente instable doit rester là où l’on peut la réanimer : ce sont les examens qui viennent à elle."
+          fr: "Une patiente instable doit rester là où l’on peut la réanimer : ce sont les examens qui viennent à elle."
   - id: haemorrhagic-shock
     time_label:
       en: Forty minutes later
@@ -1496,7 +1496,7 @@ events:
       fr: Elle s’effondre
     prompt:
       en: While your plan is being arranged, she becomes drowsy and mottled. Her abdomen is more distended, and bedside haemoglobin is 6.2 g/dL. What do you do?
-      fr: Pendant que votre prise en charge s’organise, elle devient somnolente et marbrée. L’abdomen est plus distendu, l’hémoglobine capillaire à 6,2 g/dL. Que faites-vous ?
+      fr: Pendant que votre prise en charge s’organise, elle devient somnolente et marbrée. L’abdomen est plus distendu, l’hémoglobine capillaire à 6,2 g/dL. Que faites-vous ?
     vital_signs:
       heart_rate: 146
       systolic_pressure: 68
@@ -1519,7 +1519,7 @@ events:
       - id: saline-first
         label:
           en: Infuse saline until the pressure is normal
-          fr: Remplir au NaCl 0,9 % jusqu’à normaliser la pression
+          fr: Remplir au NaCl 0,9 % jusqu’à normaliser la pression
         reply:
           en: After three litres she is cold and oozing from her puncture sites. The surgeon rushes her to theatre.
           fr: Après trois litres, elle est hypotherme et saigne aux points de ponction. Le chirurgien l’emmène au bloc en catastrophe.

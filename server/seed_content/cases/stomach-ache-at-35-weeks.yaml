@@ -24,7 +24,7 @@ vital_signs:
 cost_budget: 12
 expert_summary:
   en: "A 36-year-old woman at 35 weeks of her first pregnancy has band-like epigastric pain with severe hypertension: this is pre-eclampsia until proved otherwise, whatever she ate. Headache, flashing lights and clonus warn of eclampsia, while haemolysis, raised transaminases and low platelets define HELLP syndrome. Normal glucose and clotting argue against acute fatty liver, and a soft uterus with a normal fetal trace against abruption. Stabilise her first under continuous monitoring, with magnesium sulfate and nicardipine, since her asthma rules out labetalol. Birth should then follow without delay: at 35 weeks, waiting gains nothing."
-  fr: "Primigeste de 36 ans, à 35 SA, présentant une barre épigastrique et une HTA sévère : c’est une prééclampsie jusqu’à preuve du contraire, quel qu’ait été le dîner. Céphalées, phosphènes et réflexes polycinétiques annoncent l’éclampsie ; hémolyse, cytolyse et thrombopénie définissent le HELLP syndrome. Glycémie et hémostase normales plaident contre une stéatose aiguë gravidique, l’utérus souple et le rythme fœtal normal contre un hématome rétroplacentaire. On la stabilise d’abord sous surveillance continue, par sulfate de magnésium et nicardipine, son asthme contre-indiquant le labétalol. La naissance doit suivre sans tarder : à 35 SA, l’expectative n’apporte rien."
+  fr: "Primigeste de 36 ans, à 35 SA, présentant une barre épigastrique et une HTA sévère : c’est une prééclampsie jusqu’à preuve du contraire, quel qu’ait été le dîner. Céphalées, phosphènes et réflexes polycinétiques annoncent l’éclampsie ; hémolyse, cytolyse et thrombopénie définissent le HELLP syndrome. Glycémie et hémostase normales plaident contre une stéatose aiguë gravidique, l’utérus souple et le rythme fœtal normal contre un hématome rétroplacentaire. On la stabilise d’abord sous surveillance continue, par sulfate de magnésium et nicardipine, son asthme contre-indiquant le labétalol. La naissance doit suivre sans tarder : à 35 SA, l’expectative n’apporte rien."
 source_citation: "The HELLP syndrome: clinical issues and management. A review. BMC Pregnancy Childbirth 2009;9:8 (abstract). The Magpie Trial. Lancet 2002;359:1877-1890 (abstract)."
 related_sheets:
   - pre-eclampsia
@@ -224,7 +224,7 @@ history:
       topic: fever
       reply:
         en: I checked this morning and it was 36.8.
-        fr: "J’ai vérifié ce matin : 36,8."
+        fr: "J’ai vérifié ce matin : 36,8."
     - id: fatigue
       topic: fatigue
       reply:
@@ -323,7 +323,7 @@ history:
       key: true
       explanation:
         en: "Flashing lights with hypertension show that the brain is involved: a warning of eclampsia, and a reason to give magnesium sulfate."
-        fr: "Des phosphènes avec une HTA traduisent une atteinte cérébrale : ils annoncent l’éclampsie et justifient le sulfate de magnésium."
+        fr: "Des phosphènes avec une HTA traduisent une atteinte cérébrale : ils annoncent l’éclampsie et justifient le sulfate de magnésium."
     - id: headache
       topic: headache
       reply:
@@ -497,7 +497,7 @@ history:
       key: true
       explanation:
         en: "Her asthma decides the treatment: labetalol, a usual first choice, could cause severe bronchospasm."
-        fr: "Son asthme conditionne le traitement : le labétalol, souvent choisi en premier, pourrait déclencher un bronchospasme grave."
+        fr: "Son asthme conditionne le traitement : le labétalol, souvent choisi en premier, pourrait déclencher un bronchospasme grave."
     - id: hospitalizations
       topic: hospitalizations
       reply:
@@ -511,7 +511,7 @@ history:
       key: true
       explanation:
         en: Normal readings earlier in pregnancy show that this hypertension is new, neither chronic nor simply due to pain.
-        fr: "Des chiffres normaux en début de grossesse montrent que cette HTA est récente : elle n’est pas chronique, et la douleur ne suffit pas à l’expliquer."
+        fr: "Des chiffres normaux en début de grossesse montrent que cette HTA est récente : elle n’est pas chronique, et la douleur ne suffit pas à l’expliquer."
     - id: diabetes-history
       topic: diabetes_history
       reply:
@@ -573,12 +573,12 @@ exam:
           Right arm, after 15 minutes: **172/114 mmHg ↑**
           Left arm: **170/112 mmHg ↑**
         fr: |-
-          Bras droit, après 15 minutes : **172/114 mmHg ↑**
-          Bras gauche : **170/112 mmHg ↑**
+          Bras droit, après 15 minutes : **172/114 mmHg ↑**
+          Bras gauche : **170/112 mmHg ↑**
       useful: true
       explanation:
         en: A pressure that stays at or above 160/110 is severe hypertension and needs treatment now, to prevent a stroke.
-        fr: "Une pression qui reste à 160/110 ou plus définit l’HTA sévère : il faut la traiter tout de suite pour prévenir l’AVC."
+        fr: "Une pression qui reste à 160/110 ou plus définit l’HTA sévère : il faut la traiter tout de suite pour prévenir l’AVC."
     - id: otoscopy
       label:
         en: Otoscopy
@@ -605,7 +605,7 @@ exam:
       useful: true
       explanation:
         en: "The tenderness is over the liver itself rather than the gallbladder. Be gentle: its capsule may be under tension."
-        fr: "La douleur siège sur le foie lui-même plutôt que sur la vésicule. La palpation reste douce : la capsule peut être sous tension."
+        fr: "La douleur siège sur le foie lui-même plutôt que sur la vésicule. La palpation reste douce : la capsule peut être sous tension."
     - id: rectal-exam
       label:
         en: Rectal examination
@@ -627,7 +627,7 @@ exam:
           Head down, fetal heart 140/min
         fr: |-
           Utérus souple et indolore, sans contractions
-          Hauteur utérine : **27 cm ↓** (insuffisante pour le terme)
+          Hauteur utérine : **27 cm ↓** (insuffisante pour le terme)
           Présentation céphalique, bruits du cœur à 140/min
       useful: true
       explanation:
@@ -723,9 +723,9 @@ investigation:
           White cells: 11 × 10⁹/L (normal in pregnancy 6–16)
           **Schistocytes present**
         fr: |-
-          Hémoglobine : **10,1 g/dL ↓** (N ≥ 11)
-          Plaquettes : **68 G/L ↓** (N 150–400)
-          Leucocytes : 11 G/L (N 6–16 pendant la grossesse)
+          Hémoglobine : **10,1 g/dL ↓** (N ≥ 11)
+          Plaquettes : **68 G/L ↓** (N 150–400)
+          Leucocytes : 11 G/L (N 6–16 pendant la grossesse)
           **Présence de schizocytes**
       cost: 1
       useful: true
@@ -756,7 +756,7 @@ investigation:
         fr: D-dimères
       reply:
         en: "D-dimer: **1,900 µg/L ↑** (normal outside pregnancy < 500)"
-        fr: "D-dimères : **1 900 µg/L ↑** (N < 500 hors grossesse)"
+        fr: "D-dimères : **1 900 µg/L ↑** (N < 500 hors grossesse)"
       cost: 1
       explanation:
         en: It is nearly always raised at 35 weeks, and she has no sign of embolism.
@@ -771,7 +771,7 @@ investigation:
           Protein/creatinine ratio: **310 mg/mmol ↑** (normal < 30)
         fr: |-
           **Protéines 3+**, sans nitrites, leucocytes ni cétones
-          Protéinurie/créatininurie : **310 mg/mmol ↑** (N < 30)
+          Protéinurie/créatininurie : **310 mg/mmol ↑** (N < 30)
       cost: 1
       useful: true
       explanation:
@@ -789,11 +789,11 @@ investigation:
           LDH: **890 U/L ↑** (normal < 250)
           Haptoglobin: **< 0.1 g/L ↓** (normal 0.3–2)
         fr: |-
-          ASAT : **286 UI/L ↑** (N < 35)
-          ALAT : **241 UI/L ↑** (N < 35)
-          Bilirubine : **24 µmol/L ↑** (N < 17), surtout libre
-          LDH : **890 UI/L ↑** (N < 250)
-          Haptoglobine : **< 0,1 g/L ↓** (N 0,3–2)
+          ASAT : **286 UI/L ↑** (N < 35)
+          ALAT : **241 UI/L ↑** (N < 35)
+          Bilirubine : **24 µmol/L ↑** (N < 17), surtout libre
+          LDH : **890 UI/L ↑** (N < 250)
+          Haptoglobine : **< 0,1 g/L ↓** (N 0,3–2)
       cost: 1
       useful: true
       explanation:
@@ -805,7 +805,7 @@ investigation:
         fr: Rapport sFlt-1/PlGF
       reply:
         en: "sFlt-1/PlGF: **212 ↑** (normal ≤ 38)"
-        fr: "sFlt-1/PlGF : **212 ↑** (N ≤ 38)"
+        fr: "sFlt-1/PlGF : **212 ↑** (N ≤ 38)"
       cost: 3
       explanation:
         en: It helps to rule out pre-eclampsia in doubtful cases. Hers is not doubtful, and the result changes nothing.
@@ -820,7 +820,7 @@ investigation:
           Normal variability, accelerations, no decelerations
           No contractions
         fr: |-
-          Rythme de base : 140/min (N 110–160)
+          Rythme de base : 140/min (N 110–160)
           Variabilité normale, accélérations, pas de ralentissements
           Pas de contractions
       cost: 1
@@ -838,8 +838,8 @@ investigation:
           Fibrinogen: 4.3 g/L (normal in pregnancy 4–6)
           Group O, RhD-positive, no antibodies
         fr: |-
-          TP : 96 % (N > 70)
-          Fibrinogène : 4,3 g/L (N 4–6 pendant la grossesse)
+          TP : 96 % (N > 70)
+          Fibrinogène : 4,3 g/L (N 4–6 pendant la grossesse)
           Groupe O, RhD positif, RAI négative
       cost: 1
       useful: true
@@ -872,11 +872,11 @@ investigation:
           Glucose: 4.9 mmol/L (normal 3.9–7.8)
           Lipase: 34 U/L (normal < 60)
         fr: |-
-          Créatinine : **82 µmol/L ↑** (N < 75 pendant la grossesse)
-          Sodium : 136 mmol/L (N 135–145)
-          Potassium : 4,2 mmol/L (N 3,5–5)
-          Glycémie : 4,9 mmol/L (N 3,9–7,8)
-          Lipase : 34 UI/L (N < 60)
+          Créatinine : **82 µmol/L ↑** (N < 75 pendant la grossesse)
+          Sodium : 136 mmol/L (N 135–145)
+          Potassium : 4,2 mmol/L (N 3,5–5)
+          Glycémie : 4,9 mmol/L (N 3,9–7,8)
+          Lipase : 34 UI/L (N < 60)
       cost: 1
       useful: true
       explanation:
@@ -888,7 +888,7 @@ investigation:
         fr: Acides biliaires sériques
       reply:
         en: "Bile acids: 6 µmol/L (normal < 10)"
-        fr: "Acides biliaires : 6 µmol/L (N < 10)"
+        fr: "Acides biliaires : 6 µmol/L (N < 10)"
       cost: 1
       explanation:
         en: Cholestasis of pregnancy causes itching, not pain or hypertension, and she does not itch.
@@ -930,7 +930,7 @@ investigation:
           Umbilical end-diastolic flow present
           Fundal placenta, no visible haematoma
         fr: |-
-          Poids estimé : **2 000 g ↓** (inférieur au 10e percentile)
+          Poids estimé : **2 000 g ↓** (inférieur au 10e percentile)
           Diastole ombilicale positive
           Placenta fundique, sans hématome visible
       cost: 2
@@ -1101,7 +1101,7 @@ diagnosis:
       must_not_miss: true
       rationale:
         en: "It also causes pain and vomiting in the third trimester, but with thirst and liver failure: jaundice, low glucose and abnormal clotting."
-        fr: "Elle donne aussi douleur et vomissements au troisième trimestre, mais avec polydipsie et insuffisance hépatique : ictère, hypoglycémie, chute du TP."
+        fr: "Elle donne aussi douleur et vomissements au troisième trimestre, mais avec polydipsie et insuffisance hépatique : ictère, hypoglycémie, chute du TP."
       evidence:
         - option: nausea-vomiting
           direction: for
@@ -1348,7 +1348,7 @@ diagnosis:
 management:
   prompt:
     en: Her blood pressure is now 172/114 and the fetal heart rate is normal. Where does she go first, and what do you prescribe?
-    fr: La pression est maintenant à 172/114 et le rythme cardiaque fœtal est normal. Où l’orientez-vous d’abord, et que prescrivez-vous ?
+    fr: La pression est maintenant à 172/114 et le rythme cardiaque fœtal est normal. Où l’orientez-vous d’abord, et que prescrivez-vous ?
   dispositions:
     - disposition: home
       label:
@@ -1418,7 +1418,7 @@ management:
     - id: fluid-load
       label:
         en: Volume expansion with 1.5 L of saline
-        fr: Remplissage par 1,5 L de NaCl 0,9 %
+        fr: Remplissage par 1,5 L de NaCl 0,9 %
       harmful: true
       explanation:
         en: Her capillaries leak, so the fluid would end up in her lungs. Intake should be restricted.
@@ -1473,7 +1473,7 @@ management:
       harmful: true
       explanation:
         en: "NSAIDs are contraindicated at this stage: they constrict the fetal ductus, and would harm her kidneys and platelets."
-        fr: "Les AINS sont contre-indiqués à ce terme : ils ferment le canal artériel et aggraveraient son atteinte rénale et son risque hémorragique."
+        fr: "Les AINS sont contre-indiqués à ce terme : ils ferment le canal artériel et aggraveraient son atteinte rénale et son risque hémorragique."
     - id: enalapril
       label:
         en: Oral enalapril
@@ -1485,7 +1485,7 @@ management:
     - id: close-monitoring
       label:
         en: Monitor pressure, reflexes, urine and fetal heart
-        fr: "Surveillance : pression, réflexes, diurèse, rythme fœtal"
+        fr: "Surveillance : pression, réflexes, diurèse, rythme fœtal"
       useful: true
       explanation:
         en: Lost reflexes are the first sign of magnesium overdose, which falling urine output makes more likely. The trace shows how the fetus tolerates the lower pressure.
@@ -1508,7 +1508,7 @@ events:
       fr: Ses céphalées s’aggravent
     prompt:
       en: She comes back from the test holding her head, still untreated. She is alert, with no focal deficit. What do you do?
-      fr: Elle revient de l’examen en se tenant la tête, toujours sans traitement. Elle est bien consciente, sans déficit focal. Que faites-vous ?
+      fr: Elle revient de l’examen en se tenant la tête, toujours sans traitement. Elle est bien consciente, sans déficit focal. Que faites-vous ?
     vital_signs:
       heart_rate: 98
       systolic_pressure: 194
@@ -1539,7 +1539,7 @@ events:
         points: -3
         explanation:
           en: "The placenta cannot regulate its own flow: an abrupt fall deprives the fetus of oxygen."
-          fr: "Le placenta n’autorégule pas son débit : une chute brutale prive le fœtus d’oxygène."
+          fr: "Le placenta n’autorégule pas son débit : une chute brutale prive le fœtus d’oxygène."
       - id: titrate-pressure
         label:
           en: Titrate an antihypertensive to below 160/110
@@ -1560,7 +1560,7 @@ events:
       fr: Elle convulse
     prompt:
       en: Still pregnant, she stiffens and convulses for a minute. When you see her again she is on her side, with oxygen. What next?
-      fr: Alors qu’elle n’a toujours pas accouché, elle se raidit et convulse pendant une minute. Vous la retrouvez sur le côté, sous oxygène. Et ensuite ?
+      fr: Alors qu’elle n’a toujours pas accouché, elle se raidit et convulse pendant une minute. Vous la retrouvez sur le côté, sous oxygène. Et ensuite ?
     vital_signs:
       heart_rate: 118
       systolic_pressure: 190
@@ -1612,7 +1612,7 @@ events:
       fr: Elle cherche son air
     prompt:
       en: After the labetalol she can barely speak. There is loud wheeze in both lungs, with no crackles or rash. What do you do?
-      fr: Après le labétalol, elle peut à peine parler. Les sibilants sont diffus, sans crépitants ni éruption. Que faites-vous ?
+      fr: Après le labétalol, elle peut à peine parler. Les sibilants sont diffus, sans crépitants ni éruption. Que faites-vous ?
     vital_signs:
       heart_rate: 78
       systolic_pressure: 158
@@ -1624,7 +1624,7 @@ events:
       - id: stop-labetalol
         label:
           en: Stop it; give oxygen and bronchodilators
-          fr: L’arrêter ; oxygène et bronchodilatateurs
+          fr: L’arrêter ; oxygène et bronchodilatateurs
         reply:
           en: The wheeze eases with salbutamol and ipratropium. Nicardipine controls her pressure.
           fr: Les sibilants cèdent sous salbutamol et ipratropium. La nicardipine contrôle la pression.
@@ -1649,7 +1649,7 @@ events:
           fr: La calmer par du midazolam intraveineux
         reply:
           en: Her saturation falls to 82% and the fetal heart slows. The anaesthetist takes over.
-          fr: La saturation chute à 82 % et le cœur fœtal ralentit. L’anesthésiste prend le relais.
+          fr: La saturation chute à 82 % et le cœur fœtal ralentit. L’anesthésiste prend le relais.
         harmful: true
         points: -5
         explanation:
@@ -1664,7 +1664,7 @@ events:
       fr: Elle ne supporte plus d’être allongée
     prompt:
       en: As the saline finishes she becomes breathless, with crackles halfway up both lungs. Her reflexes are present. What do you do?
-      fr: À la fin du remplissage, elle devient dyspnéique, avec des crépitants jusqu’à mi-champs. Les réflexes sont présents. Que faites-vous ?
+      fr: À la fin du remplissage, elle devient dyspnéique, avec des crépitants jusqu’à mi-champs. Les réflexes sont présents. Que faites-vous ?
     vital_signs:
       heart_rate: 116
       systolic_pressure: 178
@@ -1699,7 +1699,7 @@ events:
       - id: oxygen-and-diuretic
         label:
           en: Stop fluids; oxygen and furosemide
-          fr: Arrêter les apports ; oxygène et furosémide
+          fr: Arrêter les apports ; oxygène et furosémide
         reply:
           en: Sitting up, with her pressure treated, she improves within half an hour.
           fr: Assise, une fois l’HTA traitée, elle s’améliore en une demi-heure.

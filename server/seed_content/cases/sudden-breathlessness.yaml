@@ -23,7 +23,7 @@ vital_signs:
 cost_budget: 13
 expert_summary:
   en: "A 34-year-old woman has sudden dyspnoea, pleuritic pain and hypoxaemia with clear lungs, after three weeks of leg immobilisation and on a combined pill. With a swollen calf, the clinical probability of pulmonary embolism is high: anticoagulate at once and go straight to CT pulmonary angiography, without a D-dimer. Her blood pressure is normal, but a simplified PESI of 2, a dilated right ventricle and a raised troponin put her at intermediate-high risk. She needs full-dose heparin and continuous monitoring, with thrombolysis held in reserve for haemodynamic collapse."
-  fr: "Femme de 34 ans présentant une dyspnée brutale, une douleur pleurale et une hypoxémie à auscultation normale, après trois semaines d’immobilisation d’un membre inférieur et sous œstroprogestatif. Avec un gros mollet, la probabilité clinique d’embolie pulmonaire est forte : on anticoagule d’emblée et on demande l’angioscanner sans passer par les D-dimères. La pression artérielle est conservée, mais le PESI simplifié à 2, la dilatation du ventricule droit et la troponine élevée définissent un risque intermédiaire élevé. Il faut une héparine à dose curative et une surveillance scopée, la thrombolyse étant réservée à une dégradation hémodynamique."
+  fr: "Femme de 34 ans présentant une dyspnée brutale, une douleur pleurale et une hypoxémie à auscultation normale, après trois semaines d’immobilisation d’un membre inférieur et sous œstroprogestatif. Avec un gros mollet, la probabilité clinique d’embolie pulmonaire est forte : on anticoagule d’emblée et on demande l’angioscanner sans passer par les D-dimères. La pression artérielle est conservée, mais le PESI simplifié à 2, la dilatation du ventricule droit et la troponine élevée définissent un risque intermédiaire élevé. Il faut une héparine à dose curative et une surveillance scopée, la thrombolyse étant réservée à une dégradation hémodynamique."
 source_citation: "PEITHO trial. Fibrinolysis for patients with intermediate-risk pulmonary embolism, 2014 (abstract)."
 related_sheets:
   - pulmonary-embolism
@@ -141,7 +141,7 @@ history:
       key: true
       explanation:
         en: "Breathlessness that peaks within seconds is vascular or mechanical: think of embolism and pneumothorax before infection."
-        fr: "Une dyspnée maximale en quelques secondes est vasculaire ou mécanique : l’embolie et le pneumothorax passent avant l’infection."
+        fr: "Une dyspnée maximale en quelques secondes est vasculaire ou mécanique : l’embolie et le pneumothorax passent avant l’infection."
     - id: onset-context
       topic: onset_context
       reply:
@@ -170,7 +170,7 @@ history:
       key: true
       explanation:
         en: "One-sided pain on inspiration points to the pleura: embolism, pneumothorax or pneumonia rather than myocardial ischaemia."
-        fr: "Une douleur unilatérale à l’inspiration est pleurale : embolie, pneumothorax ou pneumonie plutôt qu’ischémie myocardique."
+        fr: "Une douleur unilatérale à l’inspiration est pleurale : embolie, pneumothorax ou pneumonie plutôt qu’ischémie myocardique."
     - id: pain-location
       topic: pain_location
       reply:
@@ -295,7 +295,7 @@ history:
       key: true
       explanation:
         en: One swollen, painful calf is a deep vein thrombosis until proved otherwise, and it shows where the embolus came from.
-        fr: "Un gros mollet douloureux unilatéral est une thrombose veineuse profonde jusqu’à preuve du contraire : c’est le point de départ de l’embole."
+        fr: "Un gros mollet douloureux unilatéral est une thrombose veineuse profonde jusqu’à preuve du contraire : c’est le point de départ de l’embole."
     - id: leg-pain
       topic: leg_pain
       reply:
@@ -457,12 +457,12 @@ exam:
           Fully alert
         fr: |-
           Extrémités chaudes, pas de marbrures
-          Temps de recoloration : 2 s (normale < 3)
+          Temps de recoloration : 2 s (normale < 3)
           Vigilance normale
       useful: true
       explanation:
         en: Shock would call for immediate reperfusion. She has none, so there is time for imaging.
-        fr: "Un état de choc imposerait une reperfusion immédiate. Elle n’en a aucun signe : on a le temps de l’imagerie."
+        fr: "Un état de choc imposerait une reperfusion immédiate. Elle n’en a aucun signe : on a le temps de l’imagerie."
     - id: legs
       label:
         en: Legs and calves
@@ -506,7 +506,7 @@ exam:
       useful: true
       explanation:
         en: "She is breathing fast but is not tiring: oxygen is enough, without ventilatory support."
-        fr: "Elle est polypnéique mais ne s’épuise pas : l’oxygène suffit, sans assistance ventilatoire."
+        fr: "Elle est polypnéique mais ne s’épuise pas : l’oxygène suffit, sans assistance ventilatoire."
     - id: heart
       label:
         en: Heart auscultation
@@ -523,7 +523,7 @@ exam:
       useful: true
       explanation:
         en: A loud pulmonary second sound suggests raised pulmonary pressure, and there is no rub to support pericarditis.
-        fr: L’éclat du B2 évoque une élévation des pressions pulmonaires ; aucun frottement ne vient soutenir une péricardite.
+        fr: L’éclat du B2 évoque une élévation des pressions pulmonaires ; aucun frottement ne vient soutenir une péricardite.
     - id: walk-test
       label:
         en: Oximetry while walking
@@ -533,7 +533,7 @@ exam:
           **Saturation falls to 82% after a few metres**
           She turns pale and has to stop
         fr: |-
-          **Désaturation à 82 % en quelques mètres**
+          **Désaturation à 82 % en quelques mètres**
           Elle pâlit et doit s’arrêter
       harmful: true
       explanation:
@@ -555,7 +555,7 @@ exam:
       useful: true
       explanation:
         en: "Full neck veins with clear lungs mean that the right ventricle is failing: a sign of severity here."
-        fr: "Une turgescence jugulaire à poumons libres traduit une défaillance du ventricule droit : c’est ici un signe de gravité."
+        fr: "Une turgescence jugulaire à poumons libres traduit une défaillance du ventricule droit : c’est ici un signe de gravité."
     - id: meningism
       label:
         en: Signs of meningism
@@ -575,7 +575,7 @@ exam:
         fr: Pharynx et tympans normaux
       explanation:
         en: She has no stridor, sore throat or swelling to suggest an upper airway cause.
-        fr: "Ni stridor, ni mal de gorge, ni œdème : rien n’oriente vers les voies aériennes supérieures."
+        fr: "Ni stridor, ni mal de gorge, ni œdème : rien n’oriente vers les voies aériennes supérieures."
     - id: rectal
       label:
         en: Rectal examination
@@ -610,7 +610,7 @@ investigation:
           Normal aorta, no pneumothorax
         fr: |-
           **Thrombus des deux artères pulmonaires et des branches lobaires inférieures droites**
-          Rapport VD/VG : **1,3 ↑** (normale < 1,0)
+          Rapport VD/VG : **1,3 ↑** (normale < 1,0)
           Aorte normale, pas de pneumothorax
       useful: true
       cost: 4
@@ -634,7 +634,7 @@ investigation:
         fr: Test de grossesse
       reply:
         en: "Serum hCG: < 2 IU/L (normal < 5)"
-        fr: "hCG plasmatiques : < 2 UI/L (normale < 5)"
+        fr: "hCG plasmatiques : < 2 UI/L (normale < 5)"
       useful: true
       cost: 1
       explanation:
@@ -664,7 +664,7 @@ investigation:
         file: ecg-right-heart-strain.png
         alt_text:
           en: "Simulated 12-lead ECG: sinus tachycardia at 112 per minute, an S1Q3T3 pattern and inverted T waves from V1 to V4."
-          fr: "ECG 12 dérivations simulé : tachycardie sinusale à 112 par minute, aspect S1Q3T3 et ondes T négatives de V1 à V4."
+          fr: "ECG 12 dérivations simulé : tachycardie sinusale à 112 par minute, aspect S1Q3T3 et ondes T négatives de V1 à V4."
     - id: coronary-angiography
       label:
         en: Coronary angiography
@@ -690,7 +690,7 @@ investigation:
           Normal left ventricle, no effusion
         fr: |-
           **Ventricule droit dilaté et hypokinétique, septum paradoxal**
-          TAPSE : **14 mm ↓** (normale ≥ 17)
+          TAPSE : **14 mm ↓** (normale ≥ 17)
           Ventricule gauche normal, péricarde sec
       useful: true
       cost: 2
@@ -723,14 +723,14 @@ investigation:
       cost: 2
       explanation:
         en: Taken at the bedside, it quickly excludes pneumothorax and pneumonia. A normal film does not explain a saturation of 89%.
-        fr: Faite au lit, elle écarte vite un pneumothorax ou une pneumonie. Un cliché normal n’explique pas une saturation à 89 %.
+        fr: Faite au lit, elle écarte vite un pneumothorax ou une pneumonie. Un cliché normal n’explique pas une saturation à 89 %.
     - id: spirometry
       label:
         en: Spirometry
         fr: Spirométrie
       reply:
         en: "Uninterpretable: pain and dizziness stop each attempt"
-        fr: "Ininterprétable : douleur et malaise à chaque essai"
+        fr: "Ininterprétable : douleur et malaise à chaque essai"
       harmful: true
       cost: 2
       explanation:
@@ -750,10 +750,10 @@ investigation:
           Creatinine: 68 µmol/L (normal 45–90)
           Normal prothrombin time and aPTT
         fr: |-
-          Hémoglobine : 13,4 g/dL (normale 12–16)
-          Leucocytes : 9,4 G/L (normale 4–10)
-          Plaquettes : 265 G/L (normale 150–400)
-          Créatinine : 68 µmol/L (normale 45–90)
+          Hémoglobine : 13,4 g/dL (normale 12–16)
+          Leucocytes : 9,4 G/L (normale 4–10)
+          Plaquettes : 265 G/L (normale 150–400)
+          Créatinine : 68 µmol/L (normale 45–90)
           TP et TCA normaux
       useful: true
       cost: 1
@@ -766,19 +766,19 @@ investigation:
         fr: Troponine ultrasensible
       reply:
         en: "Troponin T: **58 ng/L ↑** (normal < 14)"
-        fr: "Troponine T : **58 ng/L ↑** (normale < 14)"
+        fr: "Troponine T : **58 ng/L ↑** (normale < 14)"
       useful: true
       cost: 1
       explanation:
         en: "Here it grades severity: a raised troponin with a dilated right ventricle defines intermediate-high risk."
-        fr: "Elle sert ici au pronostic : une troponine élevée avec un ventricule droit dilaté définit le risque intermédiaire élevé."
+        fr: "Elle sert ici au pronostic : une troponine élevée avec un ventricule droit dilaté définit le risque intermédiaire élevé."
     - id: d-dimer
       label:
         en: D-dimer
         fr: D-dimères
       reply:
         en: "D-dimer: **4,850 µg/L ↑** (normal < 500)"
-        fr: "D-dimères : **4 850 µg/L ↑** (normale < 500)"
+        fr: "D-dimères : **4 850 µg/L ↑** (normale < 500)"
       cost: 1
       explanation:
         en: With a high clinical probability, even a normal result would not spare her the CT. Waiting for it only loses time.
@@ -817,7 +817,7 @@ diagnosis:
       plausibility: low
       rationale:
         en: She has no heart disease, orthopnoea or crackles; her right heart signs are secondary to the obstruction.
-        fr: Ni cardiopathie, ni orthopnée, ni crépitants ; les signes droits sont la conséquence de l’obstruction.
+        fr: Ni cardiopathie, ni orthopnée, ni crépitants ; les signes droits sont la conséquence de l’obstruction.
     - id: myocarditis
       label:
         en: Acute myocarditis
@@ -904,7 +904,7 @@ diagnosis:
       plausibility: medium
       rationale:
         en: It also gives distended neck veins with clear lungs; echocardiography separates the two at once.
-        fr: Elle donne aussi une turgescence jugulaire à poumons libres ; l’échocardiographie tranche aussitôt.
+        fr: Elle donne aussi une turgescence jugulaire à poumons libres ; l’échocardiographie tranche aussitôt.
       evidence:
         - option: neck-veins
           direction: for
@@ -975,7 +975,7 @@ diagnosis:
       plausibility: medium
       rationale:
         en: "The T waves and troponin are a trap: she has no coronary risk factor and her pain is pleuritic."
-        fr: "Les ondes T et la troponine sont un piège : elle n’a pas de terrain coronarien et sa douleur est pleurale."
+        fr: "Les ondes T et la troponine sont un piège : elle n’a pas de terrain coronarien et sa douleur est pleurale."
       evidence:
         - option: troponin
           direction: for
@@ -1002,7 +1002,7 @@ diagnosis:
       plausibility: low
       rationale:
         en: Anxiety never lowers the saturation to 89%.
-        fr: L’angoisse ne fait jamais chuter la saturation à 89 %.
+        fr: L’angoisse ne fait jamais chuter la saturation à 89 %.
     - id: pleural-effusion
       label:
         en: Pleural effusion
@@ -1026,7 +1026,7 @@ diagnosis:
       must_not_miss: true
       rationale:
         en: Sudden hypoxaemia with clear lungs, a swollen calf and two clear risk factors make it the leading diagnosis; CT confirms it.
-        fr: Une hypoxémie brutale à auscultation normale, un gros mollet et deux facteurs de risque nets en font la première hypothèse ; l’angioscanner la confirme.
+        fr: Une hypoxémie brutale à auscultation normale, un gros mollet et deux facteurs de risque nets en font la première hypothèse ; l’angioscanner la confirme.
       evidence:
         - option: onset-mode
           direction: for
@@ -1130,7 +1130,7 @@ management:
         fr: Hospitalisation en médecine
       explanation:
         en: At intermediate-high risk she may collapse in the first two or three days; an unmonitored bed would reveal it too late.
-        fr: À risque intermédiaire élevé, elle peut se dégrader dans les deux ou trois premiers jours ; sans scope, on s’en apercevrait trop tard.
+        fr: À risque intermédiaire élevé, elle peut se dégrader dans les deux ou trois premiers jours ; sans scope, on s’en apercevrait trop tard.
       event: collapse
       priority: 2
     - disposition: icu
@@ -1162,7 +1162,7 @@ management:
     - id: fluid-load
       label:
         en: Rapid infusion of 2 L of saline
-        fr: Remplissage rapide par 2 L de NaCl 0,9 %
+        fr: Remplissage rapide par 2 L de NaCl 0,9 %
       harmful: true
       explanation:
         en: More volume stretches her dilated right ventricle, which compresses the left and lowers cardiac output.
@@ -1176,7 +1176,7 @@ management:
       useful: true
       explanation:
         en: Her saturation is below 90%. Correcting it also eases the pulmonary vasoconstriction that loads the right ventricle.
-        fr: Sa saturation est inférieure à 90 %. La corriger lève aussi la vasoconstriction pulmonaire qui pèse sur le ventricule droit.
+        fr: Sa saturation est inférieure à 90 %. La corriger lève aussi la vasoconstriction pulmonaire qui pèse sur le ventricule droit.
     - id: lmwh
       label:
         en: Treatment-dose low-molecular-weight heparin
@@ -1199,7 +1199,7 @@ management:
         fr: Amoxicilline–acide clavulanique
       explanation:
         en: Nothing suggests infection; a slightly raised temperature is common in embolism.
-        fr: Rien n’évoque une infection ; un décalage thermique est banal dans l’embolie.
+        fr: Rien n’évoque une infection ; un décalage thermique est banal dans l’embolie.
     - id: monitoring
       label:
         en: Continuous monitoring and venous access
@@ -1207,7 +1207,7 @@ management:
       useful: true
       explanation:
         en: A falling blood pressure is the signal for rescue reperfusion, so it must be seen at once.
-        fr: "Une chute de la pression artérielle déclenche la reperfusion de sauvetage : il faut la voir tout de suite."
+        fr: "Une chute de la pression artérielle déclenche la reperfusion de sauvetage : il faut la voir tout de suite."
     - id: paracetamol
       label:
         en: Paracetamol for the pain
@@ -1251,7 +1251,7 @@ events:
       fr: Elle s’affaisse dans le couloir
     prompt:
       en: You catch her as her legs give way. She is conscious, grey and gasping. What do you do?
-      fr: Vous la rattrapez au moment où ses jambes se dérobent. Elle est consciente, grise, très polypnéique. Que faites-vous ?
+      fr: Vous la rattrapez au moment où ses jambes se dérobent. Elle est consciente, grise, très polypnéique. Que faites-vous ?
     vital_signs:
       heart_rate: 130
       systolic_pressure: 98
@@ -1266,7 +1266,7 @@ events:
           fr: La faire respirer dans un sac
         reply:
           en: Her saturation drops to 78%. The nurse puts her on oxygen and she slowly recovers.
-          fr: La saturation tombe à 78 %. L’infirmière la met sous oxygène et elle récupère lentement.
+          fr: La saturation tombe à 78 %. L’infirmière la met sous oxygène et elle récupère lentement.
         points: -4
         explanation:
           en: She hyperventilates because she lacks oxygen. Rebreathing deepens the hypoxaemia.
@@ -1277,7 +1277,7 @@ events:
           fr: L’allonger, l’oxygéner, la scoper
         reply:
           en: Within five minutes her saturation is 95% and her blood pressure 116/72 mmHg.
-          fr: En cinq minutes, la saturation remonte à 95 % et la pression artérielle à 116/72 mmHg.
+          fr: En cinq minutes, la saturation remonte à 95 % et la pression artérielle à 116/72 mmHg.
         useful: true
         explanation:
           en: Stopping the effort and correcting hypoxaemia come before any further test.
@@ -1302,7 +1302,7 @@ events:
       fr: Appel de la salle d’examen
     prompt:
       en: At the end of the test, far from the emergency department, she becomes restless and her lips turn blue. What do you ask for?
-      fr: À la fin de l’examen, loin des urgences, elle s’agite et ses lèvres bleuissent. Que demandez-vous ?
+      fr: À la fin de l’examen, loin des urgences, elle s’agite et ses lèvres bleuissent. Que demandez-vous ?
     vital_signs:
       heart_rate: 124
       systolic_pressure: 106
@@ -1333,14 +1333,14 @@ events:
         points: -2
         explanation:
           en: She has no bronchospasm; salbutamol only worsens the tachycardia.
-          fr: Elle n’a pas de bronchospasme ; le salbutamol ne fait qu’aggraver la tachycardie.
+          fr: Elle n’a pas de bronchospasme ; le salbutamol ne fait qu’aggraver la tachycardie.
       - id: escorted-return
         label:
           en: Mask oxygen and an escorted return
           fr: De l’oxygène et un retour médicalisé
         reply:
           en: Her saturation rises to 96% and she settles in the resuscitation room.
-          fr: La saturation remonte à 96 % et elle s’apaise au déchocage.
+          fr: La saturation remonte à 96 % et elle s’apaise au déchocage.
         useful: true
         explanation:
           en: A hypoxaemic patient travels only for a decisive test, with oxygen, a monitor and an escort.
@@ -1354,7 +1354,7 @@ events:
       fr: Une céphalée brutale
     prompt:
       en: An hour into the infusion she clutches her head and vomits. Her left arm is weak. What do you do?
-      fr: Après une heure de perfusion, elle se tient la tête et vomit. Son bras gauche est parétique. Que faites-vous ?
+      fr: Après une heure de perfusion, elle se tient la tête et vomit. Son bras gauche est parétique. Que faites-vous ?
     vital_signs:
       heart_rate: 72
       systolic_pressure: 172
@@ -1406,7 +1406,7 @@ events:
       fr: Elle est en état de choc
     prompt:
       en: She is rushed to the resuscitation room, mottled and confused. Her pressure has been low for 20 minutes. Echocardiography shows a hugely dilated right ventricle and no effusion. Noradrenaline is being started. What else?
-      fr: Elle est conduite en urgence au déchocage, marbrée et confuse. L’hypotension dure depuis 20 minutes. L’échographie montre un ventricule droit très dilaté, sans épanchement. On débute la noradrénaline. Que décidez-vous ?
+      fr: Elle est conduite en urgence au déchocage, marbrée et confuse. L’hypotension dure depuis 20 minutes. L’échographie montre un ventricule droit très dilaté, sans épanchement. On débute la noradrénaline. Que décidez-vous ?
     vital_signs:
       heart_rate: 136
       systolic_pressure: 76
@@ -1425,7 +1425,7 @@ events:
         useful: true
         explanation:
           en: "Shock makes this a high-risk embolism: the benefit of thrombolysis now clearly exceeds the bleeding risk."
-          fr: "Le choc en fait une embolie à haut risque : le bénéfice de la thrombolyse dépasse désormais nettement le risque hémorragique."
+          fr: "Le choc en fait une embolie à haut risque : le bénéfice de la thrombolyse dépasse désormais nettement le risque hémorragique."
       - id: intubation
         label:
           en: Sedate and intubate her first
@@ -1444,7 +1444,7 @@ events:
           fr: L’envoyer au scanner en urgence
         reply:
           en: The intensivist stops the transfer as her pressure falls further, and gives alteplase.
-          fr: La pression chute encore ; le réanimateur annule le transport et thrombolyse.
+          fr: La pression chute encore ; le réanimateur annule le transport et thrombolyse.
         points: -3
         explanation:
           en: She is too unstable to travel, and the echocardiogram is enough to decide.
@@ -1452,7 +1452,7 @@ events:
       - id: more-fluid
         label:
           en: Infuse 2 L of saline under pressure
-          fr: Passer 2 L de NaCl 0,9 % en débit libre
+          fr: Passer 2 L de NaCl 0,9 % en débit libre
         reply:
           en: Her pressure falls to 64/38 mmHg. The intensivist stops the fluid and gives alteplase.
           fr: La pression tombe à 64/38 mmHg. Le réanimateur arrête le remplissage et thrombolyse.

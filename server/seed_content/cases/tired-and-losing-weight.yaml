@@ -24,7 +24,7 @@ vital_signs:
 cost_budget: 9
 expert_summary:
   en: "A 31-year-old smoker has lost 7 kg in three months despite eating more, with heat intolerance, tremor and a resting tachycardia: this is thyrotoxicosis. Nine months after childbirth, the question is whether it is Graves’ disease or postpartum thyroiditis, since only the first responds to antithyroid drugs. A goitre with a bruit and bulging eyes answer it at the bedside, and TSH receptor antibodies confirm it without imaging. With no cardiac complication or sign of storm, she is treated as an outpatient with an endocrinologist: a beta-blocker, carbimazole with reliable contraception, and help to stop smoking."
-  fr: "Femme de 31 ans, fumeuse, ayant perdu 7 kg en trois mois malgré un appétit augmenté, avec thermophobie, tremblement et tachycardie de repos : c’est une thyrotoxicose. À neuf mois d’un accouchement, il faut trancher entre maladie de Basedow et thyroïdite du post-partum, car seule la première répond aux antithyroïdiens. Le goitre soufflant et l’exophtalmie donnent la réponse dès l’examen, et les anticorps anti-récepteur de la TSH la confirment sans imagerie. Sans cardiothyréose ni signe de crise aiguë, la prise en charge est ambulatoire, avec l’endocrinologue : bêtabloquant, carbimazole sous contraception efficace et sevrage tabagique."
+  fr: "Femme de 31 ans, fumeuse, ayant perdu 7 kg en trois mois malgré un appétit augmenté, avec thermophobie, tremblement et tachycardie de repos : c’est une thyrotoxicose. À neuf mois d’un accouchement, il faut trancher entre maladie de Basedow et thyroïdite du post-partum, car seule la première répond aux antithyroïdiens. Le goitre soufflant et l’exophtalmie donnent la réponse dès l’examen, et les anticorps anti-récepteur de la TSH la confirment sans imagerie. Sans cardiothyréose ni signe de crise aiguë, la prise en charge est ambulatoire, avec l’endocrinologue : bêtabloquant, carbimazole sous contraception efficace et sevrage tabagique."
 source_citation: "Kahaly GJ et al. 2018 European Thyroid Association guideline for the management of Graves’ hyperthyroidism. Eur Thyroid J 2018;7:167-186 (abstract)."
 related_sheets:
   - hyperthyroidism
@@ -215,7 +215,7 @@ history:
       key: true
       explanation:
         en: An unintended loss of 11% of body weight is organic until proved otherwise. It cannot be put down to a new baby.
-        fr: Une perte involontaire de 11 % du poids est organique jusqu’à preuve du contraire. On ne la met pas sur le compte du bébé.
+        fr: Une perte involontaire de 11 % du poids est organique jusqu’à preuve du contraire. On ne la met pas sur le compte du bébé.
     - id: weight-height
       topic: weight_height
       reply:
@@ -229,7 +229,7 @@ history:
       key: true
       explanation:
         en: "Losing weight while eating more leaves three main causes: thyrotoxicosis, diabetes and malabsorption. Cancer and depression usually reduce appetite."
-        fr: "Maigrir en mangeant plus ne laisse guère que trois causes : thyrotoxicose, diabète et malabsorption. Cancer et dépression coupent en général l’appétit."
+        fr: "Maigrir en mangeant plus ne laisse guère que trois causes : thyrotoxicose, diabète et malabsorption. Cancer et dépression coupent en général l’appétit."
     - id: thirst-fluid-intake
       topic: thirst_fluid_intake
       reply:
@@ -379,7 +379,7 @@ history:
         fr: [iode, biotine, produits amaigrissants, amiodarone, lévothyroxine]
       reply:
         en: "I don’t take anything: no slimming pills, seaweed or hair supplements. I haven’t had a scan with dye either."
-        fr: "Je ne prends rien : ni produit pour maigrir, ni algues, ni complément pour les cheveux. Je n’ai pas non plus passé de scanner avec injection."
+        fr: "Je ne prends rien : ni produit pour maigrir, ni algues, ni complément pour les cheveux. Je n’ai pas non plus passé de scanner avec injection."
       key: true
       explanation:
         en: Iodine, amiodarone and hormone hidden in slimming products cause thyrotoxicosis, and biotin can fake it in the laboratory.
@@ -530,7 +530,7 @@ exam:
       useful: true
       explanation:
         en: Proximal weakness shows that her tiredness is partly a myopathy, which will recover with treatment.
-        fr: Le déficit proximal montre que sa fatigue est en partie musculaire ; il régressera sous traitement.
+        fr: Le déficit proximal montre que sa fatigue est en partie musculaire ; il régressera sous traitement.
     - id: pelvic
       label:
         en: Pelvic examination
@@ -601,7 +601,7 @@ investigation:
         fr: Thyroglobuline
       reply:
         en: "Thyroglobulin: **120 µg/L ↑** (normal < 55)"
-        fr: "Thyroglobuline : **120 µg/L ↑** (normale < 55)"
+        fr: "Thyroglobuline : **120 µg/L ↑** (normale < 55)"
       cost: 1
       explanation:
         en: It rises in nearly every thyroid disease. It helps only when hidden hormone intake is suspected, which her goitre argues against.
@@ -615,13 +615,13 @@ investigation:
           ALT: 32 U/L (normal < 35)
           Bilirubin: 10 µmol/L (normal < 20)
         fr: |-
-          ALAT : 32 UI/L (normale < 35)
-          Bilirubine : 10 µmol/L (normale < 20)
+          ALAT : 32 UI/L (normale < 35)
+          Bilirubine : 10 µmol/L (normale < 20)
       useful: true
       cost: 1
       explanation:
         en: Both the disease and its treatment can disturb the liver, so you need a baseline.
-        fr: "La maladie comme son traitement peuvent perturber le bilan hépatique : il faut une valeur de départ."
+        fr: "La maladie comme son traitement peuvent perturber le bilan hépatique : il faut une valeur de départ."
     - id: endoscopy
       label:
         en: Gastroscopy and colonoscopy
@@ -643,9 +643,9 @@ investigation:
           Neutrophils: 2.8 × 10⁹/L (normal 1.5–7.0)
           CRP: 2 mg/L (normal < 5)
         fr: |-
-          Hémoglobine : 12,6 g/dL (normale 12–16)
-          Polynucléaires neutrophiles : 2,8 G/L (normale 1,5–7,0)
-          CRP : 2 mg/L (normale < 5)
+          Hémoglobine : 12,6 g/dL (normale 12–16)
+          Polynucléaires neutrophiles : 2,8 G/L (normale 1,5–7,0)
+          CRP : 2 mg/L (normale < 5)
       useful: true
       cost: 1
       explanation:
@@ -676,8 +676,8 @@ investigation:
           Normetanephrine: 0.4 nmol/L (normal < 0.7)
           Metanephrine: 0.2 nmol/L (normal < 0.4)
         fr: |-
-          Normétanéphrine : 0,4 nmol/L (normale < 0,7)
-          Métanéphrine : 0,2 nmol/L (normale < 0,4)
+          Normétanéphrine : 0,4 nmol/L (normale < 0,7)
+          Métanéphrine : 0,2 nmol/L (normale < 0,4)
       cost: 2
       explanation:
         en: Her symptoms are constant, with no headache or hypertension. Look for the common cause first.
@@ -688,7 +688,7 @@ investigation:
         fr: Anticorps anti-récepteur de la TSH
       reply:
         en: "Antibodies: **14 IU/L ↑** (normal < 1.8)"
-        fr: "Anticorps : **14 UI/L ↑** (normale < 1,8)"
+        fr: "Anticorps : **14 UI/L ↑** (normale < 1,8)"
       useful: true
       cost: 2
       explanation:
@@ -703,8 +703,8 @@ investigation:
           CEA: 3 µg/L (normal < 5)
           CA 125: 18 kU/L (normal < 35)
         fr: |-
-          ACE : 3 µg/L (normale < 5)
-          CA 125 : 18 kU/L (normale < 35)
+          ACE : 3 µg/L (normale < 5)
+          CA 125 : 18 kU/L (normale < 35)
       cost: 2
       explanation:
         en: They neither detect nor exclude cancer in someone who is losing weight.
@@ -729,20 +729,20 @@ investigation:
           TSH: **< 0.01 mU/L ↓** (normal 0.4–4.0)
           Free T4: **54 pmol/L ↑** (normal 10–22)
         fr: |-
-          TSH : **< 0,01 mUI/L ↓** (normale 0,4–4,0)
-          T4 libre : **54 pmol/L ↑** (normale 10–22)
+          TSH : **< 0,01 mUI/L ↓** (normale 0,4–4,0)
+          T4 libre : **54 pmol/L ↑** (normale 10–22)
       useful: true
       cost: 1
       explanation:
         en: A suppressed TSH with a high free T4 proves thyrotoxicosis, and the T4 level sets the starting dose. Neither gives the cause.
-        fr: Une TSH effondrée avec une T4 libre élevée affirme la thyrotoxicose ; le taux de T4 fixe la dose d’attaque. Aucun de ces dosages ne donne la cause.
+        fr: Une TSH effondrée avec une T4 libre élevée affirme la thyrotoxicose ; le taux de T4 fixe la dose d’attaque. Aucun de ces dosages ne donne la cause.
     - id: glucose
       label:
         en: Blood glucose
         fr: Glycémie
       reply:
         en: "Random glucose: 5.6 mmol/L (normal 4.0–7.8)"
-        fr: "Glycémie non à jeun : 1,01 g/L, soit 5,6 mmol/L (normale 0,70–1,40 g/L)"
+        fr: "Glycémie non à jeun : 1,01 g/L, soit 5,6 mmol/L (normale 0,70–1,40 g/L)"
       useful: true
       cost: 1
       explanation:
@@ -754,7 +754,7 @@ investigation:
         fr: Test de grossesse
       reply:
         en: "Serum hCG: < 2 IU/L (normal < 5)"
-        fr: "hCG plasmatiques : < 2 UI/L (normale < 5)"
+        fr: "hCG plasmatiques : < 2 UI/L (normale < 5)"
       useful: true
       cost: 1
       explanation:
@@ -855,7 +855,7 @@ diagnosis:
       plausibility: high
       rationale:
         en: Thyrotoxicosis with a diffuse, vascular goitre and proptosis is Graves’ disease; the antibodies confirm it.
-        fr: Une thyrotoxicose avec goitre diffus soufflant et exophtalmie est une maladie de Basedow ; les anticorps le confirment.
+        fr: Une thyrotoxicose avec goitre diffus soufflant et exophtalmie est une maladie de Basedow ; les anticorps le confirment.
       evidence:
         - option: appetite
           direction: for
@@ -919,7 +919,7 @@ diagnosis:
           direction: for
           text:
             en: Over 10% of weight lost
-            fr: Perte de plus de 10 % du poids
+            fr: Perte de plus de 10 % du poids
         - option: lymph-nodes
           direction: against
           text:
@@ -1011,7 +1011,7 @@ diagnosis:
       plausibility: medium
       rationale:
         en: Hormone taken to lose weight puts the gland to rest, so there would be no goitre.
-        fr: "Des hormones prises pour maigrir mettent la glande au repos : il n’y aurait pas de goitre."
+        fr: "Des hormones prises pour maigrir mettent la glande au repos : il n’y aurait pas de goitre."
       evidence:
         - option: tsh
           direction: for
@@ -1138,7 +1138,7 @@ management:
       useful: true
       explanation:
         en: "Agranulocytosis is rare but abrupt: she must stop the drug and have a blood count the same day."
-        fr: "L’agranulocytose est rare mais brutale : elle doit arrêter le traitement et faire une NFS le jour même."
+        fr: "L’agranulocytose est rare mais brutale : elle doit arrêter le traitement et faire une NFS le jour même."
     - id: stop-smoking
       label:
         en: Help to stop smoking
@@ -1154,7 +1154,7 @@ management:
       useful: true
       explanation:
         en: "It is first-line treatment for a first episode outside pregnancy: about 40 mg daily at her level of free T4, then reduced."
-        fr: "C’est le traitement d’une première poussée en dehors de la grossesse : environ 40 mg par jour pour ce niveau de T4 libre, puis à dose dégressive."
+        fr: "C’est le traitement d’une première poussée en dehors de la grossesse : environ 40 mg par jour pour ce niveau de T4 libre, puis à dose dégressive."
     - id: benzodiazepine
       label:
         en: Alprazolam for three months
@@ -1228,7 +1228,7 @@ events:
       fr: Son cœur s’emballe
     prompt:
       en: She is trembling and drenched in sweat, and her pulse is slow to come down. She has no chest pain. What do you do?
-      fr: Elle tremble, ruisselle de sueur, et son pouls tarde à redescendre. Elle n’a pas de douleur thoracique. Que faites-vous ?
+      fr: Elle tremble, ruisselle de sueur, et son pouls tarde à redescendre. Elle n’a pas de douleur thoracique. Que faites-vous ?
     vital_signs:
       heart_rate: 148
       systolic_pressure: 146
@@ -1280,7 +1280,7 @@ events:
       fr: Tout s’est aggravé
     prompt:
       en: She comes back for her results, shakier than before, with a fast, irregular pulse since the morning. What do you do?
-      fr: Elle revient chercher ses résultats, plus tremblante qu’avant, avec un pouls rapide et irrégulier depuis le matin. Que faites-vous ?
+      fr: Elle revient chercher ses résultats, plus tremblante qu’avant, avec un pouls rapide et irrégulier depuis le matin. Que faites-vous ?
     vital_signs:
       heart_rate: 138
       systolic_pressure: 132
@@ -1299,11 +1299,11 @@ events:
         points: -3
         explanation:
           en: The arrhythmia is happening now, and it needs recording and slowing today.
-          fr: "L’arythmie est en cours : il faut l’enregistrer et la ralentir aujourd’hui."
+          fr: "L’arythmie est en cours : il faut l’enregistrer et la ralentir aujourd’hui."
       - id: reassurance
         label:
           en: Reassure her that the scan shows no cancer
-          fr: "La rassurer : le scanner ne montre pas de cancer"
+          fr: "La rassurer : le scanner ne montre pas de cancer"
         reply:
           en: She faints the next day. In hospital the arrhythmia stops, and she is sent back to you.
           fr: Elle fait un malaise le lendemain. Aux urgences, l’arythmie cède, et elle vous est réadressée.
@@ -1331,7 +1331,7 @@ events:
       fr: Une fièvre qui ne cède pas
     prompt:
       en: She is now taking carbimazole. She has treated a sore throat with amoxicillin for two days, and comes in with rigors and mouth ulcers. What do you do?
-      fr: Elle est maintenant sous carbimazole. Elle traite une angine par amoxicilline depuis deux jours, et consulte avec des frissons et des ulcérations buccales. Que faites-vous ?
+      fr: Elle est maintenant sous carbimazole. Elle traite une angine par amoxicilline depuis deux jours, et consulte avec des frissons et des ulcérations buccales. Que faites-vous ?
     vital_signs:
       heart_rate: 116
       systolic_pressure: 108
@@ -1362,7 +1362,7 @@ events:
         useful: true
         explanation:
           en: She needs an immediate blood count and broad-spectrum antibiotics, and must never take an antithyroid drug again.
-          fr: Il faut une NFS immédiate et une antibiothérapie à large spectre ; les antithyroïdiens sont désormais contre-indiqués.
+          fr: Il faut une NFS immédiate et une antibiothérapie à large spectre ; les antithyroïdiens sont désormais contre-indiqués.
       - id: switch-drug
         label:
           en: Replace carbimazole with propylthiouracil
@@ -1384,7 +1384,7 @@ events:
       fr: Fébrile et confuse
     prompt:
       en: With no appointment to keep, she has been without treatment for weeks. After a bout of flu, her partner brings her in agitated, confused and vomiting. What do you do?
-      fr: Faute de rendez-vous, elle est sans traitement depuis des semaines. Au décours d’une grippe, son compagnon l’amène agitée, confuse, avec des vomissements. Que faites-vous ?
+      fr: Faute de rendez-vous, elle est sans traitement depuis des semaines. Au décours d’une grippe, son compagnon l’amène agitée, confuse, avec des vomissements. Que faites-vous ?
     vital_signs:
       heart_rate: 156
       systolic_pressure: 104
@@ -1426,4 +1426,4 @@ events:
         points: -4
         explanation:
           en: "The diagnosis is clinical: hormone levels do not distinguish a storm from simple thyrotoxicosis."
-          fr: "Le diagnostic est clinique : les dosages ne distinguent pas la crise aiguë d’une thyrotoxicose simple."
+          fr: "Le diagnostic est clinique : les dosages ne distinguent pas la crise aiguë d’une thyrotoxicose simple."

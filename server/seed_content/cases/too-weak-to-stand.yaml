@@ -24,7 +24,7 @@ vital_signs:
 cost_budget: 9
 expert_summary:
   en: "A 74-year-old with diabetes and chronic kidney disease has flaccid weakness and oliguria after four days of diarrhoea, during which he kept taking ramipril and spironolactone and added ibuprofen. A pulse of 48 in a dehydrated man is the alarm: it calls for an ECG and a blood gas before any neurological work-up. He has prerenal acute kidney injury with a potassium of 7.9 mmol/L and a broad QRS. Give calcium first, then insulin with glucose and salbutamol; restore his volume, stop the drugs responsible, and monitor him where dialysis is available."
-  fr: "Homme de 74 ans, diabétique et insuffisant rénal chronique, présentant un déficit flasque et une oligurie après quatre jours de diarrhée, pendant lesquels il a poursuivi ramipril et spironolactone et ajouté de l’ibuprofène. Un pouls à 48 chez un patient déshydraté doit alerter : ECG et gaz du sang passent avant tout bilan neurologique. Il s’agit d’une insuffisance rénale aiguë fonctionnelle avec une kaliémie à 7,9 mmol/L et des QRS larges. On injecte d’abord du calcium, puis insuline–glucose et salbutamol ; on le réhydrate, on arrête les médicaments en cause et on le surveille là où une dialyse est possible."
+  fr: "Homme de 74 ans, diabétique et insuffisant rénal chronique, présentant un déficit flasque et une oligurie après quatre jours de diarrhée, pendant lesquels il a poursuivi ramipril et spironolactone et ajouté de l’ibuprofène. Un pouls à 48 chez un patient déshydraté doit alerter : ECG et gaz du sang passent avant tout bilan neurologique. Il s’agit d’une insuffisance rénale aiguë fonctionnelle avec une kaliémie à 7,9 mmol/L et des QRS larges. On injecte d’abord du calcium, puis insuline–glucose et salbutamol ; on le réhydrate, on arrête les médicaments en cause et on le surveille là où une dialyse est possible."
 related_sheets:
   - hyperkalaemia
   - acute-kidney-injury
@@ -193,7 +193,7 @@ history:
       topic: prior_workup
       reply:
         en: I haven’t seen a doctor this week. At my blood test two months ago the creatinine was 118; my wife has the sheet.
-        fr: Je n’ai pas vu de médecin cette semaine. À ma prise de sang d’il y a deux mois, la créatinine était à 118 ; ma femme a la feuille.
+        fr: Je n’ai pas vu de médecin cette semaine. À ma prise de sang d’il y a deux mois, la créatinine était à 118 ; ma femme a la feuille.
     - id: fever
       topic: fever
       reply:
@@ -284,7 +284,7 @@ history:
       key: true
       explanation:
         en: Four days of fluid loss with little intake is what cut the blood flow to his kidneys.
-        fr: "Quatre jours de pertes digestives non compensées : voilà ce qui a fait chuter la perfusion rénale."
+        fr: "Quatre jours de pertes digestives non compensées : voilà ce qui a fait chuter la perfusion rénale."
     - id: recent-meals
       topic: recent_meals
       reply:
@@ -294,7 +294,7 @@ history:
       topic: urinary_symptoms
       reply:
         en: "I’ve hardly passed water since yesterday morning: half a glass, very dark. I don’t even feel the need."
-        fr: "Je n’ai presque pas uriné depuis hier matin : un demi-verre, très foncé. Je n’en ai même pas envie."
+        fr: "Je n’ai presque pas uriné depuis hier matin : un demi-verre, très foncé. Je n’en ai même pas envie."
       key: true
       explanation:
         en: Oliguria with no urge to void suggests that the kidneys have stopped making urine, and so have stopped excreting potassium.
@@ -361,7 +361,7 @@ history:
       key: true
       explanation:
         en: "An NSAID constricts the afferent arteriole while ramipril dilates the efferent one: in a dehydrated patient, filtration collapses."
-        fr: "L’AINS contracte l’artériole afférente pendant que le ramipril dilate l’efférente : chez un patient déshydraté, la filtration s’effondre."
+        fr: "L’AINS contracte l’artériole afférente pendant que le ramipril dilate l’efférente : chez un patient déshydraté, la filtration s’effondre."
     - id: family-history
       topic: family_history
       reply:
@@ -532,7 +532,7 @@ exam:
           **Reduced reflexes**
           Flexor plantar responses, no sensory level
         fr: |-
-          **Déficit flasque symétrique : 2/5 aux membres inférieurs, 4/5 aux supérieurs**
+          **Déficit flasque symétrique : 2/5 aux membres inférieurs, 4/5 aux supérieurs**
           **Réflexes diminués**
           Pas de signe de Babinski ni de niveau sensitif
       useful: true
@@ -555,7 +555,7 @@ exam:
       useful: true
       explanation:
         en: "He is clearly volume-depleted: he needs fluid, not a diuretic."
-        fr: "Il est nettement hypovolémique : il lui faut un remplissage, pas un diurétique."
+        fr: "Il est nettement hypovolémique : il lui faut un remplissage, pas un diurétique."
     - id: joints
       label:
         en: Hips and knees
@@ -565,7 +565,7 @@ exam:
         fr: Mobilités passives complètes et indolores
       explanation:
         en: "He has not fallen and has no pain: the problem is strength, not the joints."
-        fr: "Il n’est pas tombé et n’a pas mal : le problème est moteur, pas articulaire."
+        fr: "Il n’est pas tombé et n’a pas mal : le problème est moteur, pas articulaire."
 investigation:
   options:
     - id: renal-ultrasound
@@ -590,7 +590,7 @@ investigation:
         fr: D-dimères
       reply:
         en: "D-dimer: **820 µg/L ↑** (normal < 740 at his age)"
-        fr: "D-dimères : **820 µg/L ↑** (normale < 740 à son âge)"
+        fr: "D-dimères : **820 µg/L ↑** (normale < 740 à son âge)"
       cost: 1
       explanation:
         en: He breathes fast to compensate for acidosis, with a normal saturation. Renal failure raises the D-dimer anyway.
@@ -620,15 +620,15 @@ investigation:
           Urea: **46 mmol/L ↑** (normal 2.5–7.5)
           Creatinine: **412 µmol/L ↑** (normal 60–110; 118 two months ago)
         fr: |-
-          Kaliémie : **7,9 mmol/L ↑** (normale 3,5–5,0), sans hémolyse
-          Natrémie : 136 mmol/L (normale 135–145)
-          Urée : **46 mmol/L ↑** (normale 2,5–7,5)
-          Créatinine : **412 µmol/L ↑** (normale 60–110 ; 118 il y a deux mois)
+          Kaliémie : **7,9 mmol/L ↑** (normale 3,5–5,0), sans hémolyse
+          Natrémie : 136 mmol/L (normale 135–145)
+          Urée : **46 mmol/L ↑** (normale 2,5–7,5)
+          Créatinine : **412 µmol/L ↑** (normale 60–110 ; 118 il y a deux mois)
       useful: true
       cost: 1
       explanation:
         en: His creatinine has more than tripled, which is stage 3. Urea has risen even more, as it does in dehydration.
-        fr: "La créatinine a plus que triplé : c’est un stade 3. L’urée a monté plus encore, comme dans toute déshydratation."
+        fr: "La créatinine a plus que triplé : c’est un stade 3. L’urée a monté plus encore, comme dans toute déshydratation."
     - id: ecg
       label:
         en: 12-lead ECG
@@ -653,7 +653,7 @@ investigation:
         file: ecg-hyperkalaemia.png
         alt_text:
           en: "Simulated 12-lead ECG: a rate of 48 per minute, flattened P waves, broad QRS complexes and tall, peaked T waves."
-          fr: "ECG 12 dérivations simulé : fréquence à 48 par minute, ondes P aplaties, QRS larges, ondes T amples et pointues."
+          fr: "ECG 12 dérivations simulé : fréquence à 48 par minute, ondes P aplaties, QRS larges, ondes T amples et pointues."
     - id: head-ct
       label:
         en: CT of the head
@@ -678,10 +678,10 @@ investigation:
           CRP: **12 mg/L ↑** (normal < 5)
           Creatine kinase: 140 U/L (normal < 190)
         fr: |-
-          Hémoglobine : 15,8 g/dL (normale 13–17)
-          Plaquettes : 280 G/L (normale 150–400)
-          CRP : **12 mg/L ↑** (normale < 5)
-          CPK : 140 UI/L (normale < 190)
+          Hémoglobine : 15,8 g/dL (normale 13–17)
+          Plaquettes : 280 G/L (normale 150–400)
+          CRP : **12 mg/L ↑** (normale < 5)
+          CPK : 140 UI/L (normale < 190)
       useful: true
       cost: 1
       explanation:
@@ -711,14 +711,14 @@ investigation:
           Sodium: **16 mmol/L** (< 20 indicates sodium retention)
           Fractional urea excretion: **22%** (< 35% indicates hypoperfusion)
         fr: |-
-          Ni sang, ni leucocytes, ni nitrites ; traces de protéines
-          Natriurèse : **16 mmol/L** (< 20 : rétention sodée)
-          Fraction d’excrétion de l’urée : **22 %** (< 35 % : hypoperfusion)
+          Ni sang, ni leucocytes, ni nitrites ; traces de protéines
+          Natriurèse : **16 mmol/L** (< 20 : rétention sodée)
+          Fraction d’excrétion de l’urée : **22 %** (< 35 % : hypoperfusion)
       useful: true
       cost: 1
       explanation:
         en: "His tubules are still retaining salt, and there is no sign of glomerular disease: fluid may reverse the injury."
-        fr: "Ses tubules retiennent encore le sel, sans signe d’atteinte glomérulaire : la réhydratation peut tout corriger."
+        fr: "Ses tubules retiennent encore le sel, sans signe d’atteinte glomérulaire : la réhydratation peut tout corriger."
     - id: lumbar-puncture
       label:
         en: Lumbar puncture
@@ -728,8 +728,8 @@ investigation:
           Protein: 0.40 g/L (normal < 0.45)
           White cells: 1/mm³ (normal < 5)
         fr: |-
-          Protéinorachie : 0,40 g/L (normale < 0,45)
-          Leucocytes : 1/mm³ (normale < 5)
+          Protéinorachie : 0,40 g/L (normale < 0,45)
+          Leucocytes : 1/mm³ (normale < 5)
       cost: 3
       explanation:
         en: Guillain–Barré syndrome is considered only once the potassium is known, and the fluid is often normal in its first week.
@@ -745,8 +745,8 @@ investigation:
           Glucose: 6.4 mmol/L (normal 4.0–7.8)
           Ketones: 0.5 mmol/L (normal < 0.6)
         fr: |-
-          Glycémie : 1,15 g/L, soit 6,4 mmol/L (normale 0,70–1,40 g/L)
-          Cétonémie : 0,5 mmol/L (normale < 0,6)
+          Glycémie : 1,15 g/L, soit 6,4 mmol/L (normale 0,70–1,40 g/L)
+          Cétonémie : 0,5 mmol/L (normale < 0,6)
       useful: true
       cost: 1
       explanation:
@@ -764,11 +764,11 @@ investigation:
           PCO₂: **34 mmHg ↓** (normal 41–51)
           Lactate: 1.9 mmol/L (normal < 2)
         fr: |-
-          Potassium : **7,8 mmol/L ↑** (normale 3,5–5,0)
-          pH : **7,24 ↓** (normale 7,32–7,42)
-          Bicarbonates : **14 mmol/L ↓** (normale 22–28)
-          PCO₂ : **34 mmHg ↓** (normale 41–51)
-          Lactates : 1,9 mmol/L (normale < 2)
+          Potassium : **7,8 mmol/L ↑** (normale 3,5–5,0)
+          pH : **7,24 ↓** (normale 7,32–7,42)
+          Bicarbonates : **14 mmol/L ↓** (normale 22–28)
+          PCO₂ : **34 mmHg ↓** (normale 41–51)
+          Lactates : 1,9 mmol/L (normale < 2)
       useful: true
       cost: 1
       explanation:
@@ -1184,7 +1184,7 @@ management:
       useful: true
       explanation:
         en: Ramipril, spironolactone and ibuprofen caused this; metformin accumulates, and amlodipine lowers his pressure further.
-        fr: Ramipril, spironolactone et ibuprofène sont en cause ; la metformine s’accumule, et l’amlodipine aggrave l’hypotension.
+        fr: Ramipril, spironolactone et ibuprofène sont en cause ; la metformine s’accumule, et l’amlodipine aggrave l’hypotension.
     - id: nephrologist
       label:
         en: Alert the dialysis team
@@ -1257,7 +1257,7 @@ management:
       useful: true
       explanation:
         en: "It comes first: 30 mL of the 10% solution narrows the QRS within minutes. Repeat it if the ECG stays abnormal."
-        fr: "C’est le premier geste : 30 mL à 10 % affinent les QRS en quelques minutes. On renouvelle si l’ECG reste anormal."
+        fr: "C’est le premier geste : 30 mL à 10 % affinent les QRS en quelques minutes. On renouvelle si l’ECG reste anormal."
 events:
   - id: faint-and-slow
     time_label:
@@ -1268,7 +1268,7 @@ events:
       fr: Il perd connaissance
     prompt:
       en: He goes limp in your arms, then comes round on the floor. His pulse is slower still. What do you do?
-      fr: Il s’affaisse dans vos bras, puis revient à lui une fois au sol. Son pouls est encore plus lent. Que faites-vous ?
+      fr: Il s’affaisse dans vos bras, puis revient à lui une fois au sol. Son pouls est encore plus lent. Que faites-vous ?
     vital_signs:
       heart_rate: 38
       systolic_pressure: 78
@@ -1319,7 +1319,7 @@ events:
       fr: Les complexes s’élargissent
     prompt:
       en: At the end of the test he barely responds, but still has a pulse. On the monitor, very broad complexes merge with the T waves in a slow undulation. What do you inject?
-      fr: À la fin de l’examen, il répond à peine mais garde un pouls. Au scope, des complexes très larges fusionnent avec les ondes T en une lente ondulation. Qu’injectez-vous ?
+      fr: À la fin de l’examen, il répond à peine mais garde un pouls. Au scope, des complexes très larges fusionnent avec les ondes T en une lente ondulation. Qu’injectez-vous ?
     vital_signs:
       heart_rate: 32
       systolic_pressure: 72
@@ -1350,18 +1350,18 @@ events:
         points: -2
         explanation:
           en: "This bradycardia is not vagal: the whole myocardium is conducting slowly."
-          fr: "Cette bradycardie n’est pas vagale : c’est tout le myocarde qui conduit mal."
+          fr: "Cette bradycardie n’est pas vagale : c’est tout le myocarde qui conduit mal."
       - id: emergency-calcium
         label:
           en: Calcium gluconate 10%, 30 mL
-          fr: Gluconate de calcium à 10 %, 30 mL
+          fr: Gluconate de calcium à 10 %, 30 mL
         reply:
           en: Within minutes the complexes narrow and he wakes up.
           fr: En quelques minutes, les complexes s’affinent et il se réveille.
         useful: true
         explanation:
           en: A slow sine-wave rhythm calls for calcium at once. It protects for under an hour, so the cause must be treated now.
-          fr: "Un rythme lent d’aspect sinusoïdal impose le calcium sur-le-champ. Il protège moins d’une heure : il faut traiter la cause sans attendre."
+          fr: "Un rythme lent d’aspect sinusoïdal impose le calcium sur-le-champ. Il protège moins d’une heure : il faut traiter la cause sans attendre."
   - id: rebound
     time_label:
       en: Four hours later
@@ -1371,7 +1371,7 @@ events:
       fr: Le cœur ralentit encore
     prompt:
       en: He collapses and is rushed to the resuscitation room, where he is given calcium, insulin with glucose, and fluid. Despite this, potassium is 8.1 mmol/L and he has passed only 15 mL of urine. What now?
-      fr: Il fait un malaise et est conduit en urgence au déchocage, où il reçoit calcium, insuline–glucose et remplissage. La kaliémie reste pourtant à 8,1 mmol/L et il n’a uriné que 15 mL. Que décidez-vous ?
+      fr: Il fait un malaise et est conduit en urgence au déchocage, où il reçoit calcium, insuline–glucose et remplissage. La kaliémie reste pourtant à 8,1 mmol/L et il n’a uriné que 15 mL. Que décidez-vous ?
     vital_signs:
       heart_rate: 40
       systolic_pressure: 92

@@ -1,7 +1,7 @@
 - slug: digestive-right-iliac-fossa-first-test
   stem:
     en: A 25-year-old woman has had right iliac fossa pain for 12 hours. She is stable. Which result do you need before choosing her imaging?
-    fr: Une femme de 25 ans a une douleur de la fosse iliaque droite depuis 12 heures. Elle est stable. De quel résultat avez-vous besoin avant de choisir l’imagerie ?
+    fr: Une femme de 25 ans a une douleur de la fosse iliaque droite depuis 12 heures. Elle est stable. De quel résultat avez-vous besoin avant de choisir l’imagerie ?
   options:
     - en: Serum lipase
       fr: La lipasémie
@@ -20,7 +20,7 @@
 - slug: digestive-uncomplicated-appendicitis-care
   stem:
     en: CT shows uncomplicated appendicitis with an appendicolith in a 35-year-old man, whose pain is 8 out of 10. What does his management include?
-    fr: Le scanner montre une appendicite non compliquée avec stercolithe chez un homme de 35 ans, dont la douleur est à 8 sur 10. Que comprend la prise en charge ?
+    fr: Le scanner montre une appendicite non compliquée avec stercolithe chez un homme de 35 ans, dont la douleur est à 8 sur 10. Que comprend la prise en charge ?
   options:
     - en: A colonoscopy before the operation
       fr: Une coloscopie avant l’intervention
@@ -44,7 +44,7 @@
   premium: true
   stem:
     en: At 22 weeks of pregnancy, a woman has right-sided abdominal pain and a temperature of 38.1 °C. Her urine dipstick is negative, and ultrasound does not find the appendix. All tests are available at once. Which do you choose?
-    fr: À 22 SA, une femme a une douleur du flanc droit et 38,1 °C. La bandelette est négative et l’échographie ne retrouve pas l’appendice. Tous les examens sont disponibles sans délai. Lequel choisissez-vous ?
+    fr: À 22 SA, une femme a une douleur du flanc droit et 38,1 °C. La bandelette est négative et l’échographie ne retrouve pas l’appendice. Tous les examens sont disponibles sans délai. Lequel choisissez-vous ?
   options:
     - en: Repeat ultrasound in three days
       fr: Nouvelle échographie dans trois jours
@@ -57,13 +57,13 @@
       fr: Scanner abdominal injecté
   explanation:
     en: MRI is accurate and uses no radiation; CT is the fallback when it is unavailable. Repeating the ultrasound in three days risks perforation, which greatly increases fetal loss.
-    fr: L’IRM est performante et n’irradie pas ; le scanner reste le recours si elle est indisponible. Attendre trois jours une nouvelle échographie expose à la perforation, qui majore nettement le risque de perte fœtale.
+    fr: L’IRM est performante et n’irradie pas ; le scanner reste le recours si elle est indisponible. Attendre trois jours une nouvelle échographie expose à la perforation, qui majore nettement le risque de perte fœtale.
   related_sheet: acute-appendicitis
 
 - slug: digestive-pancreatitis-first-imaging
   stem:
     en: A 48-year-old woman has had typical pancreatic pain for 6 hours, with lipase 12 times normal. She has no organ failure or guarding. Which imaging does she need on the first day?
-    fr: Une femme de 48 ans a depuis 6 heures une douleur pancréatique typique, avec une lipasémie à 12 fois la normale. Elle n’a ni défaillance d’organe ni défense. Quelle imagerie faut-il le premier jour ?
+    fr: Une femme de 48 ans a depuis 6 heures une douleur pancréatique typique, avec une lipasémie à 12 fois la normale. Elle n’a ni défaillance d’organe ni défense. Quelle imagerie faut-il le premier jour ?
   options:
     - en: Biliary ultrasound
       fr: Une échographie biliaire
@@ -76,13 +76,13 @@
       fr: Une CPRE diagnostique
   explanation:
     en: Pain and lipase already make the diagnosis, so the question is the cause, and ultrasound finds gallstones best. CT this early underestimates necrosis.
-    fr: La douleur et la lipasémie suffisent au diagnostic ; reste la cause, et l’échographie est le meilleur examen pour les calculs vésiculaires. Un scanner aussi précoce sous-estime la nécrose.
+    fr: La douleur et la lipasémie suffisent au diagnostic ; reste la cause, et l’échographie est le meilleur examen pour les calculs vésiculaires. Un scanner aussi précoce sous-estime la nécrose.
   related_sheet: acute-pancreatitis
 
 - slug: digestive-mild-pancreatitis-care
   stem:
     en: A 52-year-old man has mild gallstone pancreatitis, without fever or jaundice. Which measures are recommended?
-    fr: Un homme de 52 ans a une pancréatite biliaire bénigne, sans fièvre ni ictère. Quelles mesures sont recommandées ?
+    fr: Un homme de 52 ans a une pancréatite biliaire bénigne, sans fièvre ni ictère. Quelles mesures sont recommandées ?
   options:
     - en: Prophylactic antibiotics
       fr: Antibioprophylaxie
@@ -105,7 +105,7 @@
   premium: true
   stem:
     en: On day 3 of acute pancreatitis, which finding classifies the attack as severe?
-    fr: Au troisième jour d’une pancréatite aiguë, quel élément la classe comme sévère ?
+    fr: Au troisième jour d’une pancréatite aiguë, quel élément la classe comme sévère ?
   options:
     - en: Lipase at 40 times normal
       fr: Une lipasémie à 40 fois la normale
@@ -124,7 +124,7 @@
 - slug: digestive-variceal-bleed-first-steps
   stem:
     en: A 59-year-old man with cirrhosis has haematemesis. After initial fluids he is stable, with haemoglobin 8.6 g/dL and INR 1.6. What do you arrange?
-    fr: Un homme de 59 ans, cirrhotique, a une hématémèse. Après le remplissage initial, il est stable, avec une hémoglobine à 8,6 g/dL et un INR à 1,6. Que mettez-vous en œuvre ?
+    fr: Un homme de 59 ans, cirrhotique, a une hématémèse. Après le remplissage initial, il est stable, avec une hémoglobine à 8,6 g/dL et un INR à 1,6. Que mettez-vous en œuvre ?
   options:
     - en: Fresh frozen plasma to correct the INR
       fr: Plasma frais congelé pour corriger l’INR
@@ -147,7 +147,7 @@
 - slug: digestive-shocked-with-melaena
   stem:
     en: A 66-year-old man taking naproxen has had melaena for two hours. His pulse is 124/min, blood pressure 84/50 mmHg and haemoglobin 12.1 g/dL. What comes first?
-    fr: Un homme de 66 ans sous naproxène a un méléna depuis deux heures. Le pouls est à 124/min, la pression à 84/50 mmHg et l’hémoglobine à 12,1 g/dL. Quelle est la priorité ?
+    fr: Un homme de 66 ans sous naproxène a un méléna depuis deux heures. Le pouls est à 124/min, la pression à 84/50 mmHg et l’hémoglobine à 12,1 g/dL. Quelle est la priorité ?
   options:
     - en: Endoscopy before any other treatment
       fr: L’endoscopie avant tout autre traitement
@@ -160,14 +160,14 @@
       fr: L’injection intraveineuse d’acide tranexamique
   explanation:
     en: He is in haemorrhagic shock; haemoglobin is still near normal only because dilution takes hours. Endoscopy follows resuscitation, since sedating a shocked patient can cause cardiac arrest.
-    fr: Il est en choc hémorragique ; si l’hémoglobine est encore presque normale, c’est que l’hémodilution prend des heures. L’endoscopie vient après la stabilisation, car sédater un patient en choc expose à l’arrêt cardiaque.
+    fr: Il est en choc hémorragique ; si l’hémoglobine est encore presque normale, c’est que l’hémodilution prend des heures. L’endoscopie vient après la stabilisation, car sédater un patient en choc expose à l’arrêt cardiaque.
   related_sheet: upper-gastrointestinal-bleeding
 
 - slug: digestive-blatchford-components
   premium: true
   stem:
     en: You are deciding whether a 34-year-old with one small haematemesis can go home. Which items count in the Glasgow-Blatchford score?
-    fr: Vous vous demandez si un patient de 34 ans, après une hématémèse minime, peut rentrer chez lui. Quels éléments entrent dans le score de Glasgow-Blatchford ?
+    fr: Vous vous demandez si un patient de 34 ans, après une hématémèse minime, peut rentrer chez lui. Quels éléments entrent dans le score de Glasgow-Blatchford ?
   options:
     - en: Syncope at presentation
       fr: La survenue d’une syncope
@@ -187,13 +187,13 @@
       fr: L’âge du patient
   explanation:
     en: The score uses only bedside and blood findings, so it can be applied on arrival; 0 or 1 allows outpatient care. Age counts in the Rockall score but not in this one, and the endoscopic appearance belongs to the Forrest classification.
-    fr: Le score ne repose que sur la clinique et la biologie, et se calcule donc dès l’arrivée ; à 0 ou 1, il autorise l’ambulatoire. L’âge compte dans le score de Rockall mais pas dans celui-ci, et l’aspect endoscopique relève de la classification de Forrest.
+    fr: Le score ne repose que sur la clinique et la biologie, et se calcule donc dès l’arrivée ; à 0 ou 1, il autorise l’ambulatoire. L’âge compte dans le score de Rockall mais pas dans celui-ci, et l’aspect endoscopique relève de la classification de Forrest.
   related_sheet: upper-gastrointestinal-bleeding
 
 - slug: digestive-incidental-gallstones
   stem:
     en: A kidney ultrasound in a 50-year-old woman shows several 8 mm stones in an otherwise normal gallbladder. She has never had biliary pain. What do you advise?
-    fr: Chez une femme de 50 ans, une échographie rénale découvre plusieurs calculs de 8 mm dans une vésicule par ailleurs normale. Elle n’a jamais eu de douleur biliaire. Que proposez-vous ?
+    fr: Chez une femme de 50 ans, une échographie rénale découvre plusieurs calculs de 8 mm dans une vésicule par ailleurs normale. Elle n’a jamais eu de douleur biliaire. Que proposez-vous ?
   options:
     - en: Long-term ursodeoxycholic acid
       fr: De l’acide ursodésoxycholique au long cours
@@ -206,14 +206,14 @@
       fr: Une bili-IRM
   explanation:
     en: About four in five silent stones never cause symptoms, so cholecystectomy would carry more risk than benefit. Tell her what biliary pain feels like and when to seek help.
-    fr: 'Environ quatre lithiases asymptomatiques sur cinq le restent : la cholécystectomie ferait courir plus de risques qu’elle n’en évite. Il suffit de lui décrire la douleur biliaire et les motifs de consultation.'
+    fr: 'Environ quatre lithiases asymptomatiques sur cinq le restent : la cholécystectomie ferait courir plus de risques qu’elle n’en évite. Il suffit de lui décrire la douleur biliaire et les motifs de consultation.'
   related_sheet: gallstone-complications
 
 - slug: digestive-cholecystitis-timing
   premium: true
   stem:
     en: A fit 45-year-old woman has had right upper quadrant pain and fever for 36 hours. Ultrasound shows gallstones, a 6 mm gallbladder wall and a normal bile duct. Liver tests are normal. What is the best treatment?
-    fr: Une femme de 45 ans en bonne santé a une douleur fébrile de l’hypocondre droit depuis 36 heures. L’échographie montre des calculs, une paroi vésiculaire de 6 mm et une voie biliaire fine. Le bilan hépatique est normal. Quel est le meilleur traitement ?
+    fr: Une femme de 45 ans en bonne santé a une douleur fébrile de l’hypocondre droit depuis 36 heures. L’échographie montre des calculs, une paroi vésiculaire de 6 mm et une voie biliaire fine. Le bilan hépatique est normal. Quel est le meilleur traitement ?
   options:
     - en: Endoscopic sphincterotomy
       fr: Sphinctérotomie endoscopique
@@ -233,7 +233,7 @@
   premium: true
   stem:
     en: A 78-year-old man has fever, jaundice, confusion and a blood pressure of 82/48 mmHg. Ultrasound shows gallstones and a 14 mm bile duct. What does he need in the next few hours?
-    fr: Un homme de 78 ans a un ictère fébrile, une confusion et une pression à 82/48 mmHg. L’échographie montre des calculs vésiculaires et un cholédoque à 14 mm. Que lui faut-il dans les prochaines heures ?
+    fr: Un homme de 78 ans a un ictère fébrile, une confusion et une pression à 82/48 mmHg. L’échographie montre des calculs vésiculaires et un cholédoque à 14 mm. Que lui faut-il dans les prochaines heures ?
   options:
     - en: Fluid resuscitation
       fr: Un remplissage vasculaire
@@ -250,13 +250,13 @@
       fr: Une cholécystectomie en urgence
   explanation:
     en: Cholangitis with shock needs resuscitation, antibiotics and urgent decompression of the duct. Cholecystectomy does not drain the duct and comes later, and MR cholangiography would only cause delay.
-    fr: Une angiocholite avec choc impose réanimation, antibiotiques et décompression urgente de la voie biliaire. La cholécystectomie ne draine pas le cholédoque et viendra ensuite ; la bili-IRM ne ferait que retarder le geste.
+    fr: Une angiocholite avec choc impose réanimation, antibiotiques et décompression urgente de la voie biliaire. La cholécystectomie ne draine pas le cholédoque et viendra ensuite ; la bili-IRM ne ferait que retarder le geste.
   related_sheet: gallstone-complications
 
 - slug: digestive-reflux-alarm-features
   stem:
     en: A 42-year-old man has heartburn. Which additional findings call for an upper endoscopy rather than a simple trial of treatment?
-    fr: Un homme de 42 ans a un pyrosis. Quels éléments associés imposent une endoscopie haute plutôt qu’un simple traitement d’épreuve ?
+    fr: Un homme de 42 ans a un pyrosis. Quels éléments associés imposent une endoscopie haute plutôt qu’un simple traitement d’épreuve ?
   options:
     - en: Unintended weight loss
       fr: Un amaigrissement involontaire
@@ -278,7 +278,7 @@
 - slug: digestive-helicobacter-test-of-cure
   stem:
     en: A 39-year-old man has finished Helicobacter pylori eradication for an uncomplicated duodenal ulcer and feels well. How do you check that it worked?
-    fr: Un homme de 39 ans a terminé un traitement d’éradication d’Helicobacter pylori pour un ulcère duodénal non compliqué et va bien. Comment en vérifiez-vous l’efficacité ?
+    fr: Un homme de 39 ans a terminé un traitement d’éradication d’Helicobacter pylori pour un ulcère duodénal non compliqué et va bien. Comment en vérifiez-vous l’efficacité ?
   options:
     - en: Urea breath test after at least 4 weeks
       fr: Test respiratoire à l’urée après au moins 4 semaines
@@ -297,7 +297,7 @@
   premium: true
   stem:
     en: A 63-year-old man who smokes and drinks heavily has had worsening dysphagia for solids for two months and has lost 6 kg. Which test comes first?
-    fr: Un homme de 63 ans, alcoolotabagique, a depuis deux mois une dysphagie aux solides qui s’aggrave, et a perdu 6 kg. Quel examen demandez-vous en premier ?
+    fr: Un homme de 63 ans, alcoolotabagique, a depuis deux mois une dysphagie aux solides qui s’aggrave, et a perdu 6 kg. Quel examen demandez-vous en premier ?
   options:
     - en: Oesophageal manometry
       fr: Manométrie œsophagienne
@@ -315,7 +315,7 @@
 - slug: digestive-iron-deficiency-in-a-man
   stem:
     en: A 67-year-old man has haemoglobin 9.8 g/dL and ferritin 6 µg/L. He has no digestive symptoms or visible bleeding. Besides giving iron, what do you arrange?
-    fr: Un homme de 67 ans a une hémoglobine à 9,8 g/dL et une ferritine à 6 µg/L. Il n’a ni symptôme digestif ni saignement extériorisé. En plus du fer, que prescrivez-vous ?
+    fr: Un homme de 67 ans a une hémoglobine à 9,8 g/dL et une ferritine à 6 µg/L. Il n’a ni symptôme digestif ni saignement extériorisé. En plus du fer, que prescrivez-vous ?
   options:
     - en: Bone marrow aspiration
       fr: Un myélogramme
@@ -333,7 +333,7 @@
 - slug: digestive-positive-screening-test
   stem:
     en: A 58-year-old woman with no symptoms has a positive faecal immunochemical screening test. She has had haemorrhoids in the past. What is the next step?
-    fr: Une femme de 58 ans, asymptomatique, a un test immunologique fécal de dépistage positif. Elle a déjà eu des hémorroïdes. Quelle est l’étape suivante ?
+    fr: Une femme de 58 ans, asymptomatique, a un test immunologique fécal de dépistage positif. Elle a déjà eu des hémorroïdes. Quelle est l’étape suivante ?
   options:
     - en: A complete colonoscopy
       fr: Une coloscopie totale
@@ -351,7 +351,7 @@
 - slug: digestive-coeliac-first-tests
   stem:
     en: A 30-year-old woman has chronic loose stools and iron deficiency. You suspect coeliac disease. What does the initial work-up include?
-    fr: Une femme de 30 ans a une diarrhée chronique et une carence martiale. Vous suspectez une maladie cœliaque. Que comprend la démarche initiale ?
+    fr: Une femme de 30 ans a une diarrhée chronique et une carence martiale. Vous suspectez une maladie cœliaque. Que comprend la démarche initiale ?
   options:
     - en: Total serum IgA
       fr: Le dosage des IgA totales
@@ -373,7 +373,7 @@
   premium: true
   stem:
     en: A 24-year-old man has inflammatory bowel disease. Which findings point to Crohn’s disease rather than ulcerative colitis?
-    fr: Un homme de 24 ans a une maladie inflammatoire chronique de l’intestin. Quels éléments orientent vers une maladie de Crohn plutôt qu’une rectocolite hémorragique ?
+    fr: Un homme de 24 ans a une maladie inflammatoire chronique de l’intestin. Quels éléments orientent vers une maladie de Crohn plutôt qu’une rectocolite hémorragique ?
   options:
     - en: Epithelioid granulomas on biopsy
       fr: Des granulomes épithélioïdes sur les biopsies
@@ -396,7 +396,7 @@
   premium: true
   stem:
     en: A 32-year-old woman with ulcerative colitis passes ten bloody stools a day. Her temperature is 38.2 °C, pulse 104/min and haemoglobin 9.9 g/dL. There is no perforation or colonic dilatation. What do you prescribe on admission?
-    fr: Une femme de 32 ans atteinte de rectocolite hémorragique a dix selles sanglantes par jour, 38,2 °C, un pouls à 104/min et une hémoglobine à 9,9 g/dL. Il n’y a ni perforation ni colectasie. Que prescrivez-vous à l’admission ?
+    fr: Une femme de 32 ans atteinte de rectocolite hémorragique a dix selles sanglantes par jour, 38,2 °C, un pouls à 104/min et une hémoglobine à 9,9 g/dL. Il n’y a ni perforation ni colectasie. Que prescrivez-vous à l’admission ?
   options:
     - en: Intravenous corticosteroids
       fr: Une corticothérapie intraveineuse
@@ -418,7 +418,7 @@
 - slug: digestive-irritable-bowel-alarm-features
   stem:
     en: A patient has had abdominal pain and irregular bowels for six months. Which findings argue against simply diagnosing irritable bowel syndrome?
-    fr: Un patient a des douleurs abdominales et un transit irrégulier depuis six mois. Quels éléments interdisent de conclure d’emblée à un syndrome de l’intestin irritable ?
+    fr: Un patient a des douleurs abdominales et un transit irrégulier depuis six mois. Quels éléments interdisent de conclure d’emblée à un syndrome de l’intestin irritable ?
   options:
     - en: Relief after opening his bowels
       fr: Un soulagement après la défécation
@@ -440,7 +440,7 @@
   premium: true
   stem:
     en: A 58-year-old woman has adhesive small bowel obstruction. Which findings call for emergency surgery rather than a trial of nasogastric suction?
-    fr: Une femme de 58 ans a une occlusion du grêle sur bride. Quels signes imposent une chirurgie en urgence plutôt qu’un essai d’aspiration gastrique ?
+    fr: Une femme de 58 ans a une occlusion du grêle sur bride. Quels signes imposent une chirurgie en urgence plutôt qu’un essai d’aspiration gastrique ?
   options:
     - en: Bilious fluid in the nasogastric tube
       fr: Un liquide bilieux dans la sonde gastrique
@@ -462,7 +462,7 @@
 - slug: digestive-tender-groin-lump
   stem:
     en: A thin 81-year-old woman has been vomiting for 12 hours. Below her right inguinal ligament is a tense, tender 3 cm lump with no cough impulse. What do you do?
-    fr: Une femme maigre de 81 ans vomit depuis 12 heures. Sous l’arcade crurale droite, on palpe une tuméfaction de 3 cm, tendue, douloureuse et non impulsive à la toux. Que faites-vous ?
+    fr: Une femme maigre de 81 ans vomit depuis 12 heures. Sous l’arcade crurale droite, on palpe une tuméfaction de 3 cm, tendue, douloureuse et non impulsive à la toux. Que faites-vous ?
   options:
     - en: Prescribe antibiotics
       fr: Prescrire des antibiotiques
@@ -481,7 +481,7 @@
   premium: true
   stem:
     en: An 84-year-old nursing home resident has a hugely distended abdomen without guarding. CT shows a sigmoid volvulus with no sign of ischaemia or perforation. What is the first treatment?
-    fr: Un homme de 84 ans vivant en EHPAD a un météorisme majeur, sans défense. Le scanner montre un volvulus du sigmoïde, sans signe d’ischémie ni de perforation. Quel est le premier traitement ?
+    fr: Un homme de 84 ans vivant en EHPAD a un météorisme majeur, sans défense. Le scanner montre un volvulus du sigmoïde, sans signe d’ischémie ni de perforation. Quel est le premier traitement ?
   options:
     - en: Intravenous neostigmine
       fr: Néostigmine intraveineuse
@@ -494,13 +494,13 @@
       fr: Macrogol per os à forte dose
   explanation:
     en: Endoscopy untwists a viable colon in most cases, and a planned resection can then prevent recurrence. Hartmann’s procedure is for necrosis, perforation or failure, and neostigmine is dangerous in mechanical obstruction.
-    fr: L’endoscopie détord le plus souvent un côlon viable, et une résection programmée peut ensuite prévenir la récidive. L’intervention de Hartmann se réserve à la nécrose, à la perforation ou à l’échec ; la néostigmine est dangereuse sur un obstacle mécanique.
+    fr: L’endoscopie détord le plus souvent un côlon viable, et une résection programmée peut ensuite prévenir la récidive. L’intervention de Hartmann se réserve à la nécrose, à la perforation ou à l’échec ; la néostigmine est dangereuse sur un obstacle mécanique.
 
 - slug: digestive-mesenteric-ischaemia-test
   premium: true
   stem:
     en: A 77-year-old man with atrial fibrillation has sudden, intense abdominal pain and a soft abdomen. His lactate is normal and creatinine 140 µmol/L. What do you request?
-    fr: Un homme de 77 ans en fibrillation atriale a une douleur abdominale brutale et intense, avec un ventre souple. Le lactate est normal et la créatinine à 140 µmol/L. Que demandez-vous ?
+    fr: Un homme de 77 ans en fibrillation atriale a une douleur abdominale brutale et intense, avec un ventre souple. Le lactate est normal et la créatinine à 140 µmol/L. Que demandez-vous ?
   options:
     - en: A repeat lactate in six hours
       fr: Un nouveau lactate dans six heures
@@ -518,7 +518,7 @@
 - slug: digestive-diverticulitis-confirmation
   stem:
     en: A 60-year-old woman has a first episode of left iliac fossa pain with fever and a CRP of 120 mg/L. Her kidney function is normal. Which test best confirms the diagnosis and looks for complications?
-    fr: Une femme de 60 ans a un premier épisode de douleur fébrile de la fosse iliaque gauche, avec une CRP à 120 mg/L. Sa fonction rénale est normale. Quel examen confirme le mieux le diagnostic et cherche une complication ?
+    fr: Une femme de 60 ans a un premier épisode de douleur fébrile de la fosse iliaque gauche, avec une CRP à 120 mg/L. Sa fonction rénale est normale. Quel examen confirme le mieux le diagnostic et cherche une complication ?
   options:
     - en: Contrast-enhanced abdominal CT
       fr: Scanner abdominopelvien injecté
@@ -536,7 +536,7 @@
 - slug: digestive-fever-with-ascites
   stem:
     en: A 61-year-old man with cirrhosis and ascites has a temperature of 38.2 °C and mild abdominal pain. His INR is 1.8 and platelets 70 × 10⁹/L. What is the key step?
-    fr: Un homme de 61 ans, cirrhotique avec ascite, a 38,2 °C et de légères douleurs abdominales. L’INR est à 1,8 et les plaquettes à 70 G/L. Quel est le geste essentiel ?
+    fr: Un homme de 61 ans, cirrhotique avec ascite, a 38,2 °C et de légères douleurs abdominales. L’INR est à 1,8 et les plaquettes à 70 G/L. Quel est le geste essentiel ?
   options:
     - en: Wait for the blood culture results
       fr: Attendre le résultat des hémocultures
@@ -549,13 +549,13 @@
       fr: Transfuser du plasma, puis ponctionner l’ascite
   explanation:
     en: Spontaneous bacterial peritonitis is diagnosed by 250 or more neutrophils per mm³ of fluid, and is treated with an antibiotic and albumin. The tap is safe with these clotting results, so plasma only causes delay, and blood cultures are often negative.
-    fr: 'L’infection du liquide d’ascite se définit par au moins 250 neutrophiles par mm³ et se traite par antibiotique et albumine. La ponction est sans danger avec cette hémostase : le plasma ne ferait que la retarder, et les hémocultures sont souvent négatives.'
+    fr: 'L’infection du liquide d’ascite se définit par au moins 250 neutrophiles par mm³ et se traite par antibiotique et albumine. La ponction est sans danger avec cette hémostase : le plasma ne ferait que la retarder, et les hémocultures sont souvent négatives.'
 
 - slug: digestive-encephalopathy-triggers
   premium: true
   stem:
     en: A 64-year-old woman with cirrhosis has become drowsy and has a flapping tremor. Which of these can trigger hepatic encephalopathy?
-    fr: Une femme de 64 ans, cirrhotique, devient somnolente et a un astérixis. Quels facteurs peuvent déclencher une encéphalopathie hépatique ?
+    fr: Une femme de 64 ans, cirrhotique, devient somnolente et a un astérixis. Quels facteurs peuvent déclencher une encéphalopathie hépatique ?
   options:
     - en: A urinary infection
       fr: Une infection urinaire
@@ -573,13 +573,13 @@
       correct: true
   explanation:
     en: 'Bleeding, infection, sedatives and dehydration are the usual triggers, and treating them matters as much as lactulose. A normal protein intake is not to blame: restricting it worsens muscle loss and prognosis.'
-    fr: 'Hémorragie, infection, sédatifs et déshydratation sont les facteurs habituels, et leur traitement compte autant que le lactulose. Des apports protidiques normaux ne sont pas en cause : les restreindre aggrave la sarcopénie et le pronostic.'
+    fr: 'Hémorragie, infection, sédatifs et déshydratation sont les facteurs habituels, et leur traitement compte autant que le lactulose. Des apports protidiques normaux ne sont pas en cause : les restreindre aggrave la sarcopénie et le pronostic.'
 
 - slug: digestive-cirrhosis-surveillance
   premium: true
   stem:
     en: A 56-year-old man has compensated cirrhosis. His hepatitis C was cured last year. How do you screen him for hepatocellular carcinoma?
-    fr: Un homme de 56 ans a une cirrhose compensée. Son hépatite C est guérie depuis un an. Comment dépistez-vous le carcinome hépatocellulaire ?
+    fr: Un homme de 56 ans a une cirrhose compensée. Son hépatite C est guérie depuis un an. Comment dépistez-vous le carcinome hépatocellulaire ?
   options:
     - en: Liver ultrasound every 6 months
       fr: Échographie hépatique tous les 6 mois
@@ -592,12 +592,12 @@
       fr: Scanner hépatique injecté tous les 2 ans
   explanation:
     en: Six-monthly ultrasound finds tumours while they are small enough to cure. Clearing the virus lowers the risk but does not remove it once cirrhosis is established, so screening continues.
-    fr: 'L’échographie semestrielle découvre les tumeurs à un stade curable. La guérison virologique diminue le risque sans le supprimer une fois la cirrhose constituée : le dépistage se poursuit.'
+    fr: 'L’échographie semestrielle découvre les tumeurs à un stade curable. La guérison virologique diminue le risque sans le supprimer une fois la cirrhose constituée : le dépistage se poursuit.'
 
 - slug: digestive-hepatitis-b-serology
   stem:
     en: A 29-year-old nurse has negative HBs antigen, positive anti-HBs antibodies and negative anti-HBc antibodies. What does this mean?
-    fr: Une infirmière de 29 ans a un antigène HBs négatif, des anticorps anti-HBs positifs et des anticorps anti-HBc négatifs. Qu’en concluez-vous ?
+    fr: Une infirmière de 29 ans a un antigène HBs négatif, des anticorps anti-HBs positifs et des anticorps anti-HBc négatifs. Qu’en concluez-vous ?
   options:
     - en: Early acute infection
       fr: Infection aiguë débutante
@@ -616,7 +616,7 @@
   premium: true
   stem:
     en: A 35-year-old woman has acute hepatitis with jaundice. Which findings require an immediate call to a liver transplant centre?
-    fr: Une femme de 35 ans a une hépatite aiguë ictérique. Quels éléments imposent de contacter sans délai un centre de transplantation hépatique ?
+    fr: Une femme de 35 ans a une hépatite aiguë ictérique. Quels éléments imposent de contacter sans délai un centre de transplantation hépatique ?
   options:
     - en: Drowsiness with a flapping tremor
       fr: Une somnolence avec astérixis
@@ -624,7 +624,7 @@
     - en: Intense itching
       fr: Un prurit intense
     - en: An INR of 2.4 despite vitamin K
-      fr: Un TP à 30 % malgré la vitamine K
+      fr: Un TP à 30 % malgré la vitamine K
       correct: true
     - en: An ALT of 2,500 U/L
       fr: Des ALAT à 2 500 U/L
@@ -632,12 +632,12 @@
       fr: Un foie sensible et un peu augmenté de volume
   explanation:
     en: Failing synthesis of clotting factors and encephalopathy define acute liver failure. The ALT measures cell injury, not remaining function, and can even fall as the liver fails.
-    fr: La chute des facteurs de coagulation et l’encéphalopathie définissent l’insuffisance hépatique aiguë grave. Les ALAT mesurent la cytolyse et non la fonction restante ; elles peuvent même baisser quand le foie s’effondre.
+    fr: La chute des facteurs de coagulation et l’encéphalopathie définissent l’insuffisance hépatique aiguë grave. Les ALAT mesurent la cytolyse et non la fonction restante ; elles peuvent même baisser quand le foie s’effondre.
 
 - slug: digestive-late-paracetamol-overdose
   stem:
     en: A 20-year-old weighing 60 kg swallowed 20 g of paracetamol 10 hours ago. She has only mild nausea. What do you do first?
-    fr: Une femme de 20 ans, pesant 60 kg, a avalé 20 g de paracétamol il y a 10 heures. Elle n’a que de légères nausées. Que faites-vous en premier ?
+    fr: Une femme de 20 ans, pesant 60 kg, a avalé 20 g de paracétamol il y a 10 heures. Elle n’a que de légères nausées. Que faites-vous en premier ?
   options:
     - en: Give activated charcoal alone
       fr: Donner du charbon activé seul
@@ -650,13 +650,13 @@
       fr: Attendre la paracétamolémie pour traiter
   explanation:
     en: Over 300 mg/kg is clearly toxic, and the antidote loses effect after 8 hours, so take blood and treat without waiting for the level. Feeling well on the first day is usual and does not reassure.
-    fr: 'Plus de 300 mg/kg est une dose nettement toxique, et l’antidote perd en efficacité après 8 heures : on prélève et on traite sans attendre la paracétamolémie. L’absence de symptômes le premier jour est habituelle et ne rassure pas.'
+    fr: 'Plus de 300 mg/kg est une dose nettement toxique, et l’antidote perd en efficacité après 8 heures : on prélève et on traite sans attendre la paracétamolémie. L’absence de symptômes le premier jour est habituelle et ne rassure pas.'
 
 - slug: digestive-jaundice-when-fasting
   premium: true
   stem:
     en: A 21-year-old man’s eyes turn slightly yellow when he fasts or has a cold. Bilirubin is 48 µmol/L, almost all unconjugated. Liver enzymes, blood count, reticulocytes and haptoglobin are normal. What is the diagnosis?
-    fr: Un homme de 21 ans a un subictère quand il jeûne ou s’enrhume. La bilirubine est à 48 µmol/L, presque entièrement libre. Enzymes hépatiques, hémogramme, réticulocytes et haptoglobine sont normaux. Quel est le diagnostic ?
+    fr: Un homme de 21 ans a un subictère quand il jeûne ou s’enrhume. La bilirubine est à 48 µmol/L, presque entièrement libre. Enzymes hépatiques, hémogramme, réticulocytes et haptoglobine sont normaux. Quel est le diagnostic ?
   options:
     - en: Hereditary spherocytosis
       fr: Sphérocytose héréditaire
@@ -675,7 +675,7 @@
   premium: true
   stem:
     en: A 48-year-old man has fatigue, painful second and third knuckles and a ferritin of 950 µg/L. His CRP is normal. Which test comes next?
-    fr: Un homme de 48 ans a une asthénie, des douleurs des deuxième et troisième métacarpophalangiennes et une ferritine à 950 µg/L. La CRP est normale. Quel examen demandez-vous ensuite ?
+    fr: Un homme de 48 ans a une asthénie, des douleurs des deuxième et troisième métacarpophalangiennes et une ferritine à 950 µg/L. La CRP est normale. Quel examen demandez-vous ensuite ?
   options:
     - en: Liver MRI to measure iron
       fr: IRM hépatique avec mesure de la charge en fer
@@ -688,13 +688,13 @@
       correct: true
   explanation:
     en: A saturation above 45% suggests haemochromatosis and leads to HFE testing; a normal one points to alcohol or metabolic syndrome. MRI measures the overload later without giving its cause, and liver biopsy is no longer needed for the diagnosis.
-    fr: Une saturation supérieure à 45 % évoque une hémochromatose et fait rechercher la mutation HFE ; normale, elle oriente vers l’alcool ou le syndrome métabolique. L’IRM quantifie ensuite la surcharge sans en donner la cause, et la biopsie hépatique n’est plus nécessaire au diagnostic.
+    fr: Une saturation supérieure à 45 % évoque une hémochromatose et fait rechercher la mutation HFE ; normale, elle oriente vers l’alcool ou le syndrome métabolique. L’IRM quantifie ensuite la surcharge sans en donner la cause, et la biopsie hépatique n’est plus nécessaire au diagnostic.
 
 - slug: digestive-chronic-pancreatitis-complications
   premium: true
   stem:
     en: A 53-year-old man has had alcohol-related chronic calcifying pancreatitis for 12 years. Which complications can it cause?
-    fr: Un homme de 53 ans a une pancréatite chronique calcifiante alcoolique depuis 12 ans. Quelles complications peut-elle entraîner ?
+    fr: Un homme de 53 ans a une pancréatite chronique calcifiante alcoolique depuis 12 ans. Quelles complications peut-elle entraîner ?
   options:
     - en: Diabetes
       fr: Un diabète
@@ -711,12 +711,12 @@
       fr: Une cholangite sclérosante primitive
   explanation:
     en: 'Fibrosis destroys both enzyme and insulin secretion, and can narrow the bile duct in the head of the gland. His malabsorption comes from poor digestion: villous atrophy would indicate another disease, such as coeliac disease. Primary sclerosing cholangitis goes with inflammatory bowel disease.'
-    fr: 'La fibrose détruit les sécrétions exocrine et endocrine, et peut enserrer le cholédoque dans la tête du pancréas. Sa malabsorption est une maldigestion : une atrophie villositaire signerait une autre maladie, comme la maladie cœliaque. La cholangite sclérosante primitive s’associe aux MICI.'
+    fr: 'La fibrose détruit les sécrétions exocrine et endocrine, et peut enserrer le cholédoque dans la tête du pancréas. Sa malabsorption est une maldigestion : une atrophie villositaire signerait une autre maladie, comme la maladie cœliaque. La cholangite sclérosante primitive s’associe aux MICI.'
 
 - slug: digestive-painful-defecation
   stem:
     en: A constipated 31-year-old woman has a tearing anal pain with each stool, which returns as a burning ache for an hour, and a streak of red blood on the paper. There is no lump or fever. What is the most likely diagnosis?
-    fr: Une femme constipée de 31 ans a une douleur anale déchirante à chaque selle, qui reprend ensuite pendant une heure à type de brûlure, avec une trace de sang rouge sur le papier. Elle n’a ni tuméfaction ni fièvre. Quel est le diagnostic le plus probable ?
+    fr: Une femme constipée de 31 ans a une douleur anale déchirante à chaque selle, qui reprend ensuite pendant une heure à type de brûlure, avec une trace de sang rouge sur le papier. Elle n’a ni tuméfaction ni fièvre. Quel est le diagnostic le plus probable ?
   options:
     - en: Perianal abscess
       fr: Abcès de la marge anale
@@ -735,7 +735,7 @@
   premium: true
   stem:
     en: A man has been diagnosed with right colon cancer. Which findings suggest Lynch syndrome?
-    fr: On découvre un cancer du côlon droit chez un homme. Quels éléments font évoquer un syndrome de Lynch ?
+    fr: On découvre un cancer du côlon droit chez un homme. Quels éléments font évoquer un syndrome de Lynch ?
   options:
     - en: He is 41 years old
       fr: Il a 41 ans
@@ -757,7 +757,7 @@
 - slug: digestive-epigastric-pain-and-sweating
   stem:
     en: A 68-year-old man with diabetes has had epigastric pain, nausea and sweating for an hour. His abdomen is soft and not tender. Which test comes first?
-    fr: Un diabétique de 68 ans a depuis une heure une douleur épigastrique, des nausées et des sueurs. L’abdomen est souple et indolore à la palpation. Quel examen réalisez-vous en premier ?
+    fr: Un diabétique de 68 ans a depuis une heure une douleur épigastrique, des nausées et des sueurs. L’abdomen est souple et indolore à la palpation. Quel examen réalisez-vous en premier ?
   options:
     - en: An upper endoscopy
       fr: Une endoscopie haute
@@ -770,13 +770,13 @@
       fr: Une échographie abdominale
   explanation:
     en: Epigastric pain with a normal abdomen may be an inferior myocardial infarction, so the ECG is done within 10 minutes. Lipase is reasonable afterwards, but pancreatitis would usually be tender.
-    fr: 'Une épigastralgie avec un abdomen normal peut être un infarctus inférieur : l’ECG se fait dans les 10 minutes. La lipasémie se justifie ensuite, mais une pancréatite serait en général douloureuse à la palpation.'
+    fr: 'Une épigastralgie avec un abdomen normal peut être un infarctus inférieur : l’ECG se fait dans les 10 minutes. La lipasémie se justifie ensuite, mais une pancréatite serait en général douloureuse à la palpation.'
 
 - slug: digestive-chest-pain-after-vomiting
   premium: true
   stem:
     en: After violent vomiting at the end of a heavy meal, a 55-year-old man has severe chest pain and breathlessness. You feel crackling under the skin of his neck. What is the most likely diagnosis?
-    fr: Après de violents vomissements à la fin d’un repas copieux, un homme de 55 ans a une douleur thoracique intense et une dyspnée. Vous palpez une crépitation neigeuse cervicale. Quel est le diagnostic le plus probable ?
+    fr: Après de violents vomissements à la fin d’un repas copieux, un homme de 55 ans a une douleur thoracique intense et une dyspnée. Vous palpez une crépitation neigeuse cervicale. Quel est le diagnostic le plus probable ?
   options:
     - en: Oesophageal rupture
       fr: Rupture de l’œsophage
@@ -789,13 +789,13 @@
       fr: Syndrome de Mallory-Weiss
   explanation:
     en: 'Vomiting, chest pain and subcutaneous emphysema suggest Boerhaave’s syndrome, which needs urgent CT and a surgeon. A Mallory-Weiss tear involves only the mucosa: it bleeds but lets no air out.'
-    fr: 'Vomissements, douleur thoracique et emphysème sous-cutané évoquent un syndrome de Boerhaave : scanner et avis chirurgical en urgence. La déchirure de Mallory-Weiss ne touche que la muqueuse : elle saigne, mais ne laisse pas fuir d’air.'
+    fr: 'Vomissements, douleur thoracique et emphysème sous-cutané évoquent un syndrome de Boerhaave : scanner et avis chirurgical en urgence. La déchirure de Mallory-Weiss ne touche que la muqueuse : elle saigne, mais ne laisse pas fuir d’air.'
 
 - slug: digestive-drugs-to-avoid-in-ascites
   premium: true
   stem:
     en: A 60-year-old woman has decompensated cirrhosis with ascites. Which drugs should she avoid because they endanger her kidneys?
-    fr: Une femme de 60 ans a une cirrhose décompensée avec ascite. Quels médicaments faut-il éviter en raison de leur risque rénal ?
+    fr: Une femme de 60 ans a une cirrhose décompensée avec ascite. Quels médicaments faut-il éviter en raison de leur risque rénal ?
   options:
     - en: Gentamicin
       fr: Gentamicine

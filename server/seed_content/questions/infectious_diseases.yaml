@@ -1,7 +1,7 @@
 - slug: infectious-diseases-returning-traveller-first-test
   stem:
     en: A 30-year-old man has a temperature of 39 °C and diarrhoea 10 days after returning from Mali. He says that he took his prophylaxis. Which test is the most urgent?
-    fr: Un homme de 30 ans a 39 °C et une diarrhée 10 jours après son retour du Mali. Il dit avoir pris sa prophylaxie. Quel examen est le plus urgent ?
+    fr: Un homme de 30 ans a 39 °C et une diarrhée 10 jours après son retour du Mali. Il dit avoir pris sa prophylaxie. Quel examen est le plus urgent ?
   options:
     - en: Malaria serology
       fr: Sérologie du paludisme
@@ -20,7 +20,7 @@
 - slug: infectious-diseases-severe-malaria-criteria
   stem:
     en: A 44-year-old woman has falciparum malaria. Which findings would classify it as severe?
-    fr: Une femme de 44 ans a un paludisme à P. falciparum. Quels éléments en feraient un accès grave ?
+    fr: Une femme de 44 ans a un paludisme à P. falciparum. Quels éléments en feraient un accès grave ?
   options:
     - en: A temperature of 40.2 °C
       fr: Une température à 40,2 °C
@@ -44,7 +44,7 @@
   premium: true
   stem:
     en: A 52-year-old man back from Guinea is confused and jaundiced, with a falciparum parasitaemia of 11%. Which treatment do you start?
-    fr: Un homme de 52 ans, de retour de Guinée, est confus et ictérique, avec une parasitémie à P. falciparum de 11 %. Quel traitement débutez-vous ?
+    fr: Un homme de 52 ans, de retour de Guinée, est confus et ictérique, avec une parasitémie à P. falciparum de 11 %. Quel traitement débutez-vous ?
   options:
     - en: Intravenous artesunate
       fr: Artésunate intraveineux
@@ -64,7 +64,7 @@
   premium: true
   stem:
     en: A 28-year-old man has been treated for a second attack of Plasmodium vivax malaria. Which test is essential before giving primaquine to prevent relapse?
-    fr: Un homme de 28 ans vient d’être traité pour un deuxième accès à Plasmodium vivax. Quel examen est indispensable avant de prescrire la primaquine contre les reviviscences ?
+    fr: Un homme de 28 ans vient d’être traité pour un deuxième accès à Plasmodium vivax. Quel examen est indispensable avant de prescrire la primaquine contre les reviviscences ?
   options:
     - en: Direct antiglobulin test
       fr: Test de Coombs direct
@@ -84,7 +84,7 @@
   premium: true
   stem:
     en: On day 5 of confirmed dengue, a 34-year-old woman’s fever is settling. Which findings warn of severe dengue?
-    fr: Au cinquième jour d’une dengue confirmée, la fièvre d’une femme de 34 ans commence à tomber. Quels signes font craindre une forme sévère ?
+    fr: Au cinquième jour d’une dengue confirmée, la fièvre d’une femme de 34 ans commence à tomber. Quels signes font craindre une forme sévère ?
   options:
     - en: An itchy, blanching rash
       fr: Un exanthème prurigineux
@@ -101,12 +101,12 @@
       correct: true
   explanation:
     en: Plasma leaks as the fever falls, causing abdominal pain and haemoconcentration, and mucosal bleeding is another warning. Pain behind the eyes and a rash belong to ordinary dengue.
-    fr: La fuite plasmatique survient à la défervescence, d’où douleurs abdominales et hémoconcentration ; un saignement muqueux est un autre signe d’alerte. Douleurs rétro-orbitaires et exanthème appartiennent à la dengue banale.
+    fr: La fuite plasmatique survient à la défervescence, d’où douleurs abdominales et hémoconcentration ; un saignement muqueux est un autre signe d’alerte. Douleurs rétro-orbitaires et exanthème appartiennent à la dengue banale.
 
 - slug: infectious-diseases-qsofa-items
   stem:
     en: You assess a 74-year-old man with a chest infection. Which findings score a point in the qSOFA?
-    fr: Vous évaluez un homme de 74 ans atteint d’une infection respiratoire. Quels éléments comptent un point dans le qSOFA ?
+    fr: Vous évaluez un homme de 74 ans atteint d’une infection respiratoire. Quels éléments comptent un point dans le qSOFA ?
   options:
     - en: A heart rate of 118/min
       fr: Une fréquence cardiaque à 118/min
@@ -130,7 +130,7 @@
   premium: true
   stem:
     en: After 30 mL/kg of crystalloid, a man with pneumonia still has a mean arterial pressure of 55 mmHg. What do you give next?
-    fr: Après 30 mL/kg de cristalloïdes, un homme atteint de pneumonie garde une pression artérielle moyenne à 55 mmHg. Qu’administrez-vous ?
+    fr: Après 30 mL/kg de cristalloïdes, un homme atteint de pneumonie garde une pression artérielle moyenne à 55 mmHg. Qu’administrez-vous ?
   options:
     - en: Hydroxyethyl starch
       fr: Hydroxyéthylamidon
@@ -149,7 +149,7 @@
 - slug: infectious-diseases-purpura-at-home
   stem:
     en: On a home visit you find a 20-year-old with a temperature of 40 °C and spreading purpura, including a 6 mm necrotic spot. The ambulance is on its way. What do you do?
-    fr: En visite à domicile, vous trouvez un patient de 20 ans à 40 °C, avec un purpura extensif dont un élément nécrotique de 6 mm. Le SMUR est en route. Que faites-vous ?
+    fr: En visite à domicile, vous trouvez un patient de 20 ans à 40 °C, avec un purpura extensif dont un élément nécrotique de 6 mm. Le SMUR est en route. Que faites-vous ?
   options:
     - en: Give a first dose of oral amoxicillin
       fr: Donner une première dose d’amoxicilline orale
@@ -162,14 +162,14 @@
       correct: true
   explanation:
     en: Purpura fulminans kills within hours, so the antibiotic is injected on the spot, into a vein or a muscle. Waiting for blood cultures is not justified, since PCR can still identify the organism.
-    fr: 'Le purpura fulminans tue en quelques heures : l’antibiotique s’injecte sur place, par voie veineuse ou intramusculaire. Attendre les hémocultures ne se justifie pas, la PCR pouvant encore identifier le germe.'
+    fr: 'Le purpura fulminans tue en quelques heures : l’antibiotique s’injecte sur place, par voie veineuse ou intramusculaire. Attendre les hémocultures ne se justifie pas, la PCR pouvant encore identifier le germe.'
   related_sheet: bacterial-meningitis
 
 - slug: infectious-diseases-meningitis-with-hemiparesis
   premium: true
   stem:
     en: A 55-year-old man has fever, neck stiffness and a new left hemiparesis. Blood cultures have been taken. What is the correct order?
-    fr: Un homme de 55 ans a de la fièvre, une raideur de nuque et une hémiparésie gauche récente. Les hémocultures sont prélevées. Quel est le bon ordre ?
+    fr: Un homme de 55 ans a de la fièvre, une raideur de nuque et une hémiparésie gauche récente. Les hémocultures sont prélevées. Quel est le bon ordre ?
   options:
     - en: CT, puncture if safe, then dexamethasone and antibiotics
       fr: Scanner, ponction si possible, puis dexaméthasone et antibiotiques
@@ -188,7 +188,7 @@
 - slug: infectious-diseases-bacterial-fluid-profile
   stem:
     en: A 25-year-old woman has a lumbar puncture for fever and meningism. Which results favour a bacterial over a viral cause?
-    fr: Une femme de 25 ans a une ponction lombaire pour un syndrome méningé fébrile. Quels résultats orientent vers une cause bactérienne plutôt que virale ?
+    fr: Une femme de 25 ans a une ponction lombaire pour un syndrome méningé fébrile. Quels résultats orientent vers une cause bactérienne plutôt que virale ?
   options:
     - en: A serum procalcitonin of 0.1 µg/L
       fr: Procalcitonine sérique à 0,1 µg/L
@@ -201,7 +201,7 @@
     - en: A protein level of 0.6 g/L
       fr: Protéinorachie à 0,6 g/L
     - en: 120 white cells/mm³, of which 90% lymphocytes
-      fr: 120 leucocytes/mm³, dont 90 % de lymphocytes
+      fr: 120 leucocytes/mm³, dont 90 % de lymphocytes
   explanation:
     en: Low glucose and high lactate in the fluid are strong markers of bacterial infection. A protein of 0.6 g/L is only mildly raised and, like a modest lymphocytosis, fits a virus.
     fr: L’hypoglycorachie et un lactate élevé sont de solides marqueurs d’infection bactérienne. Une protéinorachie à 0,6 g/L n’est que peu augmentée et, comme une lymphocytose modérée, cadre avec un virus.
@@ -211,7 +211,7 @@
   premium: true
   stem:
     en: A 78-year-old woman on long-term prednisolone has had fever and headache for four days, and now has diplopia. Her cerebrospinal fluid shows Gram-positive rods. Which antibiotic is essential?
-    fr: Une femme de 78 ans sous prednisolone au long cours a de la fièvre et des céphalées depuis quatre jours, puis une diplopie. Le liquide cérébrospinal montre des bacilles à Gram positif. Quel antibiotique est indispensable ?
+    fr: Une femme de 78 ans sous prednisolone au long cours a de la fièvre et des céphalées depuis quatre jours, puis une diplopie. Le liquide cérébrospinal montre des bacilles à Gram positif. Quel antibiotique est indispensable ?
   options:
     - en: Vancomycin
       fr: Vancomycine
@@ -231,7 +231,7 @@
   premium: true
   stem:
     en: A student is admitted with meningococcal meningitis. Who needs antibiotic prophylaxis?
-    fr: Un étudiant est hospitalisé pour une méningite à méningocoque. Qui doit recevoir une antibioprophylaxie ?
+    fr: Un étudiant est hospitalisé pour une méningite à méningocoque. Qui doit recevoir une antibioprophylaxie ?
   options:
     - en: His girlfriend, who kissed him two days ago
       fr: Sa petite amie, qui l’a embrassé il y a deux jours
@@ -247,13 +247,13 @@
       fr: L’infirmière masquée qui a prélevé ses hémocultures
   explanation:
     en: The organism spreads by droplets during close, prolonged or intimate contact, so household members and partners are treated urgently. Sharing a lecture theatre, giving care with a mask on or being a contact of a contact is not enough.
-    fr: 'Le germe se transmet par gouttelettes lors de contacts proches et prolongés, ou intimes : on traite en urgence le foyer et les partenaires. Partager un amphithéâtre, donner des soins avec un masque ou être contact d’un contact ne suffit pas.'
+    fr: 'Le germe se transmet par gouttelettes lors de contacts proches et prolongés, ou intimes : on traite en urgence le foyer et les partenaires. Partager un amphithéâtre, donner des soins avec un masque ou être contact d’un contact ne suffit pas.'
   related_sheet: bacterial-meningitis
 
 - slug: infectious-diseases-simple-cystitis-treatment
   stem:
     en: A healthy 24-year-old woman, who is not pregnant, has a first episode of dysuria and frequency without fever or loin pain. The dipstick is positive. Which antibiotic do you choose?
-    fr: Une femme de 24 ans, sans antécédent et non enceinte, a pour la première fois des brûlures mictionnelles et une pollakiurie, sans fièvre ni lombalgie. La bandelette est positive. Quel antibiotique choisissez-vous ?
+    fr: Une femme de 24 ans, sans antécédent et non enceinte, a pour la première fois des brûlures mictionnelles et une pollakiurie, sans fièvre ni lombalgie. La bandelette est positive. Quel antibiotique choisissez-vous ?
   options:
     - en: One dose of fosfomycin trometamol
       fr: Fosfomycine-trométamol en dose unique
@@ -272,7 +272,7 @@
 - slug: infectious-diseases-bacteriuria-who-to-treat
   stem:
     en: Each of these patients has significant bacteriuria without any symptom. Who should receive an antibiotic?
-    fr: Chacun de ces patients a une bactériurie significative, sans aucun symptôme. Lesquels doivent recevoir un antibiotique ?
+    fr: Chacun de ces patients a une bactériurie significative, sans aucun symptôme. Lesquels doivent recevoir un antibiotique ?
   options:
     - en: A nursing home resident with smelly urine
       fr: Une résidente d’EHPAD aux urines malodorantes
@@ -295,7 +295,7 @@
   premium: true
   stem:
     en: A 46-year-old woman with pyelonephritis still has a temperature of 39 °C after 72 hours of an antibiotic to which her E. coli is sensitive. What is the priority?
-    fr: Une femme de 46 ans traitée pour une pyélonéphrite a toujours 39 °C après 72 heures d’un antibiotique actif sur son E. coli. Quelle est la priorité ?
+    fr: Une femme de 46 ans traitée pour une pyélonéphrite a toujours 39 °C après 72 heures d’un antibiotique actif sur son E. coli. Quelle est la priorité ?
   options:
     - en: Request a contrast CT of the urinary tract
       fr: Demander un uroscanner
@@ -315,7 +315,7 @@
   premium: true
   stem:
     en: A 67-year-old man has a temperature of 39 °C, dysuria, a weak stream and a tender prostate. Which steps are appropriate?
-    fr: Un homme de 67 ans a 39 °C, des brûlures mictionnelles, un jet faible et une prostate douloureuse. Quelles mesures sont adaptées ?
+    fr: Un homme de 67 ans a 39 °C, des brûlures mictionnelles, un jet faible et une prostate douloureuse. Quelles mesures sont adaptées ?
   options:
     - en: A check for urinary retention
       fr: La recherche d’une rétention d’urine
@@ -337,7 +337,7 @@
 - slug: infectious-diseases-fever-after-chemotherapy
   stem:
     en: Ten days after chemotherapy for acute leukaemia, a 50-year-old man has a temperature of 38.6 °C and 0.1 × 10⁹/L neutrophils. His examination is normal. Blood cultures have been taken. What do you do?
-    fr: Dix jours après une chimiothérapie pour leucémie aiguë, un homme de 50 ans a 38,6 °C et 0,1 G/L de neutrophiles. L’examen est normal. Les hémocultures sont prélevées. Que faites-vous ?
+    fr: Dix jours après une chimiothérapie pour leucémie aiguë, un homme de 50 ans a 38,6 °C et 0,1 G/L de neutrophiles. L’examen est normal. Les hémocultures sont prélevées. Que faites-vous ?
   options:
     - en: Wait for the cultures, since there is no focus
       fr: Attendre les cultures, en l’absence de foyer
@@ -350,13 +350,13 @@
       correct: true
   explanation:
     en: Febrile neutropenia needs an antipseudomonal beta-lactam within the hour. Without neutrophils there is no pus and often no focus, so waiting for cultures can be fatal.
-    fr: 'Une neutropénie fébrile impose dans l’heure une bêtalactamine active sur Pseudomonas. Sans neutrophiles, il n’y a pas de pus et souvent pas de foyer : attendre les cultures peut être fatal.'
+    fr: 'Une neutropénie fébrile impose dans l’heure une bêtalactamine active sur Pseudomonas. Sans neutrophiles, il n’y a pas de pus et souvent pas de foyer : attendre les cultures peut être fatal.'
   related_sheet: sepsis
 
 - slug: infectious-diseases-after-splenectomy
   stem:
     en: A 26-year-old man has had a splenectomy after a road accident. Against which organisms does this particularly call for vaccination?
-    fr: Un homme de 26 ans a été splénectomisé après un accident de la route. Contre quels germes cela justifie-t-il tout particulièrement de le vacciner ?
+    fr: Un homme de 26 ans a été splénectomisé après un accident de la route. Contre quels germes cela justifie-t-il tout particulièrement de le vacciner ?
   options:
     - en: Hepatitis A virus
       fr: Virus de l’hépatite A
@@ -373,12 +373,12 @@
       fr: Mycobacterium tuberculosis
   explanation:
     en: The spleen clears encapsulated bacteria, which can now cause overwhelming sepsis; any fever needs immediate antibiotics. Defence against tuberculosis relies on T cells and is preserved.
-    fr: La rate épure les bactéries encapsulées, qui peuvent désormais causer un sepsis foudroyant ; toute fièvre impose un antibiotique immédiat. La défense contre la tuberculose repose sur les lymphocytes T et reste intacte.
+    fr: La rate épure les bactéries encapsulées, qui peuvent désormais causer un sepsis foudroyant ; toute fièvre impose un antibiotique immédiat. La défense contre la tuberculose repose sur les lymphocytes T et reste intacte.
 
 - slug: infectious-diseases-prosthetic-valve-fever
   stem:
     en: A 71-year-old man with a prosthetic aortic valve has had unexplained fever for ten days. He is stable. What comes first?
-    fr: Un homme de 71 ans, porteur d’une prothèse valvulaire aortique, a une fièvre inexpliquée depuis dix jours. Il est stable. Que faites-vous en premier ?
+    fr: Un homme de 71 ans, porteur d’une prothèse valvulaire aortique, a une fièvre inexpliquée depuis dix jours. Il est stable. Que faites-vous en premier ?
   options:
     - en: Give a week of co-amoxiclav as a trial
       fr: Prescrire une semaine d’amoxicilline-acide clavulanique
@@ -391,13 +391,13 @@
       fr: Demander un TEP-scanner
   explanation:
     en: This is endocarditis until proved otherwise, and blood cultures come before any antibiotic, followed by echocardiography. A trial of antibiotics can sterilise the cultures without curing the valve.
-    fr: 'C’est une endocardite jusqu’à preuve du contraire : les hémocultures précèdent tout antibiotique, puis vient l’échocardiographie. Une antibiothérapie à l’aveugle peut les négativer sans guérir la valve.'
+    fr: 'C’est une endocardite jusqu’à preuve du contraire : les hémocultures précèdent tout antibiotique, puis vient l’échocardiographie. Une antibiothérapie à l’aveugle peut les négativer sans guérir la valve.'
 
 - slug: infectious-diseases-staphylococcus-in-blood
   premium: true
   stem:
     en: One blood culture bottle from a febrile 60-year-old inpatient with an inflamed cannula site grows meticillin-sensitive Staphylococcus aureus. What does management include?
-    fr: Chez un patient fébrile de 60 ans, dont le point de perfusion est inflammatoire, un flacon d’hémoculture est positif à Staphylococcus aureus sensible à la méticilline. Que comprend la prise en charge ?
+    fr: Chez un patient fébrile de 60 ans, dont le point de perfusion est inflammatoire, un flacon d’hémoculture est positif à Staphylococcus aureus sensible à la méticilline. Que comprend la prise en charge ?
   options:
     - en: Intravenous cefazolin or cloxacillin
       fr: De la céfazoline ou de la cloxacilline intraveineuse
@@ -415,13 +415,13 @@
       correct: true
   explanation:
     en: 'Even in one bottle, S. aureus is treated as real, because it seeds valves and bone. Stopping after 5 days invites relapse: the minimum is 14 days from the first negative culture.'
-    fr: 'Même sur un seul flacon, S. aureus n’est pas tenu pour un contaminant, car il se greffe sur les valves et l’os. Un arrêt à 5 jours expose à la rechute : le minimum est de 14 jours après la première hémoculture négative.'
+    fr: 'Même sur un seul flacon, S. aureus n’est pas tenu pour un contaminant, car il se greffe sur les valves et l’os. Un arrêt à 5 jours expose à la rechute : le minimum est de 14 jours après la première hémoculture négative.'
 
 - slug: infectious-diseases-endocarditis-portal-of-entry
   premium: true
   stem:
     en: A 69-year-old man has endocarditis due to Streptococcus gallolyticus. Which test looks for the portal of entry?
-    fr: Un homme de 69 ans a une endocardite à Streptococcus gallolyticus. Quel examen recherche la porte d’entrée ?
+    fr: Un homme de 69 ans a une endocardite à Streptococcus gallolyticus. Quel examen recherche la porte d’entrée ?
   options:
     - en: Cystoscopy
       fr: Cystoscopie
@@ -439,7 +439,7 @@
 - slug: infectious-diseases-cat-bite
   stem:
     en: Six hours after a cat bite, a 40-year-old woman’s hand is very painful, red and swollen. Which organism is most likely?
-    fr: Six heures après une morsure de chat, la main d’une femme de 40 ans est très douloureuse, rouge et gonflée. Quel germe est le plus probable ?
+    fr: Six heures après une morsure de chat, la main d’une femme de 40 ans est très douloureuse, rouge et gonflée. Quel germe est le plus probable ?
   options:
     - en: Bartonella henselae
       fr: Bartonella henselae
@@ -457,7 +457,7 @@
 - slug: infectious-diseases-tetanus-prone-wound
   stem:
     en: A 72-year-old gardener has a deep, soil-contaminated wound. She has never been vaccinated against tetanus. What does she need today?
-    fr: Une femme de 72 ans s’est fait en jardinant une plaie profonde, souillée de terre. Elle n’a jamais été vaccinée contre le tétanos. Que lui faut-il aujourd’hui ?
+    fr: Une femme de 72 ans s’est fait en jardinant une plaie profonde, souillée de terre. Elle n’a jamais été vaccinée contre le tétanos. Que lui faut-il aujourd’hui ?
   options:
     - en: An antibody level before any injection
       fr: Un dosage des anticorps avant toute injection
@@ -479,7 +479,7 @@
 - slug: infectious-diseases-needlestick-injury
   stem:
     en: A nurse has just had a deep injury from a needle used in the vein of a patient with untreated HIV. What should be done?
-    fr: Une infirmière vient de se piquer profondément avec une aiguille de prélèvement veineux d’un patient vivant avec le VIH, non traité. Que faut-il faire ?
+    fr: Une infirmière vient de se piquer profondément avec une aiguille de prélèvement veineux d’un patient vivant avec le VIH, non traité. Que faut-il faire ?
   options:
     - en: Treat only if her HIV test turns positive
       fr: Ne traiter que si sa sérologie VIH se positive
@@ -496,13 +496,13 @@
       correct: true
   explanation:
     en: Prophylaxis works best in the first 4 hours and lasts about a month, and hepatitis B is even more transmissible than HIV. Squeezing the wound damages tissue without removing the virus.
-    fr: Le traitement post-exposition est d’autant plus efficace qu’il débute dans les 4 heures, et dure environ un mois ; l’hépatite B est encore plus transmissible que le VIH. Faire saigner lèse les tissus sans éliminer le virus.
+    fr: Le traitement post-exposition est d’autant plus efficace qu’il débute dans les 4 heures, et dure environ un mois ; l’hépatite B est encore plus transmissible que le VIH. Faire saigner lèse les tissus sans éliminer le virus.
 
 - slug: infectious-diseases-early-hiv-test
   premium: true
   stem:
     en: Twelve days after condomless sex, a 29-year-old man has fever, pharyngitis and a rash. Which test is the most sensitive for HIV at this stage?
-    fr: Douze jours après un rapport sans préservatif, un homme de 29 ans a de la fièvre, une pharyngite et un exanthème. Quel test est le plus sensible pour le VIH à ce stade ?
+    fr: Douze jours après un rapport sans préservatif, un homme de 29 ans a de la fièvre, une pharyngite et un exanthème. Quel test est le plus sensible pour le VIH à ce stade ?
   options:
     - en: Plasma HIV RNA
       fr: ARN VIH plasmatique
@@ -521,7 +521,7 @@
   premium: true
   stem:
     en: A 42-year-old man with untreated HIV and 80 CD4 cells/mm³ has had a dry cough and worsening breathlessness for three weeks. CT shows diffuse ground-glass opacities. What is the first-line treatment?
-    fr: Un homme de 42 ans vivant avec le VIH, non traité, à 80 CD4/mm³, a une toux sèche et une dyspnée croissante depuis trois semaines. Le scanner montre un verre dépoli diffus. Quel est le traitement de première intention ?
+    fr: Un homme de 42 ans vivant avec le VIH, non traité, à 80 CD4/mm³, a une toux sèche et une dyspnée croissante depuis trois semaines. Le scanner montre un verre dépoli diffus. Quel est le traitement de première intention ?
   options:
     - en: High-dose amoxicillin
       fr: Amoxicilline à forte dose
@@ -540,7 +540,7 @@
   premium: true
   stem:
     en: A 37-year-old woman with untreated HIV and 40 CD4 cells/mm³ has fever and hemiparesis. MRI shows several ring-enhancing lesions with oedema in the basal ganglia. What is the most likely diagnosis?
-    fr: Une femme de 37 ans vivant avec le VIH, non traitée, à 40 CD4/mm³, a de la fièvre et une hémiparésie. L’IRM montre plusieurs lésions des noyaux gris, rehaussées en anneau et entourées d’œdème. Quel est le diagnostic le plus probable ?
+    fr: Une femme de 37 ans vivant avec le VIH, non traitée, à 40 CD4/mm³, a de la fièvre et une hémiparésie. L’IRM montre plusieurs lésions des noyaux gris, rehaussées en anneau et entourées d’œdème. Quel est le diagnostic le plus probable ?
   options:
     - en: Cryptococcal meningitis
       fr: Cryptococcose neuroméningée
@@ -558,7 +558,7 @@
 - slug: infectious-diseases-suspected-tuberculosis
   stem:
     en: A 45-year-old man is admitted with two months of cough, weight loss and an upper lobe cavity. What do you arrange?
-    fr: Un homme de 45 ans est hospitalisé pour deux mois de toux, un amaigrissement et une caverne du lobe supérieur. Que mettez-vous en place ?
+    fr: Un homme de 45 ans est hospitalisé pour deux mois de toux, un amaigrissement et une caverne du lobe supérieur. Que mettez-vous en place ?
   options:
     - en: A single room with airborne precautions
       fr: Une chambre seule avec précautions air
@@ -581,7 +581,7 @@
   premium: true
   stem:
     en: Six weeks into treatment for tuberculosis, a 58-year-old man has blurred vision and confuses red with green. Which drug must be stopped?
-    fr: Après six semaines de traitement antituberculeux, un homme de 58 ans voit flou et confond le rouge et le vert. Quel médicament faut-il arrêter ?
+    fr: Après six semaines de traitement antituberculeux, un homme de 58 ans voit flou et confond le rouge et le vert. Quel médicament faut-il arrêter ?
   options:
     - en: Rifampicin
       fr: Rifampicine
@@ -600,7 +600,7 @@
   premium: true
   stem:
     en: A 33-year-old woman is about to start rifampicin. Which treatments will it make less effective?
-    fr: Une femme de 33 ans va débuter de la rifampicine. Quels traitements deviendront moins efficaces ?
+    fr: Une femme de 33 ans va débuter de la rifampicine. Quels traitements deviendront moins efficaces ?
   options:
     - en: An etonogestrel implant
       fr: Un implant à l’étonogestrel
@@ -622,7 +622,7 @@
 - slug: infectious-diseases-painless-genital-ulcer
   stem:
     en: A 31-year-old man has a single, painless, firm genital ulcer with groin nodes. Treponemal and non-treponemal tests are positive. He has no allergy and no eye or neurological signs. What is the treatment of choice?
-    fr: Un homme de 31 ans a une ulcération génitale unique, indolore et indurée, avec des adénopathies inguinales. Les tests tréponémique et non tréponémique sont positifs. Il n’a ni allergie ni signe oculaire ou neurologique. Quel est le traitement de référence ?
+    fr: Un homme de 31 ans a une ulcération génitale unique, indolore et indurée, avec des adénopathies inguinales. Les tests tréponémique et non tréponémique sont positifs. Il n’a ni allergie ni signe oculaire ou neurologique. Quel est le traitement de référence ?
   options:
     - en: One injection of benzathine penicillin
       fr: Une injection de benzathine pénicilline
@@ -635,12 +635,12 @@
       fr: Valaciclovir pendant 10 jours
   explanation:
     en: Early syphilis is cured by 2.4 million units intramuscularly; test for other infections and treat partners. Intravenous penicillin for 14 days is for neurological or eye involvement.
-    fr: Une syphilis précoce guérit avec 2,4 millions d’unités en intramusculaire ; on dépiste les autres IST et on traite les partenaires. La pénicilline G intraveineuse pendant 14 jours se réserve aux atteintes neurologiques ou oculaires.
+    fr: Une syphilis précoce guérit avec 2,4 millions d’unités en intramusculaire ; on dépiste les autres IST et on traite les partenaires. La pénicilline G intraveineuse pendant 14 jours se réserve aux atteintes neurologiques ou oculaires.
 
 - slug: infectious-diseases-gonococcal-urethritis
   stem:
     en: A 23-year-old man has a purulent urethral discharge, with Gram-negative diplococci on microscopy. What does his management include?
-    fr: Un homme de 23 ans a un écoulement urétral purulent, avec des diplocoques à Gram négatif à l’examen direct. Que comprend la prise en charge ?
+    fr: Un homme de 23 ans a un écoulement urétral purulent, avec des diplocoques à Gram négatif à l’examen direct. Que comprend la prise en charge ?
   options:
     - en: Testing and treatment of recent partners
       fr: Le dépistage et le traitement des partenaires récents
@@ -663,7 +663,7 @@
   premium: true
   stem:
     en: A 76-year-old inpatient has a first episode of Clostridioides difficile colitis, without ileus or shock. Which measures are appropriate?
-    fr: Une patiente hospitalisée de 76 ans a un premier épisode de colite à Clostridioides difficile, sans iléus ni choc. Quelles mesures sont adaptées ?
+    fr: Une patiente hospitalisée de 76 ans a un premier épisode de colite à Clostridioides difficile, sans iléus ni choc. Quelles mesures sont adaptées ?
   options:
     - en: A stool test to confirm cure
       fr: Contrôle des selles pour confirmer la guérison
@@ -679,12 +679,12 @@
       correct: true
   explanation:
     en: The drug must reach the gut lumen, which intravenous vancomycin does not. The spores resist alcohol rub, hence the soap, and loperamide risks toxic megacolon. Tests can stay positive for weeks after recovery, so cure is judged clinically.
-    fr: 'L’antibiotique doit atteindre la lumière colique, ce que ne fait pas la vancomycine intraveineuse. Les spores résistent à la friction hydroalcoolique, d’où le savon, et le lopéramide expose à la colectasie. Les tests peuvent rester positifs des semaines : la guérison se juge sur la clinique.'
+    fr: 'L’antibiotique doit atteindre la lumière colique, ce que ne fait pas la vancomycine intraveineuse. Les spores résistent à la friction hydroalcoolique, d’où le savon, et le lopéramide expose à la colectasie. Les tests peuvent rester positifs des semaines : la guérison se juge sur la clinique.'
 
 - slug: infectious-diseases-vomiting-after-a-buffet
   stem:
     en: Three hours after a buffet that included cream pastries, eight guests start vomiting violently. None has a fever, and all are better the next day. Which agent is most likely?
-    fr: Trois heures après un buffet comprenant des pâtisseries à la crème, huit convives sont pris de vomissements violents. Aucun n’a de fièvre, et tous vont mieux le lendemain. Quel agent est le plus probable ?
+    fr: Trois heures après un buffet comprenant des pâtisseries à la crème, huit convives sont pris de vomissements violents. Aucun n’a de fièvre, et tous vont mieux le lendemain. Quel agent est le plus probable ?
   options:
     - en: Salmonella Enteritidis
       fr: Salmonella Enteritidis
@@ -702,7 +702,7 @@
 - slug: infectious-diseases-sore-throat-negative-test
   stem:
     en: A healthy 27-year-old has a sore throat, fever and tonsillar exudate, without trismus or swelling on one side. The rapid streptococcal test is negative. What do you prescribe?
-    fr: Un patient de 27 ans, sans antécédent, a une angine érythématopultacée fébrile, sans trismus ni asymétrie. Le test rapide du streptocoque est négatif. Que prescrivez-vous ?
+    fr: Un patient de 27 ans, sans antécédent, a une angine érythématopultacée fébrile, sans trismus ni asymétrie. Le test rapide du streptocoque est négatif. Que prescrivez-vous ?
   options:
     - en: Amoxicillin for 6 days
       fr: De l’amoxicilline pendant 6 jours
@@ -715,13 +715,13 @@
       fr: De l’amoxicilline-acide clavulanique pendant 7 jours
   explanation:
     en: A negative test makes a virus the likely cause, and only symptoms need treating. Exudate does not prove a bacterial infection, so amoxicillin would bring adverse effects without benefit. A week of prednisolone is out of proportion and can hide an abscess.
-    fr: 'Un test négatif rend l’origine virale probable : le traitement est symptomatique. L’aspect pultacé ne prouve pas une infection bactérienne, et l’amoxicilline n’apporterait que ses effets indésirables. Une semaine de prednisolone serait disproportionnée et pourrait masquer un phlegmon.'
+    fr: 'Un test négatif rend l’origine virale probable : le traitement est symptomatique. L’aspect pultacé ne prouve pas une infection bactérienne, et l’amoxicilline n’apporterait que ses effets indésirables. Une semaine de prednisolone serait disproportionnée et pourrait masquer un phlegmon.'
 
 - slug: infectious-diseases-shingles-on-the-forehead
   premium: true
   stem:
     en: A 74-year-old woman has had painful vesicles on the left forehead and the tip of the nose since yesterday. Her left eye is red. What do you arrange?
-    fr: Une femme de 74 ans a depuis hier des vésicules douloureuses sur la moitié gauche du front et la pointe du nez. Son œil gauche est rouge. Que mettez-vous en œuvre ?
+    fr: Une femme de 74 ans a depuis hier des vésicules douloureuses sur la moitié gauche du front et la pointe du nez. Son œil gauche est rouge. Que mettez-vous en œuvre ?
   options:
     - en: Aciclovir cream as the only antiviral
       fr: De l’aciclovir en crème comme seul antiviral
@@ -743,7 +743,7 @@
   premium: true
   stem:
     en: Which of these inpatients need airborne precautions, with an FFP2 respirator for staff?
-    fr: Parmi ces patients hospitalisés, lesquels relèvent des précautions air, avec masque FFP2 pour les soignants ?
+    fr: Parmi ces patients hospitalisés, lesquels relèvent des précautions air, avec masque FFP2 pour les soignants ?
   options:
     - en: A woman with latent tuberculosis infection
       fr: Une femme ayant une infection tuberculeuse latente
@@ -765,7 +765,7 @@
 - slug: infectious-diseases-live-vaccines
   stem:
     en: A 40-year-old kidney transplant recipient takes tacrolimus and mycophenolate. Which vaccines are contraindicated?
-    fr: Un greffé rénal de 40 ans est traité par tacrolimus et mycophénolate. Quels vaccins sont contre-indiqués ?
+    fr: Un greffé rénal de 40 ans est traité par tacrolimus et mycophénolate. Quels vaccins sont contre-indiqués ?
   options:
     - en: Yellow fever
       fr: Fièvre jaune
@@ -786,7 +786,7 @@
 - slug: infectious-diseases-fever-cough-and-rash
   stem:
     en: An unvaccinated 22-year-old has had a high fever, cough, a runny nose and red eyes for four days. A rash starts behind the ears and spreads downwards, and there are white specks inside the cheeks. What is the diagnosis?
-    fr: Un patient de 22 ans, non vacciné, a depuis quatre jours une forte fièvre, une toux, une rhinorrhée et les yeux rouges. Une éruption débute derrière les oreilles puis descend, et la face interne des joues porte un semis de points blancs. Quel est le diagnostic ?
+    fr: Un patient de 22 ans, non vacciné, a depuis quatre jours une forte fièvre, une toux, une rhinorrhée et les yeux rouges. Une éruption débute derrière les oreilles puis descend, et la face interne des joues porte un semis de points blancs. Quel est le diagnostic ?
   options:
     - en: Scarlet fever
       fr: Scarlatine
@@ -799,13 +799,13 @@
       fr: Rubéole
   explanation:
     en: 'Febrile catarrh, Koplik’s spots and a descending rash are measles: isolate, notify and trace contacts. Rubella also spreads downwards, but with little fever and no such catarrh.'
-    fr: 'Catarrhe fébrile, signe de Koplik et éruption descendante signent la rougeole : isoler, signaler et rechercher les contacts. La rubéole donne aussi une éruption descendante, mais peu fébrile et sans ce catarrhe.'
+    fr: 'Catarrhe fébrile, signe de Koplik et éruption descendante signent la rougeole : isoler, signaler et rechercher les contacts. La rubéole donne aussi une éruption descendante, mais peu fébrile et sans ce catarrhe.'
 
 - slug: infectious-diseases-heel-pain-on-antibiotics
   premium: true
   stem:
     en: A 73-year-old man on prednisolone develops pain in both Achilles tendons on day 4 of an antibiotic. Which one is most likely responsible?
-    fr: Un homme de 73 ans sous prednisolone a mal aux deux tendons d’Achille au quatrième jour d’un antibiotique. Lequel est le plus probablement en cause ?
+    fr: Un homme de 73 ans sous prednisolone a mal aux deux tendons d’Achille au quatrième jour d’un antibiotique. Lequel est le plus probablement en cause ?
   options:
     - en: Co-trimoxazole
       fr: Cotrimoxazole
@@ -818,4 +818,4 @@
       correct: true
   explanation:
     en: 'Fluoroquinolones cause tendinitis and rupture, especially with age and corticosteroids: stop the drug and rest the tendons. Clarithromycin can cause muscle pain by interacting with a statin, but does not harm tendons.'
-    fr: 'Les fluoroquinolones provoquent tendinites et ruptures, surtout chez le sujet âgé sous corticoïdes : il faut les arrêter et mettre les tendons au repos. La clarithromycine peut donner des myalgies par interaction avec une statine, mais n’atteint pas les tendons.'
+    fr: 'Les fluoroquinolones provoquent tendinites et ruptures, surtout chez le sujet âgé sous corticoïdes : il faut les arrêter et mettre les tendons au repos. La clarithromycine peut donner des myalgies par interaction avec une statine, mais n’atteint pas les tendons.'

@@ -1,7 +1,7 @@
 - slug: neurology-stroke-bedside-test
   stem:
     en: A 68-year-old man on gliclazide has had right hemiparesis and slurred speech for 40 minutes. Which test comes first?
-    fr: Un homme de 68 ans sous gliclazide a une hémiparésie droite et une dysarthrie depuis 40 minutes. Quel examen réalisez-vous en premier ?
+    fr: Un homme de 68 ans sous gliclazide a une hémiparésie droite et une dysarthrie depuis 40 minutes. Quel examen réalisez-vous en premier ?
   options:
     - en: Capillary glucose
       fr: Glycémie capillaire
@@ -20,7 +20,7 @@
 - slug: neurology-large-vessel-occlusion
   stem:
     en: An independent 70-year-old woman has had aphasia and hemiplegia for 2 hours. Imaging shows a small infarct core and a proximal left middle cerebral artery occlusion. She has no contraindication to any treatment. What do you propose?
-    fr: Une femme autonome de 70 ans a une aphasie et une hémiplégie depuis 2 heures. L’imagerie montre une nécrose limitée et une occlusion proximale de l’artère cérébrale moyenne gauche. Elle n’a aucune contre-indication. Que proposez-vous ?
+    fr: Une femme autonome de 70 ans a une aphasie et une hémiplégie depuis 2 heures. L’imagerie montre une nécrose limitée et une occlusion proximale de l’artère cérébrale moyenne gauche. Elle n’a aucune contre-indication. Que proposez-vous ?
   options:
     - en: Thrombolysis, then thrombectomy tomorrow if it fails
       fr: Thrombolyse, puis thrombectomie le lendemain en cas d’échec
@@ -40,7 +40,7 @@
   premium: true
   stem:
     en: A patient arrives 90 minutes into a disabling ischaemic stroke. Which findings rule out giving thrombolysis now?
-    fr: Un patient arrive à 90 minutes du début d’un infarctus cérébral invalidant. Quels éléments interdisent de le thrombolyser en l’état ?
+    fr: Un patient arrive à 90 minutes du début d’un infarctus cérébral invalidant. Quels éléments interdisent de le thrombolyser en l’état ?
   options:
     - en: Active infective endocarditis
       fr: Endocardite infectieuse évolutive
@@ -64,7 +64,7 @@
   premium: true
   stem:
     en: A 72-year-old man has an ischaemic stroke that began 14 hours ago, with no indication for reperfusion. His blood pressure is 190/100 mmHg, with no heart failure or aortic dissection. What do you do about it?
-    fr: Un homme de 72 ans a un infarctus cérébral datant de 14 heures, sans indication de recanalisation. Sa pression est à 190/100 mmHg, sans insuffisance cardiaque ni dissection aortique. Quelle est votre attitude ?
+    fr: Un homme de 72 ans a un infarctus cérébral datant de 14 heures, sans indication de recanalisation. Sa pression est à 190/100 mmHg, sans insuffisance cardiaque ni dissection aortique. Quelle est votre attitude ?
   options:
     - en: Give sublingual nifedipine
       fr: Donner de la nifédipine sublinguale
@@ -83,7 +83,7 @@
 - slug: neurology-transient-monocular-blindness
   stem:
     en: A 69-year-old smoker lost the sight of his right eye for 5 minutes yesterday. This morning his left hand was weak for 10 minutes. Which artery is most likely diseased?
-    fr: Un fumeur de 69 ans a perdu la vue de l’œil droit pendant 5 minutes hier. Ce matin, sa main gauche a été faible pendant 10 minutes. Quelle artère est le plus probablement en cause ?
+    fr: Un fumeur de 69 ans a perdu la vue de l’œil droit pendant 5 minutes hier. Ce matin, sa main gauche a été faible pendant 10 minutes. Quelle artère est le plus probablement en cause ?
   options:
     - en: Basilar
       fr: Tronc basilaire
@@ -96,14 +96,14 @@
       correct: true
   explanation:
     en: The right carotid supplies both the right retina and the hemisphere that moves the left hand; it needs imaging today. Posterior cerebral ischaemia would remove half the field of both eyes.
-    fr: La carotide droite vascularise la rétine droite et l’hémisphère qui commande la main gauche ; il faut l’explorer le jour même. Une ischémie cérébrale postérieure amputerait un hémichamp des deux yeux.
+    fr: La carotide droite vascularise la rétine droite et l’hémisphère qui commande la main gauche ; il faut l’explorer le jour même. Une ischémie cérébrale postérieure amputerait un hémichamp des deux yeux.
   related_sheet: ischaemic-stroke
 
 - slug: neurology-lateral-medullary-signs
   premium: true
   stem:
     en: A 58-year-old man has sudden vertigo and hiccups. MRI shows a left lateral medullary infarct. Which signs do you expect?
-    fr: Un homme de 58 ans a un vertige brutal avec hoquet. L’IRM montre un infarctus latérobulbaire gauche. Quels signes attendez-vous ?
+    fr: Un homme de 58 ans a un vertige brutal avec hoquet. L’IRM montre un infarctus latérobulbaire gauche. Quels signes attendez-vous ?
   options:
     - en: Dense right hemiplegia
       fr: Hémiplégie droite massive
@@ -120,13 +120,13 @@
       correct: true
   explanation:
     en: Wallenberg’s syndrome affects the sympathetic tract, the nucleus ambiguus and the already crossed spinothalamic tract. The pyramidal tract lies medially, so there is no hemiplegia, which is why this stroke is missed.
-    fr: 'Le syndrome de Wallenberg touche la voie sympathique, le noyau ambigu et le faisceau spinothalamique, déjà croisé. La voie pyramidale, plus médiale, est épargnée : l’absence d’hémiplégie explique qu’on le méconnaisse.'
+    fr: 'Le syndrome de Wallenberg touche la voie sympathique, le noyau ambigu et le faisceau spinothalamique, déjà croisé. La voie pyramidale, plus médiale, est épargnée : l’absence d’hémiplégie explique qu’on le méconnaisse.'
   related_sheet: ischaemic-stroke
 
 - slug: neurology-stroke-with-atrial-fibrillation
   stem:
     en: A 76-year-old woman has recovered from a small embolic stroke. She has atrial fibrillation, normal valves and normal kidney function. Which long-term antithrombotic do you choose?
-    fr: Une femme de 76 ans a récupéré d’un petit infarctus cérébral embolique. Elle a une fibrillation atriale, sans valvulopathie ni insuffisance rénale. Quel antithrombotique choisissez-vous au long cours ?
+    fr: Une femme de 76 ans a récupéré d’un petit infarctus cérébral embolique. Elle a une fibrillation atriale, sans valvulopathie ni insuffisance rénale. Quel antithrombotique choisissez-vous au long cours ?
   options:
     - en: Aspirin alone
       fr: L’aspirine seule
@@ -146,7 +146,7 @@
   premium: true
   stem:
     en: A 79-year-old man on warfarin has had a deep intracerebral haemorrhage for 2 hours. His INR is 3.4, platelets 230 × 10⁹/L and blood pressure 192/104 mmHg. Which treatments are indicated?
-    fr: Un homme de 79 ans sous warfarine a un hématome intracérébral profond depuis 2 heures. L’INR est à 3,4, les plaquettes à 230 G/L et la pression à 192/104 mmHg. Quels traitements sont indiqués ?
+    fr: Un homme de 79 ans sous warfarine a un hématome intracérébral profond depuis 2 heures. L’INR est à 3,4, les plaquettes à 230 G/L et la pression à 192/104 mmHg. Quels traitements sont indiqués ?
   options:
     - en: Prothrombin complex concentrate
       fr: Concentré de complexe prothrombinique
@@ -168,7 +168,7 @@
 - slug: neurology-migraine-features
   stem:
     en: A 24-year-old woman has recurrent headaches and a normal examination. Which features favour migraine over tension-type headache?
-    fr: Une femme de 24 ans a des céphalées récurrentes et un examen normal. Quels caractères orientent vers une migraine plutôt qu’une céphalée de tension ?
+    fr: Une femme de 24 ans a des céphalées récurrentes et un examen normal. Quels caractères orientent vers une migraine plutôt qu’une céphalée de tension ?
   options:
     - en: A pulsating quality
       fr: Caractère pulsatile
@@ -191,7 +191,7 @@
 - slug: neurology-aura-and-contraception
   stem:
     en: A 28-year-old woman has migraine with visual aura. Which contraceptives can you offer her?
-    fr: Une femme de 28 ans a une migraine avec aura visuelle. Quelles contraceptions pouvez-vous lui proposer ?
+    fr: Une femme de 28 ans a une migraine avec aura visuelle. Quelles contraceptions pouvez-vous lui proposer ?
   options:
     - en: A copper intrauterine device
       fr: Un dispositif intra-utérin au cuivre
@@ -207,14 +207,14 @@
       correct: true
   explanation:
     en: Aura and oestrogen together multiply the risk of ischaemic stroke, so only oestrogen-free methods are suitable. The ring, the patch and low-dose pills all deliver ethinylestradiol.
-    fr: 'L’aura et les œstrogènes multiplient ensemble le risque d’infarctus cérébral : seules conviennent les méthodes sans œstrogène. L’anneau, le patch et les pilules faiblement dosées délivrent tous de l’éthinylestradiol.'
+    fr: 'L’aura et les œstrogènes multiplient ensemble le risque d’infarctus cérébral : seules conviennent les méthodes sans œstrogène. L’anneau, le patch et les pilules faiblement dosées délivrent tous de l’éthinylestradiol.'
   related_sheet: migraine
 
 - slug: neurology-triptan-contraindication
   premium: true
   stem:
     en: Ibuprofen no longer relieves a 52-year-old man’s migraine attacks. Which item in his history contraindicates a triptan?
-    fr: L’ibuprofène ne soulage plus les crises de migraine d’un homme de 52 ans. Quel antécédent contre-indique un triptan ?
+    fr: L’ibuprofène ne soulage plus les crises de migraine d’un homme de 52 ans. Quel antécédent contre-indique un triptan ?
   options:
     - en: A healed duodenal ulcer
       fr: Un ulcère duodénal cicatrisé
@@ -234,7 +234,7 @@
   premium: true
   stem:
     en: A 41-year-old woman with migraine has had headache almost daily for 6 months. She takes a triptan 18 days a month. Her examination and MRI are normal. What is the most likely explanation?
-    fr: Une migraineuse de 41 ans a des céphalées presque quotidiennes depuis 6 mois. Elle prend un triptan 18 jours par mois. L’examen et l’IRM sont normaux. Quelle est l’explication la plus probable ?
+    fr: Une migraineuse de 41 ans a des céphalées presque quotidiennes depuis 6 mois. Elle prend un triptan 18 jours par mois. L’examen et l’IRM sont normaux. Quelle est l’explication la plus probable ?
   options:
     - en: Chronic cluster headache
       fr: Une algie vasculaire de la face chronique
@@ -247,13 +247,13 @@
       fr: Une hypotension intracrânienne spontanée
   explanation:
     en: A triptan on 10 or more days a month for over 3 months sustains the headache; she needs an explanation, fewer doses and a preventive. Intracranial hypertension would usually cause papilloedema.
-    fr: 'Un triptan pris au moins 10 jours par mois depuis plus de 3 mois entretient la céphalée : il faut l’expliquer, réduire les prises et instaurer un traitement de fond. Une hypertension intracrânienne donnerait en règle un œdème papillaire.'
+    fr: 'Un triptan pris au moins 10 jours par mois depuis plus de 3 mois entretient la céphalée : il faut l’expliquer, réduire les prises et instaurer un traitement de fond. Une hypertension intracrânienne donnerait en règle un œdème papillaire.'
   related_sheet: migraine
 
 - slug: neurology-cluster-attack-treatment
   stem:
     en: A 36-year-old man with no vascular disease has two 60-minute attacks of cluster headache a day. Which treatments stop an attack?
-    fr: Un homme de 36 ans, sans maladie vasculaire, fait chaque jour deux crises d’algie vasculaire de la face de 60 minutes. Quels traitements arrêtent la crise ?
+    fr: Un homme de 36 ans, sans maladie vasculaire, fait chaque jour deux crises d’algie vasculaire de la face de 60 minutes. Quels traitements arrêtent la crise ?
   options:
     - en: Oxygen at 12 to 15 L/min by mask
       fr: Oxygène à 12 à 15 L/min au masque
@@ -275,7 +275,7 @@
   premium: true
   stem:
     en: A 66-year-old woman has electric shocks in the right cheek that last seconds, triggered by chewing or touching her lip. Her examination is normal and MRI shows no tumour or demyelination. What is the first-line treatment?
-    fr: Une femme de 66 ans a des décharges électriques de quelques secondes dans la joue droite, déclenchées par la mastication ou l’effleurement de la lèvre. L’examen est normal et l’IRM ne montre ni tumeur ni démyélinisation. Quel est le traitement de première intention ?
+    fr: Une femme de 66 ans a des décharges électriques de quelques secondes dans la joue droite, déclenchées par la mastication ou l’effleurement de la lèvre. L’examen est normal et l’IRM ne montre ni tumeur ni démyélinisation. Quel est le traitement de première intention ?
   options:
     - en: Carbamazepine
       fr: Carbamazépine
@@ -293,7 +293,7 @@
 - slug: neurology-thunderclap-first-test
   stem:
     en: A 50-year-old man had a headache that peaked in 30 seconds, 3 hours ago. Paracetamol has eased it and his examination is normal. What do you do?
-    fr: Un homme de 50 ans a eu il y a 3 heures une céphalée maximale en 30 secondes. Le paracétamol l’a soulagé et son examen est normal. Que faites-vous ?
+    fr: Un homme de 50 ans a eu il y a 3 heures une céphalée maximale en 30 secondes. Le paracétamol l’a soulagé et son examen est normal. Que faites-vous ?
   options:
     - en: Perform a lumbar puncture first
       fr: Commencer par une ponction lombaire
@@ -306,14 +306,14 @@
       fr: Le laisser sortir avec des consignes de surveillance
   explanation:
     en: 'Every thunderclap headache needs immediate imaging: neither relief nor a normal examination excludes a bleed. Lumbar puncture is only considered after a normal scan.'
-    fr: 'Tout coup de tonnerre impose une imagerie immédiate : ni le soulagement ni un examen normal n’éliminent une hémorragie. La ponction lombaire ne se discute qu’après une imagerie normale.'
+    fr: 'Tout coup de tonnerre impose une imagerie immédiate : ni le soulagement ni un examen normal n’éliminent une hémorragie. La ponction lombaire ne se discute qu’après une imagerie normale.'
   related_sheet: subarachnoid-haemorrhage
 
 - slug: neurology-late-thunderclap-fluid
   premium: true
   stem:
     en: A woman is seen 3 days after a thunderclap headache. CT is normal, and lumbar puncture yields bloodstained fluid. Which findings favour a true haemorrhage over a traumatic tap?
-    fr: Une femme consulte 3 jours après une céphalée en coup de tonnerre. Le scanner est normal et la ponction lombaire ramène un liquide sanglant. Quels éléments plaident pour une hémorragie plutôt qu’une ponction traumatique ?
+    fr: Une femme consulte 3 jours après une céphalée en coup de tonnerre. Le scanner est normal et la ponction lombaire ramène un liquide sanglant. Quels éléments plaident pour une hémorragie plutôt qu’une ponction traumatique ?
   options:
     - en: Fluid that clots in the tube
       fr: Liquide coagulant dans le tube
@@ -334,7 +334,7 @@
   premium: true
   stem:
     en: Seven days after a ruptured aneurysm was coiled, a 53-year-old woman develops right arm weakness and aphasia over a few hours. She is fully alert and has no new headache. What is the most likely cause?
-    fr: Sept jours après l’embolisation d’un anévrisme rompu, une femme de 53 ans présente en quelques heures un déficit du bras droit et une aphasie. Sa vigilance est normale, sans nouvelle céphalée. Quelle est la cause la plus probable ?
+    fr: Sept jours après l’embolisation d’un anévrisme rompu, une femme de 53 ans présente en quelques heures un déficit du bras droit et une aphasie. Sa vigilance est normale, sans nouvelle céphalée. Quelle est la cause la plus probable ?
   options:
     - en: Aneurysm rebleeding
       fr: Un resaignement de l’anévrisme
@@ -353,7 +353,7 @@
 - slug: neurology-headache-red-flags
   stem:
     en: Which of these patients with headache need urgent investigation?
-    fr: Parmi ces patients céphalalgiques, lesquels doivent être explorés en urgence ?
+    fr: Parmi ces patients céphalalgiques, lesquels doivent être explorés en urgence ?
   options:
     - en: A student with band-like evening pain during every exam period
       fr: Un étudiant avec un serrement vespéral à chaque période d’examens
@@ -370,13 +370,13 @@
       correct: true
   explanation:
     en: 'Think of venous thrombosis or pre-eclampsia after childbirth, of arteritis with a tender scalp at 72, and of raised intracranial pressure with papilloedema. A usual menstrual attack, even severe, is not a red flag: change matters more than intensity.'
-    fr: 'Le post-partum fait craindre une thrombose veineuse ou une prééclampsie, le cuir chevelu sensible à 72 ans une artérite, et l’œdème papillaire une hypertension intracrânienne. Une crise cataméniale habituelle, même sévère, n’alarme pas : le changement compte plus que l’intensité.'
+    fr: 'Le post-partum fait craindre une thrombose veineuse ou une prééclampsie, le cuir chevelu sensible à 72 ans une artérite, et l’œdème papillaire une hypertension intracrânienne. Une crise cataméniale habituelle, même sévère, n’alarme pas : le changement compte plus que l’intensité.'
   related_sheet: migraine
 
 - slug: neurology-seizure-without-a-line
   stem:
     en: A 30-year-old man weighing 75 kg has been convulsing for 7 minutes. His glucose is normal and nobody can get a line in. What do you give?
-    fr: Un homme de 30 ans, pesant 75 kg, convulse depuis 7 minutes. La glycémie est normale et la pose d’une voie veineuse échoue. Qu’administrez-vous ?
+    fr: Un homme de 30 ans, pesant 75 kg, convulse depuis 7 minutes. La glycémie est normale et la pose d’une voie veineuse échoue. Qu’administrez-vous ?
   options:
     - en: Levetiracetam by nasogastric tube
       fr: Du lévétiracétam par sonde gastrique
@@ -396,7 +396,7 @@
   premium: true
   stem:
     en: A 55-year-old man with no heart or liver disease is still convulsing after two adequate doses of a benzodiazepine. Which drugs are suitable as the next step?
-    fr: Un homme de 55 ans, sans cardiopathie ni hépatopathie, convulse toujours après deux injections de benzodiazépine à bonne dose. Quels médicaments conviennent pour l’étape suivante ?
+    fr: Un homme de 55 ans, sans cardiopathie ni hépatopathie, convulse toujours après deux injections de benzodiazépine à bonne dose. Quels médicaments conviennent pour l’étape suivante ?
   options:
     - en: A third benzodiazepine bolus
       fr: Troisième bolus de benzodiazépine
@@ -413,14 +413,14 @@
       fr: Carbamazépine par sonde gastrique
   explanation:
     en: Levetiracetam, valproate and fosphenytoin each stop about half of these seizures; give one at a full loading dose. A third benzodiazepine bolus mainly adds respiratory depression.
-    fr: Lévétiracétam, valproate et fosphénytoïne arrêtent chacun environ la moitié de ces crises ; on en choisit un, à pleine dose de charge. Un troisième bolus de benzodiazépine ajoute surtout une dépression respiratoire.
+    fr: Lévétiracétam, valproate et fosphénytoïne arrêtent chacun environ la moitié de ces crises ; on en choisit un, à pleine dose de charge. Un troisième bolus de benzodiazépine ajoute surtout une dépression respiratoire.
   related_sheet: status-epilepticus
   source_citation: "Kapur J et al. Randomized trial of three anticonvulsant medications for status epilepticus. N Engl J Med 2019;381:2103-2113 (abstract)."
 
 - slug: neurology-seizure-or-syncope
   stem:
     en: A 22-year-old man lost consciousness in the street. Which findings favour an epileptic seizure over syncope?
-    fr: Un homme de 22 ans a perdu connaissance dans la rue. Quels éléments orientent vers une crise épileptique plutôt qu’une syncope ?
+    fr: Un homme de 22 ans a perdu connaissance dans la rue. Quels éléments orientent vers une crise épileptique plutôt qu’une syncope ?
   options:
     - en: A bite on the side of the tongue
       fr: Morsure du bord latéral de la langue
@@ -441,7 +441,7 @@
 - slug: neurology-antiseizure-drug-and-pregnancy
   stem:
     en: A 23-year-old woman with newly diagnosed epilepsy hopes to have children. Which drug carries the highest risk of malformations and neurodevelopmental disorders?
-    fr: Une femme de 23 ans, dont l’épilepsie vient d’être diagnostiquée, souhaite avoir des enfants. Quel médicament expose le plus aux malformations et aux troubles du neurodéveloppement ?
+    fr: Une femme de 23 ans, dont l’épilepsie vient d’être diagnostiquée, souhaite avoir des enfants. Quel médicament expose le plus aux malformations et aux troubles du neurodéveloppement ?
   options:
     - en: Valproate
       fr: Valproate
@@ -454,13 +454,13 @@
       fr: Lévétiracétam
   explanation:
     en: Valproate causes major malformations in about 11% of exposed pregnancies and developmental disorders in up to 30 to 40%. Lamotrigine and levetiracetam have the most reassuring data.
-    fr: Le valproate entraîne environ 11 % de malformations majeures et jusqu’à 30 à 40 % de troubles du développement. La lamotrigine et le lévétiracétam ont les données les plus rassurantes.
+    fr: Le valproate entraîne environ 11 % de malformations majeures et jusqu’à 30 à 40 % de troubles du développement. La lamotrigine et le lévétiracétam ont les données les plus rassurantes.
 
 - slug: neurology-morning-jerks
   premium: true
   stem:
     en: A 16-year-old has a tonic-clonic seizure after a sleepless night. For a year she has been spilling her breakfast because of sudden arm jerks. EEG shows generalised polyspike-and-wave discharges. What is the diagnosis?
-    fr: Une adolescente de 16 ans fait une crise tonico-clonique après une nuit blanche. Depuis un an, des secousses des bras lui font renverser son bol le matin. L’EEG montre des polypointes-ondes généralisées. Quel est le diagnostic ?
+    fr: Une adolescente de 16 ans fait une crise tonico-clonique après une nuit blanche. Depuis un an, des secousses des bras lui font renverser son bol le matin. L’EEG montre des polypointes-ondes généralisées. Quel est le diagnostic ?
   options:
     - en: Juvenile myoclonic epilepsy
       fr: Épilepsie myoclonique juvénile
@@ -479,7 +479,7 @@
   premium: true
   stem:
     en: An hour after treatment stopped his convulsions, a 64-year-old man remains unresponsive, with faint eyelid twitching. Glucose, sodium, blood gases and head CT are normal. What is the priority?
-    fr: Une heure après l’arrêt des convulsions sous traitement, un homme de 64 ans reste inconscient, avec de fines clonies palpébrales. Glycémie, natrémie, gaz du sang et scanner sont normaux. Quelle est la priorité ?
+    fr: Une heure après l’arrêt des convulsions sous traitement, un homme de 64 ans reste inconscient, avec de fines clonies palpébrales. Glycémie, natrémie, gaz du sang et scanner sont normaux. Quelle est la priorité ?
   options:
     - en: Request a brain MRI
       fr: Demander une IRM cérébrale
@@ -492,13 +492,13 @@
       fr: Injecter du flumazénil
   explanation:
     en: Failure to wake with subtle twitching suggests that seizure activity continues, which only EEG can show; MRI can look for the cause afterwards. Flumazenil would remove the benzodiazepine’s protection and could restart the convulsions.
-    fr: L’absence de réveil avec de fines clonies fait craindre un état de mal larvé, que seul l’EEG peut montrer ; l’IRM en cherchera ensuite la cause. Le flumazénil lèverait l’effet de la benzodiazépine et pourrait relancer les convulsions.
+    fr: L’absence de réveil avec de fines clonies fait craindre un état de mal larvé, que seul l’EEG peut montrer ; l’IRM en cherchera ensuite la cause. Le flumazénil lèverait l’effet de la benzodiazépine et pourrait relancer les convulsions.
   related_sheet: status-epilepticus
 
 - slug: neurology-parkinson-features
   stem:
     en: A 64-year-old man has become slower over a year. Which findings support Parkinson’s disease rather than another cause of parkinsonism?
-    fr: Un homme de 64 ans est de plus en plus lent depuis un an. Quels éléments plaident pour une maladie de Parkinson plutôt qu’un autre syndrome parkinsonien ?
+    fr: Un homme de 64 ans est de plus en plus lent depuis un an. Quels éléments plaident pour une maladie de Parkinson plutôt qu’un autre syndrome parkinsonien ?
   options:
     - en: Paralysis of downward gaze
       fr: Paralysie du regard vers le bas
@@ -521,7 +521,7 @@
   premium: true
   stem:
     en: A 57-year-old man treated for Parkinson’s disease has started gambling online and has run up large debts. Which of his drugs is most likely responsible?
-    fr: Un homme de 57 ans traité pour une maladie de Parkinson s’est mis à jouer en ligne et s’est lourdement endetté. Lequel de ses médicaments est le plus probablement responsable ?
+    fr: Un homme de 57 ans traité pour une maladie de Parkinson s’est mis à jouer en ligne et s’est lourdement endetté. Lequel de ses médicaments est le plus probablement responsable ?
   options:
     - en: Levodopa with carbidopa
       fr: Lévodopa-carbidopa
@@ -534,13 +534,13 @@
       fr: Dompéridone
   explanation:
     en: Dopamine agonists are the main cause of impulse control disorders, so ask about them at every visit and taper the drug if they appear. Levodopa does this much less often.
-    fr: 'Les agonistes dopaminergiques sont la première cause de troubles du contrôle des impulsions : on les dépiste à chaque consultation et on diminue progressivement la dose s’ils surviennent. La lévodopa est bien plus rarement en cause.'
+    fr: 'Les agonistes dopaminergiques sont la première cause de troubles du contrôle des impulsions : on les dépiste à chaque consultation et on diminue progressivement la dose s’ils surviennent. La lévodopa est bien plus rarement en cause.'
 
 - slug: neurology-optic-neuritis-findings
   premium: true
   stem:
     en: A 27-year-old woman’s left vision has blurred over three days. Which findings fit a typical demyelinating optic neuritis?
-    fr: Une femme de 27 ans a une baisse de vision de l’œil gauche installée en trois jours. Quels signes cadrent avec une névrite optique démyélinisante typique ?
+    fr: Une femme de 27 ans a une baisse de vision de l’œil gauche installée en trois jours. Quels signes cadrent avec une névrite optique démyélinisante typique ?
   options:
     - en: A pale retina with a cherry-red spot
       fr: Rétine pâle avec macula rouge cerise
@@ -557,13 +557,13 @@
       correct: true
   explanation:
     en: The inflammation is usually behind the globe, so the disc looks normal while movement hurts and the pupil reacts poorly. A cherry-red spot means retinal artery occlusion, which is sudden and painless.
-    fr: 'L’inflammation est le plus souvent rétrobulbaire : la papille est normale, alors que le mouvement est douloureux et le réflexe pupillaire altéré. La macula rouge cerise signe une occlusion artérielle rétinienne, brutale et indolore.'
+    fr: 'L’inflammation est le plus souvent rétrobulbaire : la papille est normale, alors que le mouvement est douloureux et le réflexe pupillaire altéré. La macula rouge cerise signe une occlusion artérielle rétinienne, brutale et indolore.'
 
 - slug: neurology-multiple-sclerosis-relapse
   premium: true
   stem:
     en: A 31-year-old woman with multiple sclerosis has had new leg weakness and ataxia for four days and can barely walk. She has no fever or infection. What is the first-line treatment?
-    fr: Une femme de 31 ans atteinte de sclérose en plaques a depuis quatre jours un nouveau déficit d’une jambe et une ataxie qui gênent beaucoup la marche. Elle n’a ni fièvre ni infection. Quel est le traitement de première intention ?
+    fr: Une femme de 31 ans atteinte de sclérose en plaques a depuis quatre jours un nouveau déficit d’une jambe et une ataxie qui gênent beaucoup la marche. Elle n’a ni fièvre ni infection. Quel est le traitement de première intention ?
   options:
     - en: Immunoglobulin 0.4 g/kg a day for 5 days
       fr: Immunoglobulines 0,4 g/kg par jour pendant 5 jours
@@ -581,7 +581,7 @@
 - slug: neurology-guillain-barre-severity
   stem:
     en: A 45-year-old man is admitted with Guillain-Barré syndrome. Which findings call for intensive care?
-    fr: Un homme de 45 ans est hospitalisé pour un syndrome de Guillain-Barré. Quels signes imposent la réanimation ?
+    fr: Un homme de 45 ans est hospitalisé pour un syndrome de Guillain-Barré. Quels signes imposent la réanimation ?
   options:
     - en: Loss of all tendon reflexes
       fr: Abolition de tous les réflexes ostéotendineux
@@ -604,7 +604,7 @@
   premium: true
   stem:
     en: On day 6 of Guillain-Barré syndrome, a 50-year-old woman can no longer walk unaided. Which treatments have been shown to speed recovery?
-    fr: Au sixième jour d’un syndrome de Guillain-Barré, une femme de 50 ans ne marche plus sans aide. Quels traitements ont démontré qu’ils accélèrent la récupération ?
+    fr: Au sixième jour d’un syndrome de Guillain-Barré, une femme de 50 ans ne marche plus sans aide. Quels traitements ont démontré qu’ils accélèrent la récupération ?
   options:
     - en: Pyridostigmine
       fr: Pyridostigmine
@@ -618,13 +618,13 @@
       fr: Méthylprednisolone à forte dose
   explanation:
     en: Immunoglobulin and plasma exchange are equally effective; one or the other is given, not both. Although the disease is inflammatory, corticosteroids such as methylprednisolone do not help.
-    fr: Immunoglobulines et échanges plasmatiques ont une efficacité équivalente ; on utilise l’un ou l’autre. Bien que la maladie soit inflammatoire, les corticoïdes comme la méthylprednisolone sont inefficaces.
+    fr: Immunoglobulines et échanges plasmatiques ont une efficacité équivalente ; on utilise l’un ou l’autre. Bien que la maladie soit inflammatoire, les corticoïdes comme la méthylprednisolone sont inefficaces.
 
 - slug: neurology-myasthenia-imaging
   premium: true
   stem:
     en: A 48-year-old man has fatigable ptosis and limb weakness, with acetylcholine receptor antibodies. Which imaging test does he need?
-    fr: Un homme de 48 ans a un ptosis et une faiblesse des membres à l’effort, avec des anticorps anti-récepteur de l’acétylcholine. Quelle imagerie faut-il demander ?
+    fr: Un homme de 48 ans a un ptosis et une faiblesse des membres à l’effort, avec des anticorps anti-récepteur de l’acétylcholine. Quelle imagerie faut-il demander ?
   options:
     - en: Chest CT
       fr: Un scanner thoracique
@@ -637,12 +637,12 @@
       fr: Une IRM du rachis cervical
   explanation:
     en: Between 10 and 15% of patients with myasthenia have a thymoma, which must be removed. Brain MRI adds nothing once the antibodies have placed the disorder at the neuromuscular junction.
-    fr: De 10 à 15 % des myasthéniques ont un thymome, qu’il faut opérer. L’IRM cérébrale n’apporte rien dès lors que les anticorps situent l’atteinte à la jonction neuromusculaire.
+    fr: De 10 à 15 % des myasthéniques ont un thymome, qu’il faut opérer. L’IRM cérébrale n’apporte rien dès lors que les anticorps situent l’atteinte à la jonction neuromusculaire.
 
 - slug: neurology-back-pain-with-cancer
   stem:
     en: A 71-year-old man with prostate cancer has had thoracic back pain at night for a month, and stiff, weak legs since yesterday. Both plantar responses are extensor. Which test do you request?
-    fr: Un homme de 71 ans, suivi pour un cancer de la prostate, a des dorsalgies nocturnes depuis un mois et les jambes raides et faibles depuis hier. Il a un signe de Babinski bilatéral. Quel examen demandez-vous ?
+    fr: Un homme de 71 ans, suivi pour un cancer de la prostate, a des dorsalgies nocturnes depuis un mois et les jambes raides et faibles depuis hier. Il a un signe de Babinski bilatéral. Quel examen demandez-vous ?
   options:
     - en: A bone scan within the week
       fr: Scintigraphie osseuse dans la semaine
@@ -660,7 +660,7 @@
 - slug: neurology-upper-motor-neuron-signs
   stem:
     en: You examine a 59-year-old woman with a weak right leg. Which signs point to an upper motor neuron lesion?
-    fr: Vous examinez une femme de 59 ans qui a une faiblesse de la jambe droite. Quels signes indiquent une atteinte pyramidale ?
+    fr: Vous examinez une femme de 59 ans qui a une faiblesse de la jambe droite. Quels signes indiquent une atteinte pyramidale ?
   options:
     - en: Cogwheel rigidity
       fr: Rigidité en roue dentée
@@ -682,7 +682,7 @@
   premium: true
   stem:
     en: Over 8 months a 63-year-old man has developed a wasted hand, then a foot drop and slurred speech. He has tongue fasciculations and brisk reflexes in the wasted limbs. Sensation is normal. What is the most likely diagnosis?
-    fr: En 8 mois, un homme de 63 ans a développé une amyotrophie d’une main, puis un steppage et une dysarthrie. Il a des fasciculations linguales et des réflexes vifs dans les territoires amyotrophiés. La sensibilité est normale. Quel est le diagnostic le plus probable ?
+    fr: En 8 mois, un homme de 63 ans a développé une amyotrophie d’une main, puis un steppage et une dysarthrie. Il a des fasciculations linguales et des réflexes vifs dans les territoires amyotrophiés. La sensibilité est normale. Quel est le diagnostic le plus probable ?
   options:
     - en: Myasthenia gravis
       fr: Myasthénie auto-immune
@@ -700,7 +700,7 @@
 - slug: neurology-night-time-hand-tingling
   stem:
     en: A 52-year-old cashier wakes at night with tingling in her right thumb, index and middle fingers, relieved by shaking her hand. Her neck and reflexes are normal. Which structure is compressed?
-    fr: Une caissière de 52 ans est réveillée par des paresthésies du pouce, de l’index et du majeur droits, qui cèdent quand elle secoue la main. Le rachis cervical et les réflexes sont normaux. Quelle structure est comprimée ?
+    fr: Une caissière de 52 ans est réveillée par des paresthésies du pouce, de l’index et du majeur droits, qui cèdent quand elle secoue la main. Le rachis cervical et les réflexes sont normaux. Quelle structure est comprimée ?
   options:
     - en: The C8 root in its foramen
       fr: La racine C8 dans son foramen
@@ -719,7 +719,7 @@
   premium: true
   stem:
     en: A 67-year-old man with diabetes has had continuous vertigo with nystagmus for 6 hours. Which findings suggest a stroke rather than vestibular neuritis?
-    fr: Un diabétique de 67 ans a depuis 6 heures un vertige continu avec nystagmus. Quels signes évoquent un AVC plutôt qu’une névrite vestibulaire ?
+    fr: Un diabétique de 67 ans a depuis 6 heures un vertige continu avec nystagmus. Quels signes évoquent un AVC plutôt qu’une névrite vestibulaire ?
   options:
     - en: A normal head impulse test
       fr: Test d’impulsion de la tête normal
@@ -742,7 +742,7 @@
 - slug: neurology-confusion-and-ataxia
   stem:
     en: A malnourished 54-year-old man with alcohol dependence is confused and unsteady, with nystagmus and a bilateral sixth nerve palsy. His glucose is 5.2 mmol/L. What do you give first?
-    fr: Un homme de 54 ans, alcoolodépendant et dénutri, est confus et ataxique, avec un nystagmus et une paralysie bilatérale du VI. La glycémie est à 5,2 mmol/L. Qu’administrez-vous en premier ?
+    fr: Un homme de 54 ans, alcoolodépendant et dénutri, est confus et ataxique, avec un nystagmus et une paralysie bilatérale du VI. La glycémie est à 5,2 mmol/L. Qu’administrez-vous en premier ?
   options:
     - en: Intramuscular vitamin B12
       fr: Vitamine B12 intramusculaire
@@ -750,7 +750,7 @@
       fr: Vitamine B1 intraveineuse à forte dose
       correct: true
     - en: A 10% glucose infusion
-      fr: Perfusion de glucosé à 10 %
+      fr: Perfusion de glucosé à 10 %
     - en: Intravenous diazepam
       fr: Diazépam intraveineux
   explanation:
@@ -760,7 +760,7 @@
 - slug: neurology-delirium-features
   stem:
     en: An 84-year-old woman is disorientated two days after hip surgery. Which features favour delirium over Alzheimer’s disease?
-    fr: Une femme de 84 ans est désorientée deux jours après une chirurgie de hanche. Quels éléments orientent vers un syndrome confusionnel plutôt qu’une maladie d’Alzheimer ?
+    fr: Une femme de 84 ans est désorientée deux jours après une chirurgie de hanche. Quels éléments orientent vers un syndrome confusionnel plutôt qu’une maladie d’Alzheimer ?
   options:
     - en: Word-finding difficulty for the past two years
       fr: Manque du mot évoluant depuis deux ans
@@ -777,13 +777,13 @@
       correct: true
   explanation:
     en: 'Acute onset, fluctuation and inattention define delirium: look for pain, retention, infection and drugs. Poor recall of recent events occurs in both and does not separate them.'
-    fr: 'Début aigu, fluctuations et inattention définissent la confusion : chercher douleur, globe, infection et cause médicamenteuse. L’oubli des faits récents existe dans les deux cas et ne les distingue pas.'
+    fr: 'Début aigu, fluctuations et inattention définissent la confusion : chercher douleur, globe, infection et cause médicamenteuse. L’oubli des faits récents existe dans les deux cas et ne les distingue pas.'
 
 - slug: neurology-hallucinations-and-stiffness
   premium: true
   stem:
     en: For a year a 75-year-old man has had fluctuating cognition and has seen children in his living room. He acts out his dreams and has recently become slow and stiff. What is the most likely diagnosis?
-    fr: Depuis un an, un homme de 75 ans a des troubles cognitifs fluctuants et voit des enfants dans son salon. Il s’agite en rêvant et il est depuis peu lent et raide. Quel est le diagnostic le plus probable ?
+    fr: Depuis un an, un homme de 75 ans a des troubles cognitifs fluctuants et voit des enfants dans son salon. Il s’agite en rêvant et il est depuis peu lent et raide. Quel est le diagnostic le plus probable ?
   options:
     - en: Normal pressure hydrocephalus
       fr: Hydrocéphalie à pression normale
@@ -796,12 +796,12 @@
       correct: true
   explanation:
     en: Fluctuation, visual hallucinations, REM sleep behaviour disorder and parkinsonism are its four core features; antipsychotics can be dangerous. Alzheimer’s disease begins with memory loss, and hallucinations come late.
-    fr: Fluctuations, hallucinations visuelles, trouble du comportement en sommeil paradoxal et parkinsonisme en sont les quatre signes cardinaux ; les neuroleptiques y sont dangereux. La maladie d’Alzheimer débute par des troubles de la mémoire, et les hallucinations y sont tardives.
+    fr: Fluctuations, hallucinations visuelles, trouble du comportement en sommeil paradoxal et parkinsonisme en sont les quatre signes cardinaux ; les neuroleptiques y sont dangereux. La maladie d’Alzheimer débute par des troubles de la mémoire, et les hallucinations y sont tardives.
 
 - slug: neurology-lucid-interval
   stem:
     en: A 19-year-old cyclist hits his right temple, is briefly knocked out, then feels well. Two hours later he becomes drowsy and his right pupil dilates. What is the most likely lesion?
-    fr: Un cycliste de 19 ans reçoit un choc sur la tempe droite, perd brièvement connaissance, puis se sent bien. Deux heures plus tard, il devient somnolent, avec une mydriase droite. Quelle est la lésion la plus probable ?
+    fr: Un cycliste de 19 ans reçoit un choc sur la tempe droite, perd brièvement connaissance, puis se sent bien. Deux heures plus tard, il devient somnolent, avec une mydriase droite. Quelle est la lésion la plus probable ?
   options:
     - en: Right extradural haematoma
       fr: Hématome extradural droit
@@ -814,4 +814,4 @@
       fr: Lésions axonales diffuses
   explanation:
     en: 'A lucid interval after a temporal blow suggests a torn middle meningeal artery, and the pupil dilates on the side of the clot: he needs surgery now. Diffuse axonal injury causes coma from the outset.'
-    fr: 'Un intervalle libre après un choc temporal évoque une plaie de l’artère méningée moyenne, et la mydriase est du côté de l’hématome : c’est une urgence chirurgicale. Les lésions axonales diffuses donnent un coma d’emblée.'
+    fr: 'Un intervalle libre après un choc temporal évoque une plaie de l’artère méningée moyenne, et la mydriase est du côté de l’hématome : c’est une urgence chirurgicale. Les lésions axonales diffuses donnent un coma d’emblée.'

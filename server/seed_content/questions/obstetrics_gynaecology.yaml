@@ -1,7 +1,7 @@
 - slug: obstetrics-gynaecology-first-test-in-pelvic-pain
   stem:
     en: A 26-year-old on the pill has had left pelvic pain and spotting since yesterday. Her vital signs are normal. Which test comes first?
-    fr: Une femme de 26 ans sous pilule a depuis hier une douleur pelvienne gauche et de petites métrorragies. Ses constantes sont normales. Quel examen demandez-vous en premier ?
+    fr: Une femme de 26 ans sous pilule a depuis hier une douleur pelvienne gauche et de petites métrorragies. Ses constantes sont normales. Quel examen demandez-vous en premier ?
   options:
     - en: A pelvic CT
       fr: Un scanner pelvien
@@ -20,7 +20,7 @@
 - slug: obstetrics-gynaecology-ectopic-risk-factors
   stem:
     en: A woman has just had a positive pregnancy test. What in her history makes an ectopic pregnancy more likely?
-    fr: Une femme vient d’avoir un test de grossesse positif. Dans ses antécédents, qu’est-ce qui augmente le risque de grossesse extra-utérine ?
+    fr: Une femme vient d’avoir un test de grossesse positif. Dans ses antécédents, qu’est-ce qui augmente le risque de grossesse extra-utérine ?
   options:
     - en: Previous salpingitis
       fr: Une salpingite
@@ -43,7 +43,7 @@
 - slug: obstetrics-gynaecology-unknown-location
   stem:
     en: At 5 weeks, a woman has light spotting and no pain. She is stable, her hCG is 600 IU/L and transvaginal ultrasound shows nothing in the uterus or adnexa. What is the next step?
-    fr: À 5 SA, une femme a des métrorragies minimes, sans douleur. Elle est stable, les hCG sont à 600 UI/L et l’échographie endovaginale ne montre rien dans l’utérus ni dans les annexes. Que proposez-vous ?
+    fr: À 5 SA, une femme a des métrorragies minimes, sans douleur. Elle est stable, les hCG sont à 600 UI/L et l’échographie endovaginale ne montre rien dans l’utérus ni dans les annexes. Que proposez-vous ?
   options:
     - en: Give a dose of methotrexate
       fr: Une injection de méthotrexate
@@ -56,14 +56,14 @@
       correct: true
   explanation:
     en: "This is a pregnancy of unknown location: at 600 IU/L even a normal one is too small to see. The hCG trend guides the next scan, and she must return at once if she has pain. Methotrexate could destroy a normal pregnancy, and waiting for weeks could let an ectopic one rupture."
-    fr: "C’est une grossesse de localisation indéterminée : à 600 UI/L, même une grossesse normale est invisible. La cinétique des hCG guide l’échographie suivante, avec consigne de revenir en cas de douleur. Le méthotrexate pourrait détruire une grossesse normale, et attendre des semaines laisserait une GEU se rompre."
+    fr: "C’est une grossesse de localisation indéterminée : à 600 UI/L, même une grossesse normale est invisible. La cinétique des hCG guide l’échographie suivante, avec consigne de revenir en cas de douleur. Le méthotrexate pourrait détruire une grossesse normale, et attendre des semaines laisserait une GEU se rompre."
   related_sheet: ectopic-pregnancy
 
 - slug: obstetrics-gynaecology-methotrexate-limits
   premium: true
   stem:
     en: A tubal pregnancy is confirmed in a 32-year-old. What would make you choose surgery rather than methotrexate?
-    fr: Une grossesse tubaire est confirmée chez une femme de 32 ans. Qu’est-ce qui ferait préférer la chirurgie au méthotrexate ?
+    fr: Une grossesse tubaire est confirmée chez une femme de 32 ans. Qu’est-ce qui ferait préférer la chirurgie au méthotrexate ?
   options:
     - en: An adnexal mass of 18 mm
       fr: Une masse annexielle de 18 mm
@@ -86,7 +86,7 @@
 - slug: obstetrics-gynaecology-severe-pre-eclampsia-features
   stem:
     en: A woman is admitted with pre-eclampsia at 33 weeks. What would indicate severe disease?
-    fr: Une femme est hospitalisée pour prééclampsie à 33 SA. Qu’est-ce qui indiquerait une forme sévère ?
+    fr: Une femme est hospitalisée pour prééclampsie à 33 SA. Qu’est-ce qui indiquerait une forme sévère ?
   options:
     - en: Blood pressure of 168/112 mmHg
       fr: Une pression artérielle à 168/112 mmHg
@@ -110,7 +110,7 @@
 - slug: obstetrics-gynaecology-eclampsia-drug
   stem:
     en: At 37 weeks, a woman with a blood pressure of 170/110 mmHg has just had a 90-second generalised seizure. Which drug best prevents another?
-    fr: À 37 SA, une femme dont la pression artérielle est à 170/110 mmHg vient de faire une crise convulsive généralisée de 90 secondes. Quel médicament prévient le mieux la récidive ?
+    fr: À 37 SA, une femme dont la pression artérielle est à 170/110 mmHg vient de faire une crise convulsive généralisée de 90 secondes. Quel médicament prévient le mieux la récidive ?
   options:
     - en: Magnesium sulfate
       fr: Le sulfate de magnésium
@@ -131,7 +131,7 @@
   premium: true
   stem:
     en: An oliguric woman on magnesium sulfate becomes drowsy. Her knee reflexes are absent and she takes 9 breaths a minute. You stop the infusion and support her breathing. What do you inject?
-    fr: Une femme oligurique sous sulfate de magnésium devient somnolente. Les réflexes rotuliens sont abolis et la fréquence respiratoire est à 9/min. Vous arrêtez la perfusion et assistez la ventilation. Qu’injectez-vous ?
+    fr: Une femme oligurique sous sulfate de magnésium devient somnolente. Les réflexes rotuliens sont abolis et la fréquence respiratoire est à 9/min. Vous arrêtez la perfusion et assistez la ventilation. Qu’injectez-vous ?
   options:
     - en: Sodium bicarbonate
       fr: Du bicarbonate de sodium
@@ -151,7 +151,7 @@
   premium: true
   stem:
     en: A woman whose first pregnancy ended at 31 weeks with pre-eclampsia is now 11 weeks pregnant. Her blood pressure is normal and she has no antiphospholipid antibodies. What lowers her risk of recurrence?
-    fr: Une femme ayant accouché à 31 SA pour prééclampsie est de nouveau enceinte, à 11 SA. Sa pression artérielle est normale et elle n’a pas d’anticorps antiphospholipides. Qu’est-ce qui réduit le risque de récidive ?
+    fr: Une femme ayant accouché à 31 SA pour prééclampsie est de nouveau enceinte, à 11 SA. Sa pression artérielle est normale et elle n’a pas d’anticorps antiphospholipides. Qu’est-ce qui réduit le risque de récidive ?
   options:
     - en: Low-dose aspirin, starting today
       fr: L’aspirine à faible dose, à débuter dès maintenant
@@ -164,13 +164,13 @@
       fr: Le labétalol à titre préventif
   explanation:
     en: Aspirin acts on placentation, so it should start before 16 weeks; at 28 weeks it is too late. Neither salt restriction nor an antihypertensive prevents the disease.
-    fr: L’aspirine agit sur la placentation et doit donc être débutée avant 16 SA ; à 28 SA, il est trop tard. Ni le régime sans sel ni un antihypertenseur ne préviennent la maladie.
+    fr: L’aspirine agit sur la placentation et doit donc être débutée avant 16 SA ; à 28 SA, il est trop tard. Ni le régime sans sel ni un antihypertenseur ne préviennent la maladie.
   related_sheet: pre-eclampsia
 
 - slug: obstetrics-gynaecology-first-steps-in-haemorrhage
   stem:
     en: Fifteen minutes after delivery of the placenta, a woman has lost 700 mL of blood and her uterus is soft. What do you do straight away?
-    fr: Quinze minutes après la délivrance, une femme a perdu 700 mL de sang et son utérus est mou. Que faites-vous immédiatement ?
+    fr: Quinze minutes après la délivrance, une femme a perdu 700 mL de sang et son utérus est mou. Que faites-vous immédiatement ?
   options:
     - en: Wait for the haemoglobin before treating
       fr: Un dosage d’hémoglobine avant tout traitement
@@ -195,7 +195,7 @@
   premium: true
   stem:
     en: After a forceps birth, a woman has steady, bright red bleeding that clots. Her uterus is firm and empty. What is the most likely cause?
-    fr: Après un accouchement par forceps, une femme a un saignement rouge continu, qui coagule. L’utérus est tonique et vide. Quelle est la cause la plus probable ?
+    fr: Après un accouchement par forceps, une femme a un saignement rouge continu, qui coagule. L’utérus est tonique et vide. Quelle est la cause la plus probable ?
   options:
     - en: Intermittent uterine atony
       fr: Une atonie utérine intermittente
@@ -208,14 +208,14 @@
       correct: true
   explanation:
     en: "Bleeding despite a contracted, empty uterus after an instrumental birth is traumatic: inspect the whole genital tract and suture. Atony is the commonest cause overall, but the uterus would be soft."
-    fr: "Un saignement malgré un utérus rétracté et vide, après extraction instrumentale, est traumatique : il faut examiner la filière sous valves et suturer. L’atonie est la première cause d’hémorragie, mais l’utérus serait mou."
+    fr: "Un saignement malgré un utérus rétracté et vide, après extraction instrumentale, est traumatique : il faut examiner la filière sous valves et suturer. L’atonie est la première cause d’hémorragie, mais l’utérus serait mou."
   related_sheet: postpartum-haemorrhage
 
 - slug: obstetrics-gynaecology-failure-to-lactate
   premium: true
   stem:
     en: Six months after a birth complicated by haemorrhagic shock, a woman is exhausted and feels the cold. She never produced milk and her periods have not returned. What is the most likely diagnosis?
-    fr: Six mois après un accouchement compliqué de choc hémorragique, une femme est épuisée et frileuse. Elle n’a eu ni montée de lait ni retour de couches. Quel est le diagnostic le plus probable ?
+    fr: Six mois après un accouchement compliqué de choc hémorragique, une femme est épuisée et frileuse. Elle n’a eu ni montée de lait ni retour de couches. Quel est le diagnostic le plus probable ?
   options:
     - en: Intrauterine adhesions
       fr: Des synéchies utérines
@@ -228,13 +228,13 @@
       fr: Un adénome à prolactine
   explanation:
     en: "This is Sheehan’s syndrome: shock infarcted the enlarged pituitary, removing prolactin, gonadotrophins and TSH. Check cortisol urgently. Adhesions would explain only the amenorrhoea, and thyroiditis would not prevent milk from coming in."
-    fr: "C’est un syndrome de Sheehan : le choc a nécrosé une hypophyse hypertrophiée, d’où les déficits en prolactine, gonadotrophines et TSH. Le cortisol est à doser en urgence. Des synéchies n’expliqueraient que l’aménorrhée, et une thyroïdite n’empêche pas la montée de lait."
+    fr: "C’est un syndrome de Sheehan : le choc a nécrosé une hypophyse hypertrophiée, d’où les déficits en prolactine, gonadotrophines et TSH. Le cortisol est à doser en urgence. Des synéchies n’expliqueraient que l’aménorrhée, et une thyroïdite n’empêche pas la montée de lait."
   related_sheet: postpartum-haemorrhage
 
 - slug: obstetrics-gynaecology-pelvic-infection-antibiotics
   stem:
     en: A 22-year-old who is not pregnant and has no allergies has uncomplicated pelvic inflammatory disease. What belongs in her first-line treatment?
-    fr: Une femme de 22 ans, non enceinte et sans allergie, a une infection génitale haute non compliquée. Que comporte le traitement de première intention ?
+    fr: Une femme de 22 ans, non enceinte et sans allergie, a une infection génitale haute non compliquée. Que comporte le traitement de première intention ?
   options:
     - en: Amoxicillin
       fr: De l’amoxicilline
@@ -259,7 +259,7 @@
   premium: true
   stem:
     en: A 38-year-old has pelvic pain, a temperature of 39 °C and a 7 cm tubo-ovarian abscess. She is stable, with no peritonitis. What is the best treatment?
-    fr: Une femme de 38 ans a des douleurs pelviennes, 39 °C de fièvre et un abcès tubo-ovarien de 7 cm. Elle est stable, sans péritonite. Quel est le meilleur traitement ?
+    fr: Une femme de 38 ans a des douleurs pelviennes, 39 °C de fièvre et un abcès tubo-ovarien de 7 cm. Elle est stable, sans péritonite. Quel est le meilleur traitement ?
   options:
     - en: Oral antibiotics at home
       fr: Antibiothérapie orale à domicile
@@ -272,14 +272,14 @@
       fr: Annexectomie bilatérale en urgence
   explanation:
     en: Antibiotics alone often fail in an abscess of this size, so it is drained, usually through the vagina under ultrasound guidance. Emergency surgery is for rupture or septic shock, and is as conservative as possible.
-    fr: "Les antibiotiques seuls échouent souvent sur un abcès de cette taille : il faut le drainer, en général par ponction transvaginale échoguidée. La chirurgie en urgence se réserve à la rupture ou au choc septique, et reste aussi conservatrice que possible."
+    fr: "Les antibiotiques seuls échouent souvent sur un abcès de cette taille : il faut le drainer, en général par ponction transvaginale échoguidée. La chirurgie en urgence se réserve à la rupture ou au choc septique, et reste aussi conservatrice que possible."
   related_sheet: pelvic-inflammatory-disease
   source_citation: "Brun JL et al. Pelvic inflammatory diseases: updated French guidelines. J Gynecol Obstet Hum Reprod 2020;49:101714 (abstract)."
 
 - slug: obstetrics-gynaecology-combined-pill-contraindications
   stem:
     en: A woman asks for the combined oral contraceptive pill. What would rule it out?
-    fr: Une femme demande une pilule œstroprogestative. Qu’est-ce qui la contre-indiquerait ?
+    fr: Une femme demande une pilule œstroprogestative. Qu’est-ce qui la contre-indiquerait ?
   options:
     - en: Migraine with aura
       fr: Une migraine avec aura
@@ -301,7 +301,7 @@
 - slug: obstetrics-gynaecology-emergency-contraception
   stem:
     en: A 24-year-old had unprotected sex 4 days ago, around mid-cycle. Which emergency contraception is the most effective?
-    fr: Une femme de 24 ans a eu un rapport non protégé il y a 4 jours, en milieu de cycle. Quelle contraception d’urgence est la plus efficace ?
+    fr: Une femme de 24 ans a eu un rapport non protégé il y a 4 jours, en milieu de cycle. Quelle contraception d’urgence est la plus efficace ?
   options:
     - en: A copper intrauterine device
       fr: Un dispositif intra-utérin au cuivre
@@ -320,7 +320,7 @@
 - slug: obstetrics-gynaecology-preconception-supplement
   stem:
     en: A healthy 28-year-old is about to stop her contraception in order to conceive. Which supplement should she start now?
-    fr: Une femme de 28 ans en bonne santé va arrêter sa contraception pour concevoir. Quelle supplémentation doit-elle débuter dès maintenant ?
+    fr: Une femme de 28 ans en bonne santé va arrêter sa contraception pour concevoir. Quelle supplémentation doit-elle débuter dès maintenant ?
   options:
     - en: Ferrous sulfate
       fr: Le sulfate ferreux
@@ -333,12 +333,12 @@
       correct: true
   explanation:
     en: The neural tube closes about 4 weeks after conception, so folic acid, 0.4 mg a day, starts beforehand and continues to 12 weeks. Iron is for proven deficiency, and high doses of vitamin A are teratogenic.
-    fr: "Le tube neural se ferme environ 4 semaines après la conception : l’acide folique, à 0,4 mg par jour, se débute donc avant et se poursuit jusqu’à 12 SA. Le fer se réserve aux carences prouvées, et la vitamine A à forte dose est tératogène."
+    fr: "Le tube neural se ferme environ 4 semaines après la conception : l’acide folique, à 0,4 mg par jour, se débute donc avant et se poursuit jusqu’à 12 SA. Le fer se réserve aux carences prouvées, et la vitamine A à forte dose est tératogène."
 
 - slug: obstetrics-gynaecology-drugs-before-pregnancy
   stem:
     en: You review the prescriptions of women who are planning a pregnancy. What must be stopped or replaced because of the risk to the fetus?
-    fr: Vous revoyez les ordonnances de femmes ayant un projet de grossesse. Que faut-il arrêter ou remplacer en raison du risque fœtal ?
+    fr: Vous revoyez les ordonnances de femmes ayant un projet de grossesse. Que faut-il arrêter ou remplacer en raison du risque fœtal ?
   options:
     - en: Sodium valproate
       fr: Le valproate de sodium
@@ -354,13 +354,13 @@
       fr: L’insuline
   explanation:
     en: "Valproate causes malformations and neurodevelopmental disorders, and is replaced under specialist care, never stopped abruptly. Isotretinoin is a major teratogen. Levothyroxine, inhaled budesonide and insulin must continue: the untreated disease is the danger."
-    fr: "Le valproate provoque malformations et troubles du neurodéveloppement ; il se remplace sur avis spécialisé, sans arrêt brutal. L’isotrétinoïne est un tératogène majeur. Lévothyroxine, budésonide inhalé et insuline se poursuivent : c’est la maladie non traitée qui est dangereuse."
+    fr: "Le valproate provoque malformations et troubles du neurodéveloppement ; il se remplace sur avis spécialisé, sans arrêt brutal. L’isotrétinoïne est un tératogène majeur. Lévothyroxine, budésonide inhalé et insuline se poursuivent : c’est la maladie non traitée qui est dangereuse."
 
 - slug: obstetrics-gynaecology-anti-d-indications
   premium: true
   stem:
     en: An RhD-negative woman with no anti-D antibodies is carrying an RhD-positive fetus. When does she need anti-D immunoglobulin?
-    fr: Une femme RhD négatif, non immunisée, porte un fœtus RhD positif. Quand doit-elle recevoir des immunoglobulines anti-D ?
+    fr: Une femme RhD négatif, non immunisée, porte un fœtus RhD positif. Quand doit-elle recevoir des immunoglobulines anti-D ?
   options:
     - en: After an amniocentesis at 17 weeks
       fr: Après une amniocentèse à 17 SA
@@ -384,7 +384,7 @@
   premium: true
   stem:
     en: At 29 weeks, a woman has a temperature of 39 °C and muscle aches, two weeks after eating unpasteurised cheese. Examination and urine dipstick show no focus. Which antibiotic do you start after blood cultures?
-    fr: À 29 SA, une femme a 39 °C et des myalgies, deux semaines après avoir mangé un fromage au lait cru. L’examen et la bandelette urinaire ne trouvent pas de foyer. Quel antibiotique débutez-vous après les hémocultures ?
+    fr: À 29 SA, une femme a 39 °C et des myalgies, deux semaines après avoir mangé un fromage au lait cru. L’examen et la bandelette urinaire ne trouvent pas de foyer. Quel antibiotique débutez-vous après les hémocultures ?
   options:
     - en: Ceftriaxone
       fr: La ceftriaxone
@@ -397,12 +397,12 @@
       fr: La nitrofurantoïne
   explanation:
     en: "Unexplained fever in pregnancy is treated as listeriosis, which is mild for the mother but can kill the fetus. Amoxicillin is the reference treatment. Ceftriaxone is the trap: Listeria is naturally resistant to cephalosporins."
-    fr: "Une fièvre inexpliquée pendant la grossesse se traite comme une listériose, bénigne pour la mère mais parfois mortelle pour le fœtus. L’amoxicilline est le traitement de référence. La ceftriaxone est le piège : Listeria résiste naturellement aux céphalosporines."
+    fr: "Une fièvre inexpliquée pendant la grossesse se traite comme une listériose, bénigne pour la mère mais parfois mortelle pour le fœtus. L’amoxicilline est le traitement de référence. La ceftriaxone est le piège : Listeria résiste naturellement aux céphalosporines."
 
 - slug: obstetrics-gynaecology-gestational-diabetes-risks
   stem:
     en: A woman has poorly controlled gestational diabetes that began at 26 weeks, after normal glucose levels in the first trimester. What is her baby at increased risk of?
-    fr: Une femme a un diabète gestationnel mal équilibré, apparu à 26 SA après des glycémies normales au premier trimestre. À quoi son enfant est-il davantage exposé ?
+    fr: Une femme a un diabète gestationnel mal équilibré, apparu à 26 SA après des glycémies normales au premier trimestre. À quoi son enfant est-il davantage exposé ?
   options:
     - en: Macrosomia
       fr: À une macrosomie
@@ -419,13 +419,13 @@
       correct: true
   explanation:
     en: Maternal glucose crosses the placenta and stimulates fetal insulin, a growth factor that broadens the trunk and shoulders. At birth the glucose supply stops while insulin stays high, so the baby’s glucose falls rather than rises. Spina bifida is a risk of diabetes that predates the pregnancy, since the neural tube closes in the first month.
-    fr: "Le glucose maternel traverse le placenta et stimule l’insuline fœtale, facteur de croissance qui élargit le tronc et les épaules. À la naissance, l’apport de glucose cesse alors que l’insuline reste élevée : la glycémie chute au lieu de monter. Le spina bifida est un risque du diabète antérieur à la grossesse, car le tube neural se ferme dès le premier mois."
+    fr: "Le glucose maternel traverse le placenta et stimule l’insuline fœtale, facteur de croissance qui élargit le tronc et les épaules. À la naissance, l’apport de glucose cesse alors que l’insuline reste élevée : la glycémie chute au lieu de monter. Le spina bifida est un risque du diabète antérieur à la grossesse, car le tube neural se ferme dès le premier mois."
 
 - slug: obstetrics-gynaecology-preterm-labour-at-28-weeks
   premium: true
   stem:
     en: At 28 weeks, a woman has regular painful contractions and a cervix dilated to 2 cm, with intact membranes. There is no fever or bleeding and the fetal trace is normal. What is appropriate?
-    fr: À 28 SA, une femme a des contractions régulières et douloureuses, avec un col dilaté à 2 cm et des membranes intactes. Il n’y a ni fièvre ni saignement, et le rythme fœtal est normal. Que proposez-vous ?
+    fr: À 28 SA, une femme a des contractions régulières et douloureuses, avec un col dilaté à 2 cm et des membranes intactes. Il n’y a ni fièvre ni saignement, et le rythme fœtal est normal. Que proposez-vous ?
   options:
     - en: Tocolysis until 37 weeks
       fr: Une tocolyse d’entretien jusqu’à 37 SA
@@ -442,13 +442,13 @@
       correct: true
   explanation:
     en: Corticosteroids reduce neonatal death and respiratory distress; tocolysis serves only to gain time for them and for transfer. Add magnesium sulfate if birth is imminent. Prolonged tocolysis brings no benefit, and bed rest adds a risk of thrombosis.
-    fr: Les corticoïdes réduisent la mortalité et la détresse respiratoire néonatales ; la tocolyse ne sert qu’à leur laisser le temps d’agir et à permettre le transfert. On ajoute du sulfate de magnésium si la naissance est imminente. La tocolyse d’entretien est inutile, et l’alitement expose à la thrombose.
+    fr: Les corticoïdes réduisent la mortalité et la détresse respiratoire néonatales ; la tocolyse ne sert qu’à leur laisser le temps d’agir et à permettre le transfert. On ajoute du sulfate de magnésium si la naissance est imminente. La tocolyse d’entretien est inutile, et l’alitement expose à la thrombose.
 
 - slug: obstetrics-gynaecology-fever-with-ruptured-membranes
   premium: true
   stem:
     en: Four days after her membranes ruptured at 33 weeks, a woman has a temperature of 38.8 °C, a tender uterus and purulent fluid. The fetal heart rate is 175/min. What is the right plan?
-    fr: Quatre jours après une rupture des membranes à 33 SA, une femme a 38,8 °C, un utérus douloureux et un liquide purulent. Le rythme cardiaque fœtal est à 175/min. Quelle est la bonne conduite ?
+    fr: Quatre jours après une rupture des membranes à 33 SA, une femme a 38,8 °C, un utérus douloureux et un liquide purulent. Le rythme cardiaque fœtal est à 175/min. Quelle est la bonne conduite ?
   options:
     - en: IV antibiotics and tocolysis
       fr: Antibiothérapie IV et tocolyse
@@ -461,13 +461,13 @@
       fr: Corticoïdes et naissance dans 48 heures
   explanation:
     en: This is intrauterine infection, which antibiotics cannot cure while the pregnancy continues. Birth is needed whatever the gestation, without waiting for corticosteroids to act, and may be vaginal. Tocolysis is contraindicated, since it would keep the fetus in an infected cavity.
-    fr: "C’est une infection intra-utérine, que les antibiotiques ne guérissent pas tant que l’utérus n’est pas évacué. La naissance s’impose quel que soit le terme, sans attendre l’effet des corticoïdes, et peut se faire par voie basse. La tocolyse est contre-indiquée : elle maintiendrait le fœtus en milieu infecté."
+    fr: "C’est une infection intra-utérine, que les antibiotiques ne guérissent pas tant que l’utérus n’est pas évacué. La naissance s’impose quel que soit le terme, sans attendre l’effet des corticoïdes, et peut se faire par voie basse. La tocolyse est contre-indiquée : elle maintiendrait le fœtus en milieu infecté."
 
 - slug: obstetrics-gynaecology-shoulder-dystocia
   premium: true
   stem:
     en: The head of a large baby is born, then retracts against the perineum, and the shoulders do not follow. You call for help. What is the first manoeuvre?
-    fr: La tête d’un gros enfant se dégage, puis reste plaquée contre le périnée, et les épaules ne suivent pas. Vous appelez de l’aide. Quelle est la première manœuvre ?
+    fr: La tête d’un gros enfant se dégage, puis reste plaquée contre le périnée, et les épaules ne suivent pas. Vous appelez de l’aide. Quelle est la première manœuvre ?
   options:
     - en: Hyperflex the mother’s hips
       fr: Hyperfléchir les cuisses de la mère
@@ -486,7 +486,7 @@
   premium: true
   stem:
     en: At 5 cm dilatation the membranes rupture and the fetal heart falls to 70/min. You feel a pulsating cord in the vagina. What do you do?
-    fr: À 5 cm de dilatation, la poche des eaux se rompt et le cœur fœtal chute à 70/min. Vous palpez un cordon battant dans le vagin. Que faites-vous ?
+    fr: À 5 cm de dilatation, la poche des eaux se rompt et le cœur fœtal chute à 70/min. Vous palpez un cordon battant dans le vagin. Que faites-vous ?
   options:
     - en: Push the cord back and let labour continue
       fr: Réintégrer le cordon et poursuivre le travail
@@ -499,12 +499,12 @@
       fr: Extraire aussitôt par forceps
   explanation:
     en: The head is compressing the cord. Hold it up by hand all the way to theatre. Handling the cord causes vasospasm, oxytocin increases the compression, and forceps require full dilatation.
-    fr: "La tête comprime le cordon : on la refoule à la main jusqu’au bloc. Manipuler le cordon provoque un spasme vasculaire, l’oxytocine majore la compression, et le forceps exige une dilatation complète."
+    fr: "La tête comprime le cordon : on la refoule à la main jusqu’au bloc. Manipuler le cordon provoque un spasme vasculaire, l’oxytocine majore la compression, et le forceps exige une dilatation complète."
 
 - slug: obstetrics-gynaecology-normal-fetal-trace
   stem:
     en: You read the fetal heart trace of a woman in labour at term. What is reassuring?
-    fr: Vous analysez le rythme cardiaque fœtal d’une femme en travail à terme. Qu’est-ce qui est rassurant ?
+    fr: Vous analysez le rythme cardiaque fœtal d’une femme en travail à terme. Qu’est-ce qui est rassurant ?
   options:
     - en: A baseline of 135/min
       fr: Un rythme de base à 135/min
@@ -527,7 +527,7 @@
   premium: true
   stem:
     en: A well woman has blood tests at 30 weeks. What can be put down to normal pregnancy?
-    fr: Une femme bien portante a un bilan sanguin à 30 SA. Que peut-on attribuer à une grossesse normale ?
+    fr: Une femme bien portante a un bilan sanguin à 30 SA. Que peut-on attribuer à une grossesse normale ?
   options:
     - en: Raised alkaline phosphatase
       fr: Des phosphatases alcalines élevées
@@ -543,13 +543,13 @@
       fr: Des plaquettes à 60 G/L
   explanation:
     en: The placenta makes alkaline phosphatase, and clotting factors rise. Filtration increases by half, so a creatinine of 105 µmol/L means kidney injury. Transaminases do not rise in normal pregnancy, and platelets fall only slightly.
-    fr: "Le placenta produit des phosphatases alcalines, et les facteurs de coagulation augmentent. La filtration glomérulaire s’accroît de moitié : une créatinine à 105 µmol/L traduit donc une insuffisance rénale. Les transaminases ne s’élèvent pas, et les plaquettes ne baissent que légèrement."
+    fr: "Le placenta produit des phosphatases alcalines, et les facteurs de coagulation augmentent. La filtration glomérulaire s’accroît de moitié : une créatinine à 105 µmol/L traduit donc une insuffisance rénale. Les transaminases ne s’élèvent pas, et les plaquettes ne baissent que légèrement."
   source_citation: "Serum creatinine in pregnancy: a systematic review. Kidney Int Rep 2019;4:408-419 (abstract)."
 
 - slug: obstetrics-gynaecology-fever-after-caesarean
   stem:
     en: Four days after a caesarean in labour, a woman has a temperature of 38.7 °C, pelvic pain and foul-smelling lochia. Her uterus is large and tender; the wound is clean. What is the most likely diagnosis?
-    fr: Quatre jours après une césarienne en cours de travail, une femme a 38,7 °C, des douleurs pelviennes et des lochies fétides. L’utérus est mal involué et douloureux ; la cicatrice est propre. Quel est le diagnostic le plus probable ?
+    fr: Quatre jours après une césarienne en cours de travail, une femme a 38,7 °C, des douleurs pelviennes et des lochies fétides. L’utérus est mal involué et douloureux ; la cicatrice est propre. Quel est le diagnostic le plus probable ?
   options:
     - en: Ovarian vein thrombosis
       fr: Une thrombose de la veine ovarienne
@@ -568,7 +568,7 @@
   premium: true
   stem:
     en: Ten days after giving birth, a woman has hardly slept for three nights, seems perplexed and says that her baby has been swapped. What do you do?
-    fr: Dix jours après son accouchement, une femme ne dort presque plus depuis trois nuits, paraît perplexe et affirme que son bébé a été échangé. Que faites-vous ?
+    fr: Dix jours après son accouchement, une femme ne dort presque plus depuis trois nuits, paraît perplexe et affirme que son bébé a été échangé. Que faites-vous ?
   options:
     - en: Reassure the family that it is baby blues
       fr: Une simple réassurance sur le baby blues
@@ -587,7 +587,7 @@
   premium: true
   stem:
     en: A proximal deep vein thrombosis is confirmed at 20 weeks of pregnancy. Kidney function is normal. Which treatment do you choose?
-    fr: Une thrombose veineuse profonde proximale est confirmée à 20 SA. La fonction rénale est normale. Quel traitement choisissez-vous ?
+    fr: Une thrombose veineuse profonde proximale est confirmée à 20 SA. La fonction rénale est normale. Quel traitement choisissez-vous ?
   options:
     - en: Rivaroxaban
       fr: Le rivaroxaban
@@ -600,13 +600,13 @@
       fr: L’aspirine
   explanation:
     en: Low-molecular-weight heparin does not cross the placenta. Anticoagulation continues until at least 6 weeks after the birth. Rivaroxaban, a first choice outside pregnancy, crosses the placenta, as does warfarin; aspirin does not treat a thrombosis.
-    fr: Les héparines de bas poids moléculaire ne traversent pas le placenta. L’anticoagulation se poursuit au moins 6 semaines après l’accouchement. Le rivaroxaban, de première intention hors grossesse, passe le placenta, comme la warfarine ; l’aspirine ne traite pas une thrombose.
+    fr: Les héparines de bas poids moléculaire ne traversent pas le placenta. L’anticoagulation se poursuit au moins 6 semaines après l’accouchement. Le rivaroxaban, de première intention hors grossesse, passe le placenta, comme la warfarine ; l’aspirine ne traite pas une thrombose.
 
 - slug: obstetrics-gynaecology-embryo-without-heartbeat
   premium: true
   stem:
     en: At 9 weeks, ultrasound shows a 14 mm intrauterine embryo with no heartbeat, confirmed by a second operator. The woman is stable, and this is her first pregnancy. What can you tell her?
-    fr: À 9 SA, l’échographie montre un embryon intra-utérin de 14 mm sans activité cardiaque, ce que confirme un second opérateur. La patiente est stable ; c’est sa première grossesse. Que pouvez-vous lui dire ?
+    fr: À 9 SA, l’échographie montre un embryon intra-utérin de 14 mm sans activité cardiaque, ce que confirme un second opérateur. La patiente est stable ; c’est sa première grossesse. Que pouvez-vous lui dire ?
   options:
     - en: It is too early to expect a heartbeat
       fr: Il est trop tôt pour voir une activité cardiaque
@@ -622,12 +622,12 @@
       correct: true
   explanation:
     en: No heartbeat in an embryo of 7 mm or more establishes a miscarriage. Most are chance chromosomal errors, so a single loss calls for no karyotype or other work-up, and she can try again when she feels ready.
-    fr: "L’absence d’activité cardiaque chez un embryon d’au moins 7 mm affirme la grossesse arrêtée. Il s’agit le plus souvent d’un accident chromosomique : un épisode isolé ne justifie ni caryotype ni autre bilan, et une nouvelle grossesse est possible dès qu’elle le souhaite."
+    fr: "L’absence d’activité cardiaque chez un embryon d’au moins 7 mm affirme la grossesse arrêtée. Il s’agit le plus souvent d’un accident chromosomique : un épisode isolé ne justifie ni caryotype ni autre bilan, et une nouvelle grossesse est possible dès qu’elle le souhaite."
 
 - slug: obstetrics-gynaecology-grey-discharge
   stem:
     en: A 27-year-old has a thin, grey vaginal discharge with a fishy smell, without itching or pain. Vaginal pH is 5.5 and microscopy shows clue cells. What is the treatment?
-    fr: Une femme de 27 ans a des leucorrhées fluides, grisâtres, à odeur de poisson, sans prurit ni douleur. Le pH vaginal est à 5,5 et l’examen direct montre des clue cells. Quel est le traitement ?
+    fr: Une femme de 27 ans a des leucorrhées fluides, grisâtres, à odeur de poisson, sans prurit ni douleur. Le pH vaginal est à 5,5 et l’examen direct montre des clue cells. Quel est le traitement ?
   options:
     - en: Metronidazole
       fr: Le métronidazole
@@ -645,7 +645,7 @@
 - slug: obstetrics-gynaecology-bleeding-after-sex
   stem:
     en: A 44-year-old who has never been screened bleeds after sex. You see a friable, ulcerated 2 cm lesion on the cervix. Which test makes the diagnosis?
-    fr: Une femme de 44 ans, jamais dépistée, saigne après les rapports. Vous voyez sur le col une lésion ulcérée et friable de 2 cm. Quel examen fait le diagnostic ?
+    fr: Une femme de 44 ans, jamais dépistée, saigne après les rapports. Vous voyez sur le col une lésion ulcérée et friable de 2 cm. Quel examen fait le diagnostic ?
   options:
     - en: A cervical smear
       fr: Un frottis cervico-utérin
@@ -663,7 +663,7 @@
 - slug: obstetrics-gynaecology-hpv-vaccine-advice
   stem:
     en: The parents of a 12-year-old ask about human papillomavirus (HPV) vaccination. What can you tell them?
-    fr: Les parents d’un enfant de 12 ans vous interrogent sur la vaccination contre les papillomavirus (HPV). Que pouvez-vous leur dire ?
+    fr: Les parents d’un enfant de 12 ans vous interrogent sur la vaccination contre les papillomavirus (HPV). Que pouvez-vous leur dire ?
   options:
     - en: It makes later cervical screening unnecessary
       fr: Elle dispense plus tard du dépistage du cancer du col
@@ -679,12 +679,12 @@
       correct: true
   explanation:
     en: The vaccine consists of non-infectious virus-like particles and prevents infections that cause cancers in both sexes. It does not treat an existing infection, and does not cover every oncogenic type, so screening remains necessary.
-    fr: "Le vaccin, fait de pseudoparticules virales non infectieuses, prévient des infections responsables de cancers dans les deux sexes. Il ne traite pas une infection en cours et ne couvre pas tous les types oncogènes : le dépistage reste nécessaire."
+    fr: "Le vaccin, fait de pseudoparticules virales non infectieuses, prévient des infections responsables de cancers dans les deux sexes. Il ne traite pas une infection en cours et ne couvre pas tous les types oncogènes : le dépistage reste nécessaire."
 
 - slug: obstetrics-gynaecology-breast-lump-signs
   stem:
     en: A 54-year-old has found a lump in her breast. What on examination suggests cancer?
-    fr: Une femme de 54 ans a découvert un nodule du sein. À l’examen, qu’est-ce qui oriente vers un cancer ?
+    fr: Une femme de 54 ans a découvert un nodule du sein. À l’examen, qu’est-ce qui oriente vers un cancer ?
   options:
     - en: Dimpling of the overlying skin
       fr: Une fossette cutanée en regard
@@ -707,7 +707,7 @@
   premium: true
   stem:
     en: A 24-year-old has had about five periods a year since puberty, with acne and slowly progressive hirsutism. Testosterone is slightly raised; hCG, TSH, prolactin, FSH and 17-hydroxyprogesterone are normal. What is the most likely diagnosis?
-    fr: Une femme de 24 ans a environ cinq cycles par an depuis la puberté, avec de l’acné et un hirsutisme lentement progressif. La testostérone est un peu élevée ; hCG, TSH, prolactine, FSH et 17-hydroxyprogestérone sont normales. Quel est le diagnostic le plus probable ?
+    fr: Une femme de 24 ans a environ cinq cycles par an depuis la puberté, avec de l’acné et un hirsutisme lentement progressif. La testostérone est un peu élevée ; hCG, TSH, prolactine, FSH et 17-hydroxyprogestérone sont normales. Quel est le diagnostic le plus probable ?
   options:
     - en: Non-classic adrenal hyperplasia
       fr: Une hyperplasie surrénalienne non classique
@@ -726,7 +726,7 @@
   premium: true
   stem:
     en: A 34-year-old has had no periods for 8 months and has hot flushes. Her hCG is negative, oestradiol is low and FSH is 62 IU/L on two occasions. Where is the problem?
-    fr: Une femme de 34 ans est en aménorrhée depuis 8 mois, avec des bouffées de chaleur. Les hCG sont négatives, l’estradiol est bas et la FSH à 62 UI/L à deux reprises. Où se situe l’atteinte ?
+    fr: Une femme de 34 ans est en aménorrhée depuis 8 mois, avec des bouffées de chaleur. Les hCG sont négatives, l’estradiol est bas et la FSH à 62 UI/L à deux reprises. Où se situe l’atteinte ?
   options:
     - en: In the pituitary
       fr: Dans l’hypophyse
@@ -739,13 +739,13 @@
       fr: Dans l’utérus
   explanation:
     en: "High FSH with low oestradiol shows a pituitary driving ovaries that no longer respond: before 40, this is premature ovarian insufficiency. A hypothalamic or pituitary cause gives a low or normal FSH, and a uterine cause leaves the hormones normal."
-    fr: "Une FSH élevée avec un estradiol bas montre que l’hypophyse stimule des ovaires qui ne répondent plus : avant 40 ans, c’est une insuffisance ovarienne prématurée. Une cause hypothalamique ou hypophysaire donne une FSH basse ou normale, et une cause utérine un bilan hormonal normal."
+    fr: "Une FSH élevée avec un estradiol bas montre que l’hypophyse stimule des ovaires qui ne répondent plus : avant 40 ans, c’est une insuffisance ovarienne prématurée. Une cause hypothalamique ou hypophysaire donne une FSH basse ou normale, et une cause utérine un bilan hormonal normal."
 
 - slug: obstetrics-gynaecology-progestogen-in-hormone-therapy
   premium: true
   stem:
     en: A 52-year-old with an intact uterus starts transdermal oestradiol for disabling hot flushes. Why do you add a progestogen?
-    fr: Une femme de 52 ans, non hystérectomisée, débute de l’estradiol transdermique pour des bouffées de chaleur invalidantes. Pourquoi y associer un progestatif ?
+    fr: Une femme de 52 ans, non hystérectomisée, débute de l’estradiol transdermique pour des bouffées de chaleur invalidantes. Pourquoi y associer un progestatif ?
   options:
     - en: To prevent breast cancer
       fr: Pour prévenir le cancer du sein
@@ -758,12 +758,12 @@
       correct: true
   explanation:
     en: "Unopposed oestrogen causes endometrial hyperplasia, then cancer. The progestogen does not protect the breast: combined therapy carries more breast risk than oestrogen alone. It is the oestrogen that protects bone."
-    fr: "Un œstrogène seul provoque une hyperplasie, puis un cancer de l’endomètre. Le progestatif ne protège pas le sein : l’association comporte plus de risque mammaire que l’œstrogène seul. C’est l’œstrogène qui protège l’os."
+    fr: "Un œstrogène seul provoque une hyperplasie, puis un cancer de l’endomètre. Le progestatif ne protège pas le sein : l’association comporte plus de risque mammaire que l’œstrogène seul. C’est l’œstrogène qui protège l’os."
 
 - slug: obstetrics-gynaecology-heavy-periods
   stem:
     en: A 39-year-old has heavy, regular periods and iron deficiency. Examination and ultrasound are normal. She also wants long-term, reversible contraception. What do you offer first, along with iron?
-    fr: Une femme de 39 ans a des règles régulières très abondantes et une carence martiale. L’examen et l’échographie sont normaux. Elle souhaite aussi une contraception réversible de longue durée. Que proposez-vous d’abord, en plus du fer ?
+    fr: Une femme de 39 ans a des règles régulières très abondantes et une carence martiale. L’examen et l’échographie sont normaux. Elle souhaite aussi une contraception réversible de longue durée. Que proposez-vous d’abord, en plus du fer ?
   options:
     - en: A levonorgestrel intrauterine device
       fr: Un dispositif intra-utérin au lévonorgestrel
@@ -776,13 +776,13 @@
       fr: Un agoniste de la GnRH au long cours
   explanation:
     en: Local levonorgestrel thins the endometrium and greatly reduces bleeding, meeting both her needs. A copper device makes periods heavier. Ablation is irreversible and is not a contraceptive.
-    fr: "Le lévonorgestrel local atrophie l’endomètre et réduit fortement les saignements : il répond à ses deux demandes. Le DIU au cuivre augmente le volume des règles. La destruction de l’endomètre est irréversible et n’est pas contraceptive."
+    fr: "Le lévonorgestrel local atrophie l’endomètre et réduit fortement les saignements : il répond à ses deux demandes. Le DIU au cuivre augmente le volume des règles. La destruction de l’endomètre est irréversible et n’est pas contraceptive."
 
 - slug: obstetrics-gynaecology-first-infertility-tests
   premium: true
   stem:
     en: A couple, both aged 31, have not conceived after 18 months of regular intercourse. What belongs in the first-line work-up?
-    fr: Un couple, dont les deux membres ont 31 ans, n’a pas conçu après 18 mois de rapports réguliers. Que comporte le bilan de première intention ?
+    fr: Un couple, dont les deux membres ont 31 ans, n’a pas conçu après 18 mois de rapports réguliers. Que comporte le bilan de première intention ?
   options:
     - en: A diagnostic laparoscopy
       fr: Une cœlioscopie diagnostique
@@ -798,12 +798,12 @@
       fr: Une biopsie d’endomètre
   explanation:
     en: "Both partners are assessed from the start: sperm, ovulation, then the uterus and tubes by imaging. Laparoscopy is kept for suspected pelvic disease, and a karyotype for findings such as a very low sperm count. Endometrial biopsy does not predict fertility."
-    fr: "On explore d’emblée les deux partenaires : sperme, ovulation, puis utérus et trompes par l’imagerie. La cœlioscopie se réserve à une suspicion de pathologie pelvienne, et le caryotype à des anomalies comme une oligospermie sévère. La biopsie d’endomètre ne prédit pas la fertilité."
+    fr: "On explore d’emblée les deux partenaires : sperme, ovulation, puis utérus et trompes par l’imagerie. La cœlioscopie se réserve à une suspicion de pathologie pelvienne, et le caryotype à des anomalies comme une oligospermie sévère. La biopsie d’endomètre ne prédit pas la fertilité."
 
 - slug: obstetrics-gynaecology-bloating-at-63
   stem:
     en: A 63-year-old with no previous bowel trouble has had daily bloating, early satiety and urinary frequency for 3 months. Her waist has grown although she eats less. Which diagnosis must you exclude first?
-    fr: Une femme de 63 ans, sans passé digestif, a depuis 3 mois des ballonnements quotidiens, une satiété précoce et une pollakiurie. Son tour de taille augmente alors qu’elle mange moins. Quel diagnostic faut-il éliminer en premier ?
+    fr: Une femme de 63 ans, sans passé digestif, a depuis 3 mois des ballonnements quotidiens, une satiété précoce et une pollakiurie. Son tour de taille augmente alors qu’elle mange moins. Quel diagnostic faut-il éliminer en premier ?
   options:
     - en: Irritable bowel syndrome
       fr: Un syndrome de l’intestin irritable
@@ -816,4 +816,4 @@
       fr: Une endométriose
   explanation:
     en: "Persistent distension with early satiety after 50 suggests an ovarian mass or ascites: examine her and request a pelvic ultrasound and CA-125. Irritable bowel syndrome rarely begins at this age, and that label is a classic cause of delay."
-    fr: "Après 50 ans, une distension persistante avec satiété précoce évoque une masse ovarienne ou une ascite : examen clinique, échographie pelvienne et CA 125. Un intestin irritable débute rarement à cet âge, et cette étiquette est une cause classique de retard diagnostique."
+    fr: "Après 50 ans, une distension persistante avec satiété précoce évoque une masse ovarienne ou une ascite : examen clinique, échographie pelvienne et CA 125. Un intestin irritable débute rarement à cet âge, et cette étiquette est une cause classique de retard diagnostique."

@@ -1,7 +1,7 @@
 - slug: respiratory-age-adjusted-d-dimer
   stem:
     en: A 72-year-old woman with pleuritic pain has a low clinical probability of pulmonary embolism. She takes no anticoagulant. Her D-dimer is 640 µg/L, with a standard cut-off of 500. What do you conclude?
-    fr: Une femme de 72 ans a une douleur pleurale, avec une probabilité clinique faible d’embolie pulmonaire. Elle ne prend pas d’anticoagulant. Ses D-dimères sont à 640 µg/L, pour un seuil standard de 500. Qu’en concluez-vous ?
+    fr: Une femme de 72 ans a une douleur pleurale, avec une probabilité clinique faible d’embolie pulmonaire. Elle ne prend pas d’anticoagulant. Ses D-dimères sont à 640 µg/L, pour un seuil standard de 500. Qu’en concluez-vous ?
   options:
     - en: She needs CT pulmonary angiography
       fr: Il faut un angioscanner
@@ -21,7 +21,7 @@
 - slug: respiratory-high-probability-embolism
   stem:
     en: A 60-year-old man with active cancer has sudden dyspnoea, a streak of haemoptysis, a pulse of 112/min and a swollen, tender calf. His blood pressure, platelets and renal function are normal. What should you do?
-    fr: Un homme de 60 ans atteint d’un cancer actif a une dyspnée brutale, un crachat hémoptoïque, un pouls à 112/min et un gros mollet douloureux. La pression artérielle, les plaquettes et la fonction rénale sont normales. Que faut-il faire ?
+    fr: Un homme de 60 ans atteint d’un cancer actif a une dyspnée brutale, un crachat hémoptoïque, un pouls à 112/min et un gros mollet douloureux. La pression artérielle, les plaquettes et la fonction rénale sont normales. Que faut-il faire ?
   options:
     - en: Start anticoagulation before imaging
       fr: Anticoaguler avant l’imagerie
@@ -43,7 +43,7 @@
 - slug: respiratory-asthma-danger-signs
   stem:
     en: A 24-year-old man is having an asthma attack. Which findings indicate that it is life-threatening?
-    fr: Un homme de 24 ans fait une crise d’asthme. Quels signes indiquent une menace vitale ?
+    fr: Un homme de 24 ans fait une crise d’asthme. Quels signes indiquent une menace vitale ?
   options:
     - en: Drowsiness
       fr: Une somnolence
@@ -52,7 +52,7 @@
       fr: Une PaCO₂ à 48 mmHg
       correct: true
     - en: A peak flow of 65% of his best
-      fr: Un DEP à 65 % de sa meilleure valeur
+      fr: Un DEP à 65 % de sa meilleure valeur
     - en: A silent chest
       fr: Un silence auscultatoire
       correct: true
@@ -60,13 +60,13 @@
       fr: Des sibilants très bruyants
   explanation:
     en: Silence, drowsiness and hypercapnia show that ventilation is failing. A loud wheeze needs good airflow and does not measure severity, and a peak flow of 65% is a moderate attack.
-    fr: Silence, somnolence et hypercapnie montrent que la ventilation s’effondre. Des sibilants bruyants supposent un bon débit et ne mesurent pas la gravité ; un DEP à 65 % correspond à une crise modérée.
+    fr: Silence, somnolence et hypercapnie montrent que la ventilation s’effondre. Des sibilants bruyants supposent un bon débit et ne mesurent pas la gravité ; un DEP à 65 % correspond à une crise modérée.
   related_sheet: acute-asthma
 
 - slug: respiratory-severe-asthma-first-hour
   stem:
     en: A 30-year-old woman with asthma can speak only single words. Her peak flow is 35% of predicted, her saturation 89% and her temperature 37 °C. What do you give in the first hour?
-    fr: Une asthmatique de 30 ans ne parle que par mots isolés. Son DEP est à 35 % de la théorique, sa saturation à 89 % et sa température à 37 °C. Qu’administrez-vous dans la première heure ?
+    fr: Une asthmatique de 30 ans ne parle que par mots isolés. Son DEP est à 35 % de la théorique, sa saturation à 89 % et sa température à 37 °C. Qu’administrez-vous dans la première heure ?
   options:
     - en: Nebulised ipratropium
       fr: De l’ipratropium en nébulisation
@@ -84,32 +84,32 @@
       correct: true
   explanation:
     en: A severe attack needs both bronchodilators, oxygen and an early corticosteroid, which takes hours to act. Most attacks are viral or allergic, so an antibiotic is given only for evidence of bacterial infection.
-    fr: "Une crise sévère impose les deux bronchodilatateurs, l’oxygène et un corticoïde précoce, qui met des heures à agir. La plupart des crises sont virales ou allergiques : l’antibiotique est réservé à une infection bactérienne avérée."
+    fr: "Une crise sévère impose les deux bronchodilatateurs, l’oxygène et un corticoïde précoce, qui met des heures à agir. La plupart des crises sont virales ou allergiques : l’antibiotique est réservé à une infection bactérienne avérée."
   related_sheet: acute-asthma
 
 - slug: respiratory-oxygen-target-in-copd
   stem:
     en: A 71-year-old man with severe COPD has an exacerbation and a saturation of 82% on air. Which saturation do you aim for while waiting for his blood gas?
-    fr: Un homme de 71 ans atteint de BPCO sévère fait une exacerbation, avec une saturation à 82 % en air ambiant. Quelle saturation visez-vous en attendant les gaz du sang ?
+    fr: Un homme de 71 ans atteint de BPCO sévère fait une exacerbation, avec une saturation à 82 % en air ambiant. Quelle saturation visez-vous en attendant les gaz du sang ?
   options:
     - en: 82 to 86%
-      fr: 82 à 86 %
+      fr: 82 à 86 %
     - en: 99 to 100%
-      fr: 99 à 100 %
+      fr: 99 à 100 %
     - en: 88 to 92%
-      fr: 88 à 92 %
+      fr: 88 à 92 %
       correct: true
     - en: 94 to 98%
-      fr: 94 à 98 %
+      fr: 94 à 98 %
   explanation:
     en: A target of 88 to 92% corrects dangerous hypoxaemia while limiting hypercapnia, and lowers mortality. The usual target of 94 to 98% can cause respiratory acidosis in these patients.
-    fr: Une cible de 88 à 92 % corrige l’hypoxémie dangereuse en limitant l’hypercapnie, et réduit la mortalité. La cible habituelle de 94 à 98 % expose ces patients à l’acidose respiratoire.
+    fr: Une cible de 88 à 92 % corrige l’hypoxémie dangereuse en limitant l’hypercapnie, et réduit la mortalité. La cible habituelle de 94 à 98 % expose ces patients à l’acidose respiratoire.
   related_sheet: copd-exacerbation
 
 - slug: respiratory-hypercapnic-acidosis
   stem:
     en: After an hour of bronchodilators and titrated oxygen, a woman with a COPD exacerbation is alert but tiring. Her pH is 7.28, PaCO₂ 66 mmHg (8.8 kPa) and saturation 90%. What is the next step?
-    fr: Après une heure de bronchodilatateurs et d’oxygène titré, une patiente en exacerbation de BPCO est consciente mais se fatigue. Le pH est à 7,28, la PaCO₂ à 66 mmHg et la saturation à 90 %. Quelle est l’étape suivante ?
+    fr: Après une heure de bronchodilatateurs et d’oxygène titré, une patiente en exacerbation de BPCO est consciente mais se fatigue. Le pH est à 7,28, la PaCO₂ à 66 mmHg et la saturation à 90 %. Quelle est l’étape suivante ?
   options:
     - en: Stopping the oxygen
       fr: L’arrêt de l’oxygène
@@ -128,7 +128,7 @@
 - slug: respiratory-first-antibiotic-in-pneumonia
   stem:
     en: A previously well 45-year-old woman has an abrupt fever of 39.5 °C and lobar consolidation, with no sign of severity. She has no allergy. Which antibiotic do you choose?
-    fr: Une femme de 45 ans sans antécédent a une fièvre brutale à 39,5 °C et une condensation lobaire, sans signe de gravité. Elle n’a pas d’allergie. Quel antibiotique choisissez-vous ?
+    fr: Une femme de 45 ans sans antécédent a une fièvre brutale à 39,5 °C et une condensation lobaire, sans signe de gravité. Elle n’a pas d’allergie. Quel antibiotique choisissez-vous ?
   options:
     - en: Amoxicillin
       fr: L’amoxicilline
@@ -147,7 +147,7 @@
 - slug: respiratory-crb-65
   stem:
     en: You see a 58-year-old man with pneumonia at home. Which findings score a point on CRB-65?
-    fr: Vous voyez à domicile un homme de 58 ans atteint de pneumonie. Quels éléments comptent un point dans le score CRB-65 ?
+    fr: Vous voyez à domicile un homme de 58 ans atteint de pneumonie. Quels éléments comptent un point dans le score CRB-65 ?
   options:
     - en: New confusion
       fr: Une confusion récente
@@ -164,13 +164,13 @@
       correct: true
   explanation:
     en: "CRB-65 counts confusion, a respiratory rate of 30 or more, low blood pressure and an age of 65 or more. Fever and pulse are not in it: a high temperature is striking but predicts death poorly."
-    fr: "Le CRB-65 retient la confusion, une fréquence respiratoire d’au moins 30, l’hypotension et un âge d’au moins 65 ans. La fièvre et le pouls n’y figurent pas : une température élevée impressionne mais prédit mal la mortalité."
+    fr: "Le CRB-65 retient la confusion, une fréquence respiratoire d’au moins 30, l’hypotension et un âge d’au moins 65 ans. La fièvre et le pouls n’y figurent pas : une température élevée impressionne mais prédit mal la mortalité."
   related_sheet: community-acquired-pneumonia
 
 - slug: respiratory-fixed-obstruction
   stem:
     en: A 62-year-old smoker has had exertional dyspnoea for two years. After a bronchodilator, his FEV₁/FVC ratio is 0.58 and his FEV₁ is 60% of predicted, up by 3% and 60 mL. What does this show?
-    fr: Un fumeur de 62 ans a une dyspnée d’effort depuis deux ans. Après bronchodilatateur, le rapport VEMS/CVF est à 0,58 et le VEMS à 60 % de la théorique, en hausse de 3 % et de 60 mL. Que montre cette spirométrie ?
+    fr: Un fumeur de 62 ans a une dyspnée d’effort depuis deux ans. Après bronchodilatateur, le rapport VEMS/CVF est à 0,58 et le VEMS à 60 % de la théorique, en hausse de 3 % et de 60 mL. Que montre cette spirométrie ?
   options:
     - en: Normal ageing of the lungs
       fr: Un vieillissement pulmonaire normal
@@ -183,13 +183,13 @@
       fr: Un trouble restrictif
   explanation:
     en: A ratio below 0.70 after a bronchodilator confirms COPD in a symptomatic smoker. A gain of 3% and 60 mL is within normal variation. Restriction would preserve the ratio and needs total lung capacity to confirm it.
-    fr: Un rapport inférieur à 0,70 après bronchodilatateur confirme la BPCO chez un fumeur symptomatique. Un gain de 3 % et de 60 mL reste dans la variabilité normale. Une restriction conserverait le rapport et se définit par la capacité pulmonaire totale.
+    fr: Un rapport inférieur à 0,70 après bronchodilatateur confirme la BPCO chez un fumeur symptomatique. Un gain de 3 % et de 60 mL reste dans la variabilité normale. Une restriction conserverait le rapport et se définit par la capacité pulmonaire totale.
   related_sheet: copd-exacerbation
 
 - slug: respiratory-reliever-only-asthma
   stem:
     en: A 22-year-old woman with confirmed asthma uses only salbutamol, four days a week, and wakes with symptoms twice a month. Her technique is good. What must her treatment now include?
-    fr: Une femme de 22 ans, dont l’asthme est confirmé, n’utilise que du salbutamol, quatre jours par semaine, et se réveille gênée deux fois par mois. Sa technique est bonne. Que doit désormais comporter son traitement ?
+    fr: Une femme de 22 ans, dont l’asthme est confirmé, n’utilise que du salbutamol, quatre jours par semaine, et se réveille gênée deux fois par mois. Sa technique est bonne. Que doit désormais comporter son traitement ?
   options:
     - en: A long-acting beta-2 agonist alone
       fr: Un bêta-2-mimétique de longue durée seul
@@ -208,7 +208,7 @@
 - slug: respiratory-effusion-signs
   stem:
     en: A 66-year-old woman has a large left pleural effusion. Which signs do you expect over it?
-    fr: Une femme de 66 ans a un épanchement pleural liquidien gauche abondant. Quels signes attendez-vous en regard ?
+    fr: Une femme de 66 ans a un épanchement pleural liquidien gauche abondant. Quels signes attendez-vous en regard ?
   options:
     - en: Hyperresonance
       fr: Un tympanisme
@@ -225,12 +225,12 @@
       correct: true
   explanation:
     en: Fluid is dull and insulates the lung from the chest wall, so both breath sounds and fremitus fade. Increased fremitus with dullness indicates consolidation, and hyperresonance a pneumothorax.
-    fr: "Le liquide est mat et isole le poumon de la paroi : murmure et vibrations s’effacent. Des vibrations augmentées avec matité indiquent une condensation, et le tympanisme un pneumothorax."
+    fr: "Le liquide est mat et isole le poumon de la paroi : murmure et vibrations s’effacent. Des vibrations augmentées avec matité indiquent une condensation, et le tympanisme un pneumothorax."
 
 - slug: respiratory-tension-pneumothorax
   stem:
     en: After a fall from a ladder, a 40-year-old man is in respiratory distress, with a blood pressure of 70/40 mmHg. His left chest is silent and hyperresonant, with subcutaneous emphysema. What do you do first, along with oxygen?
-    fr: Après une chute d’échelle, un homme de 40 ans est en détresse respiratoire, avec une pression à 70/40 mmHg. L’hémithorax gauche est silencieux et tympanique, avec un emphysème sous-cutané. Que faites-vous en premier, avec l’oxygène ?
+    fr: Après une chute d’échelle, un homme de 40 ans est en détresse respiratoire, avec une pression à 70/40 mmHg. L’hémithorax gauche est silencieux et tympanique, avec un emphysème sous-cutané. Que faites-vous en premier, avec l’oxygène ?
   options:
     - en: Intubate and ventilate him
       fr: L’intuber et le ventiler
@@ -248,7 +248,7 @@
 - slug: respiratory-opioid-blood-gas
   stem:
     en: A drowsy 35-year-old man is breathing six times a minute. His pH is 7.22, PaCO₂ 68 mmHg (9.1 kPa) and bicarbonate 27 mmol/L. What is the disorder?
-    fr: Un homme de 35 ans, somnolent, respire six fois par minute. Le pH est à 7,22, la PaCO₂ à 68 mmHg et les bicarbonates à 27 mmol/L. Quel est le trouble ?
+    fr: Un homme de 35 ans, somnolent, respire six fois par minute. Le pH est à 7,22, la PaCO₂ à 68 mmHg et les bicarbonates à 27 mmol/L. Quel est le trouble ?
   options:
     - en: Acute respiratory acidosis
       fr: Une acidose respiratoire aiguë
@@ -261,12 +261,12 @@
       fr: Une acidose métabolique compensée
   explanation:
     en: The high PaCO₂ explains the low pH. Bicarbonate has risen by only about 1 mmol/L for each 10 mmHg, so the kidneys have not had time to respond; in chronic hypercapnia it would be near 35, with an almost normal pH.
-    fr: "L’hypercapnie explique la baisse du pH. Les bicarbonates n’ont monté que d’environ 1 mmol/L pour 10 mmHg : le rein n’a pas eu le temps de compenser. Dans une hypercapnie chronique, ils approcheraient 35, avec un pH presque normal."
+    fr: "L’hypercapnie explique la baisse du pH. Les bicarbonates n’ont monté que d’environ 1 mmol/L pour 10 mmHg : le rein n’a pas eu le temps de compenser. Dans une hypercapnie chronique, ils approcheraient 35, avec un pH presque normal."
 
 - slug: respiratory-acute-bronchitis
   stem:
     en: A healthy 33-year-old has coughed for five days after a cold, with yellow sputum. Temperature is 37.6 °C, pulse 76/min and respiratory rate 14/min. You hear a few rhonchi that clear on coughing. What do you offer?
-    fr: Un homme de 33 ans sans antécédent tousse depuis cinq jours après un rhume, avec des crachats jaunes. La température est à 37,6 °C, le pouls à 76/min et la fréquence respiratoire à 14/min. Quelques ronchi disparaissent à la toux. Que proposez-vous ?
+    fr: Un homme de 33 ans sans antécédent tousse depuis cinq jours après un rhume, avec des crachats jaunes. La température est à 37,6 °C, le pouls à 76/min et la fréquence respiratoire à 14/min. Quelques ronchi disparaissent à la toux. Que proposez-vous ?
   options:
     - en: A chest X-ray today
       fr: Une radiographie du thorax
@@ -279,13 +279,13 @@
       correct: true
   explanation:
     en: This is viral bronchitis, and the cough may last three weeks. Yellow sputum does not mean bacterial infection in a healthy adult, so amoxicillin brings only side effects. Normal vital signs without focal crackles make an X-ray unnecessary.
-    fr: "C’est une bronchite virale, dont la toux peut durer trois semaines. Chez l’adulte sain, des crachats jaunes ne signent pas une infection bactérienne : l’amoxicilline n’apporterait que ses effets indésirables. Avec des constantes normales et sans foyer, la radiographie est inutile."
+    fr: "C’est une bronchite virale, dont la toux peut durer trois semaines. Chez l’adulte sain, des crachats jaunes ne signent pas une infection bactérienne : l’amoxicilline n’apporterait que ses effets indésirables. Avec des constantes normales et sans foyer, la radiographie est inutile."
   related_sheet: community-acquired-pneumonia
 
 - slug: respiratory-smoker-with-haemoptysis
   stem:
     en: A 64-year-old man with 45 pack-years has coughed up streaks of blood several times in a month. He has no fever, and his chest X-ray is normal. What is the next step?
-    fr: Un homme de 64 ans, tabagique à 45 paquets-années, a eu plusieurs crachats hémoptoïques en un mois. Il est apyrétique et sa radiographie du thorax est normale. Quelle est l’étape suivante ?
+    fr: Un homme de 64 ans, tabagique à 45 paquets-années, a eu plusieurs crachats hémoptoïques en un mois. Il est apyrétique et sa radiographie du thorax est normale. Quelle est l’étape suivante ?
   options:
     - en: Serum tumour markers
       fr: Des marqueurs tumoraux
@@ -298,15 +298,15 @@
       fr: Une antibiothérapie d’épreuve
   explanation:
     en: "Haemoptysis in a smoker is lung cancer until proved otherwise: he needs CT, often followed by bronchoscopy. An X-ray misses small and central tumours, so repeating it later only delays the diagnosis."
-    fr: "Toute hémoptysie du fumeur est un cancer bronchique jusqu’à preuve du contraire : il faut un scanner, souvent suivi d’une bronchoscopie. La radiographie manque les tumeurs petites ou centrales ; la répéter plus tard ne ferait que retarder le diagnostic."
+    fr: "Toute hémoptysie du fumeur est un cancer bronchique jusqu’à preuve du contraire : il faut un scanner, souvent suivi d’une bronchoscopie. La radiographie manque les tumeurs petites ou centrales ; la répéter plus tard ne ferait que retarder le diagnostic."
 
 - slug: respiratory-suspected-tuberculosis
   stem:
     en: A 41-year-old man is admitted with two months of cough, weight loss and an upper lobe cavity. Which measures are appropriate?
-    fr: Un homme de 41 ans est hospitalisé pour une toux de deux mois, avec amaigrissement et caverne d’un lobe supérieur. Quelles mesures sont indiquées ?
+    fr: Un homme de 41 ans est hospitalisé pour une toux de deux mois, avec amaigrissement et caverne d’un lobe supérieur. Quelles mesures sont indiquées ?
   options:
     - en: A single room with airborne precautions
-      fr: Une chambre seule avec précautions « air »
+      fr: Une chambre seule avec précautions « air »
       correct: true
     - en: Sputum for microscopy, PCR and culture
       fr: Des crachats pour examen direct, PCR et culture
@@ -325,7 +325,7 @@
 - slug: respiratory-chronic-cough-causes
   stem:
     en: A 50-year-old non-smoker has had a dry cough for four months, with a normal examination and chest X-ray. Which are common causes?
-    fr: Une femme de 50 ans, non fumeuse, a une toux sèche depuis quatre mois, avec un examen et une radiographie normaux. Quelles en sont les causes fréquentes ?
+    fr: Une femme de 50 ans, non fumeuse, a une toux sèche depuis quatre mois, avec un examen et une radiographie normaux. Quelles en sont les causes fréquentes ?
   options:
     - en: Asthma
       fr: Un asthme
@@ -348,7 +348,7 @@
 - slug: respiratory-wheeze-after-peanuts
   stem:
     en: Minutes after eating a peanut sauce, a 20-year-old woman with asthma has hives, a hoarse voice and a marked wheeze. Her blood pressure is 110/70 mmHg. Which drug comes first?
-    fr: Quelques minutes après avoir mangé une sauce aux cacahuètes, une asthmatique de 20 ans présente une urticaire, une voix rauque et des sibilants intenses. Sa pression est à 110/70 mmHg. Quel médicament passe en premier ?
+    fr: Quelques minutes après avoir mangé une sauce aux cacahuètes, une asthmatique de 20 ans présente une urticaire, une voix rauque et des sibilants intenses. Sa pression est à 110/70 mmHg. Quel médicament passe en premier ?
   options:
     - en: Nebulised salbutamol
       fr: Le salbutamol en nébulisation
@@ -361,13 +361,13 @@
       fr: Un antihistaminique intraveineux
   explanation:
     en: "Skin and airway signs after an allergen are anaphylaxis, even with a normal pressure: inject 0.5 mg of adrenaline into the thigh. Salbutamol can be added, but does nothing for laryngeal oedema."
-    fr: "Des signes cutanés et respiratoires après un allergène définissent une anaphylaxie, même sans hypotension : 0,5 mg d’adrénaline dans la cuisse. Le salbutamol peut s’y ajouter, mais il est sans effet sur l’œdème laryngé."
+    fr: "Des signes cutanés et respiratoires après un allergène définissent une anaphylaxie, même sans hypotension : 0,5 mg d’adrénaline dans la cuisse. Le salbutamol peut s’y ajouter, mais il est sans effet sur l’œdème laryngé."
   related_sheet: acute-asthma
 
 - slug: respiratory-stopping-smoking
   stem:
     en: A 49-year-old man who smokes 25 cigarettes a day wants to stop. Which measures are proven to improve his chances?
-    fr: Un homme de 49 ans qui fume 25 cigarettes par jour souhaite arrêter. Quelles mesures augmentent ses chances de façon démontrée ?
+    fr: Un homme de 49 ans qui fume 25 cigarettes par jour souhaite arrêter. Quelles mesures augmentent ses chances de façon démontrée ?
   options:
     - en: Structured behavioural support
       fr: Un accompagnement comportemental structuré
@@ -384,13 +384,13 @@
       fr: Le passage aux cigarettes légères
   explanation:
     en: Combined nicotine replacement and varenicline are the most effective drugs, and support adds to either. Smokers inhale low-tar cigarettes more deeply and gain nothing; a benzodiazepine only adds a second dependence.
-    fr: La substitution nicotinique combinée et la varénicline sont les traitements les plus efficaces, et l’accompagnement renforce l’un comme l’autre. Les cigarettes légères sont inhalées plus profondément, sans bénéfice ; une benzodiazépine n’ajoute qu’une seconde dépendance.
+    fr: La substitution nicotinique combinée et la varénicline sont les traitements les plus efficaces, et l’accompagnement renforce l’un comme l’autre. Les cigarettes légères sont inhalées plus profondément, sans bénéfice ; une benzodiazépine n’ajoute qu’une seconde dépendance.
   related_sheet: copd-exacerbation
 
 - slug: respiratory-confirming-sleep-apnoea
   stem:
     en: A 55-year-old woman with obesity snores and falls asleep in meetings. Her Epworth score is 15. Which test confirms the likely diagnosis?
-    fr: Une femme obèse de 55 ans ronfle et s’endort en réunion. Son score d’Epworth est à 15. Quel examen confirme le diagnostic suspecté ?
+    fr: Une femme obèse de 55 ans ronfle et s’endort en réunion. Son score d’Epworth est à 15. Quel examen confirme le diagnostic suspecté ?
   options:
     - en: Overnight respiratory polygraphy
       fr: Une polygraphie ventilatoire nocturne
@@ -409,7 +409,7 @@
   premium: true
   stem:
     en: You aspirate a pleural effusion in a 67-year-old man. According to Light’s criteria, which results make it an exudate?
-    fr: Vous ponctionnez un épanchement pleural chez un homme de 67 ans. D’après les critères de Light, quels résultats en font un exsudat ?
+    fr: Vous ponctionnez un épanchement pleural chez un homme de 67 ans. D’après les critères de Light, quels résultats en font un exsudat ?
   options:
     - en: A volume of more than 1.5 litres
       fr: Un volume supérieur à 1,5 litre
@@ -425,13 +425,13 @@
       fr: Une glycopleurie égale à la glycémie
   explanation:
     en: "One criterion is enough: a protein ratio above 0.5, an LDH ratio above 0.6, or a fluid LDH above two-thirds of the upper serum limit. Half that limit falls short, and neither glucose nor volume is a criterion."
-    fr: "Un seul critère suffit : rapport des protides supérieur à 0,5, rapport des LDH supérieur à 0,6, ou LDH pleurales au-delà des deux tiers de la limite sérique supérieure. La moitié ne suffit pas, et ni le glucose ni le volume ne sont des critères."
+    fr: "Un seul critère suffit : rapport des protides supérieur à 0,5, rapport des LDH supérieur à 0,6, ou LDH pleurales au-delà des deux tiers de la limite sérique supérieure. La moitié ne suffit pas, et ni le glucose ni le volume ne sont des critères."
 
 - slug: respiratory-draining-an-effusion
   premium: true
   stem:
     en: A 54-year-old man with pneumonia is still febrile on day 4 and has a moderate effusion. Which pleural fluid findings call for a chest drain?
-    fr: Un homme de 54 ans traité pour une pneumonie reste fébrile à J4, avec un épanchement de moyenne abondance. Quels résultats de la ponction imposent un drainage ?
+    fr: Un homme de 54 ans traité pour une pneumonie reste fébrile à J4, avec un épanchement de moyenne abondance. Quels résultats de la ponction imposent un drainage ?
   options:
     - en: A predominance of neutrophils
       fr: Une prédominance de polynucléaires neutrophiles
@@ -455,7 +455,7 @@
   premium: true
   stem:
     en: A woman who is 22 weeks pregnant has a confirmed pulmonary embolism. Her blood pressure and renal function are normal. Which treatment do you choose?
-    fr: Une femme enceinte, à 22 SA, a une embolie pulmonaire confirmée. Sa pression artérielle et sa fonction rénale sont normales. Quel traitement choisissez-vous ?
+    fr: Une femme enceinte, à 22 SA, a une embolie pulmonaire confirmée. Sa pression artérielle et sa fonction rénale sont normales. Quel traitement choisissez-vous ?
   options:
     - en: Warfarin
       fr: La warfarine
@@ -468,14 +468,14 @@
       fr: L’altéplase
   explanation:
     en: Low-molecular-weight heparin does not cross the placenta, and is continued until at least six weeks after delivery. Rivaroxaban and warfarin both cross it. Alteplase is for shock.
-    fr: Les HBPM ne passent pas le placenta ; on les poursuit au moins six semaines après l’accouchement. Le rivaroxaban et la warfarine le traversent. L’altéplase est réservée au choc.
+    fr: Les HBPM ne passent pas le placenta ; on les poursuit au moins six semaines après l’accouchement. Le rivaroxaban et la warfarine le traversent. L’altéplase est réservée au choc.
   related_sheet: pulmonary-embolism
 
 - slug: respiratory-length-of-anticoagulation
   premium: true
   stem:
     en: A 50-year-old man had a first pulmonary embolism ten days after major knee surgery. He has recovered fully and has no other risk factor. How long should he be anticoagulated?
-    fr: Un homme de 50 ans a fait une première embolie pulmonaire dix jours après une chirurgie lourde du genou. Il a totalement récupéré et n’a pas d’autre facteur de risque. Combien de temps faut-il l’anticoaguler ?
+    fr: Un homme de 50 ans a fait une première embolie pulmonaire dix jours après une chirurgie lourde du genou. Il a totalement récupéré et n’a pas d’autre facteur de risque. Combien de temps faut-il l’anticoaguler ?
   options:
     - en: Eighteen to twenty-four months
       fr: Dix-huit à vingt-quatre mois
@@ -495,7 +495,7 @@
   premium: true
   stem:
     en: Six months after a pulmonary embolism, a 59-year-old woman is still breathless despite good anticoagulation. Echocardiography suggests pulmonary hypertension. Which test best screens for the cause that you suspect?
-    fr: Six mois après une embolie pulmonaire, une femme de 59 ans reste dyspnéique malgré une anticoagulation bien conduite. L’échocardiographie évoque une hypertension pulmonaire. Quel examen dépiste le mieux la cause suspectée ?
+    fr: Six mois après une embolie pulmonaire, une femme de 59 ans reste dyspnéique malgré une anticoagulation bien conduite. L’échocardiographie évoque une hypertension pulmonaire. Quel examen dépiste le mieux la cause suspectée ?
   options:
     - en: Chest CT without contrast
       fr: Un scanner thoracique sans injection
@@ -508,20 +508,20 @@
       correct: true
   explanation:
     en: A normal perfusion scan virtually excludes chronic thromboembolic pulmonary hypertension, which can be cured by surgery. The obstruction is old and fibrous, so the D-dimer and leg veins are often normal.
-    fr: "Une scintigraphie de perfusion normale élimine pratiquement l’hypertension pulmonaire thromboembolique chronique, curable par la chirurgie. L’obstruction est ancienne et fibreuse : D-dimères et veines des jambes sont souvent normaux."
+    fr: "Une scintigraphie de perfusion normale élimine pratiquement l’hypertension pulmonaire thromboembolique chronique, curable par la chirurgie. L’obstruction est ancienne et fibreuse : D-dimères et veines des jambes sont souvent normaux."
   related_sheet: pulmonary-embolism
 
 - slug: respiratory-long-term-oxygen
   premium: true
   stem:
     en: Four ex-smokers with COPD are assessed twice, at rest, while stable on optimal treatment. Which one qualifies for long-term oxygen?
-    fr: Quatre anciens fumeurs atteints de BPCO sont évalués à deux reprises, au repos et à l’état stable, sous traitement optimal. Lequel relève d’une oxygénothérapie de longue durée ?
+    fr: Quatre anciens fumeurs atteints de BPCO sont évalués à deux reprises, au repos et à l’état stable, sous traitement optimal. Lequel relève d’une oxygénothérapie de longue durée ?
   options:
     - en: PaO₂ 53 mmHg (7.1 kPa), few symptoms
       fr: PaO₂ à 53 mmHg, peu de symptômes
       correct: true
     - en: PaO₂ 64 mmHg (8.5 kPa), FEV₁ 28%
-      fr: PaO₂ à 64 mmHg, VEMS à 28 %
+      fr: PaO₂ à 64 mmHg, VEMS à 28 %
     - en: PaO₂ 68 mmHg (9.1 kPa), severe dyspnoea
       fr: PaO₂ à 68 mmHg, dyspnée très invalidante
     - en: PaO₂ 70 mmHg (9.3 kPa), frequent exacerbations
@@ -535,7 +535,7 @@
   premium: true
   stem:
     en: A 39-year-old man who has smoked very little has emphysema that predominates in the lower lobes. His brother has unexplained cirrhosis. What do you measure?
-    fr: Un homme de 39 ans, très peu fumeur, a un emphysème prédominant aux lobes inférieurs. Son frère a une cirrhose inexpliquée. Que dosez-vous ?
+    fr: Un homme de 39 ans, très peu fumeur, a un emphysème prédominant aux lobes inférieurs. Son frère a une cirrhose inexpliquée. Que dosez-vous ?
   options:
     - en: Alpha-1 antitrypsin
       fr: L’alpha-1-antitrypsine
@@ -555,7 +555,7 @@
   premium: true
   stem:
     en: Six weeks into standard treatment for tuberculosis, a 46-year-old woman has blurred vision and confuses red with green. Which drug do you stop?
-    fr: Après six semaines de quadrithérapie antituberculeuse, une femme de 46 ans voit flou et confond le rouge et le vert. Quel médicament arrêtez-vous ?
+    fr: Après six semaines de quadrithérapie antituberculeuse, une femme de 46 ans voit flou et confond le rouge et le vert. Quel médicament arrêtez-vous ?
   options:
     - en: Pyrazinamide
       fr: Le pyrazinamide
@@ -568,13 +568,13 @@
       fr: La rifampicine
   explanation:
     en: Loss of colour vision is an early sign of ethambutol optic neuropathy, which can recover if the drug is stopped at once. Isoniazid typically damages peripheral nerves and the liver; rifampicin only colours the tears orange.
-    fr: La dyschromatopsie est un signe précoce de la névrite optique à l’éthambutol, réversible si l’arrêt est immédiat. L’isoniazide atteint typiquement les nerfs périphériques et le foie ; la rifampicine ne fait que colorer les larmes en orange.
+    fr: La dyschromatopsie est un signe précoce de la névrite optique à l’éthambutol, réversible si l’arrêt est immédiat. L’isoniazide atteint typiquement les nerfs périphériques et le foie ; la rifampicine ne fait que colorer les larmes en orange.
 
 - slug: respiratory-lung-mass-and-low-sodium
   premium: true
   stem:
     en: A 66-year-old smoker has a central lung mass with bulky mediastinal nodes. He is euvolaemic, with a sodium of 122 mmol/L and concentrated urine. Which tumour is most likely?
-    fr: Un fumeur de 66 ans a une masse pulmonaire proximale avec de volumineuses adénopathies médiastinales. Il est euvolémique, avec une natrémie à 122 mmol/L et des urines concentrées. Quelle est la tumeur la plus probable ?
+    fr: Un fumeur de 66 ans a une masse pulmonaire proximale avec de volumineuses adénopathies médiastinales. Il est euvolémique, avec une natrémie à 122 mmol/L et des urines concentrées. Quelle est la tumeur la plus probable ?
   options:
     - en: Typical carcinoid tumour
       fr: Une tumeur carcinoïde typique
@@ -593,7 +593,7 @@
   premium: true
   stem:
     en: A 63-year-old woman has a right upper lobe tumour. Which signs suggest obstruction of the superior vena cava?
-    fr: Une femme de 63 ans a une tumeur du lobe supérieur droit. Quels signes évoquent un syndrome cave supérieur ?
+    fr: Une femme de 63 ans a une tumeur du lobe supérieur droit. Quels signes évoquent un syndrome cave supérieur ?
   options:
     - en: Facial swelling that is worse on waking
       fr: Un œdème du visage prédominant au réveil
@@ -616,7 +616,7 @@
   premium: true
   stem:
     en: A 57-year-old man with right upper lobe bronchiectasis coughs up 300 mL of fresh blood. He is conscious, with a saturation of 90%. Which measures are appropriate?
-    fr: Un homme de 57 ans, porteur de bronchectasies du lobe supérieur droit, crache 300 mL de sang rouge. Il est conscient, avec une saturation à 90 %. Quelles mesures sont indiquées ?
+    fr: Un homme de 57 ans, porteur de bronchectasies du lobe supérieur droit, crache 300 mL de sang rouge. Il est conscient, avec une saturation à 90 %. Quelles mesures sont indiquées ?
   options:
     - en: Waiting for the haemoglobin to judge severity
       fr: L’attente de l’hémoglobine pour juger de la gravité
@@ -639,7 +639,7 @@
   premium: true
   stem:
     en: A 70-year-old man has idiopathic pulmonary fibrosis. Which results do you expect on lung function testing?
-    fr: Un homme de 70 ans a une fibrose pulmonaire idiopathique. Quels résultats attendez-vous aux explorations fonctionnelles respiratoires ?
+    fr: Un homme de 70 ans a une fibrose pulmonaire idiopathique. Quels résultats attendez-vous aux explorations fonctionnelles respiratoires ?
   options:
     - en: A reduced carbon monoxide transfer
       fr: Une DLCO diminuée
@@ -655,13 +655,13 @@
       correct: true
   explanation:
     en: Stiff, thickened lungs are small and transfer gas poorly. FEV₁ falls in proportion to vital capacity, so the ratio is normal or high; a low ratio with a large residual volume indicates obstruction.
-    fr: Un poumon rigide et épaissi est petit et diffuse mal. Le VEMS baisse en proportion de la capacité vitale, si bien que le rapport est normal ou élevé ; un rapport bas avec un grand volume résiduel signe une obstruction.
+    fr: Un poumon rigide et épaissi est petit et diffuse mal. Le VEMS baisse en proportion de la capacité vitale, si bien que le rapport est normal ou élevé ; un rapport bas avec un grand volume résiduel signe une obstruction.
 
 - slug: respiratory-asbestos-diseases
   premium: true
   stem:
     en: A retired shipyard worker was heavily exposed to asbestos 40 years ago. Which conditions can result from it?
-    fr: Un ancien ouvrier des chantiers navals a été fortement exposé à l’amiante il y a 40 ans. Quelles affections peuvent en résulter ?
+    fr: Un ancien ouvrier des chantiers navals a été fortement exposé à l’amiante il y a 40 ans. Quelles affections peuvent en résulter ?
   options:
     - en: Basal pulmonary fibrosis
       fr: Une fibrose pulmonaire des bases
@@ -679,13 +679,13 @@
       correct: true
   explanation:
     en: "Asbestos causes benign plaques, fibrosis and cancers of the pleura and lung, decades after exposure. It is not an allergen: occupational asthma comes from agents such as flour or isocyanates and begins during exposure."
-    fr: "L’amiante provoque des plaques bénignes, une fibrose et des cancers de la plèvre et du poumon, des décennies après l’exposition. Ce n’est pas un allergène : l’asthme professionnel est dû à des agents comme la farine ou les isocyanates et débute pendant l’exposition."
+    fr: "L’amiante provoque des plaques bénignes, une fibrose et des cancers de la plèvre et du poumon, des décennies après l’exposition. Ce n’est pas un allergène : l’asthme professionnel est dû à des agents comme la farine ou les isocyanates et débute pendant l’exposition."
 
 - slug: respiratory-daily-purulent-sputum
   premium: true
   stem:
     en: A 48-year-old woman who has never smoked has coughed up purulent sputum every day for years, with several chest infections each winter. She had severe whooping cough as a child. Which test confirms the likely diagnosis?
-    fr: Une femme de 48 ans n’ayant jamais fumé a une bronchorrhée purulente quotidienne depuis des années, avec plusieurs surinfections chaque hiver. Elle a eu une coqueluche grave dans l’enfance. Quel examen confirme le diagnostic suspecté ?
+    fr: Une femme de 48 ans n’ayant jamais fumé a une bronchorrhée purulente quotidienne depuis des années, avec plusieurs surinfections chaque hiver. Elle a eu une coqueluche grave dans l’enfance. Quel examen confirme le diagnostic suspecté ?
   options:
     - en: Bronchoscopy
       fr: Une bronchoscopie
@@ -704,7 +704,7 @@
   premium: true
   stem:
     en: A 56-year-old pigeon keeper has fever, cough and dyspnoea about six hours after each cleaning of his loft. CT shows ground-glass shadowing with air trapping, and lavage shows 55% lymphocytes. What is the most important treatment?
-    fr: Un colombophile de 56 ans a de la fièvre, une toux et une dyspnée six heures environ après chaque nettoyage de son pigeonnier. Le scanner montre du verre dépoli avec piégeage, et le lavage alvéolaire 55 % de lymphocytes. Quel est le traitement essentiel ?
+    fr: Un colombophile de 56 ans a de la fièvre, une toux et une dyspnée six heures environ après chaque nettoyage de son pigeonnier. Le scanner montre du verre dépoli avec piégeage, et le lavage alvéolaire 55 % de lymphocytes. Quel est le traitement essentiel ?
   options:
     - en: Allergen immunotherapy
       fr: Une désensibilisation
@@ -723,7 +723,7 @@
   premium: true
   stem:
     en: A 38-year-old man’s asthma remains uncontrolled on an inhaled corticosteroid with formoterol. What do you do before stepping up his treatment?
-    fr: L’asthme d’un homme de 38 ans reste non contrôlé sous corticoïde inhalé et formotérol. Que faites-vous avant de majorer le traitement ?
+    fr: L’asthme d’un homme de 38 ans reste non contrôlé sous corticoïde inhalé et formotérol. Que faites-vous avant de majorer le traitement ?
   options:
     - en: Arrange a bronchoscopy
       fr: Programmer une bronchoscopie
@@ -747,7 +747,7 @@
   premium: true
   stem:
     en: A 42-year-old woman has asthma and nasal polyps. She was once admitted with bronchospasm an hour after taking aspirin. Which drugs could trigger a severe attack?
-    fr: Une femme de 42 ans a un asthme et une polypose nasale. Elle a été hospitalisée pour un bronchospasme une heure après une prise d’aspirine. Quels médicaments risquent de déclencher une crise grave ?
+    fr: Une femme de 42 ans a un asthme et une polypose nasale. Elle a été hospitalisée pour un bronchospasme une heure après une prise d’aspirine. Quels médicaments risquent de déclencher une crise grave ?
   options:
     - en: Montelukast
       fr: Le montélukast
@@ -763,14 +763,14 @@
       fr: L’oméprazole
   explanation:
     en: Her reaction comes from cyclo-oxygenase-1 inhibition, so it extends to ibuprofen and similar NSAIDs. Timolol is absorbed from the eye and blocks bronchial beta-2 receptors in any patient with asthma. Montelukast opposes the leukotrienes involved and is safe.
-    fr: "Sa réaction tient à l’inhibition de la COX-1 : elle s’étend donc à l’ibuprofène et aux AINS classiques. Le timolol passe dans la circulation et bloque les récepteurs bêta-2 bronchiques de tout asthmatique. Le montélukast s’oppose aux leucotriènes en cause et reste autorisé."
+    fr: "Sa réaction tient à l’inhibition de la COX-1 : elle s’étend donc à l’ibuprofène et aux AINS classiques. Le timolol passe dans la circulation et bloque les récepteurs bêta-2 bronchiques de tout asthmatique. Le montélukast s’oppose aux leucotriènes en cause et reste autorisé."
   related_sheet: acute-asthma
 
 - slug: respiratory-after-a-pneumothorax
   premium: true
   stem:
     en: A 23-year-old smoker has recovered from a first spontaneous pneumothorax, treated by aspiration. Which advice is correct?
-    fr: Un fumeur de 23 ans est guéri d’un premier pneumothorax spontané, traité par exsufflation. Quels conseils sont justes ?
+    fr: Un fumeur de 23 ans est guéri d’un premier pneumothorax spontané, traité par exsufflation. Quels conseils sont justes ?
   options:
     - en: A recurrence would lead to an offer of surgery
       fr: Une récidive ferait proposer une chirurgie
@@ -793,10 +793,10 @@
   premium: true
   stem:
     en: On a winter morning, a couple and their son all have headache and nausea, and the mother has fainted. Their flat has an old gas heater. Her pulse oximeter reads 99%. Once she is out of the flat, what do you give?
-    fr: Un matin d’hiver, un couple et son fils ont tous des céphalées et des nausées, et la mère a perdu connaissance. Le logement est chauffé par un vieil appareil à gaz. Sa saturation est à 99 % à l’oxymètre de pouls. Une fois la patiente évacuée, que lui administrez-vous ?
+    fr: Un matin d’hiver, un couple et son fils ont tous des céphalées et des nausées, et la mère a perdu connaissance. Le logement est chauffé par un vieil appareil à gaz. Sa saturation est à 99 % à l’oxymètre de pouls. Une fois la patiente évacuée, que lui administrez-vous ?
   options:
     - en: Oxygen only if her saturation falls below 94%
-      fr: De l’oxygène seulement si la saturation passe sous 94 %
+      fr: De l’oxygène seulement si la saturation passe sous 94 %
     - en: Oxygen at 15 L/min by reservoir mask
       fr: De l’oxygène à 15 L/min au masque à réserve
       correct: true
@@ -806,13 +806,13 @@
       fr: Du bleu de méthylène intraveineux
   explanation:
     en: This is carbon monoxide poisoning. A standard oximeter reads carboxyhaemoglobin as oxyhaemoglobin, so titrating to saturation would leave her untreated. High-concentration oxygen speeds elimination; after a loss of consciousness, call the hyperbaric centre.
-    fr: "C’est une intoxication au monoxyde de carbone. Un oxymètre standard confond carboxyhémoglobine et oxyhémoglobine : se fier à la saturation la priverait de traitement. L’oxygène à haute concentration accélère l’élimination ; la perte de connaissance fait appeler le centre hyperbare."
+    fr: "C’est une intoxication au monoxyde de carbone. Un oxymètre standard confond carboxyhémoglobine et oxyhémoglobine : se fier à la saturation la priverait de traitement. L’oxygène à haute concentration accélère l’élimination ; la perte de connaissance fait appeler le centre hyperbare."
 
 - slug: respiratory-legionella-antigen
   premium: true
   stem:
     en: A 69-year-old man is in intensive care with pneumonia, on cefotaxime and a macrolide. Legionella is strongly suspected, but his urinary antigen is negative. What do you do?
-    fr: Un homme de 69 ans est en réanimation pour une pneumonie, sous céfotaxime et macrolide. Une légionellose est fortement suspectée, mais l’antigénurie est négative. Que faites-vous ?
+    fr: Un homme de 69 ans est en réanimation pour une pneumonie, sous céfotaxime et macrolide. Une légionellose est fortement suspectée, mais l’antigénurie est négative. Que faites-vous ?
   options:
     - en: Replace both drugs with meropenem
       fr: Remplacer les deux antibiotiques par du méropénème
@@ -825,5 +825,5 @@
       correct: true
   explanation:
     en: The urinary test mainly detects Legionella pneumophila serogroup 1, so a negative result does not exclude the disease. PCR and special culture of a lower respiratory sample find the rest. No beta-lactam treats it, and it does not grow in standard blood cultures.
-    fr: "L’antigénurie détecte surtout Legionella pneumophila de sérogroupe 1 : négative, elle n’exclut pas la maladie. La PCR et la culture spécifique d’un prélèvement respiratoire bas identifient les autres. Aucune bêtalactamine n’est efficace, et le germe ne pousse pas dans les hémocultures standard."
+    fr: "L’antigénurie détecte surtout Legionella pneumophila de sérogroupe 1 : négative, elle n’exclut pas la maladie. La PCR et la culture spécifique d’un prélèvement respiratoire bas identifient les autres. Aucune bêtalactamine n’est efficace, et le germe ne pousse pas dans les hémocultures standard."
   related_sheet: community-acquired-pneumonia

@@ -8,7 +8,7 @@ pathophysiology:
 
     Once inflammation reaches the parietal peritoneum, the pain **moves to the right iliac fossa** and worsens with movement. The wall may then die and perforate, giving an abscess or generalised peritonitis.
   fr: |-
-    Obstrué par un stercolithe ou une hyperplasie lymphoïde, l’appendice se distend et s’infecte. La distension stimule les afférences viscérales : la douleur initiale est vague, **épigastrique ou périombilicale**.
+    Obstrué par un stercolithe ou une hyperplasie lymphoïde, l’appendice se distend et s’infecte. La distension stimule les afférences viscérales : la douleur initiale est vague, **épigastrique ou périombilicale**.
 
     Quand l’inflammation atteint le péritoine pariétal, la douleur **migre en fosse iliaque droite** et augmente aux mouvements. La paroi peut ensuite se nécroser et se perforer, d’où un abcès ou une péritonite généralisée.
 key_points:
@@ -20,10 +20,10 @@ key_points:
     - Imaging shows a non-compressible appendix **wider than 6 mm** with inflamed fat. An ultrasound that does not find the appendix excludes nothing.
     - A few white cells in the urine do not rule it out.
   fr: |-
-    - L’ordre habituel : douleur, anorexie, nausées, puis fièvre autour de 38 °C.
+    - L’ordre habituel : douleur, anorexie, nausées, puis fièvre autour de 38 °C.
     - Chercher une **défense** au point de McBurney, une douleur à la décompression et un signe de Rovsing.
-    - Un appendice rétrocæcal donne une douleur lombaire et un psoïtis ; un appendice pelvien, des signes urinaires ou rectaux.
-    - **Score d’Alvarado**, sur 10 : 2 points pour la douleur provoquée en fosse iliaque droite et pour l’hyperleucocytose ; 1 point pour la migration, l’anorexie, les nausées, la douleur à la décompression, la fièvre et la polynucléose. Sous 5, le diagnostic est peu probable ; un score élevé ne le prouve pas.
+    - Un appendice rétrocæcal donne une douleur lombaire et un psoïtis ; un appendice pelvien, des signes urinaires ou rectaux.
+    - **Score d’Alvarado**, sur 10 : 2 points pour la douleur provoquée en fosse iliaque droite et pour l’hyperleucocytose ; 1 point pour la migration, l’anorexie, les nausées, la douleur à la décompression, la fièvre et la polynucléose. Sous 5, le diagnostic est peu probable ; un score élevé ne le prouve pas.
     - L’imagerie montre un appendice incompressible de **plus de 6 mm** avec infiltration de la graisse. Une échographie qui ne voit pas l’appendice n’élimine rien.
     - Une discrète leucocyturie n’écarte pas le diagnostic.
 red_flags:
@@ -34,11 +34,11 @@ red_flags:
     - A boy or young man with lower abdominal pain: examine the testes for **torsion**
     - Old age, pregnancy, early childhood or immunosuppression: few signs and more perforations
   fr: |-
-    - Douleur diffuse avec **contracture**, fièvre élevée ou choc : péritonite
-    - Plusieurs jours de douleur fébrile avec une masse : abcès ou plastron
-    - Femme en âge de procréer : **grossesse extra-utérine** tant que les hCG ne sont pas négatives
-    - Douleur abdominale basse chez un garçon ou un homme jeune : chercher une **torsion testiculaire**
-    - Grand âge, grossesse, petite enfance ou immunodépression : signes frustes et perforations plus fréquentes
+    - Douleur diffuse avec **contracture**, fièvre élevée ou choc : péritonite
+    - Plusieurs jours de douleur fébrile avec une masse : abcès ou plastron
+    - Femme en âge de procréer : **grossesse extra-utérine** tant que les hCG ne sont pas négatives
+    - Douleur abdominale basse chez un garçon ou un homme jeune : chercher une **torsion testiculaire**
+    - Grand âge, grossesse, petite enfance ou immunodépression : signes frustes et perforations plus fréquentes
 course_of_action:
   en: |-
     1. **Treat the pain at once**, with morphine if needed. It does not hide the diagnosis.
@@ -51,6 +51,6 @@ course_of_action:
     1. **Soulager d’emblée**, par la morphine si besoin. Elle ne masque pas le diagnostic.
     2. Laisser à jeun et perfuser.
     3. Demander un hémogramme, une CRP, une bandelette urinaire et, le cas échéant, des hCG.
-    4. Imagerie : **échographie** d’abord chez l’enfant, l’adulte jeune et mince et la femme enceinte ; **scanner** si elle ne conclut pas, ou chez le sujet âgé ou obèse (IRM pendant la grossesse). L’ASP est inutile.
-    5. Appeler le chirurgien : **appendicectomie par cœlioscopie dans les 24 heures**, sans délai en cas de péritonite.
+    4. Imagerie : **échographie** d’abord chez l’enfant, l’adulte jeune et mince et la femme enceinte ; **scanner** si elle ne conclut pas, ou chez le sujet âgé ou obèse (IRM pendant la grossesse). L’ASP est inutile.
+    5. Appeler le chirurgien : **appendicectomie par cœlioscopie dans les 24 heures**, sans délai en cas de péritonite.
     6. Injecter une dose d’antibiotique avant l’incision. Ne poursuivre que dans les formes compliquées.

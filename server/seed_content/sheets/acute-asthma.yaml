@@ -8,9 +8,9 @@ pathophysiology:
 
     Air enters more easily than it leaves, so the lungs overinflate and each breath costs more. The patient first hyperventilates, with a low PaCO₂. A PaCO₂ that returns to normal while the attack continues means that the muscles are tiring.
   fr: |-
-    Un virus, un allergène ou un arrêt du traitement enflamme des bronches déjà hyperréactives. Le **bronchospasme** les rétrécit en quelques minutes ; l’**œdème et l’hypersécrétion** suivent en quelques heures. Les bronchodilatateurs traitent le premier, les corticoïdes les seconds.
+    Un virus, un allergène ou un arrêt du traitement enflamme des bronches déjà hyperréactives. Le **bronchospasme** les rétrécit en quelques minutes ; l’**œdème et l’hypersécrétion** suivent en quelques heures. Les bronchodilatateurs traitent le premier, les corticoïdes les seconds.
 
-    L’air entre mieux qu’il ne sort : le thorax se distend et chaque cycle coûte davantage. Le patient hyperventile d’abord, avec une PaCO₂ basse. Une PaCO₂ qui se normalise alors que la crise persiste annonce l’épuisement.
+    L’air entre mieux qu’il ne sort : le thorax se distend et chaque cycle coûte davantage. Le patient hyperventile d’abord, avec une PaCO₂ basse. Une PaCO₂ qui se normalise alors que la crise persiste annonce l’épuisement.
 key_points:
   en: |-
     - Grade the attack on speech, respiratory rate, pulse, saturation and **peak flow**, not on how loud the wheeze is.
@@ -20,9 +20,9 @@ key_points:
     - A chest X-ray is needed only for suspected pneumothorax or pneumonia, or a poor response. Keep blood gases for severe attacks that do not improve.
   fr: |-
     - La gravité se juge sur la parole, la fréquence respiratoire, le pouls, la saturation et le **débit expiratoire de pointe (DEP)**, pas sur l’intensité des sibilants.
-    - **Légère à modérée :** parle par phrases, saturation d’au moins 92 %, DEP supérieur à 50 % de la meilleure valeur ou de la théorique.
-    - **Sévère :** parle par mots, saturation inférieure à 92 %, DEP ≤ 50 %, fréquence respiratoire supérieure à 30/min ou pouls supérieur à 120/min (25 et 110 selon certaines recommandations).
-    - Facteurs de risque de décès : antécédent d’intubation, hospitalisation dans l’année, absence de corticoïde inhalé, surconsommation du traitement de secours, difficultés psychosociales et allergie alimentaire.
+    - **Légère à modérée :** parle par phrases, saturation d’au moins 92 %, DEP supérieur à 50 % de la meilleure valeur ou de la théorique.
+    - **Sévère :** parle par mots, saturation inférieure à 92 %, DEP ≤ 50 %, fréquence respiratoire supérieure à 30/min ou pouls supérieur à 120/min (25 et 110 selon certaines recommandations).
+    - Facteurs de risque de décès : antécédent d’intubation, hospitalisation dans l’année, absence de corticoïde inhalé, surconsommation du traitement de secours, difficultés psychosociales et allergie alimentaire.
     - Radiographie seulement si l’on suspecte un pneumothorax ou une pneumonie, ou en cas de mauvaise réponse. Réserver les gaz du sang aux formes sévères qui ne s’améliorent pas.
 red_flags:
   en: |-
@@ -33,10 +33,10 @@ red_flags:
     - Urticaria, angioedema or shock: anaphylaxis, which needs intramuscular adrenaline.
   fr: |-
     - **Silence auscultatoire**, cyanose, respiration paradoxale ou bradypnée.
-    - Somnolence, confusion, bradycardie ou collapsus : l’arrêt est imminent.
+    - Somnolence, confusion, bradycardie ou collapsus : l’arrêt est imminent.
     - **PaCO₂ normale ou élevée** au cours d’une crise sévère.
-    - Douleur unilatérale brutale ou emphysème sous-cutané : pneumothorax.
-    - Urticaire, angio-œdème ou choc : anaphylaxie, qui impose l’adrénaline intramusculaire.
+    - Douleur unilatérale brutale ou emphysème sous-cutané : pneumothorax.
+    - Urticaire, angio-œdème ou choc : anaphylaxie, qui impose l’adrénaline intramusculaire.
 course_of_action:
   en: |-
     1. Give **salbutamol**: 4 to 10 puffs through a spacer, or 5 mg nebulised if severe, every 20 minutes for the first hour.
@@ -47,10 +47,10 @@ course_of_action:
     6. Reassess at one hour. Discharge is possible if symptoms have settled, peak flow is above 60–80% and there is support at home.
     7. Send every patient home with an **inhaled corticosteroid**, a checked inhaler technique, a written action plan and a review within a week.
   fr: |-
-    1. **Salbutamol** : 4 à 10 bouffées en chambre d’inhalation, ou 5 mg en nébulisation si la crise est sévère, toutes les 20 minutes la première heure.
+    1. **Salbutamol** : 4 à 10 bouffées en chambre d’inhalation, ou 5 mg en nébulisation si la crise est sévère, toutes les 20 minutes la première heure.
     2. Dans les formes sévères, ajouter **0,5 mg d’ipratropium** en nébulisation.
-    3. Oxygène si la saturation est inférieure à 92 %, avec une cible de 93 à 95 % (94 à 98 % selon certaines recommandations).
+    3. Oxygène si la saturation est inférieure à 92 %, avec une cible de 93 à 95 % (94 à 98 % selon certaines recommandations).
     4. **Prednisolone 40 à 50 mg** dès la première heure, poursuivie 5 à 7 jours, sans décroissance.
-    5. Si une forme sévère résiste : appeler le réanimateur et discuter le sulfate de magnésium, 2 g IV en 20 minutes. **Jamais de sédatif.** Pas d’antibiotique systématique.
-    6. Réévaluer à une heure. La sortie est possible si les symptômes ont cédé, si le DEP dépasse 60 à 80 % et si l’entourage le permet.
+    5. Si une forme sévère résiste : appeler le réanimateur et discuter le sulfate de magnésium, 2 g IV en 20 minutes. **Jamais de sédatif.** Pas d’antibiotique systématique.
+    6. Réévaluer à une heure. La sortie est possible si les symptômes ont cédé, si le DEP dépasse 60 à 80 % et si l’entourage le permet.
     7. Tout patient repart avec un **corticoïde inhalé**, une technique d’inhalation vérifiée, un plan d’action écrit et une consultation dans la semaine.

@@ -27,7 +27,7 @@ key_points:
     - moderately severe: organ failure for under 48 hours, or a local or systemic complication
     - severe: **organ failure for over 48 hours**
   fr: |-
-    Le diagnostic repose sur **deux critères parmi trois** :
+    Le diagnostic repose sur **deux critères parmi trois** :
 
     - douleur épigastrique intense et prolongée, souvent transfixiante
     - **lipasémie à au moins 3 fois** la normale
@@ -35,11 +35,11 @@ key_points:
 
     Le taux de lipase ne préjuge pas de la gravité et n’a pas à être recontrôlé. Des ALAT précoces au-delà de 150 U/L orientent fortement vers un calcul.
 
-    **Gravité** (classification d’Atlanta révisée) :
+    **Gravité** (classification d’Atlanta révisée) :
 
-    - bénigne : ni défaillance d’organe ni complication
-    - modérément sévère : défaillance de moins de 48 heures, ou complication locale ou générale
-    - sévère : **défaillance d’organe de plus de 48 heures**
+    - bénigne : ni défaillance d’organe ni complication
+    - modérément sévère : défaillance de moins de 48 heures, ou complication locale ou générale
+    - sévère : **défaillance d’organe de plus de 48 heures**
 red_flags:
   en: |-
     - Hypotension, hypoxaemia, oliguria or confusion: intensive care
@@ -48,11 +48,11 @@ red_flags:
     - Fever with jaundice: **cholangitis**
     - Deterioration after the first week, or gas in a collection: infected necrosis
   fr: |-
-    - Hypotension, hypoxémie, oligurie ou confusion : soins critiques
-    - **SRIS persistant à 48 heures**, soit deux critères parmi : température sous 36 ou au-dessus de 38 °C, pouls au-dessus de 90, fréquence respiratoire au-dessus de 20, leucocytes sous 4 ou au-dessus de 12 G/L
+    - Hypotension, hypoxémie, oligurie ou confusion : soins critiques
+    - **SRIS persistant à 48 heures**, soit deux critères parmi : température sous 36 ou au-dessus de 38 °C, pouls au-dessus de 90, fréquence respiratoire au-dessus de 20, leucocytes sous 4 ou au-dessus de 12 G/L
     - Urée ou hématocrite en hausse malgré l’hydratation
-    - Fièvre et ictère : **angiocholite**
-    - Aggravation après la première semaine, ou bulles de gaz dans une collection : infection de nécrose
+    - Fièvre et ictère : **angiocholite**
+    - Aggravation après la première semaine, ou bulles de gaz dans une collection : infection de nécrose
 course_of_action:
   en: |-
     1. Admit. Give **Ringer’s lactate**, adjusted to pulse, urine output and urea; avoid overload.
@@ -69,4 +69,4 @@ course_of_action:
     4. Ne faire un scanner d’emblée qu’en cas de doute diagnostique. Pour évaluer la nécrose, attendre **72 à 96 heures** après le début des douleurs.
     5. **Réalimenter tôt** par la bouche. À défaut, préférer la voie entérale à la voie parentérale.
     6. **Pas d’antibioprophylaxie.** CPRE en urgence en cas d’angiocholite.
-    7. Prévenir la récidive : cholécystectomie **pendant la même hospitalisation** après une forme biliaire bénigne, ou aide au sevrage alcoolique.
+    7. Prévenir la récidive : cholécystectomie **pendant la même hospitalisation** après une forme biliaire bénigne, ou aide au sevrage alcoolique.

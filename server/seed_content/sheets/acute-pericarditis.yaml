@@ -11,7 +11,7 @@ pathophysiology:
   fr: |-
     Les deux feuillets du péricarde s’enflamment, le plus souvent en Europe après une virose ou sans cause retrouvée. Leur frottement est douloureux, et l’inflammation gagne l’épicarde, d’où des anomalies ECG **dans presque toutes les dérivations**.
 
-    Un épanchement peut se former. Le sac péricardique se distendant lentement, la **vitesse** d’installation compte plus que le volume : un épanchement modeste mais rapide peut empêcher le remplissage du cœur droit.
+    Un épanchement peut se former. Le sac péricardique se distendant lentement, la **vitesse** d’installation compte plus que le volume : un épanchement modeste mais rapide peut empêcher le remplissage du cœur droit.
 key_points:
   en: |-
     - Four classic features, of which two make the diagnosis likely: typical pain, a **friction rub**, ECG changes and a new effusion. A raised CRP supports it.
@@ -21,12 +21,12 @@ key_points:
     - Work-up: ECG, echocardiography, troponin, CRP, blood count, creatinine and chest X-ray. Viral serology is not useful.
     - Other causes: tuberculosis, cancer, lupus, uraemia, recent infarction or heart surgery.
   fr: |-
-    - Quatre signes classiques, dont deux rendent le diagnostic probable : douleur typique, **frottement**, anomalies ECG et épanchement récent. Une CRP élevée le conforte.
+    - Quatre signes classiques, dont deux rendent le diagnostic probable : douleur typique, **frottement**, anomalies ECG et épanchement récent. Une CRP élevée le conforte.
     - La douleur est vive, majorée par l’inspiration et le décubitus, **soulagée par l’antéflexion**.
-    - ECG : **sus-décalage concave et diffus du ST, sous-décalage du PQ**, sans miroir (sauf en aVR et V1) ni onde Q.
+    - ECG : **sus-décalage concave et diffus du ST, sous-décalage du PQ**, sans miroir (sauf en aVR et V1) ni onde Q.
     - Le frottement est fugace, et une échocardiographie normale n’élimine pas le diagnostic.
-    - Bilan : ECG, échocardiographie, troponine, CRP, NFS, créatinine et radiographie du thorax. Les sérologies virales sont inutiles.
-    - Autres causes : tuberculose, cancer, lupus, urémie, infarctus ou chirurgie cardiaque récents.
+    - Bilan : ECG, échocardiographie, troponine, CRP, NFS, créatinine et radiographie du thorax. Les sérologies virales sont inutiles.
+    - Autres causes : tuberculose, cancer, lupus, urémie, infarctus ou chirurgie cardiaque récents.
 red_flags:
   en: |-
     - **Tamponade:** tachycardia, hypotension, distended neck veins and an inspiratory fall in systolic pressure of over 10 mmHg. Drain urgently; avoid diuretics and vasodilators.
@@ -34,7 +34,7 @@ red_flags:
     - Admit also for a raised troponin (myocardial involvement), immunosuppression, trauma or anticoagulant treatment.
     - ST elevation confined to one territory, or with reciprocal depression, is an infarct until proved otherwise.
   fr: |-
-    - **Tamponnade :** tachycardie, hypotension, turgescence jugulaire et baisse inspiratoire de la PAS de plus de 10 mmHg. Drainer en urgence ; ni diurétique ni vasodilatateur.
+    - **Tamponnade :** tachycardie, hypotension, turgescence jugulaire et baisse inspiratoire de la PAS de plus de 10 mmHg. Drainer en urgence ; ni diurétique ni vasodilatateur.
     - **Hospitaliser** en cas de fièvre supérieure à 38 °C, de début subaigu, d’épanchement de plus de 20 mm ou d’échec après une semaine de traitement.
     - Hospitaliser aussi en cas de troponine élevée (atteinte myocardique), d’immunodépression, de traumatisme ou de traitement anticoagulant.
     - Un sus-décalage limité à un territoire, ou avec miroir, est un infarctus jusqu’à preuve du contraire.
@@ -51,8 +51,8 @@ course_of_action:
     1. Éliminer un infarctus, une dissection aortique et une embolie pulmonaire.
     2. En l’absence de signe d’alerte, traiter en ambulatoire.
     3. **Ibuprofène 600 mg** ou **aspirine 750 à 1 000 mg toutes les 8 heures** pendant 1 à 2 semaines, avec un inhibiteur de la pompe à protons. Diminuer une fois la douleur disparue et la CRP normalisée.
-    4. Associer la **colchicine pendant au moins 3 mois** : 0,5 mg par jour en dessous de 70 kg, sinon 0,5 mg deux fois par jour. Elle divise les récidives par deux. Vérifier la fonction rénale et les interactions, surtout macrolides et pristinamycine ; la diarrhée est le premier signe de surdosage.
-    5. Pas de corticoïdes en première intention : ils favorisent les récidives.
-    6. Pas de sport pendant **au moins un mois** ; reprise après réévaluation, si les symptômes ont disparu et si la CRP et l’ECG sont normaux.
+    4. Associer la **colchicine pendant au moins 3 mois** : 0,5 mg par jour en dessous de 70 kg, sinon 0,5 mg deux fois par jour. Elle divise les récidives par deux. Vérifier la fonction rénale et les interactions, surtout macrolides et pristinamycine ; la diarrhée est le premier signe de surdosage.
+    5. Pas de corticoïdes en première intention : ils favorisent les récidives.
+    6. Pas de sport pendant **au moins un mois** ; reprise après réévaluation, si les symptômes ont disparu et si la CRP et l’ECG sont normaux.
     7. Revoir le patient à **une semaine**.
 source_citation: "European Society of Cardiology. Management of acute pericarditis: treatment and follow-up. E-Journal of Cardiology Practice, volume 15 (abstract)."

@@ -20,11 +20,11 @@ key_points:
     - **CHA₂DS₂-VA:** heart failure 1, hypertension 1, age ≥ 75 years 2, diabetes 1, previous stroke or embolism 2, vascular disease 1, age 65–74 years 1.
     - The decision to anticoagulate is the same for paroxysmal and permanent forms. **Aspirin is no substitute.**
   fr: |-
-    - Le diagnostic exige un ECG : **QRS irrégulièrement irréguliers, sans onde P**.
+    - Le diagnostic exige un ECG : **QRS irrégulièrement irréguliers, sans onde P**.
     - Elle est paroxystique si elle cesse en 7 jours au plus, persistante au-delà, permanente lorsqu’on renonce à rétablir le rythme sinusal.
-    - Chercher un facteur déclenchant : infection, alcool, hyperthyroïdie, hypokaliémie, embolie pulmonaire, chirurgie.
-    - Bilan initial : NFS, ionogramme, créatinine, bilan hépatique, glycémie, TSH et échocardiographie.
-    - **CHA₂DS₂-VA :** insuffisance cardiaque 1, HTA 1, âge ≥ 75 ans 2, diabète 1, antécédent d’AVC ou d’embolie 2, maladie vasculaire 1, âge de 65 à 74 ans 1.
+    - Chercher un facteur déclenchant : infection, alcool, hyperthyroïdie, hypokaliémie, embolie pulmonaire, chirurgie.
+    - Bilan initial : NFS, ionogramme, créatinine, bilan hépatique, glycémie, TSH et échocardiographie.
+    - **CHA₂DS₂-VA :** insuffisance cardiaque 1, HTA 1, âge ≥ 75 ans 2, diabète 1, antécédent d’AVC ou d’embolie 2, maladie vasculaire 1, âge de 65 à 74 ans 1.
     - L’indication d’anticoagulation est la même dans les formes paroxystiques et permanentes. **L’aspirine ne la remplace pas.**
 red_flags:
   en: |-
@@ -33,10 +33,10 @@ red_flags:
     - A neurological deficit, a cold limb or sudden abdominal pain: embolism.
     - A slow, regular pulse in atrial fibrillation: complete heart block, sometimes from digoxin.
   fr: |-
-    - Choc, œdème pulmonaire grave ou ischémie persistante dus à l’arythmie : **cardioversion électrique synchronisée en urgence**.
-    - Tachycardie très rapide et irrégulière à QRS larges et variables : préexcitation. Aucun freinateur nodal.
-    - Déficit neurologique, membre froid ou douleur abdominale brutale : embolie.
-    - Rythme lent et régulier sur fond de fibrillation : bloc atrioventriculaire complet, parfois dû à la digoxine.
+    - Choc, œdème pulmonaire grave ou ischémie persistante dus à l’arythmie : **cardioversion électrique synchronisée en urgence**.
+    - Tachycardie très rapide et irrégulière à QRS larges et variables : préexcitation. Aucun freinateur nodal.
+    - Déficit neurologique, membre froid ou douleur abdominale brutale : embolie.
+    - Rythme lent et régulier sur fond de fibrillation : bloc atrioventriculaire complet, parfois dû à la digoxine.
 course_of_action:
   en: |-
     1. Assess tolerance and treat the trigger.
@@ -48,8 +48,8 @@ course_of_action:
   fr: |-
     1. Évaluer la tolérance et traiter le facteur déclenchant.
     2. **Anticoaguler** si le score est d’au moins 2, l’envisager s’il est de 1. Choisir un anticoagulant oral direct, sauf valve mécanique ou rétrécissement mitral modéré à serré, qui relèvent des AVK.
-    3. **Ralentir** sous 110/min au repos par un bêtabloquant ou la digoxine. Diltiazem ou vérapamil seulement si la FEVG dépasse 40 %.
-    4. Avant une **cardioversion** programmée : 3 semaines d’anticoagulation efficace, ou échographie transœsophagienne sans thrombus. Seul un épisode datant avec certitude de moins de 24 heures (48 auparavant) dispense de ce délai. L’anticoagulation débute avant la cardioversion et se poursuit au moins 4 semaines après.
+    3. **Ralentir** sous 110/min au repos par un bêtabloquant ou la digoxine. Diltiazem ou vérapamil seulement si la FEVG dépasse 40 %.
+    4. Avant une **cardioversion** programmée : 3 semaines d’anticoagulation efficace, ou échographie transœsophagienne sans thrombus. Seul un épisode datant avec certitude de moins de 24 heures (48 auparavant) dispense de ce délai. L’anticoagulation débute avant la cardioversion et se poursuit au moins 4 semaines après.
     5. Discuter un antiarythmique ou une ablation si les symptômes persistent ou si la fonction ventriculaire s’altère.
-    6. Traiter ce qui l’entretient : HTA, insuffisance cardiaque, obésité, apnées du sommeil, diabète et alcool.
+    6. Traiter ce qui l’entretient : HTA, insuffisance cardiaque, obésité, apnées du sommeil, diabète et alcool.
 source_citation: "Rienstra M et al. Spotlight on the 2024 ESC/EACTS management of atrial fibrillation guidelines: 10 novel key aspects. Europace 2024;26(12):euae298 (abstract)."

@@ -25,7 +25,7 @@ key_points:
     - Le **liquide bactérien** est trouble, avec en général plus de 1 000 éléments/mm³, surtout des neutrophiles, une protéinorachie au-dessus de 1 g/L et un **rapport glycorachie sur glycémie inférieur à 0,4**.
     - Le **liquide viral** est clair, lymphocytaire et normoglycorachique, avec un lactate bas.
     - Un liquide lymphocytaire hypoglycorachique évoque une tuberculose, une listériose ou une mycose.
-    - Diplocoques à Gram positif : pneumocoque ; à Gram négatif : méningocoque ; bacilles à Gram positif : Listeria.
+    - Diplocoques à Gram positif : pneumocoque ; à Gram négatif : méningocoque ; bacilles à Gram positif : Listeria.
     - Le plus souvent, **aucun scanner n’est nécessaire avant la ponction lombaire**.
 red_flags:
   en: |-
@@ -39,9 +39,9 @@ red_flags:
     - shock or respiratory failure
     - a bleeding disorder or full anticoagulation
   fr: |-
-    **Purpura fulminans** : fièvre avec purpura extensif, ou un élément nécrotique ou ecchymotique de plus de 3 mm. Injecter ceftriaxone ou céfotaxime immédiatement, où que l’on soit.
+    **Purpura fulminans** : fièvre avec purpura extensif, ou un élément nécrotique ou ecchymotique de plus de 3 mm. Injecter ceftriaxone ou céfotaxime immédiatement, où que l’on soit.
 
-    **Traiter d’abord et différer la ponction lombaire** en cas de :
+    **Traiter d’abord et différer la ponction lombaire** en cas de :
 
     - signe de localisation ou crise focale récente
     - coma profond, mydriase ou autre signe d’engagement
@@ -62,7 +62,7 @@ course_of_action:
     1. Déshabiller le patient à la recherche d’un purpura. Appliquer les précautions gouttelettes.
     2. Prélever des **hémocultures** et faire aussitôt la **ponction lombaire**, avec une glycémie.
     3. Traiter **dans l’heure** qui suit l’arrivée, et toujours avant un scanner.
-    4. Injecter **10 mg de dexaméthasone** juste avant ou avec l’antibiotique, puis toutes les 6 heures pendant 4 jours. L’arrêter si la méningite bactérienne est écartée ; les recommandations françaises l’excluent aussi dans la listériose.
+    4. Injecter **10 mg de dexaméthasone** juste avant ou avec l’antibiotique, puis toutes les 6 heures pendant 4 jours. L’arrêter si la méningite bactérienne est écartée ; les recommandations françaises l’excluent aussi dans la listériose.
     5. Donner du **céfotaxime ou de la ceftriaxone** à forte dose (en France, respectivement 300 ou 100 mg/kg par jour).
     6. Ajouter de l’**amoxicilline** (200 mg/kg par jour) si une listériose est possible, car Listeria résiste aux céphalosporines. Ajouter de l’**aciclovir** si une encéphalite herpétique est possible.
     7. En cas de méningocoque, signaler sans délai aux autorités sanitaires pour la prophylaxie des sujets contacts.

@@ -9,7 +9,7 @@ pathophysiology:
 
     The **pneumococcus** is the bacterium to cover first, because it is common and can kill quickly. Viruses, Mycoplasma, Haemophilus and Legionella account for most other identified causes.
   fr: |-
-    Des germes inhalés, ou micro-inhalés depuis l’oropharynx, se multiplient dans les alvéoles, qui se comblent d’exsudat. Ce poumon non ventilé reste perfusé : le **shunt** explique l’hypoxémie. L’infection peut ensuite gagner la plèvre ou le sang.
+    Des germes inhalés, ou micro-inhalés depuis l’oropharynx, se multiplient dans les alvéoles, qui se comblent d’exsudat. Ce poumon non ventilé reste perfusé : le **shunt** explique l’hypoxémie. L’infection peut ensuite gagner la plèvre ou le sang.
 
     Le **pneumocoque** est la bactérie à couvrir en priorité, car il est fréquent et peut tuer vite. Virus, mycoplasme, Haemophilus et légionelle représentent l’essentiel des autres causes identifiées.
 key_points:
@@ -23,8 +23,8 @@ key_points:
     - Le diagnostic associe fièvre, toux ou dyspnée, foyer de crépitants et **condensation récente** à la radiographie ou à l’échographie.
     - Chez le sujet âgé, une confusion, une chute ou une polypnée peut être le seul signe.
     - Aucun tableau clinique n’identifie le germe à coup sûr. Diarrhée, confusion et hyponatrémie doivent faire demander une **antigénurie légionelle**.
-    - **CRB-65**, un point par item : confusion, fréquence respiratoire ≥ 30/min, PAS < 90 ou PAD ≤ 60 mmHg, âge ≥ 65 ans. À 0, le traitement ambulatoire est en règle possible ; sinon, envisager une évaluation hospitalière.
-    - Pas de microbiologie en ambulatoire. Dans les formes graves : hémocultures, examen des crachats, antigénuries et PCR virale.
+    - **CRB-65**, un point par item : confusion, fréquence respiratoire ≥ 30/min, PAS < 90 ou PAD ≤ 60 mmHg, âge ≥ 65 ans. À 0, le traitement ambulatoire est en règle possible ; sinon, envisager une évaluation hospitalière.
+    - Pas de microbiologie en ambulatoire. Dans les formes graves : hémocultures, examen des crachats, antigénuries et PCR virale.
 red_flags:
   en: |-
     - Septic shock or a need for ventilation: intensive care.
@@ -33,11 +33,11 @@ red_flags:
     - A significant **pleural effusion**: sample it, and drain it if it is purulent, contains bacteria or has a pH below 7.2.
     - No improvement at 72 hours: empyema, abscess, an uncovered organism, tuberculosis, embolism or cancer.
   fr: |-
-    - Choc septique ou besoin de ventilation : réanimation.
-    - Saturation inférieure à 90 %, fréquence respiratoire ≥ 30/min, confusion, hypothermie ou atteinte multilobaire.
+    - Choc septique ou besoin de ventilation : réanimation.
+    - Saturation inférieure à 90 %, fréquence respiratoire ≥ 30/min, confusion, hypothermie ou atteinte multilobaire.
     - Immunodépression, asplénie, comorbidité décompensée ou isolement.
-    - **Épanchement pleural** notable : le ponctionner, et le drainer s’il est purulent, s’il contient des germes ou si son pH est inférieur à 7,2.
-    - Pas d’amélioration à 72 heures : pleurésie purulente, abcès, germe non couvert, tuberculose, embolie ou cancer.
+    - **Épanchement pleural** notable : le ponctionner, et le drainer s’il est purulent, s’il contient des germes ou si son pH est inférieur à 7,2.
+    - Pas d’amélioration à 72 heures : pleurésie purulente, abcès, germe non couvert, tuberculose, embolie ou cancer.
 course_of_action:
   en: |-
     1. Assess severity, choose where to treat and start antibiotics without delay: within an hour in shock.
@@ -48,10 +48,10 @@ course_of_action:
     6. **Reassess at 48 to 72 hours.** Five days of treatment is usually enough once the patient is stable, and some guidelines allow three; more than seven needs a reason.
     7. Offer vaccination and help to stop smoking. Arrange follow-up imaging if symptoms persist, or in a smoker over 50.
   fr: |-
-    1. Évaluer la gravité, choisir le lieu de prise en charge et débuter l’antibiotique sans délai : dans l’heure en cas de choc.
-    2. **Sujet sain, forme non grave :** amoxicilline 1 g trois fois par jour ; macrolide si un germe atypique est fortement suspecté.
-    3. **Comorbidité notable, inhalation ou contexte grippal :** amoxicilline–acide clavulanique, selon les recommandations locales.
-    4. **Forme grave :** céfotaxime ou ceftriaxone par voie intraveineuse, **avec un macrolide**.
+    1. Évaluer la gravité, choisir le lieu de prise en charge et débuter l’antibiotique sans délai : dans l’heure en cas de choc.
+    2. **Sujet sain, forme non grave :** amoxicilline 1 g trois fois par jour ; macrolide si un germe atypique est fortement suspecté.
+    3. **Comorbidité notable, inhalation ou contexte grippal :** amoxicilline–acide clavulanique, selon les recommandations locales.
+    4. **Forme grave :** céfotaxime ou ceftriaxone par voie intraveineuse, **avec un macrolide**.
     5. Oxygène et hydratation selon les besoins. Pas d’AINS.
-    6. **Réévaluer à 48–72 heures.** Cinq jours suffisent en général une fois le patient stable, trois selon certaines recommandations ; dépasser sept jours doit être justifié.
+    6. **Réévaluer à 48–72 heures.** Cinq jours suffisent en général une fois le patient stable, trois selon certaines recommandations ; dépasser sept jours doit être justifié.
     7. Proposer vaccinations et sevrage tabagique. Prévoir une imagerie de contrôle si les symptômes persistent, ou chez un fumeur de plus de 50 ans.

@@ -22,9 +22,9 @@ key_points:
     - Frankly **purulent sputum** is the best bedside sign of bacterial infection.
   fr: |-
     - L’exacerbation est une majoration de la dyspnée, de la toux ou de l’expectoration en moins de 14 jours, au-delà des variations quotidiennes.
-    - Chercher ce qui la mime ou l’accompagne : **pneumonie, insuffisance cardiaque, embolie pulmonaire**, pneumothorax, arythmie, prise de sédatifs ou d’opioïdes.
-    - Connaître l’état de base : VEMS, saturation habituelle, oxygène ou ventilation à domicile, hospitalisations antérieures.
-    - À l’hôpital : gaz du sang, radiographie du thorax, ECG, NFS, CRP et ionogramme.
+    - Chercher ce qui la mime ou l’accompagne : **pneumonie, insuffisance cardiaque, embolie pulmonaire**, pneumothorax, arythmie, prise de sédatifs ou d’opioïdes.
+    - Connaître l’état de base : VEMS, saturation habituelle, oxygène ou ventilation à domicile, hospitalisations antérieures.
+    - À l’hôpital : gaz du sang, radiographie du thorax, ECG, NFS, CRP et ionogramme.
     - **C’est le pH, et non la PaCO₂, qui signe le caractère aigu.** Des bicarbonates élevés témoignent d’une hypercapnie ancienne.
     - La **purulence franche** des crachats est le meilleur signe clinique d’infection bactérienne.
 red_flags:
@@ -35,9 +35,9 @@ red_flags:
     - Hypotension, mottling, arrhythmia or new right heart failure.
     - Admit also for severe underlying disease, major comorbidity, failed treatment or isolation at home.
   fr: |-
-    - Somnolence, confusion, astérixis ou sueurs : hypercapnie.
+    - Somnolence, confusion, astérixis ou sueurs : hypercapnie.
     - Respiration abdominale paradoxale, toux inefficace, impossibilité de parler.
-    - **pH < 7,35 avec PaCO₂ > 45 mmHg** ; en dessous de 7,25, l’échec de la ventilation non invasive est fréquent.
+    - **pH < 7,35 avec PaCO₂ > 45 mmHg** ; en dessous de 7,25, l’échec de la ventilation non invasive est fréquent.
     - Hypotension, marbrures, arythmie ou signes droits récents.
     - Hospitaliser aussi en cas de BPCO sévère, de comorbidité lourde, d’échec du traitement ou d’isolement.
 course_of_action:
@@ -50,10 +50,10 @@ course_of_action:
     6. Prevent venous thrombosis. Give no sedatives or cough suppressants.
     7. Before discharge: long-acting bronchodilators, inhaler technique, smoking cessation, vaccines and pulmonary rehabilitation.
   fr: |-
-    1. Titrer l’oxygène pour une saturation de **88 à 92 %** et contrôler les gaz du sang dans l’heure.
+    1. Titrer l’oxygène pour une saturation de **88 à 92 %** et contrôler les gaz du sang dans l’heure.
     2. **Bêta-2-mimétique** de courte durée d’action, avec ou sans ipratropium. Nébuliser sous air en cas d’hypercapnie.
     3. Discuter la prednisone, 40 mg par jour pendant **5 jours**, surtout à l’hôpital ou si les bronchodilatateurs ne suffisent pas.
     4. Antibiotique pendant 5 jours, par exemple amoxicilline avec ou sans acide clavulanique, si les crachats sont devenus plus abondants et purulents, ou si le patient doit être ventilé.
     5. **Ventilation non invasive** en cas d’acidose hypercapnique. Intubation en cas d’échec, dans le respect des volontés du patient.
     6. Prévenir la thrombose veineuse. Ni sédatif ni antitussif.
-    7. Avant la sortie : bronchodilatateurs de longue durée d’action, technique d’inhalation, sevrage tabagique, vaccinations et réadaptation respiratoire.
+    7. Avant la sortie : bronchodilatateurs de longue durée d’action, technique d’inhalation, sevrage tabagique, vaccinations et réadaptation respiratoire.

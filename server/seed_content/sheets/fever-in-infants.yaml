@@ -9,9 +9,9 @@ pathophysiology:
 
     Most fevers are viral. Before 3 months, however, immunity is immature, bacteria spread easily and signs are few: about **1 febrile infant in 10** of that age has a serious bacterial infection, most often urinary.
   fr: |-
-    Les cytokines libérées au cours d’une infection élèvent le point d’équilibre thermique hypothalamique. La fièvre est rarement dangereuse en elle-même : **c’est sa cause qui compte**.
+    Les cytokines libérées au cours d’une infection élèvent le point d’équilibre thermique hypothalamique. La fièvre est rarement dangereuse en elle-même : **c’est sa cause qui compte**.
 
-    La plupart des fièvres sont virales. Mais avant 3 mois, l’immunité est immature, les bactéries diffusent facilement et les signes sont pauvres : à cet âge, environ **1 nourrisson fébrile sur 10** a une infection bactérienne sévère, le plus souvent urinaire.
+    La plupart des fièvres sont virales. Mais avant 3 mois, l’immunité est immature, les bactéries diffusent facilement et les signes sont pauvres : à cet âge, environ **1 nourrisson fébrile sur 10** a une infection bactérienne sévère, le plus souvent urinaire.
 key_points:
   en: |-
     - Fever is a temperature of **38 °C or more**. A septic newborn may be hypothermic instead.
@@ -23,12 +23,12 @@ key_points:
     - Fever for **5 days or more**: think of Kawasaki disease.
   fr: |-
     - La fièvre se définit par une température d’**au moins 38 °C**. Un nouveau-né septique peut au contraire être hypotherme.
-    - Examiner l’enfant **entièrement nu** : teint, vigilance, cri, respiration, temps de recoloration, fontanelle, peau, tympans et membres.
+    - Examiner l’enfant **entièrement nu** : teint, vigilance, cri, respiration, temps de recoloration, fontanelle, peau, tympans et membres.
     - La baisse de la température sous paracétamol n’élimine pas une infection bactérienne.
     - En l’absence de foyer, **examiner les urines**. Confirmer un résultat positif sur poche par un recueil au jet ou par sondage.
     - La raideur de nuque manque souvent dans la méningite du nourrisson.
-    - **Germes du nouveau-né :** streptocoque B, E. coli, plus rarement Listeria et virus herpès simplex.
-    - Fièvre depuis **5 jours ou plus** : penser à la maladie de Kawasaki.
+    - **Germes du nouveau-né :** streptocoque B, E. coli, plus rarement Listeria et virus herpès simplex.
+    - Fièvre depuis **5 jours ou plus** : penser à la maladie de Kawasaki.
 red_flags:
   en: |-
     - **Age under 3 months**, and above all under 1 month.
@@ -55,9 +55,9 @@ course_of_action:
     5. For discomfort, give **paracetamol 15 mg/kg every 6 hours**, offer drinks and avoid overdressing. No cool baths or aspirin; no ibuprofen in chickenpox or dehydration.
     6. Give written advice on when to return. Antipyretics do not prevent febrile seizures.
   fr: |-
-    1. **Suspicion de purpura fulminans :** injecter immédiatement ceftriaxone ou céfotaxime, en IV ou IM, et appeler le SAMU. En cas de choc septique, remplissage et antibiotiques dans l’heure.
-    2. **Avant 1 mois, ou avant 3 mois si l’état général est altéré :** hospitaliser. Prélever hémoculture et ECBU, faire la ponction lombaire dès que l’état le permet, et débuter l’antibiothérapie IV sans attendre les résultats.
-    3. **De 1 à 3 mois, bon état général :** évaluation hospitalière le jour même, avec examen des urines, NFS, CRP ou procalcitonine, et hémoculture.
-    4. **Après 3 mois, bon état général :** traiter le foyer. En son absence, discuter une bandelette urinaire et réévaluer sous 48 heures.
-    5. En cas d’inconfort, **paracétamol 15 mg/kg toutes les 6 heures** ; faire boire et ne pas trop couvrir. Ni bain frais ni aspirine ; pas d’ibuprofène en cas de varicelle ou de déshydratation.
+    1. **Suspicion de purpura fulminans :** injecter immédiatement ceftriaxone ou céfotaxime, en IV ou IM, et appeler le SAMU. En cas de choc septique, remplissage et antibiotiques dans l’heure.
+    2. **Avant 1 mois, ou avant 3 mois si l’état général est altéré :** hospitaliser. Prélever hémoculture et ECBU, faire la ponction lombaire dès que l’état le permet, et débuter l’antibiothérapie IV sans attendre les résultats.
+    3. **De 1 à 3 mois, bon état général :** évaluation hospitalière le jour même, avec examen des urines, NFS, CRP ou procalcitonine, et hémoculture.
+    4. **Après 3 mois, bon état général :** traiter le foyer. En son absence, discuter une bandelette urinaire et réévaluer sous 48 heures.
+    5. En cas d’inconfort, **paracétamol 15 mg/kg toutes les 6 heures** ; faire boire et ne pas trop couvrir. Ni bain frais ni aspirine ; pas d’ibuprofène en cas de varicelle ou de déshydratation.
     6. Remettre des consignes écrites de surveillance. Les antipyrétiques ne préviennent pas les crises fébriles.

@@ -8,7 +8,7 @@ pathophysiology:
 
     The **sodium-glucose cotransporter** keeps working. Oral rehydration solution supplies both in the right proportions, and water follows them.
   fr: |-
-    Un virus, le plus souvent **rotavirus ou norovirus**, altère les entérocytes des villosités : l’eau et les électrolytes sont perdus dans les selles. Le nourrisson se déshydrate vite, car son eau se renouvelle rapidement et il ne peut pas boire seul.
+    Un virus, le plus souvent **rotavirus ou norovirus**, altère les entérocytes des villosités : l’eau et les électrolytes sont perdus dans les selles. Le nourrisson se déshydrate vite, car son eau se renouvelle rapidement et il ne peut pas boire seul.
 
     Le **cotransport sodium-glucose** reste fonctionnel. Le soluté de réhydratation orale (SRO) apporte les deux dans les bonnes proportions, et l’eau les suit.
 key_points:
@@ -20,9 +20,9 @@ key_points:
     - Culture the stool for bloody diarrhoea, sepsis, recent travel or immunodeficiency.
     - **Vomiting without diarrhoea** is not gastroenteritis until other causes have been excluded.
   fr: |-
-    - **Définition :** selles plus liquides ou plus fréquentes (en général au moins 3 par jour), avec ou sans vomissements ou fièvre, habituellement pendant moins de 7 jours.
-    - La **perte de poids** mesure au mieux la déshydratation : légère en dessous de 5 %, modérée de 5 à 10 %, sévère au-delà de 10 %.
-    - **Signes les plus fiables :** temps de recoloration allongé, pli cutané et respiration ample. Évaluer aussi vigilance, yeux, larmes, muqueuses, fontanelle et diurèse.
+    - **Définition :** selles plus liquides ou plus fréquentes (en général au moins 3 par jour), avec ou sans vomissements ou fièvre, habituellement pendant moins de 7 jours.
+    - La **perte de poids** mesure au mieux la déshydratation : légère en dessous de 5 %, modérée de 5 à 10 %, sévère au-delà de 10 %.
+    - **Signes les plus fiables :** temps de recoloration allongé, pli cutané et respiration ample. Évaluer aussi vigilance, yeux, larmes, muqueuses, fontanelle et diurèse.
     - **Aucun examen** n’est utile dans une forme légère typique, mais une glycémie capillaire se justifie chez un nourrisson qui s’alimente mal depuis un jour. Ionogramme et glycémie s’imposent si la déshydratation est sévère ou si l’enfant est perfusé.
     - La coproculture se réserve aux diarrhées glairo-sanglantes, au sepsis, au retour de voyage et à l’immunodépression.
     - Des **vomissements sans diarrhée** ne sont une gastro-entérite qu’une fois les autres causes éliminées.
@@ -35,10 +35,10 @@ red_flags:
     - A bulging fontanelle, purpura or high fever.
     - Age under 3 months, chronic illness, or carers who cannot monitor the child.
   fr: |-
-    - **Choc :** tachycardie, extrémités froides, marbrures, temps de recoloration d’au moins 3 secondes, léthargie. L’hypotension est tardive.
-    - **Vomissements verts**, ballonnement ou accès de cris avec pâleur : occlusion ou invagination.
-    - Pâleur et oligurie après une diarrhée sanglante : **syndrome hémolytique et urémique**.
-    - Diurèse abondante malgré la déshydratation : acidocétose diabétique.
+    - **Choc :** tachycardie, extrémités froides, marbrures, temps de recoloration d’au moins 3 secondes, léthargie. L’hypotension est tardive.
+    - **Vomissements verts**, ballonnement ou accès de cris avec pâleur : occlusion ou invagination.
+    - Pâleur et oligurie après une diarrhée sanglante : **syndrome hémolytique et urémique**.
+    - Diurèse abondante malgré la déshydratation : acidocétose diabétique.
     - Fontanelle bombée, purpura ou fièvre élevée.
     - Âge inférieur à 3 mois, maladie chronique ou surveillance impossible à domicile.
 course_of_action:
@@ -52,10 +52,10 @@ course_of_action:
     7. Prevent with hand washing and rotavirus vaccination.
   fr: |-
     1. **Peser** l’enfant nu et comparer à un poids récent.
-    2. Donner un **SRO** (un sachet dans 200 mL d’eau) : 5 mL toutes les 1 à 2 minutes au début, puis à volonté. En cas de déshydratation, viser environ **50 mL/kg en 4 heures**, en plus des besoins de base et des pertes en cours. À partir de 5 % de perte de poids, réhydrater sous surveillance médicale.
+    2. Donner un **SRO** (un sachet dans 200 mL d’eau) : 5 mL toutes les 1 à 2 minutes au début, puis à volonté. En cas de déshydratation, viser environ **50 mL/kg en 4 heures**, en plus des besoins de base et des pertes en cours. À partir de 5 % de perte de poids, réhydrater sous surveillance médicale.
     3. **Poursuivre l’allaitement.** Reprendre le lait et l’alimentation habituels dans les 4 à 6 heures.
     4. Proscrire les sodas et l’eau pure seule. **Ni lopéramide, ni AINS**, ni antibiotique systématique.
     5. **Hospitaliser** pour réhydratation entérale ou IV en cas d’échec de la voie orale ou de déshydratation sévère. Traiter un choc par bolus de cristalloïde isotonique de 10 à 20 mL/kg, en réévaluant après chacun.
-    6. Remettre des **consignes écrites** : reconsulter en cas de somnolence, de refus de boire, de vomissements persistants ou verts, de sang dans les selles ou de couches sèches.
+    6. Remettre des **consignes écrites** : reconsulter en cas de somnolence, de refus de boire, de vomissements persistants ou verts, de sang dans les selles ou de couches sèches.
     7. Prévenir par le lavage des mains et la vaccination contre le rotavirus.
 source_citation: "Guarino A et al. ESPGHAN/ESPID evidence-based guidelines for the management of acute gastroenteritis in children in Europe: update 2014. J Pediatr Gastroenterol Nutr 2014;59:132-152 (abstract). NICE CG84 (key priorities)."

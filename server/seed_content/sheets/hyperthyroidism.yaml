@@ -11,7 +11,7 @@ pathophysiology:
   fr: |-
     L’excès d’hormones thyroïdiennes accélère le métabolisme, majore la réponse aux catécholamines et freine la TSH hypophysaire.
 
-    La glande peut **trop produire**, sous l’effet d’anticorps anti-récepteur de la TSH (maladie de Basedow) ou de nodules autonomes. Elle peut aussi **libérer son stock**, comme dans les thyroïdites, ou être mise au repos par une prise d’hormones. La distinction compte : les antithyroïdiens n’agissent que sur l’hyperproduction.
+    La glande peut **trop produire**, sous l’effet d’anticorps anti-récepteur de la TSH (maladie de Basedow) ou de nodules autonomes. Elle peut aussi **libérer son stock**, comme dans les thyroïdites, ou être mise au repos par une prise d’hormones. La distinction compte : les antithyroïdiens n’agissent que sur l’hyperproduction.
 key_points:
   en: |-
     - **Weight loss despite a good appetite**, heat intolerance, palpitations, tremor, irritability and frequent stools. In older people, atrial fibrillation or wasting may be the only sign.
@@ -22,10 +22,10 @@ key_points:
     - Ask about amiodarone, iodinated contrast, slimming products and biotin, which distorts the assays.
   fr: |-
     - **Amaigrissement malgré un appétit conservé**, thermophobie, palpitations, tremblement, irritabilité et transit accéléré. Chez le sujet âgé, une fibrillation atriale ou une altération de l’état général peut être isolée.
-    - Doser **la TSH en premier** ; si elle est basse, la T4 libre, puis la T3 libre si la T4 est normale.
-    - **Maladie de Basedow :** goitre diffus, parfois soufflant, orbitopathie et anticorps anti-récepteur de la TSH. Leur positivité rend la scintigraphie inutile dans une forme typique.
-    - Si les anticorps sont négatifs, la scintigraphie distingue les nodules hyperfixants des formes à fixation basse : thyroïdite, surcharge iodée, prise d’hormones.
-    - Une thyroïde douloureuse après une virose évoque une thyroïdite subaiguë ; indolore dans l’année suivant un accouchement, une thyroïdite du post-partum.
+    - Doser **la TSH en premier** ; si elle est basse, la T4 libre, puis la T3 libre si la T4 est normale.
+    - **Maladie de Basedow :** goitre diffus, parfois soufflant, orbitopathie et anticorps anti-récepteur de la TSH. Leur positivité rend la scintigraphie inutile dans une forme typique.
+    - Si les anticorps sont négatifs, la scintigraphie distingue les nodules hyperfixants des formes à fixation basse : thyroïdite, surcharge iodée, prise d’hormones.
+    - Une thyroïde douloureuse après une virose évoque une thyroïdite subaiguë ; indolore dans l’année suivant un accouchement, une thyroïdite du post-partum.
     - Rechercher amiodarone, produit de contraste iodé, produits amaigrissants et biotine, qui fausse les dosages.
 red_flags:
   en: |-
@@ -35,11 +35,11 @@ red_flags:
     - **Fever or sore throat on an antithyroid drug:** stop it and obtain an urgent blood count, for agranulocytosis.
     - Pregnancy, current or planned: carbimazole is teratogenic in the first trimester.
   fr: |-
-    - **Crise aiguë thyrotoxique :** fièvre, agitation ou confusion, tachycardie majeure, insuffisance cardiaque, vomissements ou ictère. Admission en réanimation.
+    - **Crise aiguë thyrotoxique :** fièvre, agitation ou confusion, tachycardie majeure, insuffisance cardiaque, vomissements ou ictère. Admission en réanimation.
     - Fibrillation atriale, insuffisance cardiaque ou angor.
-    - Baisse de l’acuité visuelle ou de la vision des couleurs, inocclusion palpébrale : avis ophtalmologique le jour même.
-    - **Fièvre ou angine sous antithyroïdien :** arrêt du traitement et NFS en urgence, à la recherche d’une agranulocytose.
-    - Grossesse en cours ou envisagée : le carbimazole est tératogène au premier trimestre.
+    - Baisse de l’acuité visuelle ou de la vision des couleurs, inocclusion palpébrale : avis ophtalmologique le jour même.
+    - **Fièvre ou angine sous antithyroïdien :** arrêt du traitement et NFS en urgence, à la recherche d’une agranulocytose.
+    - Grossesse en cours ou envisagée : le carbimazole est tératogène au premier trimestre.
 course_of_action:
   en: |-
     1. Record an ECG. Before treatment, obtain a blood count, liver tests and, where relevant, a pregnancy test.
@@ -50,11 +50,11 @@ course_of_action:
     6. **Relapse or toxic nodules:** discuss radioiodine or surgery. Radioiodine is contraindicated in pregnancy and breastfeeding, and can worsen active eye disease.
     7. **Thyroiditis:** no antithyroid drug. Treat the symptoms and watch for a hypothyroid phase.
   fr: |-
-    1. Faire un ECG. Avant de traiter : NFS, bilan hépatique et, s’il y a lieu, test de grossesse.
+    1. Faire un ECG. Avant de traiter : NFS, bilan hépatique et, s’il y a lieu, test de grossesse.
     2. Soulager par un **bêtabloquant**, par exemple propranolol 20 à 40 mg trois fois par jour, sauf asthme ou autre contre-indication.
-    3. **Maladie de Basedow :** carbimazole ou thiamazole pendant 12 à 18 mois, sous contraception efficace, avec un suivi endocrinologique. Préférer le propylthiouracile autour de la conception et au premier trimestre.
+    3. **Maladie de Basedow :** carbimazole ou thiamazole pendant 12 à 18 mois, sous contraception efficace, avec un suivi endocrinologique. Préférer le propylthiouracile autour de la conception et au premier trimestre.
     4. Adapter la dose sur la **T4 libre** après 3 à 6 semaines, la TSH restant basse pendant des mois.
-    5. Aider au sevrage tabagique : le tabac aggrave l’orbitopathie.
-    6. **Récidive ou nodules toxiques :** discuter l’iode radioactif ou la chirurgie. L’iode est contre-indiqué pendant la grossesse et l’allaitement, et peut aggraver une orbitopathie active.
-    7. **Thyroïdite :** pas d’antithyroïdien. Traiter les symptômes et guetter la phase d’hypothyroïdie.
+    5. Aider au sevrage tabagique : le tabac aggrave l’orbitopathie.
+    6. **Récidive ou nodules toxiques :** discuter l’iode radioactif ou la chirurgie. L’iode est contre-indiqué pendant la grossesse et l’allaitement, et peut aggraver une orbitopathie active.
+    7. **Thyroïdite :** pas d’antithyroïdien. Traiter les symptômes et guetter la phase d’hypothyroïdie.
 source_citation: "Kahaly GJ et al. 2018 European Thyroid Association guideline for the management of Graves’ hyperthyroidism. Eur Thyroid J 2018;7:167-186 (abstract)."

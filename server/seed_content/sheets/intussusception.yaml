@@ -27,8 +27,8 @@ key_points:
     - **Les rectorragies sont tardives.** La triade douleur, vomissements, rectorragies est le plus souvent incomplète.
     - Le boudin se palpe parfois dans l’hypochondre droit. Un examen normal entre les crises n’élimine rien.
     - Une **léthargie** ou une hypotonie peut être le seul signe.
-    - L’**échographie** a une sensibilité proche de 100 % en des mains entraînées : cocarde en coupe transversale, sandwich en coupe longitudinale. Un ASP normal n’élimine pas le diagnostic.
-    - En dehors de l’âge habituel, chercher une **cause secondaire** : diverticule de Meckel, polype, lymphome, purpura rhumatoïde.
+    - L’**échographie** a une sensibilité proche de 100 % en des mains entraînées : cocarde en coupe transversale, sandwich en coupe longitudinale. Un ASP normal n’élimine pas le diagnostic.
+    - En dehors de l’âge habituel, chercher une **cause secondaire** : diverticule de Meckel, polype, lymphome, purpura rhumatoïde.
 red_flags:
   en: |-
     - **Green vomit** or abdominal distension: established obstruction.
@@ -37,8 +37,8 @@ red_flags:
     - Heavy rectal bleeding, or symptoms for more than 24 to 48 hours.
     - No Doppler flow in the bowel wall, trapped fluid or free air on imaging.
   fr: |-
-    - **Vomissements bilieux** ou météorisme : occlusion constituée.
-    - Défense, contracture ou fièvre : nécrose ou perforation.
+    - **Vomissements bilieux** ou météorisme : occlusion constituée.
+    - Défense, contracture ou fièvre : nécrose ou perforation.
     - Tachycardie, marbrures, temps de recoloration allongé ou léthargie persistante.
     - Rectorragies abondantes ou évolution depuis plus de 24 à 48 heures.
     - Paroi non vascularisée au Doppler, liquide piégé dans le boudin ou pneumopéritoine.
@@ -54,7 +54,7 @@ course_of_action:
     1. Demander une **échographie en urgence** sur le seul interrogatoire, de jour comme de nuit.
     2. Laisser à jeun, perfuser, corriger l’hypovolémie et **traiter la douleur**. Poser une sonde gastrique en cas d’occlusion.
     3. Appeler le **chirurgien pédiatre**. Organiser un transfert médicalisé si radiologie, chirurgie et anesthésie pédiatriques ne sont pas sur place.
-    4. Réduire par **lavement pneumatique ou hydrostatique** sous contrôle d’imagerie, chirurgien prévenu. Il réussit dans 80 à 90 % des cas.
+    4. Réduire par **lavement pneumatique ou hydrostatique** sous contrôle d’imagerie, chirurgien prévenu. Il réussit dans 80 à 90 % des cas.
     5. **Opérer** en cas d’échec, et d’emblée en cas de péritonite, de perforation ou de choc persistant malgré la réanimation.
-    6. Surveiller et réalimenter. Prévenir les parents du risque de **récidive, d’environ 10 %**, souvent dans les premiers jours.
+    6. Surveiller et réalimenter. Prévenir les parents du risque de **récidive, d’environ 10 %**, souvent dans les premiers jours.
 source_citation: Hwang et al. Current diagnosis and image-guided reduction for intussusception in children. Clin Exp Pediatr 2023;66(1) (abstract).

@@ -10,7 +10,7 @@ pathophysiology:
   fr: |-
     Plasmodium est inoculé par l’anophèle, qui pique la nuit. Il se multiplie en silence dans le foie pendant **au moins une semaine**, puis envahit les hématies et les fait éclater, d’où la fièvre et l’hémolyse.
 
-    Les hématies parasitées par **P. falciparum** adhèrent aux capillaires du cerveau, des reins et des poumons : un accès simple peut devenir mortel en quelques heures. **P. vivax** et **P. ovale** laissent des formes hépatiques dormantes, sources de reviviscences des mois plus tard.
+    Les hématies parasitées par **P. falciparum** adhèrent aux capillaires du cerveau, des reins et des poumons : un accès simple peut devenir mortel en quelques heures. **P. vivax** et **P. ovale** laissent des formes hépatiques dormantes, sources de reviviscences des mois plus tard.
 key_points:
   en: |-
     - **Fever after a stay in an endemic area is malaria until proved otherwise**, even after prophylaxis. Falciparum nearly always appears within 2 months of return.
@@ -42,17 +42,17 @@ red_flags:
 
     Pregnancy, old age and asplenia raise the risk.
   fr: |-
-    Un seul critère suffit à définir le **paludisme grave** (seuils français de l’adulte) :
+    Un seul critère suffit à définir le **paludisme grave** (seuils français de l’adulte) :
 
     - Somnolence, confusion, prostration ou convulsions répétées
-    - Détresse respiratoire ou saturation sous 92 %
+    - Détresse respiratoire ou saturation sous 92 %
     - État de choc ou saignement anormal
     - Ictère ou bilirubine au-dessus de 50 µmol/L
     - Hémoglobine sous 7 g/dL
     - Glycémie sous 2,2 mmol/L
     - Lactate au-dessus de 2 mmol/L, ou acidose
     - Créatinine au-dessus de 265 µmol/L
-    - **Parasitémie au-dessus de 4 %**
+    - **Parasitémie au-dessus de 4 %**
 
     La grossesse, le grand âge et l’asplénie majorent le risque.
 course_of_action:
@@ -65,9 +65,9 @@ course_of_action:
     6. For vivax or ovale, add primaquine once G6PD deficiency and pregnancy are excluded.
   fr: |-
     1. Avec le frottis, prélever hémogramme, créatinine, bilirubine, glycémie, lactate et hémocultures. Faire un ECG.
-    2. **Accès grave** : **artésunate intraveineux, 2,4 mg/kg** à H0, H12, H24 puis chaque jour, et appel du réanimateur.
-    3. **Accès simple** : **bithérapie à base d’artémisinine pendant 3 jours** : artéméther-luméfantrine au cours d’un repas, ou arténimol-pipéraquine à jeun.
-    4. **Vomissements** : hospitaliser et débuter par voie veineuse. Relayer dès que possible par une cure orale complète.
+    2. **Accès grave** : **artésunate intraveineux, 2,4 mg/kg** à H0, H12, H24 puis chaque jour, et appel du réanimateur.
+    3. **Accès simple** : **bithérapie à base d’artémisinine pendant 3 jours** : artéméther-luméfantrine au cours d’un repas, ou arténimol-pipéraquine à jeun.
+    4. **Vomissements** : hospitaliser et débuter par voie veineuse. Relayer dès que possible par une cure orale complète.
     5. Contrôle clinique et parasitologique à **J3, J7 et J28**. Après artésunate, hémogramme hebdomadaire pendant un mois (hémolyse retardée).
     6. Pour P. vivax ou P. ovale, ajouter la primaquine après avoir écarté un déficit en G6PD et une grossesse.
 source_citation: "Askling HH et al. Management of imported malaria in Europe. Malar J 2012;11:328 (abstract). Bruneel F et al. Prise en charge du paludisme grave d’importation de l’adulte, 2018 (abstract)."

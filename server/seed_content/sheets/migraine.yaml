@@ -8,7 +8,7 @@ pathophysiology:
 
     The pain comes from trigeminal fibres around the meningeal vessels, which release **CGRP**. The aura is a wave of depolarisation that crosses the cortex at about 3 mm a minute. That is why its symptoms **spread**, whereas those of ischaemia arrive all at once.
   fr: |-
-    La migraine est une hyperexcitabilité cérébrale, en partie héréditaire, que révèle tout changement : dette de sommeil, repas sauté, chute des œstrogènes.
+    La migraine est une hyperexcitabilité cérébrale, en partie héréditaire, que révèle tout changement : dette de sommeil, repas sauté, chute des œstrogènes.
 
     La douleur naît des fibres trigéminales qui entourent les vaisseaux méningés et libèrent du **CGRP**. L’aura est une vague de dépolarisation qui parcourt le cortex à environ 3 mm par minute. D’où la **marche migraineuse**, alors qu’un déficit ischémique est maximal d’emblée.
 key_points:
@@ -26,14 +26,14 @@ key_points:
   fr: |-
     Le diagnostic est clinique. Des crises typiques avec un examen normal ne justifient **aucune imagerie**.
 
-    **Sans aura** : au moins 5 crises de **4 à 72 heures**, avec :
+    **Sans aura** : au moins 5 crises de **4 à 72 heures**, avec :
 
-    - deux caractères parmi : unilatérale, pulsatile, modérée ou sévère, aggravée par l’activité courante
+    - deux caractères parmi : unilatérale, pulsatile, modérée ou sévère, aggravée par l’activité courante
     - des nausées ou des vomissements, ou une photophobie et une phonophobie
 
-    **Avec aura typique** : au moins 2 crises de troubles visuels, sensitifs ou du langage entièrement réversibles. Souvent positifs (scintillements, paresthésies), ils s’installent en **5 minutes ou plus** et durent chacun **5 à 60 minutes**.
+    **Avec aura typique** : au moins 2 crises de troubles visuels, sensitifs ou du langage entièrement réversibles. Souvent positifs (scintillements, paresthésies), ils s’installent en **5 minutes ou plus** et durent chacun **5 à 60 minutes**.
 
-    **Abus médicamenteux** : depuis plus de 3 mois, paracétamol ou AINS au moins 15 jours par mois ; triptan, opioïde ou association au moins 10 jours par mois.
+    **Abus médicamenteux** : depuis plus de 3 mois, paracétamol ou AINS au moins 15 jours par mois ; triptan, opioïde ou association au moins 10 jours par mois.
 red_flags:
   en: |-
     - Pain that peaks **within a minute**: subarachnoid haemorrhage until proved otherwise
@@ -44,13 +44,13 @@ red_flags:
     - A new headache in pregnancy, after childbirth, or with cancer or immunosuppression
     - Several people unwell in the same place: carbon monoxide
   fr: |-
-    - Douleur maximale **en moins d’une minute** : hémorragie méningée jusqu’à preuve du contraire
+    - Douleur maximale **en moins d’une minute** : hémorragie méningée jusqu’à preuve du contraire
     - Céphalée que le patient dit **inhabituelle**
     - Fièvre, raideur de nuque, crise épileptique, œdème papillaire ou toute anomalie de l’examen neurologique
     - Première aura, ou aura brutale, motrice ou durant plus d’une heure
-    - Céphalée récente après 50 ans : penser à l’artérite à cellules géantes
+    - Céphalée récente après 50 ans : penser à l’artérite à cellules géantes
     - Céphalée récente pendant la grossesse, en post-partum, ou sur un terrain de cancer ou d’immunodépression
-    - Plusieurs personnes atteintes dans un même lieu : monoxyde de carbone
+    - Plusieurs personnes atteintes dans un même lieu : monoxyde de carbone
 course_of_action:
   en: |-
     1. Ask how fast the pain peaked and whether it is the usual headache. Check blood pressure, temperature, neck, fundi and the nervous system.

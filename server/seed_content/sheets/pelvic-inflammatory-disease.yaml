@@ -21,12 +21,12 @@ key_points:
     - Right upper quadrant pain suggests perihepatitis (Fitz-Hugh-Curtis syndrome).
     - **Look-alikes:** ectopic pregnancy, appendicitis, adnexal torsion, urinary infection, endometriosis.
   fr: |-
-    - **Le diagnostic est clinique :** douleur pelvienne spontanée avec douleur annexielle provoquée ou douleur à la mobilisation utérine.
+    - **Le diagnostic est clinique :** douleur pelvienne spontanée avec douleur annexielle provoquée ou douleur à la mobilisation utérine.
     - Leucorrhées purulentes, métrorragies, fièvre et CRP élevée le confortent. **Leur absence ne l’élimine pas.**
-    - **Facteurs de risque :** âge inférieur à 25 ans, partenaire récent ou partenaires multiples, antécédent d’IST, geste endo-utérin récent.
-    - L’**échographie** recherche un abcès ou un autre diagnostic ; elle est souvent normale dans les formes non compliquées.
+    - **Facteurs de risque :** âge inférieur à 25 ans, partenaire récent ou partenaires multiples, antécédent d’IST, geste endo-utérin récent.
+    - L’**échographie** recherche un abcès ou un autre diagnostic ; elle est souvent normale dans les formes non compliquées.
     - Une douleur de l’hypochondre droit évoque une périhépatite (syndrome de Fitz-Hugh-Curtis).
-    - **Diagnostics différentiels :** GEU, appendicite, torsion d’annexe, infection urinaire, endométriose.
+    - **Diagnostics différentiels :** GEU, appendicite, torsion d’annexe, infection urinaire, endométriose.
 red_flags:
   en: |-
     - A **positive pregnancy test**: ectopic pregnancy until proved otherwise.
@@ -35,9 +35,9 @@ red_flags:
     - Vomiting that prevents oral treatment.
     - No improvement after 72 hours of antibiotics.
   fr: |-
-    - **Test de grossesse positif** : GEU jusqu’à preuve du contraire.
-    - Fièvre élevée ou masse annexielle : **abcès tubo-ovarien**.
-    - Défense, contracture ou signes de sepsis : pelvipéritonite ou rupture d’abcès.
+    - **Test de grossesse positif** : GEU jusqu’à preuve du contraire.
+    - Fièvre élevée ou masse annexielle : **abcès tubo-ovarien**.
+    - Défense, contracture ou signes de sepsis : pelvipéritonite ou rupture d’abcès.
     - Vomissements empêchant le traitement oral.
     - Absence d’amélioration après 72 heures d’antibiotiques.
 course_of_action:
@@ -51,8 +51,8 @@ course_of_action:
   fr: |-
     1. Demander hCG, NFS, CRP et prélèvements génitaux pour **PCR** et culture. Programmer une échographie pelvienne.
     2. **Traiter sans attendre les résultats.**
-    3. **Forme non compliquée, en ambulatoire :** ceftriaxone 1 g IM en dose unique, avec doxycycline 100 mg et métronidazole 500 mg, chacun 2 fois par jour, pendant 10 jours (France) à 14 jours (recommandations européennes).
-    4. **Forme compliquée :** hospitaliser pour ceftriaxone IV, 1 à 2 g par jour jusqu’à l’amélioration, avec 14 jours de doxycycline (100 mg 2 fois par jour) et de métronidazole (500 mg 3 fois par jour). Drainer tout abcès de plus de 3 à 4 cm ; opérer en urgence s’il est rompu.
+    3. **Forme non compliquée, en ambulatoire :** ceftriaxone 1 g IM en dose unique, avec doxycycline 100 mg et métronidazole 500 mg, chacun 2 fois par jour, pendant 10 jours (France) à 14 jours (recommandations européennes).
+    4. **Forme compliquée :** hospitaliser pour ceftriaxone IV, 1 à 2 g par jour jusqu’à l’amélioration, avec 14 jours de doxycycline (100 mg 2 fois par jour) et de métronidazole (500 mg 3 fois par jour). Drainer tout abcès de plus de 3 à 4 cm ; opérer en urgence s’il est rompu.
     5. Réévaluer vers **3 jours**. En présence d’un dispositif intra-utérin, discuter son retrait si l’infection est compliquée ou ne s’améliore pas.
     6. Dépister VIH, syphilis et hépatite B. **Dépister et traiter les partenaires**, déconseiller les rapports jusqu’à la fin des traitements et refaire une PCR après 3 à 6 mois.
 source_citation: "Brun JL et al. Pelvic inflammatory diseases: updated French guidelines. J Gynecol Obstet Hum Reprod 2020;49:101714 (abstract)."

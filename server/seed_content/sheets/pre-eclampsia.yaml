@@ -11,7 +11,7 @@ pathophysiology:
   fr: |-
     En début de grossesse, le trophoblaste remodèle mal les artères spiralées. Le placenta hypoperfusé libère ensuite des facteurs antiangiogéniques, dont sFlt-1, qui lèsent l’**endothélium maternel**.
 
-    Vasoconstriction, fuite capillaire et microthromboses atteignent le rein, le foie et le cerveau, tandis que la croissance fœtale ralentit. Les médicaments traitent les conséquences ; seules **la naissance et la délivrance** suppriment la cause.
+    Vasoconstriction, fuite capillaire et microthromboses atteignent le rein, le foie et le cerveau, tandis que la croissance fœtale ralentit. Les médicaments traitent les conséquences ; seules **la naissance et la délivrance** suppriment la cause.
 key_points:
   en: |-
     - **Classic definition:** blood pressure ≥ 140 and/or 90 mmHg after 20 weeks, with proteinuria ≥ 0.3 g/24 h or a protein/creatinine ratio ≥ 30 mg/mmol.
@@ -21,10 +21,10 @@ key_points:
     - It can begin or worsen **after the birth**, mostly in the first week.
     - After a previous pre-eclampsia, **low-dose aspirin** started before 16 weeks lowers the risk.
   fr: |-
-    - **Définition classique :** pression artérielle ≥ 140 et/ou 90 mmHg après 20 SA, avec protéinurie ≥ 0,3 g/24 h ou rapport protéinurie/créatininurie ≥ 30 mg/mmol.
+    - **Définition classique :** pression artérielle ≥ 140 et/ou 90 mmHg après 20 SA, avec protéinurie ≥ 0,3 g/24 h ou rapport protéinurie/créatininurie ≥ 30 mg/mmol.
     - Une HTA avec atteinte d’organe relève de la même urgence, même sans protéinurie.
-    - **Facteurs de risque :** antécédent de prééclampsie, HTA chronique, néphropathie, diabète, SAPL, nulliparité, grossesse multiple, obésité, âge supérieur à 40 ans, antécédent familial.
-    - **HELLP syndrome :** hémolyse (LDH > 600 UI/L, haptoglobine effondrée, schizocytes), transaminases à plus de 2 fois la normale, plaquettes < 100 G/L.
+    - **Facteurs de risque :** antécédent de prééclampsie, HTA chronique, néphropathie, diabète, SAPL, nulliparité, grossesse multiple, obésité, âge supérieur à 40 ans, antécédent familial.
+    - **HELLP syndrome :** hémolyse (LDH > 600 UI/L, haptoglobine effondrée, schizocytes), transaminases à plus de 2 fois la normale, plaquettes < 100 G/L.
     - Elle peut débuter ou s’aggraver dans le **post-partum**, surtout la première semaine.
     - Après un antécédent de prééclampsie, l’**aspirine à faible dose** débutée avant 16 SA réduit le risque.
 red_flags:
@@ -37,10 +37,10 @@ red_flags:
     - Reduced fetal movements or an abnormal fetal heart trace.
   fr: |-
     - Pression artérielle **≥ 160 et/ou 110 mmHg**.
-    - Céphalées intenses, troubles visuels, réflexes vifs et polycinétiques : l’éclampsie menace.
-    - **Barre épigastrique ou douleur de l’hypochondre droit :** HELLP syndrome ou hématome sous-capsulaire du foie.
+    - Céphalées intenses, troubles visuels, réflexes vifs et polycinétiques : l’éclampsie menace.
+    - **Barre épigastrique ou douleur de l’hypochondre droit :** HELLP syndrome ou hématome sous-capsulaire du foie.
     - Dyspnée (œdème pulmonaire), oligurie ou élévation de la créatinine.
-    - Utérus dur et douloureux ou métrorragies : hématome rétroplacentaire.
+    - Utérus dur et douloureux ou métrorragies : hématome rétroplacentaire.
     - Diminution des mouvements actifs ou anomalies du rythme cardiaque fœtal.
 course_of_action:
   en: |-
@@ -54,8 +54,8 @@ course_of_action:
   fr: |-
     1. **Hospitaliser.** Demander NFS, bilan hépatique, LDH, créatinine, hémostase, protéinurie, rythme cardiaque fœtal et échographie.
     2. **Traiter sans délai l’HTA sévère** par labétalol IV (sauf asthme) ou par un inhibiteur calcique comme la nicardipine. Éviter toute chute brutale, qui compromet la perfusion placentaire.
-    3. **Sulfate de magnésium** en cas d’éclampsie ou de forme sévère avec signes de gravité : **4 g en dose de charge IV lente, puis 1 g/h**. Surveiller chaque heure réflexes, respiration et diurèse ; l’antidote est le gluconate de calcium, 1 g en IV lente.
-    4. Limiter les apports : le remplissage systématique expose à l’œdème pulmonaire.
+    3. **Sulfate de magnésium** en cas d’éclampsie ou de forme sévère avec signes de gravité : **4 g en dose de charge IV lente, puis 1 g/h**. Surveiller chaque heure réflexes, respiration et diurèse ; l’antidote est le gluconate de calcium, 1 g en IV lente.
+    4. Limiter les apports : le remplissage systématique expose à l’œdème pulmonaire.
     5. Avant 34 SA, débuter la corticothérapie anténatale et orienter vers une maternité adaptée au terme.
     6. **Faire naître** à 37 SA dans les formes non sévères, en règle dès 34 SA dans les formes sévères. Éclampsie, hématome rétroplacentaire, HTA incontrôlée, HELLP syndrome qui s’aggrave ou anomalies du rythme fœtal imposent la naissance quel que soit le terme, après stabilisation maternelle.
     7. Contrôler pression artérielle et protéinurie après l’accouchement. Le risque cardiovasculaire reste accru à long terme.

@@ -11,7 +11,7 @@ pathophysiology:
   fr: |-
     Le sepsis est une **dysfonction d’organe** due à une réponse inappropriée de l’hôte à une infection. Vasodilatation, fuite capillaire, microthromboses et parfois dépression myocardique compromettent la perfusion des tissus, et le lactate s’élève.
 
-    Les portes d’entrée habituelles sont **pulmonaire, digestive, urinaire, cutanée ou un cathéter**. Les antibiotiques ne stérilisent ni du pus sous pression, ni un tissu nécrosé, ni un matériel infecté : il y faut un geste.
+    Les portes d’entrée habituelles sont **pulmonaire, digestive, urinaire, cutanée ou un cathéter**. Les antibiotiques ne stérilisent ni du pus sous pression, ni un tissu nécrosé, ni un matériel infecté : il y faut un geste.
 key_points:
   en: |-
     - **Sepsis**: infection with a rise of **2 points or more in the SOFA score**.
@@ -20,8 +20,8 @@ key_points:
     - Fever may be absent. In older people, **confusion or a fall** may be the only sign.
     - No blood marker, procalcitonin included, should decide whether to start antibiotics.
   fr: |-
-    - **Sepsis** : infection avec augmentation d’**au moins 2 points du score SOFA**.
-    - **Choc septique** : malgré le remplissage, un vasopresseur est nécessaire pour maintenir la pression artérielle moyenne à **65 mmHg**, et le lactate **dépasse 2 mmol/L**. La mortalité avoisine 40 %.
+    - **Sepsis** : infection avec augmentation d’**au moins 2 points du score SOFA**.
+    - **Choc septique** : malgré le remplissage, un vasopresseur est nécessaire pour maintenir la pression artérielle moyenne à **65 mmHg**, et le lactate **dépasse 2 mmol/L**. La mortalité avoisine 40 %.
     - Le **qSOFA** compte un point pour une fréquence respiratoire d’au moins 22, une systolique d’au plus 100 mmHg et un trouble des fonctions supérieures. Deux points signalent un haut risque, mais un score inférieur n’élimine pas un sepsis.
     - La fièvre peut manquer. Chez le sujet âgé, **une confusion ou une chute** est parfois le seul signe.
     - Aucun biomarqueur, procalcitonine comprise, ne doit décider de la mise sous antibiotiques.
@@ -38,8 +38,8 @@ red_flags:
     - **Marbrures**, temps de recoloration au-delà de 3 secondes ou oligurie, même sans hypotension
     - Lactate à 4 mmol/L ou plus, ou qui ne baisse pas
     - Hypothermie
-    - **Purpura extensif** : ceftriaxone ou céfotaxime sur-le-champ
-    - Douleur d’un membre disproportionnée aux signes cutanés : infection nécrosante
+    - **Purpura extensif** : ceftriaxone ou céfotaxime sur-le-champ
+    - Douleur d’un membre disproportionnée aux signes cutanés : infection nécrosante
     - Neutropénie ou asplénie
     - Obstacle urinaire ou biliaire, ou péritonite
 course_of_action:
@@ -57,6 +57,6 @@ course_of_action:
     3. Injecter les **antibiotiques dans l’heure** en cas de choc ou de sepsis probable, selon la porte d’entrée et le risque de résistance. Ne pas réduire la première dose pour une insuffisance rénale.
     4. En cas d’hypotension ou d’hypoperfusion, remplir par **cristalloïdes**, jusqu’à environ **30 mL/kg** en 3 heures, en réévaluant après chaque bolus. Pas d’hydroxyéthylamidon.
     5. Si la pression moyenne reste sous 65 mmHg, débuter la **noradrénaline**, au besoin sur voie périphérique.
-    6. **Contrôler la source** au plus tôt : drainer, opérer ou retirer le cathéter.
+    6. **Contrôler la source** au plus tôt : drainer, opérer ou retirer le cathéter.
     7. Suivre diurèse et lactate. Réduire le spectre dès le retour des cultures.
 source_citation: "Singer M et al. The Third International Consensus Definitions for Sepsis and Septic Shock (Sepsis-3), 2016 (abstract)."

@@ -21,10 +21,10 @@ key_points:
     - Status is **refractory** once a benzodiazepine and a second-line drug have failed.
     - Closed eyes that resist opening, and movements that wax and wane out of step, suggest a functional seizure.
   fr: |-
-    - **État de mal tonico-clonique** : convulsions durant **5 minutes ou plus**, ou crises répétées sans reprise de conscience.
+    - **État de mal tonico-clonique** : convulsions durant **5 minutes ou plus**, ou crises répétées sans reprise de conscience.
     - Chez l’épileptique connu, la première cause est l’**arrêt ou l’oubli du traitement**.
     - Sinon, chercher une hypoglycémie, une hyponatrémie, une hypocalcémie, un sevrage alcoolique, une intoxication, un AVC, un traumatisme, une tumeur ou une infection neuroméningée.
-    - Les erreurs habituelles : une benzodiazépine **tardive ou sous-dosée**, ou plus de deux injections.
+    - Les erreurs habituelles : une benzodiazépine **tardive ou sous-dosée**, ou plus de deux injections.
     - L’état de mal est **réfractaire** après l’échec d’une benzodiazépine et d’un traitement de deuxième ligne.
     - Des yeux fermés résistant à l’ouverture et des mouvements asynchrones et fluctuants évoquent une crise fonctionnelle.
 red_flags:
@@ -36,12 +36,12 @@ red_flags:
     - Slow or shallow breathing after a benzodiazepine
     - A wide QRS: tricyclic or other sodium-channel blocker poisoning
   fr: |-
-    - **Absence de réveil** après l’arrêt des convulsions : EEG en urgence à la recherche d’un état de mal non convulsif
-    - **Fièvre** : traiter comme une méningite ou une encéphalite herpétique sans attendre la ponction lombaire
-    - **Grossesse après 20 SA ou post-partum** : éclampsie, à traiter par sulfate de magnésium
-    - Déficit focal, traumatisme crânien ou anticoagulant : imagerie cérébrale immédiate
+    - **Absence de réveil** après l’arrêt des convulsions : EEG en urgence à la recherche d’un état de mal non convulsif
+    - **Fièvre** : traiter comme une méningite ou une encéphalite herpétique sans attendre la ponction lombaire
+    - **Grossesse après 20 SA ou post-partum** : éclampsie, à traiter par sulfate de magnésium
+    - Déficit focal, traumatisme crânien ou anticoagulant : imagerie cérébrale immédiate
     - Bradypnée ou respiration superficielle après une benzodiazépine
-    - QRS larges : intoxication par un tricyclique ou un autre stabilisant de membrane
+    - QRS larges : intoxication par un tricyclique ou un autre stabilisant de membrane
 course_of_action:
   en: |-
     Doses are for adults.
@@ -57,10 +57,10 @@ course_of_action:
     Les doses sont celles de l’adulte.
 
     1. Noter l’heure. Libérer les voies aériennes, oxygéner, scoper et mesurer la **glycémie capillaire**.
-    2. **À 5 minutes**, injecter une benzodiazépine : clonazépam 1 mg IV, lorazépam 4 mg IV ou, sans voie veineuse, **midazolam 10 mg IM**.
+    2. **À 5 minutes**, injecter une benzodiazépine : clonazépam 1 mg IV, lorazépam 4 mg IV ou, sans voie veineuse, **midazolam 10 mg IM**.
     3. Si les convulsions persistent 5 minutes plus tard, faire **une seule** autre injection, par voie veineuse.
     4. Si elles persistent encore 5 minutes, perfuser du **lévétiracétam 60 mg/kg** (4 à 4,5 g au plus selon le protocole), du valproate 40 mg/kg (3 g au plus) ou de la fosphénytoïne 20 mg/kg d’équivalent phénytoïne.
     5. Éviter le valproate en cas d’hépatopathie ou de grossesse possible, et la fosphénytoïne en cas de trouble de conduction.
-    6. État de mal réfractaire : anesthésie générale, intubation et EEG en réanimation.
+    6. État de mal réfractaire : anesthésie générale, intubation et EEG en réanimation.
     7. Traiter la cause. Donner de la vitamine B1 en cas d’alcoolisme ou de dénutrition.
 source_citation: "SRLF and SFMU. Prise en charge des états de mal épileptiques en préhospitalier, en structure d’urgence et en réanimation dans les 48 premières heures. doi:10.37051/mir-00010 (abstract)."

@@ -9,7 +9,7 @@ pathophysiology:
 
     The blood then irritates the meninges, blocks the flow of cerebrospinal fluid and, days later, narrows the arteries. Smoking, hypertension, an affected first-degree relative and polycystic kidney disease raise the risk.
   fr: |-
-    Environ 85 % des formes spontanées sont dues à la rupture d’un **anévrisme** du polygone de Willis. Le sang artériel envahit les espaces sous-arachnoïdiens et la pression intracrânienne s’élève d’un coup : céphalée instantanée, parfois perte de connaissance.
+    Environ 85 % des formes spontanées sont dues à la rupture d’un **anévrisme** du polygone de Willis. Le sang artériel envahit les espaces sous-arachnoïdiens et la pression intracrânienne s’élève d’un coup : céphalée instantanée, parfois perte de connaissance.
 
     Le sang irrite ensuite les méninges, gêne l’écoulement du liquide cérébrospinal puis, après quelques jours, provoque un vasospasme. Le tabac, l’HTA, un antécédent au premier degré et la polykystose rénale augmentent le risque.
 key_points:
@@ -22,11 +22,11 @@ key_points:
     - Other causes of thunderclap headache need vessel imaging: reversible cerebral vasoconstriction, cervical dissection, venous thrombosis.
   fr: |-
     - Une **céphalée en coup de tonnerre** est maximale en **moins d’une minute**. La brutalité compte plus que l’intensité.
-    - L’examen peut être normal : la raideur de nuque met des heures à apparaître. Un soulagement sous antalgiques n’élimine rien.
+    - L’examen peut être normal : la raideur de nuque met des heures à apparaître. Un soulagement sous antalgiques n’élimine rien.
     - Le **scanner sans injection** détecte presque tous les saignements dans les **6 heures**, mais environ la moitié après une semaine.
-    - Si l’imagerie ne trouve pas de cause, faire une **ponction lombaire** ; la xanthochromie est fiable à partir de **12 heures**. Certaines recommandations en dispensent après un scanner normal réalisé dans les 6 heures et lu par un radiologue expérimenté, si l’examen neurologique est normal.
-    - **Grade WFNS** : I, Glasgow 15 ; II, 13 à 14 ; III, 13 à 14 avec déficit moteur ; IV, 7 à 12 ; V, 3 à 6.
-    - Les autres causes de coup de tonnerre demandent une imagerie vasculaire : vasoconstriction cérébrale réversible, dissection cervicale, thrombose veineuse.
+    - Si l’imagerie ne trouve pas de cause, faire une **ponction lombaire** ; la xanthochromie est fiable à partir de **12 heures**. Certaines recommandations en dispensent après un scanner normal réalisé dans les 6 heures et lu par un radiologue expérimenté, si l’examen neurologique est normal.
+    - **Grade WFNS** : I, Glasgow 15 ; II, 13 à 14 ; III, 13 à 14 avec déficit moteur ; IV, 7 à 12 ; V, 3 à 6.
+    - Les autres causes de coup de tonnerre demandent une imagerie vasculaire : vasoconstriction cérébrale réversible, dissection cervicale, thrombose veineuse.
 red_flags:
   en: |-
     - Sudden new headache or coma: **rebleeding**, most likely in the first 24 hours
@@ -36,12 +36,12 @@ red_flags:
     - Seizures, pulmonary oedema or arrhythmia
     - Hyponatraemia: do not restrict fluids
   fr: |-
-    - Nouvelle céphalée brutale ou coma : **resaignement**, surtout dans les 24 premières heures
-    - Somnolence croissante en quelques heures : **hydrocéphalie aiguë**, à traiter par dérivation ventriculaire externe
-    - Nouveau déficit ou confusion entre **J4 et J14** : ischémie cérébrale retardée
-    - Paralysie douloureuse du III avec mydriase : anévrisme de la communicante postérieure
+    - Nouvelle céphalée brutale ou coma : **resaignement**, surtout dans les 24 premières heures
+    - Somnolence croissante en quelques heures : **hydrocéphalie aiguë**, à traiter par dérivation ventriculaire externe
+    - Nouveau déficit ou confusion entre **J4 et J14** : ischémie cérébrale retardée
+    - Paralysie douloureuse du III avec mydriase : anévrisme de la communicante postérieure
     - Crise épileptique, œdème pulmonaire ou trouble du rythme
-    - Hyponatrémie : pas de restriction hydrique
+    - Hyponatrémie : pas de restriction hydrique
 course_of_action:
   en: |-
     1. Get an immediate **unenhanced CT**, then **CT angiography** if there is blood. A positive CT makes lumbar puncture needless and dangerous.
@@ -53,9 +53,9 @@ course_of_action:
     7. Give **nimodipine 60 mg by mouth every 4 hours for 21 days**, and keep the blood volume normal with isotonic fluid.
   fr: |-
     1. Obtenir aussitôt un **scanner sans injection**, complété d’un **angioscanner** s’il montre du sang. La ponction lombaire est alors inutile et dangereuse.
-    2. Appeler le neurochirurgien et le neuroradiologue ; transférer en **neuroréanimation**.
+    2. Appeler le neurochirurgien et le neuroradiologue ; transférer en **neuroréanimation**.
     3. Repos strict au lit, tête surélevée, à jeun. Surveiller conscience et pupilles au moins toutes les heures.
-    4. Traiter la douleur (paracétamol, morphine titrée) et les vomissements. Ni aspirine ni AINS ; antagoniser tout anticoagulant.
+    4. Traiter la douleur (paracétamol, morphine titrée) et les vomissements. Ni aspirine ni AINS ; antagoniser tout anticoagulant.
     5. Abaisser progressivement une HTA sévère avec un produit titrable, sans provoquer d’hypotension.
     6. Faire **exclure l’anévrisme**, par embolisation ou par clip, au plus tôt et si possible dans les 24 heures.
     7. Prescrire la **nimodipine, 60 mg per os toutes les 4 heures pendant 21 jours**, et maintenir la volémie par un soluté isotonique.

@@ -12,12 +12,12 @@ pathophysiology:
 
     Oesophagitis, Mallory-Weiss tears and cancers account for most of the rest. Whole blood is lost, so **haemoglobin falls only after some hours**.
   fr: |-
-    Le saignement naît en amont de l’angle duodénojéjunal. Deux mécanismes dominent :
+    Le saignement naît en amont de l’angle duodénojéjunal. Deux mécanismes dominent :
 
     - un **ulcère gastroduodénal**, dû à Helicobacter pylori, aux AINS ou à l’aspirine, érode une artère, et l’acidité dissout le caillot
     - l’**hypertension portale** distend des varices œsophagiennes ou gastriques jusqu’à la rupture
 
-    L’œsophagite, le syndrome de Mallory-Weiss et les cancers expliquent la plupart des autres cas. La perte porte sur du sang total : **l’hémoglobine ne baisse qu’après quelques heures**.
+    L’œsophagite, le syndrome de Mallory-Weiss et les cancers expliquent la plupart des autres cas. La perte porte sur du sang total : **l’hémoglobine ne baisse qu’après quelques heures**.
 key_points:
   en: |-
     - It presents as haematemesis or melaena. Red blood from the rectum **with shock** may also come from above.
@@ -44,10 +44,10 @@ red_flags:
   fr: |-
     - Pouls au-dessus de 100, systolique sous 100 mmHg, syncope ou marbrures
     - Hématémèse de sang rouge qui se poursuit
-    - Ictère, ascite ou angiomes stellaires : traiter comme une **rupture de varices**
-    - Somnolence et vomissements : protéger les voies aériennes
+    - Ictère, ascite ou angiomes stellaires : traiter comme une **rupture de varices**
+    - Somnolence et vomissements : protéger les voies aériennes
     - Traitement anticoagulant
-    - Prothèse aortique : **fistule aortodigestive**, angioscanner immédiat
+    - Prothèse aortique : **fistule aortodigestive**, angioscanner immédiat
 course_of_action:
   en: |-
     1. Place **two large cannulas**. Send blood count, clotting, group and antibody screen, urea, creatinine and liver tests.

@@ -9,9 +9,9 @@ pathophysiology:
 
     When they invade the kidney or prostate they cause fever and may enter the blood. Behind an **obstruction**, infected urine is under pressure and out of reach of antibiotics, and septic shock can follow within hours.
   fr: |-
-    Des bactéries digestives, **Escherichia coli** dans environ trois cas sur quatre, remontent l’urètre. Dans la vessie, elles n’atteignent que la muqueuse : c’est la **cystite**, sans fièvre.
+    Des bactéries digestives, **Escherichia coli** dans environ trois cas sur quatre, remontent l’urètre. Dans la vessie, elles n’atteignent que la muqueuse : c’est la **cystite**, sans fièvre.
 
-    Quand elles envahissent le rein ou la prostate, elles donnent de la fièvre et peuvent passer dans le sang. En amont d’un **obstacle**, l’urine infectée est sous pression et hors de portée des antibiotiques : le choc septique peut survenir en quelques heures.
+    Quand elles envahissent le rein ou la prostate, elles donnent de la fièvre et peuvent passer dans le sang. En amont d’un **obstacle**, l’urine infectée est sous pression et hors de portée des antibiotiques : le choc septique peut survenir en quelques heures.
 key_points:
   en: |-
     - **Cystitis**: burning, frequency and urgency, with no fever or loin pain.
@@ -21,8 +21,8 @@ key_points:
     - **Culture the urine** in every case except simple cystitis. No test of cure is needed if symptoms resolve, outside pregnancy.
     - **Bacteriuria without symptoms** is common in older people and with catheters. Treat it only in **pregnancy** or **before a urological procedure**. Smelly urine alone is not an infection.
   fr: |-
-    - **Cystite** : brûlures, pollakiurie et impériosités, sans fièvre ni douleur lombaire.
-    - **Pyélonéphrite** : fièvre et douleur lombaire ; les signes vésicaux peuvent manquer.
+    - **Cystite** : brûlures, pollakiurie et impériosités, sans fièvre ni douleur lombaire.
+    - **Pyélonéphrite** : fièvre et douleur lombaire ; les signes vésicaux peuvent manquer.
     - Chez l’**homme** fébrile, considérer la prostate comme atteinte et chercher un globe.
     - Chez la femme, une bandelette sans leucocytes ni nitrites rend l’infection peu probable.
     - L’**ECBU** s’impose toujours, sauf dans la cystite simple. Hors grossesse, pas de contrôle si l’évolution est favorable.
@@ -36,11 +36,11 @@ red_flags:
     - Fever after **72 hours** of an active antibiotic: abscess or obstruction
     - A recent ESBL-producing organism, which changes the first antibiotic
   fr: |-
-    - Hypotension, polypnée ou confusion : **sepsis**
-    - **Colique néphrétique fébrile**, anurie ou insuffisance rénale aiguë : obstacle jusqu’à preuve radiologique du contraire
+    - Hypotension, polypnée ou confusion : **sepsis**
+    - **Colique néphrétique fébrile**, anurie ou insuffisance rénale aiguë : obstacle jusqu’à preuve radiologique du contraire
     - Rein unique ou greffé, grossesse ou immunodépression
     - Rétention aiguë d’urine
-    - Fièvre après **72 heures** d’un antibiotique actif : abcès ou obstacle
+    - Fièvre après **72 heures** d’un antibiotique actif : abcès ou obstacle
     - Antécédent récent d’entérobactérie productrice de BLSE, qui modifie l’antibiothérapie probabiliste
 course_of_action:
   en: |-
@@ -50,9 +50,9 @@ course_of_action:
     4. **Sepsis or suspected obstruction**: take blood and urine cultures, give **ceftriaxone or cefotaxime with amikacin** and image at once. Use a carbapenem instead of the cephalosporin after a recent ESBL, or in septic shock with a risk factor for one, such as a broad-spectrum antibiotic in the past 3 months.
     5. **Obstruction**: emergency drainage by **ureteric stent or nephrostomy**. The stone is removed later.
   fr: |-
-    1. **Cystite simple** : **fosfomycine-trométamol**, 3 g en dose unique, ou **pivmécillinam** en cure courte. Pas de fluoroquinolone.
-    2. **Pyélonéphrite simple** : ECBU, puis ciprofloxacine ou lévofloxacine en l’absence de quinolone dans les 6 mois, sinon ceftriaxone. Adapter à 48 heures ; 7 jours suffisent en général avec ces molécules.
-    3. Pas de fosfomycine orale ni de nitrofurantoïne dans une infection fébrile : leur diffusion dans le parenchyme rénal est insuffisante.
-    4. **Sepsis ou suspicion d’obstacle** : hémocultures et ECBU, **ceftriaxone ou céfotaxime avec amikacine** et imagerie immédiate. Remplacer la céphalosporine par un carbapénème en cas de BLSE récente, ou de choc septique avec un facteur de risque de BLSE, tel un antibiotique à large spectre dans les 3 mois.
-    5. **Obstacle** : dérivation en urgence par **sonde urétérale ou néphrostomie**. Le calcul est traité à distance.
+    1. **Cystite simple** : **fosfomycine-trométamol**, 3 g en dose unique, ou **pivmécillinam** en cure courte. Pas de fluoroquinolone.
+    2. **Pyélonéphrite simple** : ECBU, puis ciprofloxacine ou lévofloxacine en l’absence de quinolone dans les 6 mois, sinon ceftriaxone. Adapter à 48 heures ; 7 jours suffisent en général avec ces molécules.
+    3. Pas de fosfomycine orale ni de nitrofurantoïne dans une infection fébrile : leur diffusion dans le parenchyme rénal est insuffisante.
+    4. **Sepsis ou suspicion d’obstacle** : hémocultures et ECBU, **ceftriaxone ou céfotaxime avec amikacine** et imagerie immédiate. Remplacer la céphalosporine par un carbapénème en cas de BLSE récente, ou de choc septique avec un facteur de risque de BLSE, tel un antibiotique à large spectre dans les 3 mois.
+    5. **Obstacle** : dérivation en urgence par **sonde urétérale ou néphrostomie**. Le calcul est traité à distance.
 source_citation: "La Revue du Praticien. Traitement probabiliste des pyélonéphrites aiguës (table)."

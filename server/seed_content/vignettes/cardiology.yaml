@@ -15,7 +15,7 @@
   must_not_miss: true
   explanation:
     en: Instantly maximal, migrating pain with unequal arm pressures and aortic regurgitation indicates a dissection of the ascending aorta. Infarct pain builds up and stays put, and treating him for one with antithrombotics could be fatal.
-    fr: Une douleur d’emblée maximale et migratrice, avec asymétrie tensionnelle et insuffisance aortique, signe une dissection de l’aorte ascendante. La douleur d’infarctus monte progressivement et ne migre pas ; des antithrombotiques pourraient être fatals à ce patient.
+    fr: Une douleur d’emblée maximale et migratrice, avec asymétrie tensionnelle et insuffisance aortique, signe une dissection de l’aorte ascendante. La douleur d’infarctus monte progressivement et ne migre pas ; des antithrombotiques pourraient être fatals à ce patient.
 
 - slug: cardiology-diabetic-nausea
   text:
@@ -34,7 +34,7 @@
   must_not_miss: true
   explanation:
     en: An inferior infarct often looks digestive, especially in diabetes. ST elevation in one territory with reciprocal depression calls for immediate reperfusion; in pericarditis it would be widespread, with no mirror image in aVL.
-    fr: L’infarctus inférieur prend souvent un masque digestif, surtout chez le diabétique. Un sus-décalage systématisé avec miroir impose une reperfusion immédiate ; dans la péricardite, il serait diffus et sans miroir en aVL.
+    fr: L’infarctus inférieur prend souvent un masque digestif, surtout chez le diabétique. Un sus-décalage systématisé avec miroir impose une reperfusion immédiate ; dans la péricardite, il serait diffus et sans miroir en aVL.
   related_sheet: acute-coronary-syndrome
 
 - slug: cardiology-after-the-wedding
@@ -78,7 +78,7 @@
 - slug: cardiology-pink-froth
   text:
     en: An 82-year-old woman with hypertension wakes at 3 a.m. fighting for breath and cannot lie down. Blood pressure is 204/108 mmHg, saturation 84% and temperature 36.7 °C. There are crackles to both mid-zones, with some wheeze.
-    fr: Une femme hypertendue de 82 ans se réveille à 3 heures en suffoquant et ne supporte pas d’être allongée. La pression artérielle est à 204/108 mmHg, la saturation à 84 % et la température à 36,7 °C. Il existe des crépitants bilatéraux à mi-champs et quelques sibilants.
+    fr: Une femme hypertendue de 82 ans se réveille à 3 heures en suffoquant et ne supporte pas d’être allongée. La pression artérielle est à 204/108 mmHg, la saturation à 84 % et la température à 36,7 °C. Il existe des crépitants bilatéraux à mi-champs et quelques sibilants.
   choices:
     - en: Massive pulmonary embolism
       fr: Embolie pulmonaire grave
@@ -92,7 +92,7 @@
   must_not_miss: true
   explanation:
     en: "Sudden nocturnal orthopnoea with bilateral crackles and very high blood pressure is cardiogenic pulmonary oedema. The wheeze comes from congested bronchi: asthma would not cause crackles."
-    fr: "Une orthopnée nocturne brutale avec crépitants bilatéraux et poussée hypertensive est un œdème pulmonaire cardiogénique. Les sibilants viennent de la congestion bronchique : un asthme ne donnerait pas de crépitants."
+    fr: "Une orthopnée nocturne brutale avec crépitants bilatéraux et poussée hypertensive est un œdème pulmonaire cardiogénique. Les sibilants viennent de la congestion bronchique : un asthme ne donnerait pas de crépitants."
   related_sheet: acute-heart-failure
 
 - slug: cardiology-fading-pulse
@@ -154,7 +154,7 @@
   must_not_miss: true
   explanation:
     en: "Prolonged fever with a changing murmur, an Osler node and glomerular bleeding is endocarditis: take three sets of blood cultures before any antibiotic. Lymphoma would explain the fever and spleen, but not the murmur or the finger."
-    fr: "Une fièvre prolongée avec souffle modifié, faux panaris d’Osler et hématurie est une endocardite : trois paires d’hémocultures avant tout antibiotique. Un lymphome expliquerait la fièvre et la rate, mais ni le souffle ni le doigt."
+    fr: "Une fièvre prolongée avec souffle modifié, faux panaris d’Osler et hématurie est une endocardite : trois paires d’hémocultures avant tout antibiotique. Un lymphome expliquerait la fièvre et la rate, mais ni le souffle ni le doigt."
 
 - slug: cardiology-drop-without-warning
   premium: true
@@ -174,7 +174,7 @@
   must_not_miss: true
   explanation:
     en: P waves dissociated from a slow, broad escape rhythm define complete heart block; she needs monitoring and a pacemaker. In sinus node dysfunction the P waves themselves would be slow or missing.
-    fr: "Des ondes P dissociées d’un échappement lent à QRS larges définissent le bloc atrioventriculaire complet : il faut la scoper et l’appareiller. Dans la dysfonction sinusale, ce sont les ondes P qui seraient lentes ou absentes."
+    fr: "Des ondes P dissociées d’un échappement lent à QRS larges définissent le bloc atrioventriculaire complet : il faut la scoper et l’appareiller. Dans la dysfonction sinusale, ce sont les ondes P qui seraient lentes ou absentes."
 
 - slug: cardiology-broad-and-regular
   premium: true
@@ -200,7 +200,7 @@
   premium: true
   text:
     en: A 69-year-old woman develops chest pain at her husband’s funeral. There is anterior ST elevation and a modest troponin rise. Her coronary arteries are normal. The whole apex is akinetic and the base hyperkinetic; MRI shows no late enhancement.
-    fr: Une femme de 69 ans ressent une douleur thoracique aux obsèques de son mari. Il existe un sus-décalage antérieur du ST et une élévation modérée de la troponine. Les coronaires sont normales. Tout l’apex est akinétique et la base hyperkinétique ; l’IRM ne montre pas de rehaussement tardif.
+    fr: Une femme de 69 ans ressent une douleur thoracique aux obsèques de son mari. Il existe un sus-décalage antérieur du ST et une élévation modérée de la troponine. Les coronaires sont normales. Tout l’apex est akinétique et la base hyperkinétique ; l’IRM ne montre pas de rehaussement tardif.
   choices:
     - en: Dilated cardiomyopathy
       fr: Cardiomyopathie dilatée
@@ -219,7 +219,7 @@
   premium: true
   text:
     en: A 77-year-old woman with an irregular pulse and no regular treatment has had severe pain in her left leg for two hours. The leg is white and cold below the knee, and her toes are numb. There are no pulses below the left femoral artery; all are present on the right.
-    fr: Une femme de 77 ans, au pouls irrégulier et sans traitement, a très mal à la jambe gauche depuis deux heures. La jambe est blanche et froide sous le genou, les orteils sont engourdis. Aucun pouls n’est perçu sous la fémorale gauche ; tous sont présents à droite.
+    fr: Une femme de 77 ans, au pouls irrégulier et sans traitement, a très mal à la jambe gauche depuis deux heures. La jambe est blanche et froide sous le genou, les orteils sont engourdis. Aucun pouls n’est perçu sous la fémorale gauche ; tous sont présents à droite.
   choices:
     - en: Arterial embolism
       fr: Embolie artérielle
@@ -233,5 +233,5 @@
   must_not_miss: true
   explanation:
     en: "Sudden ischaemia with untreated atrial fibrillation and normal pulses on the other side is embolic. Numbness means that the limb is threatened: give heparin and call the surgeon. Thrombosis in situ usually follows claudication, with poor pulses in both legs."
-    fr: "Une ischémie brutale sur fibrillation atriale non traitée, avec des pouls controlatéraux normaux, est embolique. Le déficit sensitif signe la menace : héparine et appel du chirurgien. Une thrombose sur artériopathie suit en général une claudication, avec des pouls diminués des deux côtés."
+    fr: "Une ischémie brutale sur fibrillation atriale non traitée, avec des pouls controlatéraux normaux, est embolique. Le déficit sensitif signe la menace : héparine et appel du chirurgien. Une thrombose sur artériopathie suit en général une claudication, avec des pouls diminués des deux côtés."
   related_sheet: atrial-fibrillation

@@ -15,7 +15,7 @@
   must_not_miss: true
   explanation:
     en: Prolonged pain going through to the back and eased by leaning forward suggests pancreatitis; a lipase three times normal confirms it. Biliary colic settles within six hours.
-    fr: Une douleur transfixiante prolongée, calmée par l’antéflexion, évoque une pancréatite ; une lipasémie à trois fois la normale la confirme. Une colique hépatique cède en moins de six heures.
+    fr: Une douleur transfixiante prolongée, calmée par l’antéflexion, évoque une pancréatite ; une lipasémie à trois fois la normale la confirme. Une colique hépatique cède en moins de six heures.
   related_sheet: acute-pancreatitis
 
 - slug: digestive-pain-fever-jaundice
@@ -55,7 +55,7 @@
   must_not_miss: true
   explanation:
     en: Migrating pain with anorexia, a low fever and guarding is appendicitis; ultrasound is the first test. Ovarian torsion starts abruptly, low and to one side, with early vomiting.
-    fr: Une douleur migratrice avec anorexie, fièvre modérée et défense est une appendicite ; l’échographie est le premier examen. La torsion d’annexe débute brutalement, d’emblée latéropelvienne, avec des vomissements précoces.
+    fr: Une douleur migratrice avec anorexie, fièvre modérée et défense est une appendicite ; l’échographie est le premier examen. La torsion d’annexe débute brutalement, d’emblée latéropelvienne, avec des vomissements précoces.
   related_sheet: acute-appendicitis
 
 - slug: digestive-left-iliac-fossa-pain
@@ -74,7 +74,7 @@
       fr: Colite ischémique
   explanation:
     en: Febrile left iliac fossa pain at this age is usually diverticulitis; CT confirms it and looks for an abscess. Ischaemic colitis causes sudden cramps followed by bloody diarrhoea.
-    fr: Une douleur fébrile de la fosse iliaque gauche à cet âge est le plus souvent une diverticulite ; le scanner la confirme et cherche un abcès. La colite ischémique donne des crampes brutales suivies d’une diarrhée sanglante.
+    fr: Une douleur fébrile de la fosse iliaque gauche à cet âge est le plus souvent une diverticulite ; le scanner la confirme et cherche un abcès. La colite ischémique donne des crampes brutales suivies d’une diarrhée sanglante.
 
 - slug: digestive-years-of-bloating
   text:
@@ -112,7 +112,7 @@
   must_not_miss: true
   explanation:
     en: Pain out of proportion to the signs, with a source of emboli, needs immediate CT angiography; lactate rises only once the bowel is dying. A perforated ulcer would make the abdomen rigid.
-    fr: Une douleur disproportionnée à l’examen, sur cardiopathie emboligène, impose un angioscanner immédiat ; le lactate ne monte qu’au stade de nécrose. Un ulcère perforé donnerait une contracture.
+    fr: Une douleur disproportionnée à l’examen, sur cardiopathie emboligène, impose un angioscanner immédiat ; le lactate ne monte qu’au stade de nécrose. Un ulcère perforé donnerait une contracture.
 
 - slug: digestive-board-like-abdomen
   premium: true
@@ -132,7 +132,7 @@
   must_not_miss: true
   explanation:
     en: 'Sudden pain, rigidity and signs of free air in someone on an NSAID mean perforation: call the surgeon. Pancreatitis is as painful, but does not abolish liver dullness.'
-    fr: 'Douleur brutale, contracture et signes de pneumopéritoine sous AINS signent la perforation : il faut appeler le chirurgien. La pancréatite est aussi douloureuse, mais n’efface pas la matité hépatique.'
+    fr: 'Douleur brutale, contracture et signes de pneumopéritoine sous AINS signent la perforation : il faut appeler le chirurgien. La pancréatite est aussi douloureuse, mais n’efface pas la matité hépatique.'
 
 - slug: digestive-vomiting-blood-with-ascites
   premium: true
@@ -152,7 +152,7 @@
   must_not_miss: true
   explanation:
     en: 'With signs of portal hypertension, haematemesis is variceal in about 70% of cases: start a vasoactive drug and an antibiotic before endoscopy. A Mallory-Weiss tear follows repeated retching.'
-    fr: 'En présence de signes d’hypertension portale, une hématémèse est variqueuse dans environ 70 % des cas : vasoactif et antibiotique se débutent avant l’endoscopie. Le syndrome de Mallory-Weiss suit des efforts de vomissement répétés.'
+    fr: 'En présence de signes d’hypertension portale, une hématémèse est variqueuse dans environ 70 % des cas : vasoactif et antibiotique se débutent avant l’endoscopie. Le syndrome de Mallory-Weiss suit des efforts de vomissement répétés.'
   related_sheet: upper-gastrointestinal-bleeding
 
 - slug: digestive-cramps-and-an-old-scar
@@ -173,7 +173,7 @@
   must_not_miss: true
   explanation:
     en: Colic, early bilious vomiting and a scar point to adhesions; CT looks for strangulation. An obstructing sigmoid cancer builds over days, with marked distension and late vomiting.
-    fr: Coliques, vomissements bilieux précoces et cicatrice orientent vers une bride ; le scanner cherche une strangulation. Un cancer sigmoïdien occlusif s’installe en plusieurs jours, avec un météorisme majeur et des vomissements tardifs.
+    fr: Coliques, vomissements bilieux précoces et cicatrice orientent vers une bride ; le scanner cherche une strangulation. Un cancer sigmoïdien occlusif s’installe en plusieurs jours, avec un météorisme majeur et des vomissements tardifs.
 
 - slug: digestive-painless-jaundice
   premium: true
@@ -193,7 +193,7 @@
   must_not_miss: true
   explanation:
     en: Painless, progressive jaundice with a distended gallbladder means a tumour blocking the lower bile duct. A hilar cholangiocarcinoma lies above the cystic duct, so the gallbladder stays empty.
-    fr: 'Un ictère nu et progressif avec grosse vésicule traduit un obstacle tumoral du bas cholédoque. Un cholangiocarcinome du hile siège en amont du canal cystique : la vésicule reste vide.'
+    fr: 'Un ictère nu et progressif avec grosse vésicule traduit un obstacle tumoral du bas cholédoque. Un cholangiocarcinome du hile siège en amont du canal cystique : la vésicule reste vide.'
   related_sheet: gallstone-complications
 
 - slug: digestive-weeks-of-bloody-diarrhoea
@@ -232,4 +232,4 @@
       fr: Cancer de l’œsophage
   explanation:
     en: Variable dysphagia for liquids as well as solids, without a lesion, is a motor disorder; manometry confirms achalasia. A pharyngeal pouch also causes regurgitation, but in older people and with dysphagia in the neck.
-    fr: Une dysphagie capricieuse touchant aussi les liquides, sans lésion, est un trouble moteur ; la manométrie confirme l’achalasie. Le diverticule de Zenker fait aussi régurgiter, mais chez le sujet âgé, avec une dysphagie cervicale.
+    fr: Une dysphagie capricieuse touchant aussi les liquides, sans lésion, est un trouble moteur ; la manométrie confirme l’achalasie. Le diverticule de Zenker fait aussi régurgiter, mais chez le sujet âgé, avec une dysphagie cervicale.

@@ -35,13 +35,13 @@
   must_not_miss: true
   explanation:
     en: 'Fever with spreading necrotic purpura is purpura fulminans: inject ceftriaxone or cefotaxime before any test or transfer. IgA vasculitis also affects the legs, but in a patient who is not septic.'
-    fr: 'Une fièvre avec purpura nécrotique extensif est un purpura fulminans : ceftriaxone ou céfotaxime avant tout examen ou transfert. Le purpura rhumatoïde touche aussi les jambes, mais sans état septique.'
+    fr: 'Une fièvre avec purpura nécrotique extensif est un purpura fulminans : ceftriaxone ou céfotaxime avant tout examen ou transfert. Le purpura rhumatoïde touche aussi les jambes, mais sans état septique.'
   related_sheet: bacterial-meningitis
 
 - slug: infectious-diseases-fever-and-loin-pain
   text:
     en: A 27-year-old woman has had burning on passing urine for three days. Today she has a temperature of 39 °C and a steady ache in the left loin, which is tender to percussion. Her blood pressure is normal. The dipstick shows leucocytes and nitrites; hCG is negative.
-    fr: Une femme de 27 ans a des brûlures mictionnelles depuis trois jours. Aujourd’hui, elle a 39 °C et une douleur lombaire gauche continue, réveillée par la percussion. La pression artérielle est normale. La bandelette montre des leucocytes et des nitrites ; les hCG sont négatives.
+    fr: Une femme de 27 ans a des brûlures mictionnelles depuis trois jours. Aujourd’hui, elle a 39 °C et une douleur lombaire gauche continue, réveillée par la percussion. La pression artérielle est normale. La bandelette montre des leucocytes et des nitrites ; les hCG sont négatives.
   choices:
     - en: Acute salpingitis
       fr: Salpingite aiguë
@@ -54,7 +54,7 @@
       fr: Colique néphrétique simple
   explanation:
     en: 'Fever and loin pain show that the infection has reached the kidney: culture the urine, then treat. Cystitis gives the same dipstick result but never a fever.'
-    fr: 'La fièvre et la douleur lombaire montrent que l’infection a gagné le rein : ECBU, puis antibiothérapie. La cystite donne la même bandelette, mais jamais de fièvre.'
+    fr: 'La fièvre et la douleur lombaire montrent que l’infection a gagné le rein : ECBU, puis antibiothérapie. La cystite donne la même bandelette, mais jamais de fièvre.'
   related_sheet: urinary-tract-infection
 
 - slug: infectious-diseases-hot-red-leg
@@ -73,7 +73,7 @@
       fr: Fasciite nécrosante
   explanation:
     en: An acutely red, febrile leg with a portal of entry is a streptococcal skin infection; outline it and treat the toes too. Necrotising fasciitis would bring extreme pain, numb or dusky skin, or shock.
-    fr: Une grosse jambe rouge aiguë fébrile avec porte d’entrée est une dermohypodermite streptococcique ; il faut en tracer les contours et traiter l’intertrigo. Une fasciite nécrosante donnerait une douleur extrême, une hypoesthésie, une nécrose ou un choc.
+    fr: Une grosse jambe rouge aiguë fébrile avec porte d’entrée est une dermohypodermite streptococcique ; il faut en tracer les contours et traiter l’intertrigo. Une fasciite nécrosante donnerait une douleur extrême, une hypoesthésie, une nécrose ou un choc.
 
 - slug: infectious-diseases-sore-throat-and-big-spleen
   text:
@@ -111,7 +111,7 @@
   must_not_miss: true
   explanation:
     en: 'Disproportionate pain, numb dusky skin and shock mean dying tissue: he needs surgery now, without waiting for imaging. Erysipelas may blister, but the skin stays red and sensitive.'
-    fr: 'Douleur disproportionnée, peau grisâtre et insensible et état de choc traduisent une nécrose : la chirurgie s’impose sans attendre d’imagerie. Un érysipèle peut être bulleux, mais la peau y reste rouge et sensible.'
+    fr: 'Douleur disproportionnée, peau grisâtre et insensible et état de choc traduisent une nécrose : la chirurgie s’impose sans attendre d’imagerie. Un érysipèle peut être bulleux, mais la peau y reste rouge et sensible.'
   related_sheet: sepsis
 
 - slug: infectious-diseases-weeks-of-fever-and-a-murmur
@@ -132,7 +132,7 @@
   must_not_miss: true
   explanation:
     en: Fever with a new murmur is endocarditis until three sets of blood cultures and echocardiography say otherwise. Polyangiitis could explain the haematuria, but not the murmur or the response to antibiotics.
-    fr: 'Une fièvre avec un souffle récent est une endocardite jusqu’à preuve du contraire : trois paires d’hémocultures et une échocardiographie. Une polyangéite expliquerait l’hématurie, mais ni le souffle ni la réponse aux antibiotiques.'
+    fr: 'Une fièvre avec un souffle récent est une endocardite jusqu’à preuve du contraire : trois paires d’hémocultures et une échocardiographie. Une polyangéite expliquerait l’hématurie, mais ni le souffle ni la réponse aux antibiotiques.'
 
 - slug: infectious-diseases-rash-and-mouth-ulcers
   premium: true
@@ -172,7 +172,7 @@
   must_not_miss: true
   explanation:
     en: Febrile diarrhoea after antibiotics needs a stool toxin test and contact precautions; this white count marks it as severe. Omeprazole can cause microscopic colitis, but without fever or leucocytosis.
-    fr: Une diarrhée fébrile après des antibiotiques impose une recherche de toxines et des précautions contact ; cette hyperleucocytose est un critère de sévérité. L’oméprazole peut donner une colite microscopique, mais sans fièvre ni hyperleucocytose.
+    fr: Une diarrhée fébrile après des antibiotiques impose une recherche de toxines et des précautions contact ; cette hyperleucocytose est un critère de sévérité. L’oméprazole peut donner une colite microscopique, mais sans fièvre ni hyperleucocytose.
 
 - slug: infectious-diseases-expanding-red-ring
   premium: true
@@ -211,7 +211,7 @@
   must_not_miss: true
   explanation:
     en: A febrile monoarthritis with purulent fluid is septic until cultures say otherwise, and needs drainage and antibiotics. A post-injection flare comes within a day or two and does not cause rigors.
-    fr: 'Une monoarthrite fébrile à liquide purulent est septique jusqu’au résultat des cultures : drainage et antibiotiques. La réaction microcristalline au corticoïde survient en un ou deux jours et ne donne pas de frissons.'
+    fr: 'Une monoarthrite fébrile à liquide purulent est septique jusqu’au résultat des cultures : drainage et antibiotiques. La réaction microcristalline au corticoïde survient en un ou deux jours et ne donne pas de frissons.'
 
 - slug: infectious-diseases-months-of-cough-and-sweats
   premium: true

@@ -72,7 +72,7 @@
       fr: Infarctus cérébelleux
   explanation:
     en: Brief positional attacks with a delayed, transient nystagmus point to the posterior canal, and a repositioning manoeuvre treats them. Vestibular neuritis causes continuous vertigo for days, even at rest.
-    fr: Des accès positionnels brefs, avec un nystagmus retardé et transitoire, désignent le canal postérieur ; une manœuvre libératoire les traite. La névrite vestibulaire donne un vertige continu de plusieurs jours, même au repos.
+    fr: Des accès positionnels brefs, avec un nystagmus retardé et transitoire, désignent le canal postérieur ; une manœuvre libératoire les traite. La névrite vestibulaire donne un vertige continu de plusieurs jours, même au repos.
 
 - slug: neurology-weak-legs-after-diarrhoea
   text:
@@ -91,7 +91,7 @@
   must_not_miss: true
   explanation:
     en: 'Ascending, symmetrical weakness with areflexia after an infection is Guillain-Barré syndrome: admit him and monitor breathing and swallowing. Transverse myelitis would give a sensory level and sphincter problems.'
-    fr: 'Un déficit ascendant et symétrique avec aréflexie, après une infection, est un syndrome de Guillain-Barré : il faut hospitaliser et surveiller respiration et déglutition. Une myélite donnerait un niveau sensitif et des troubles sphinctériens.'
+    fr: 'Un déficit ascendant et symétrique avec aréflexie, après une infection, est un syndrome de Guillain-Barré : il faut hospitaliser et surveiller respiration et déglutition. Une myélite donnerait un niveau sensitif et des troubles sphinctériens.'
 
 - slug: neurology-jaw-pain-when-chewing
   premium: true
@@ -191,7 +191,7 @@
   must_not_miss: true
   explanation:
     en: Fever with temporal lobe signs calls for intravenous aciclovir before any confirmation. Enteroviral meningitis spares the brain itself, so language and behaviour stay normal.
-    fr: 'Une fièvre associée à des signes temporaux impose l’aciclovir intraveineux avant toute confirmation. Une méningite à entérovirus épargne le parenchyme : le langage et le comportement restent normaux.'
+    fr: 'Une fièvre associée à des signes temporaux impose l’aciclovir intraveineux avant toute confirmation. Une méningite à entérovirus épargne le parenchyme : le langage et le comportement restent normaux.'
 
 - slug: neurology-back-pain-and-retention
   premium: true
@@ -230,4 +230,4 @@
       correct: true
   explanation:
     en: 'An isolated palsy of both the upper and lower face is peripheral: give early corticosteroids and protect the eye. A hemispheric stroke largely spares the forehead, and Ramsay Hunt syndrome brings vesicles.'
-    fr: 'Une paralysie isolée des territoires supérieur et inférieur est périphérique : corticothérapie précoce et protection oculaire. Un AVC hémisphérique respecte largement le front, et le zona s’accompagne de vésicules.'
+    fr: 'Une paralysie isolée des territoires supérieur et inférieur est périphérique : corticothérapie précoce et protection oculaire. Un AVC hémisphérique respecte largement le front, et le zona s’accompagne de vésicules.'

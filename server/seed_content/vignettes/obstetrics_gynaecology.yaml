@@ -35,7 +35,7 @@
   must_not_miss: true
   explanation:
     en: Constant pain, a woody uterus and fetal bradycardia indicate abruption; most of the blood is trapped behind the placenta. Placenta praevia bleeds bright red from a soft, painless uterus, and rupture is very rare without a scar. She needs an immediate caesarean.
-    fr: Douleur permanente, utérus de bois et bradycardie fœtale signent l’hématome rétroplacentaire ; l’essentiel du sang reste derrière le placenta. Un placenta prævia saigne rouge, avec un utérus souple et indolore, et la rupture est exceptionnelle sans cicatrice. La césarienne est immédiate.
+    fr: Douleur permanente, utérus de bois et bradycardie fœtale signent l’hématome rétroplacentaire ; l’essentiel du sang reste derrière le placenta. Un placenta prævia saigne rouge, avec un utérus souple et indolore, et la rupture est exceptionnelle sans cicatrice. La césarienne est immédiate.
   related_sheet: pre-eclampsia
 
 - slug: obstetrics-gynaecology-painless-bleeding-at-32-weeks
@@ -114,7 +114,7 @@
   must_not_miss: true
   explanation:
     en: "A seizure with hypertension and proteinuria is eclampsia, even after the birth: give magnesium sulfate and lower the pressure. Cerebral venous thrombosis is sought on imaging, but would not explain the proteinuria. Headache from a dural puncture is postural."
-    fr: "Une convulsion avec HTA et protéinurie est une éclampsie, même après l’accouchement : sulfate de magnésium et antihypertenseur. L’imagerie recherchera une thrombose veineuse cérébrale, qui n’expliquerait pas la protéinurie. La céphalée de brèche durale est posturale."
+    fr: "Une convulsion avec HTA et protéinurie est une éclampsie, même après l’accouchement : sulfate de magnésium et antihypertenseur. L’imagerie recherchera une thrombose veineuse cérébrale, qui n’expliquerait pas la protéinurie. La céphalée de brèche durale est posturale."
   related_sheet: pre-eclampsia
 
 - slug: obstetrics-gynaecology-bleeding-after-a-large-baby
@@ -135,7 +135,7 @@
   must_not_miss: true
   explanation:
     en: "A soft, high uterus after overdistension and a long labour is atonic: massage it and give oxytocin. A cervical laceration bleeds despite a firm uterus, and in inversion the fundus can no longer be felt in its usual position."
-    fr: "Un utérus mou et haut, après surdistension et travail prolongé, est atone : massage et oxytocine. Une déchirure du col saigne malgré un bon globe utérin et, dans l’inversion, le fond n’est plus palpé à sa place."
+    fr: "Un utérus mou et haut, après surdistension et travail prolongé, est atone : massage et oxytocine. Une déchirure du col saigne malgré un bon globe utérin et, dans l’inversion, le fond n’est plus palpé à sa place."
   related_sheet: postpartum-haemorrhage
 
 - slug: obstetrics-gynaecology-itching-at-33-weeks
@@ -156,7 +156,7 @@
   must_not_miss: true
   explanation:
     en: "Night-time itching of the palms and soles without a rash is typical. Measure bile acids: stillbirth risk rises at 100 µmol/L or more. Acute fatty liver makes a woman ill, with vomiting and liver failure, and pemphigoid causes plaques and blisters."
-    fr: "Un prurit palmoplantaire nocturne sans éruption est typique. Il faut doser les acides biliaires : le risque de mort fœtale augmente à partir de 100 µmol/L. La stéatose aiguë altère l’état général, avec vomissements et insuffisance hépatique, et la pemphigoïde donne des plaques et des bulles."
+    fr: "Un prurit palmoplantaire nocturne sans éruption est typique. Il faut doser les acides biliaires : le risque de mort fœtale augmente à partir de 100 µmol/L. La stéatose aiguë altère l’état général, avec vomissements et insuffisance hépatique, et la pemphigoïde donne des plaques et des bulles."
   source_citation: "Girling J et al. Intrahepatic cholestasis of pregnancy. BJOG 129(13). doi:10.1111/1471-0528.17206 (abstract)."
 
 - slug: obstetrics-gynaecology-large-uterus-at-11-weeks
@@ -214,13 +214,13 @@
   must_not_miss: true
   explanation:
     en: Breakthrough pain, fetal bradycardia and a presenting part that moves back up, with a scarred uterus, mean rupture and immediate laparotomy. Abruption makes the uterus hypertonic and does not raise the head; cord prolapse is painless.
-    fr: "Sur utérus cicatriciel, une douleur malgré la péridurale, une bradycardie fœtale et une ascension de la présentation signent la rupture : laparotomie immédiate. L’hématome rétroplacentaire donne une hypertonie sans faire remonter la tête ; la procidence est indolore."
+    fr: "Sur utérus cicatriciel, une douleur malgré la péridurale, une bradycardie fœtale et une ascension de la présentation signent la rupture : laparotomie immédiate. L’hématome rétroplacentaire donne une hypertonie sans faire remonter la tête ; la procidence est indolore."
 
 - slug: obstetrics-gynaecology-bleeding-at-66
   premium: true
   text:
     en: A 66-year-old with obesity and diabetes, who takes no hormones, has had three episodes of painless vaginal bleeding. Her cervix looks normal and her last HPV test was negative. The endometrium is 16 mm thick, irregular and richly vascular.
-    fr: Une femme de 66 ans, obèse et diabétique, sans traitement hormonal, a eu trois épisodes de métrorragies indolores. Le col est d’aspect normal et le dernier test HPV était négatif. L’endomètre mesure 16 mm ; il est irrégulier et très vascularisé.
+    fr: Une femme de 66 ans, obèse et diabétique, sans traitement hormonal, a eu trois épisodes de métrorragies indolores. Le col est d’aspect normal et le dernier test HPV était négatif. L’endomètre mesure 16 mm ; il est irrégulier et très vascularisé.
   choices:
     - en: Endometrial atrophy
       fr: Atrophie de l’endomètre

@@ -70,7 +70,7 @@
       fr: Coqueluche
   explanation:
     en: A cold followed by diffuse crackles and wheeze in a young infant in winter is bronchiolitis, and needs no tests. Pneumonia gives high fever and focal signs; heart failure gives poor growth, a large liver and often a murmur.
-    fr: Un rhume suivi de crépitants et de sibilants diffus, en hiver, chez un jeune nourrisson, est une bronchiolite et ne demande aucun examen. La pneumonie donne une fièvre élevée et un foyer ; l’insuffisance cardiaque, une mauvaise prise de poids, un gros foie et souvent un souffle.
+    fr: Un rhume suivi de crépitants et de sibilants diffus, en hiver, chez un jeune nourrisson, est une bronchiolite et ne demande aucun examen. La pneumonie donne une fièvre élevée et un foyer ; l’insuffisance cardiaque, une mauvaise prise de poids, un gros foie et souvent un souffle.
   related_sheet: bronchiolitis
 
 - slug: paediatrics-fever-and-spreading-spots
@@ -90,7 +90,7 @@
   must_not_miss: true
   explanation:
     en: Fever, shock and spreading purpura call for ceftriaxone or cefotaxime at once, before any test or transfer; meningococcus is the leading cause. IgA vasculitis and immune thrombocytopenia cause purpura in a child who is neither shocked nor highly febrile.
-    fr: Fièvre, choc et purpura extensif imposent d’injecter immédiatement ceftriaxone ou céfotaxime, avant tout examen ou transfert ; le méningocoque est le premier responsable. Purpura rhumatoïde et purpura thrombopénique surviennent chez un enfant sans choc ni forte fièvre.
+    fr: Fièvre, choc et purpura extensif imposent d’injecter immédiatement ceftriaxone ou céfotaxime, avant tout examen ou transfert ; le méningocoque est le premier responsable. Purpura rhumatoïde et purpura thrombopénique surviennent chez un enfant sans choc ni forte fièvre.
   related_sheet: fever-in-infants
 
 - slug: paediatrics-six-days-of-fever
@@ -111,7 +111,7 @@
   must_not_miss: true
   explanation:
     en: Five days of fever with changes in the eyes, mouth, skin, extremities and nodes is Kawasaki disease. Immunoglobulin before day 10 prevents most coronary aneurysms. Scarlet fever spares the eyes and responds to amoxicillin; measles comes with cough and coryza.
-    fr: Cinq jours de fièvre avec atteinte des yeux, de la bouche, de la peau, des extrémités et des ganglions définissent la maladie de Kawasaki. Les immunoglobulines avant le 10e jour préviennent la plupart des anévrismes coronaires. La scarlatine épargne les yeux et cède sous amoxicilline ; la rougeole s’accompagne de toux et de coryza.
+    fr: Cinq jours de fièvre avec atteinte des yeux, de la bouche, de la peau, des extrémités et des ganglions définissent la maladie de Kawasaki. Les immunoglobulines avant le 10e jour préviennent la plupart des anévrismes coronaires. La scarlatine épargne les yeux et cède sous amoxicilline ; la rougeole s’accompagne de toux et de coryza.
   related_sheet: fever-in-infants
 
 - slug: paediatrics-pale-after-diarrhoea
@@ -153,7 +153,7 @@
   must_not_miss: true
   explanation:
     en: Green vomit with a flat abdomen after days of normal feeding is volvulus on a malrotation until proved otherwise; the bowel can die within hours. Duodenal atresia presents from the first feeds, and Hirschsprung’s disease with late meconium and distension.
-    fr: Des vomissements verts à ventre plat, après un intervalle libre, sont un volvulus sur malrotation jusqu’à preuve du contraire ; le grêle peut se nécroser en quelques heures. L’atrésie duodénale se révèle dès les premières tétées, et la maladie de Hirschsprung par un retard d’émission du méconium et un ballonnement.
+    fr: Des vomissements verts à ventre plat, après un intervalle libre, sont un volvulus sur malrotation jusqu’à preuve du contraire ; le grêle peut se nécroser en quelques heures. L’atrésie duodénale se révèle dès les premières tétées, et la maladie de Hirschsprung par un retard d’émission du méconium et un ballonnement.
 
 - slug: paediatrics-febrile-and-not-walking
   premium: true
@@ -193,7 +193,7 @@
   must_not_miss: true
   explanation:
     en: "Knee pain with a normal knee comes from the hip. In an overweight adolescent, obligatory external rotation means a slipped epiphysis: stop weight bearing, obtain radiographs and call the surgeon. Osgood-Schlatter disease gives a tender tibial tuberosity and a normal hip."
-    fr: "Une gonalgie à genou normal vient de la hanche. Chez un adolescent en surpoids, la rotation externe automatique signe l’épiphysiolyse : arrêt de l’appui, radiographies et avis chirurgical. La maladie d’Osgood-Schlatter donne une tubérosité tibiale douloureuse, avec une hanche normale."
+    fr: "Une gonalgie à genou normal vient de la hanche. Chez un adolescent en surpoids, la rotation externe automatique signe l’épiphysiolyse : arrêt de l’appui, radiographies et avis chirurgical. La maladie d’Osgood-Schlatter donne une tubérosité tibiale douloureuse, avec une hanche normale."
 
 - slug: paediatrics-rash-as-the-fever-ends
   premium: true
@@ -233,4 +233,4 @@
   must_not_miss: true
   explanation:
     en: Raised intracranial pressure, diffuse retinal haemorrhages and a bruise in a baby who cannot move about indicate inflicted injury. He needs urgent CT, admission and a safeguarding report. Meningitis would not explain the bruise and retinal findings, and vitamin K deficiency prolongs clotting times.
-    fr: "Hypertension intracrânienne, hémorragies rétiniennes diffuses et ecchymose chez un nourrisson qui ne se déplace pas signent un traumatisme infligé : scanner urgent, hospitalisation et signalement. Une méningite n’expliquerait ni l’ecchymose ni le fond d’œil, et une carence en vitamine K abaisse le TP."
+    fr: "Hypertension intracrânienne, hémorragies rétiniennes diffuses et ecchymose chez un nourrisson qui ne se déplace pas signent un traumatisme infligé : scanner urgent, hospitalisation et signalement. Une méningite n’expliquerait ni l’ecchymose ni le fond d’œil, et une carence en vitamine K abaisse le TP."

@@ -15,7 +15,7 @@
   must_not_miss: true
   explanation:
     en: "Flat P waves, a broad QRS and peaked T waves after missed dialysis mean severe hyperkalaemia: give intravenous calcium now and arrange dialysis. Hypocalcaemia also makes the lips tingle, but it lengthens the QT without widening the QRS."
-    fr: "Ondes P aplaties, QRS larges et ondes T pointues après des séances manquées signent une hyperkaliémie menaçante : calcium intraveineux immédiat, puis dialyse. L’hypocalcémie donne aussi des paresthésies péribuccales, mais allonge le QT sans élargir les QRS."
+    fr: "Ondes P aplaties, QRS larges et ondes T pointues après des séances manquées signent une hyperkaliémie menaçante : calcium intraveineux immédiat, puis dialyse. L’hypocalcémie donne aussi des paresthésies péribuccales, mais allonge le QT sans élargir les QRS."
   related_sheet: hyperkalaemia
 
 - slug: renal-endocrine-thirst-and-deep-breaths
@@ -55,7 +55,7 @@
   must_not_miss: true
   explanation:
     en: "Shock with low sodium, high potassium and low glucose in a pigmented patient is primary adrenal failure: give 100 mg of hydrocortisone and saline without waiting for tests. Pituitary failure causes neither pigmentation nor hyperkalaemia."
-    fr: "Un collapsus avec hyponatrémie, hyperkaliémie et hypoglycémie chez une patiente mélanodermique est une insuffisance surrénale primaire : 100 mg d’hydrocortisone et du sérum salé, sans attendre les dosages. Une atteinte hypophysaire ne donne ni mélanodermie ni hyperkaliémie."
+    fr: "Un collapsus avec hyponatrémie, hyperkaliémie et hypoglycémie chez une patiente mélanodermique est une insuffisance surrénale primaire : 100 mg d’hydrocortisone et du sérum salé, sans attendre les dosages. Une atteinte hypophysaire ne donne ni mélanodermie ni hyperkaliémie."
 
 - slug: renal-endocrine-cold-and-slow
   text:
@@ -73,7 +73,7 @@
       fr: Thyroïdite de De Quervain
   explanation:
     en: A high TSH with a low free T4 places the fault in the thyroid, and a firm, painless goitre suggests autoimmunity. In central hypothyroidism TSH would not be this high; a TSH-secreting adenoma raises free T4.
-    fr: Une TSH élevée avec T4 libre basse situe l’atteinte dans la thyroïde, et le goitre ferme et indolore évoque l’auto-immunité. Dans une hypothyroïdie centrale, la TSH ne serait pas aussi haute ; un adénome thyréotrope élève la T4 libre.
+    fr: Une TSH élevée avec T4 libre basse situe l’atteinte dans la thyroïde, et le goitre ferme et indolore évoque l’auto-immunité. Dans une hypothyroïdie centrale, la TSH ne serait pas aussi haute ; un adénome thyréotrope élève la T4 libre.
 
 - slug: renal-endocrine-cannot-keep-still
   text:
@@ -91,7 +91,7 @@
       fr: Diverticulite sigmoïdienne
   explanation:
     en: Restless loin-to-groin pain with haematuria suggests a ureteric stone; an NSAID is the first treatment. Pyelonephritis would bring fever and leucocytes, and with a stone it would need emergency drainage.
-    fr: Une douleur lombaire descendante, avec agitation et hématurie, évoque un calcul urétéral ; l’AINS est le premier traitement. Une pyélonéphrite donnerait fièvre et leucocyturie, et imposerait, sur un calcul, un drainage en urgence.
+    fr: Une douleur lombaire descendante, avec agitation et hématurie, évoque un calcul urétéral ; l’AINS est le premier traitement. Une pyélonéphrite donnerait fièvre et leucocyturie, et imposerait, sur un calcul, un drainage en urgence.
 
 - slug: renal-endocrine-pale-and-pounding
   premium: true
@@ -111,7 +111,7 @@
   must_not_miss: true
   explanation:
     en: "Headache, palpitations and sweating with surges of hypertension suggest catecholamine excess, perhaps from multiple endocrine neoplasia type 2: measure metanephrines. Carcinoid syndrome causes flushing and diarrhoea, not pallor."
-    fr: "La triade céphalées, palpitations et sueurs avec poussées hypertensives évoque un excès de catécholamines, peut-être dans le cadre d’une NEM 2 : on dose les métanéphrines. Le syndrome carcinoïde donne des flushs et une diarrhée, pas une pâleur."
+    fr: "La triade céphalées, palpitations et sueurs avec poussées hypertensives évoque un excès de catécholamines, peut-être dans le cadre d’une NEM 2 : on dose les métanéphrines. Le syndrome carcinoïde donne des flushs et une diarrhée, pas une pâleur."
 
 - slug: renal-endocrine-a-night-on-the-floor
   premium: true
@@ -212,7 +212,7 @@
   must_not_miss: true
   explanation:
     en: Trousseau’s sign with a long QT means hypocalcaemia, from injury to the parathyroid glands; she needs intravenous calcium before laryngospasm or arrhythmia occurs. Hypothyroidism takes weeks to appear, since thyroxine has a half-life of seven days.
-    fr: Un signe de Trousseau avec QT long traduit une hypocalcémie par lésion des parathyroïdes ; il faut du calcium intraveineux avant le laryngospasme ou l’arythmie. L’hypothyroïdie met des semaines à apparaître, la demi-vie de la thyroxine étant de sept jours.
+    fr: Un signe de Trousseau avec QT long traduit une hypocalcémie par lésion des parathyroïdes ; il faut du calcium intraveineux avant le laryngospasme ou l’arythmie. L’hypothyroïdie met des semaines à apparaître, la demi-vie de la thyroxine étant de sept jours.
 
 - slug: renal-endocrine-purple-stretch-marks
   premium: true

@@ -1,7 +1,7 @@
 - slug: respiratory-after-the-hip
   text:
     en: Twelve days after a hip replacement, a 68-year-old woman suddenly becomes breathless, with right-sided pain on inspiration. Pulse is 114/min, saturation 90% and temperature 37.7 °C. Breath sounds and the chest X-ray are normal.
-    fr: Douze jours après la pose d’une prothèse de hanche, une femme de 68 ans présente une dyspnée brutale avec une douleur inspiratoire droite. Le pouls est à 114/min, la saturation à 90 % et la température à 37,7 °C. L’auscultation et la radiographie du thorax sont normales.
+    fr: Douze jours après la pose d’une prothèse de hanche, une femme de 68 ans présente une dyspnée brutale avec une douleur inspiratoire droite. Le pouls est à 114/min, la saturation à 90 % et la température à 37,7 °C. L’auscultation et la radiographie du thorax sont normales.
   choices:
     - en: Pulmonary embolism
       fr: Embolie pulmonaire
@@ -15,13 +15,13 @@
   must_not_miss: true
   explanation:
     en: Sudden hypoxaemia with a normal X-ray after major orthopaedic surgery is a pulmonary embolism until CT says otherwise. Fat embolism occurs in the first three days, and pneumonia or collapse would show on the film.
-    fr: Une hypoxémie brutale à radiographie normale après une chirurgie orthopédique lourde est une embolie pulmonaire tant que l’angioscanner ne l’a pas écartée. L’embolie graisseuse survient dans les trois premiers jours ; une pneumonie ou une atélectasie se verrait sur le cliché.
+    fr: Une hypoxémie brutale à radiographie normale après une chirurgie orthopédique lourde est une embolie pulmonaire tant que l’angioscanner ne l’a pas écartée. L’embolie graisseuse survient dans les trois premiers jours ; une pneumonie ou une atélectasie se verrait sur le cliché.
   related_sheet: pulmonary-embolism
 
 - slug: respiratory-tall-young-smoker
   text:
     en: A tall, thin 21-year-old smoker feels a sudden stab in the left side of his chest while watching television. Blood pressure is 124/76 mmHg and saturation 96%. On the left, breath sounds and vocal fremitus are reduced and percussion is hyperresonant.
-    fr: Un fumeur de 21 ans, grand et mince, ressent un coup de poignard dans l’hémithorax gauche devant la télévision. La pression artérielle est à 124/76 mmHg et la saturation à 96 %. À gauche, le murmure vésiculaire et les vibrations vocales sont diminués, avec un tympanisme.
+    fr: Un fumeur de 21 ans, grand et mince, ressent un coup de poignard dans l’hémithorax gauche devant la télévision. La pression artérielle est à 124/76 mmHg et la saturation à 96 %. À gauche, le murmure vésiculaire et les vibrations vocales sont diminués, avec un tympanisme.
   choices:
     - en: Pulmonary embolism
       fr: Embolie pulmonaire
@@ -53,13 +53,13 @@
       fr: Bronchite aiguë
   explanation:
     en: Abrupt high fever with signs of consolidation is lobar pneumonia, most often pneumococcal. Solid lung transmits the voice, so fremitus increases; the fluid of an empyema would abolish it.
-    fr: Une fièvre élevée de début brutal avec syndrome de condensation est une pneumonie franche lobaire, le plus souvent à pneumocoque. Le poumon condensé transmet la voix et augmente les vibrations ; le liquide d’une pleurésie les abolirait.
+    fr: Une fièvre élevée de début brutal avec syndrome de condensation est une pneumonie franche lobaire, le plus souvent à pneumocoque. Le poumon condensé transmet la voix et augmente les vibrations ; le liquide d’une pleurésie les abolirait.
   related_sheet: community-acquired-pneumonia
 
 - slug: respiratory-the-wheeze-has-stopped
   text:
     en: A 19-year-old woman with asthma has used her reliever all night during a cold. She is now drowsy and cannot speak. Her chest is hyperinflated and almost silent on both sides, and her trachea is central. Saturation is 86%. There is no rash or stridor.
-    fr: Une asthmatique de 19 ans, enrhumée, a pris son traitement de secours toute la nuit. Elle est maintenant somnolente et ne peut plus parler. Le thorax est distendu et presque silencieux des deux côtés, la trachée médiane. La saturation est à 86 %. Il n’y a ni éruption ni stridor.
+    fr: Une asthmatique de 19 ans, enrhumée, a pris son traitement de secours toute la nuit. Elle est maintenant somnolente et ne peut plus parler. Le thorax est distendu et presque silencieux des deux côtés, la trachée médiane. La saturation est à 86 %. Il n’y a ni éruption ni stridor.
   choices:
     - en: Tension pneumothorax
       fr: Pneumothorax compressif
@@ -73,13 +73,13 @@
   must_not_miss: true
   explanation:
     en: A silent chest means that too little air is moving to make a wheeze; with drowsiness, respiratory arrest is close. A tension pneumothorax must be considered, but it would silence only one side.
-    fr: Le silence auscultatoire signifie que le débit ne suffit plus à produire des sibilants ; avec la somnolence, l’arrêt respiratoire est proche. Un pneumothorax compressif doit être évoqué, mais le silence serait unilatéral.
+    fr: Le silence auscultatoire signifie que le débit ne suffit plus à produire des sibilants ; avec la somnolence, l’arrêt respiratoire est proche. Un pneumothorax compressif doit être évoqué, mais le silence serait unilatéral.
   related_sheet: acute-asthma
 
 - slug: respiratory-green-sputum
   text:
     en: A 70-year-old man with 50 pack-years and an FEV₁ of 45% has been more breathless for four days, with more sputum, now green. He has a diffuse wheeze and a prolonged expiration, with no crackles or oedema. The chest X-ray shows only hyperinflation.
-    fr: Un homme de 70 ans, tabagique à 50 paquets-années et dont le VEMS est à 45 %, est plus essoufflé depuis quatre jours, avec des crachats plus abondants et verdâtres. Il a des sibilants diffus et une expiration prolongée, sans crépitants ni œdèmes. La radiographie ne montre qu’une distension.
+    fr: Un homme de 70 ans, tabagique à 50 paquets-années et dont le VEMS est à 45 %, est plus essoufflé depuis quatre jours, avec des crachats plus abondants et verdâtres. Il a des sibilants diffus et une expiration prolongée, sans crépitants ni œdèmes. La radiographie ne montre qu’une distension.
   choices:
     - en: Bronchopneumonia
       fr: Bronchopneumonie
@@ -92,7 +92,7 @@
       correct: true
   explanation:
     en: More dyspnoea, more sputum and new purulence make an infective exacerbation, in which an antibiotic is justified. Pneumonia gives similar symptoms, but with new shadowing on the X-ray.
-    fr: "Majoration de la dyspnée, du volume et de la purulence des crachats : c’est une exacerbation infectieuse, qui justifie un antibiotique. Une pneumonie donne des symptômes voisins, mais avec une opacité récente à la radiographie."
+    fr: "Majoration de la dyspnée, du volume et de la purulence des crachats : c’est une exacerbation infectieuse, qui justifie un antibiotique. Une pneumonie donne des symptômes voisins, mais avec une opacité récente à la radiographie."
   related_sheet: copd-exacerbation
 
 - slug: respiratory-three-months-of-cough
@@ -113,13 +113,13 @@
   must_not_miss: true
   explanation:
     en: "A chronic cough with wasting and upper lobe cavitation is tuberculosis until proved otherwise: isolate him and send sputum. Squamous cancer can cavitate, but as a single mass in an older smoker."
-    fr: "Une toux chronique avec altération de l’état général et caverne du sommet est une tuberculose jusqu’à preuve du contraire : isolement respiratoire et examen des crachats. Un carcinome épidermoïde peut s’excaver, mais sous forme de masse unique chez un fumeur plus âgé."
+    fr: "Une toux chronique avec altération de l’état général et caverne du sommet est une tuberculose jusqu’à preuve du contraire : isolement respiratoire et examen des crachats. Un carcinome épidermoïde peut s’excaver, mais sous forme de masse unique chez un fumeur plus âgé."
 
 - slug: respiratory-shock-after-a-line
   premium: true
   text:
     en: Ten minutes after a right subclavian line is inserted, a ventilated 58-year-old man becomes hard to ventilate. Blood pressure falls to 64/40 mmHg and saturation to 80%. His neck veins are distended. The right side of the chest is expanded, silent and hyperresonant.
-    fr: Dix minutes après la pose d’un cathéter sous-clavier droit, un homme de 58 ans intubé devient difficile à ventiler. La pression chute à 64/40 mmHg et la saturation à 80 %. Les jugulaires sont turgescentes. L’hémithorax droit est distendu, silencieux et tympanique.
+    fr: Dix minutes après la pose d’un cathéter sous-clavier droit, un homme de 58 ans intubé devient difficile à ventiler. La pression chute à 64/40 mmHg et la saturation à 80 %. Les jugulaires sont turgescentes. L’hémithorax droit est distendu, silencieux et tympanique.
   choices:
     - en: Tension pneumothorax
       fr: Pneumothorax compressif
@@ -153,7 +153,7 @@
   must_not_miss: true
   explanation:
     en: Water aerosol exposure, digestive and neurological signs, hyponatraemia and failure of amoxicillin suggest Legionella. Request the urinary antigen and give a macrolide or levofloxacin. A pneumococcus would usually be responding by now.
-    fr: "Exposition à des aérosols d’eau, signes digestifs et neurologiques, hyponatrémie et échec de l’amoxicilline évoquent une légionellose : antigénurie, puis macrolide ou lévofloxacine sans attendre. Un pneumocoque aurait en général déjà répondu."
+    fr: "Exposition à des aérosols d’eau, signes digestifs et neurologiques, hyponatrémie et échec de l’amoxicilline évoquent une légionellose : antigénurie, puis macrolide ou lévofloxacine sans attendre. Un pneumocoque aurait en général déjà répondu."
   related_sheet: community-acquired-pneumonia
 
 - slug: respiratory-velcro-crackles
@@ -173,7 +173,7 @@
       fr: Dilatation des bronches
   explanation:
     en: Basal, subpleural honeycombing with no identifiable cause in an older man is idiopathic pulmonary fibrosis. Heart failure also gives basal crackles, but neither clubbing nor honeycombing; sarcoidosis scars the upper lobes.
-    fr: Un rayon de miel sous-pleural et basal, sans cause identifiable chez un homme âgé, est une fibrose pulmonaire idiopathique. L’insuffisance cardiaque donne aussi des crépitants des bases, mais ni hippocratisme ni rayon de miel ; la sarcoïdose fibrose les sommets.
+    fr: Un rayon de miel sous-pleural et basal, sans cause identifiable chez un homme âgé, est une fibrose pulmonaire idiopathique. L’insuffisance cardiaque donne aussi des crépitants des bases, mais ni hippocratisme ni rayon de miel ; la sarcoïdose fibrose les sommets.
 
 - slug: respiratory-shoulder-and-eyelid
   premium: true
@@ -193,7 +193,7 @@
   must_not_miss: true
   explanation:
     en: "C8–T1 pain with Horner syndrome means a lesion invading the lower brachial plexus and sympathetic chain: a Pancoast tumour. A disc could cause the arm pain, but would stiffen the neck and not explain the weight loss."
-    fr: "Une névralgie C8–T1 avec syndrome de Claude Bernard-Horner traduit l’envahissement du plexus brachial et du sympathique : c’est un syndrome de Pancoast-Tobias. Une hernie discale donnerait la névralgie, mais avec un cou raide et sans amaigrissement."
+    fr: "Une névralgie C8–T1 avec syndrome de Claude Bernard-Horner traduit l’envahissement du plexus brachial et du sympathique : c’est un syndrome de Pancoast-Tobias. Une hernie discale donnerait la névralgie, mais avec un cou raide et sans amaigrissement."
 
 - slug: respiratory-ankles-and-red-lumps
   premium: true
@@ -231,4 +231,4 @@
       fr: Dette chronique de sommeil
   explanation:
     en: Snoring, sleepiness, nocturia and resistant hypertension suggest obstructive apnoea; he needs a sleep study and must not drive until treated. Obesity hypoventilation requires daytime hypercapnia, which he does not have.
-    fr: "Ronflement, somnolence, nycturie et HTA résistante évoquent des apnées obstructives : il faut un enregistrement du sommeil et l’arrêt de la conduite jusqu’au traitement. Le syndrome obésité-hypoventilation suppose une hypercapnie diurne, absente ici."
+    fr: "Ronflement, somnolence, nycturie et HTA résistante évoquent des apnées obstructives : il faut un enregistrement du sommeil et l’arrêt de la conduite jusqu’au traitement. Le syndrome obésité-hypoventilation suppose une hypercapnie diurne, absente ici."
