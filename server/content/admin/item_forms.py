@@ -16,6 +16,10 @@ from content.services.topics import find_withdrawal_problems
 class ItemForm(forms.ModelForm[Any]):
     """Saves a draft in any state, and a published item only if it passes the checks."""
 
+    def clean_slug(self) -> str:
+        # Spreadsheets match references without regard to letter case.
+        return str(self.cleaned_data["slug"]).lower()
+
     def clean(self) -> dict[str, Any]:
         super().clean()
         item: Publishable = construct_instance(self, copy(self.instance))

@@ -5,6 +5,12 @@ from django.test import Client
 
 from accounts.tests.factories import UserFactory
 from content.permissions import EDITORS_GROUP_NAME
+from content.tests.factories import create_draft_case
+
+
+@pytest.fixture
+def case(db):
+    return create_draft_case()
 
 
 @pytest.fixture

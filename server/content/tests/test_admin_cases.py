@@ -8,11 +8,6 @@ from content.tests.factories import create_event, get_option, update_option
 from content.tests.forms import get_errors, get_form, submit_form
 
 
-@pytest.fixture
-def case(db):
-    return factories.create_draft_case()
-
-
 def get_page_url(name, case):
     return reverse(f"editing:case_{name}", args=[case.pk])
 

@@ -14,11 +14,6 @@ from content.tests.factories import (
 )
 
 
-@pytest.fixture
-def case(db):
-    return create_draft_case()
-
-
 def list_problem_fields(case):
     return [problem.field for problem in find_case_problems(load_case_draft(case.pk))]
 

@@ -11,11 +11,6 @@ from progress.tests.factories import CaseAttemptFactory, QuizAttemptFactory
 UNMATCHED_URL = "/admin/reports/unmatched/"
 
 
-@pytest.fixture
-def case(db):
-    return create_draft_case()
-
-
 def create_attempt(case, *questions, option_ids=(), **values):
     actions = [{"optionIds": option_ids, "freeText": question} for question in questions]
     return CaseAttemptFactory(case_id=case.pk, actions=actions, **values)
