@@ -41,5 +41,5 @@ export function FigureRow({ figures }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, gap: 0, paddingHorizontal: spacing.xxs, paddingVertical: spacing.md },
+  card: { flexGrow: 1, gap: 0, padding: spacing.xxs, minHeight: 68, justifyContent: 'center' },
 });

@@ -8,8 +8,8 @@ import {
   readRun,
 } from '../domain/practice/runRecords';
 import type { FlashSession, QuizAttempt } from '../schemas/api';
-import { usePracticeStore } from './usePracticeStore';
 import { useAppServices } from './useAppServices';
+import { usePracticeStore } from './usePracticeStore';
 import { useRecord, useRecordActions } from './useRecords';
 
 interface PracticeRunResult {

@@ -4,9 +4,9 @@ import { drawItemIds } from '../domain/practice/draw';
 import { filterBySpecialty } from '../domain/practice/items';
 import { createRun, type PracticeRun } from '../domain/practice/run';
 import type { Specialty } from '../schemas/api';
-import { usePracticeStore } from './usePracticeStore';
 import { useAppServices } from './useAppServices';
 import type { PracticeModule } from './usePracticeModule';
+import { usePracticeStore } from './usePracticeStore';
 
 interface RunLauncher {
   openRun: (run: PracticeRun) => void;

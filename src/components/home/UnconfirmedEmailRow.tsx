@@ -16,7 +16,7 @@ export function UnconfirmedEmailRow(): ReactElement | null {
     <ListRow
       icon="mail-unread"
       tone="warning"
-      title={t('home.enterMailedCode')}
+      title={t('account.verify.confirmTitle')}
       subtitle={t('settings.confirmEmailHint')}
       onPress={() => navigation.navigate('VerifyCode', { email: user.email })}
     />

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { typography } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -10,6 +10,9 @@ import { Badge } from '../Badge';
 import { Card } from '../Card';
 import { Row } from '../Row';
 
+// In a shorter window, a vignette in large type pushes its choices out of view.
+const MIN_LARGE_TYPE_HEIGHT = 700;
+
 interface Props {
   player: PracticePlayer;
 }
@@ -18,6 +21,7 @@ interface Props {
 export function ItemStem({ player }: Props): ReactElement {
   const { t } = useTranslation();
   const { run, item, itemNumber, itemCount } = player;
+  const hasLargeType = useWindowDimensions().height >= MIN_LARGE_TYPE_HEIGHT;
   const position = t(`practice.${run.mode}.position`, { number: itemNumber, total: itemCount });
   useAnnouncement(`${position}. ${item.stem}`);
 
@@ -27,7 +31,7 @@ export function ItemStem({ player }: Props): ReactElement {
         <AppText role="heading" variant="label" color="textMuted">
           {position}
         </AppText>
-        <AppText variant="lead">{item.stem}</AppText>
+        <AppText variant={hasLargeType ? 'lead' : 'body'}>{item.stem}</AppText>
       </Card>
     );
   }

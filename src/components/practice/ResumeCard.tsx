@@ -8,9 +8,10 @@ import { finishRun, type PracticeRun } from '../../domain/practice/run';
 import { usePracticeRun } from '../../hooks/usePracticeRun';
 import { useRunLauncher } from '../../hooks/useRunLauncher';
 import { AppText } from '../AppText';
-import { ButtonPair } from '../ButtonPair';
+import { Button } from '../Button';
 import { Card } from '../Card';
 import { ProgressBar } from '../ProgressBar';
+import { Row } from '../Row';
 
 interface Props {
   run: PracticeRun;
@@ -40,15 +41,26 @@ export function ResumeCard({ run }: Props): ReactElement {
         </AppText>
       </View>
       <ProgressBar progress={answers.length / itemIds.length} label={label} />
-      <ButtonPair
-        secondary={{ label: t('practice.endNow'), onPress: endRun }}
-        primary={{ label: t('practice.resume'), onPress: () => openRun(run) }}
-      />
+      <Row wrap>
+        <Button
+          variant="text"
+          label={t('practice.endNow')}
+          onPress={endRun}
+          style={styles.button}
+        />
+        <Button
+          label={t('practice.resume')}
+          trailingIcon="arrow-forward"
+          onPress={() => openRun(run)}
+          style={styles.button}
+        />
+      </Row>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
+  button: { flexGrow: 1 },
   titles: { gap: spacing.xs },
 });

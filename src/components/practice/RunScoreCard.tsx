@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { getScoreTone, spacing } from '../../constants/theme';
 import { getMeanDurationSeconds, type PracticeRun } from '../../domain/practice/run';
@@ -12,15 +12,18 @@ import { Badge } from '../Badge';
 import { Card } from '../Card';
 import { ProgressRing } from '../ProgressRing';
 
+// Under a large font, the texts wrap below the ring.
+const MIN_TEXT_WIDTH = 130;
+
 interface Props {
   run: PracticeRun;
 }
 
 export function RunScoreCard({ run }: Props): ReactElement {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const { formatPercent } = useFormatters();
   const { correctCount, answerCount, ratio } = getAccuracy(run.answers);
-  const mistakeCount = answerCount - correctCount;
   const spokenScore = t('practice.results.score', { count: correctCount, total: answerCount });
   useAnnouncement(spokenScore);
 
@@ -40,7 +43,7 @@ export function RunScoreCard({ run }: Props): ReactElement {
           {t('debrief.score.outOf', { max: answerCount })}
         </AppText>
       </ProgressRing>
-      <View style={styles.texts}>
+      <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
         <AppText role="heading" variant="title">
           {t('practice.percentCorrect', { percent: formatPercent(ratio) })}
         </AppText>
@@ -52,9 +55,7 @@ export function RunScoreCard({ run }: Props): ReactElement {
           />
         )}
         <AppText variant="caption" color="textSecondary">
-          {mistakeCount === 0
-            ? t('practice.results.noMistake')
-            : t('practice.results.reviewLater', { count: mistakeCount })}
+          {t(ratio === 1 ? 'practice.results.noMistake' : 'practice.results.reviewLater')}
         </AppText>
       </View>
     </Card>
@@ -62,6 +63,12 @@ export function RunScoreCard({ run }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  texts: { flex: 1, alignItems: 'flex-start', gap: spacing.sm },
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    alignItems: 'center',
+    gap: spacing.lg,
+  },
+  texts: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-start', gap: spacing.sm },
 });

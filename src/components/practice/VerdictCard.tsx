@@ -38,9 +38,9 @@ export function VerdictCard({ item, answer }: Props): ReactElement {
   const { icon, tone } = outcomeIcons[outcome];
   const missingCount = item.correctIndexes.length - chosenIndexes.length;
   const verdict = t(`practice.verdicts.${outcome}`, { count: missingCount });
-  const solution = getSolutionText(item);
+  const solution = t('practice.solution', { solution: getSolutionText(item) });
 
-  useAnnouncement(correct ? verdict : t('practice.spokenCorrection', { verdict, solution }));
+  useAnnouncement(correct ? verdict : `${verdict}. ${solution}`);
   useEffect(() => playHaptic(correct ? 'success' : 'error'), [correct]);
 
   return (
@@ -51,6 +51,8 @@ export function VerdictCard({ item, answer }: Props): ReactElement {
           {verdict}
         </AppText>
       </Row>
+      {/* On a small screen, the correct option may have scrolled out of view. */}
+      {!correct && !item.multi && <AppText variant="bodyStrong">{solution}</AppText>}
       <ItemExplanation item={item} />
     </Card>
   );

@@ -46,5 +46,5 @@ export function AccuracyRow({ label, accuracy, tone }: Props): ReactElement {
 const styles = StyleSheet.create({
   row: { gap: spacing.xs },
   label: { flex: 1 },
-  percent: { minWidth: 40, textAlign: 'right' },
+  percent: { minWidth: 44, textAlign: 'right' },
 });

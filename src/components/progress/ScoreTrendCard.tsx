@@ -79,5 +79,5 @@ function ScoreChart({ scores }: { scores: number[] }): ReactElement {
 
 const styles = StyleSheet.create({
   // The chart has its own inner padding.
-  chart: { height: CHART_HEIGHT, margin: -spacing.sm },
+  chart: { height: CHART_HEIGHT, margin: -spacing.sm, marginRight: -spacing.md },
 });

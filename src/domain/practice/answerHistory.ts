@@ -2,7 +2,7 @@ import { compareTimestamps } from '../timestamps';
 import type { PracticeAnswer } from './run';
 
 /** The answers to each item, by item id, from earliest to latest. */
-export type AnswerHistory = ReadonlyMap<string, readonly PracticeAnswer[]>;
+type AnswerHistory = ReadonlyMap<string, readonly PracticeAnswer[]>;
 
 /** A tie puts the wrong answer last, so that the order of the records changes nothing. */
 function compareAnswers(first: PracticeAnswer, second: PracticeAnswer): number {
@@ -12,13 +12,21 @@ function compareAnswers(first: PracticeAnswer, second: PracticeAnswer): number {
   );
 }
 
-export function buildAnswerHistory(answers: readonly PracticeAnswer[]): AnswerHistory {
-  const history = new Map<string, PracticeAnswer[]>();
+export function groupAnswers<Field extends 'itemId' | 'specialty'>(
+  answers: readonly PracticeAnswer[],
+  field: Field,
+): Map<PracticeAnswer[Field], PracticeAnswer[]> {
+  const groups = new Map<PracticeAnswer[Field], PracticeAnswer[]>();
   for (const answer of answers) {
-    const itemAnswers = history.get(answer.itemId);
-    if (itemAnswers) itemAnswers.push(answer);
-    else history.set(answer.itemId, [answer]);
+    const group = groups.get(answer[field]);
+    if (group) group.push(answer);
+    else groups.set(answer[field], [answer]);
   }
+  return groups;
+}
+
+export function buildAnswerHistory(answers: readonly PracticeAnswer[]): AnswerHistory {
+  const history = groupAnswers(answers, 'itemId');
   history.forEach((itemAnswers) => itemAnswers.sort(compareAnswers));
   return history;
 }

@@ -14,8 +14,14 @@ const MAX_REVIEW_ITEM_COUNTS: Record<PracticeMode, number> = {
 // Without fuzz, every phone derives the same schedule from the same answers.
 const algorithm = new FSRSAlgorithm({ enable_fuzz: false });
 
+// Keyed by an item's latest answer, so that a new record replays only the items that it holds.
+const scheduleCache = new WeakMap<
+  PracticeAnswer,
+  { itemAnswers: readonly PracticeAnswer[]; dueDayIndex: number | null }
+>();
+
 /** Replays the answers to one item, from earliest to latest. Null if none of them is wrong. */
-function getDueDayIndex(itemAnswers: readonly PracticeAnswer[]): number | null {
+function computeDueDayIndex(itemAnswers: readonly PracticeAnswer[]): number | null {
   if (itemAnswers.every(({ correct }) => correct)) return null;
 
   let memoryState: FSRSState | null = null;
@@ -29,6 +35,22 @@ function getDueDayIndex(itemAnswers: readonly PracticeAnswer[]): number | null {
     lastDayIndex = dayIndex;
   }
   return memoryState && lastDayIndex + algorithm.next_interval(memoryState.stability, 0);
+}
+
+function getDueDayIndex(itemAnswers: readonly PracticeAnswer[]): number | null {
+  const latestAnswer = itemAnswers.at(-1);
+  if (!latestAnswer) return null;
+
+  const cached = scheduleCache.get(latestAnswer);
+  if (
+    cached?.itemAnswers.length === itemAnswers.length &&
+    cached.itemAnswers.every((answer, index) => answer === itemAnswers[index])
+  ) {
+    return cached.dueDayIndex;
+  }
+  const dueDayIndex = computeDueDayIndex(itemAnswers);
+  scheduleCache.set(latestAnswer, { itemAnswers, dueDayIndex });
+  return dueDayIndex;
 }
 
 /** Returns the ids of the open items that are due on `dayIndex`, the longest overdue first. */

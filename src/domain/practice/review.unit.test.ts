@@ -59,6 +59,13 @@ describe('due items', () => {
     expect(findDueDayOfYear([...answers].reverse())).toBe(findDueDayOfYear(answers));
   });
 
+  it('unschedules an item when its only mistake is deleted', () => {
+    const correctAnswer = buildAnswerOn(2, true);
+    findDueOn(getDate(365), [buildAnswerOn(1, false), correctAnswer]);
+
+    expect(findDueOn(getDate(365), [correctAnswer])).toEqual([]);
+  });
+
   it('lists the longest overdue item first', () => {
     const answers = [buildAnswerOn(5, false, 'item-1'), buildAnswerOn(1, false, 'item-2')];
 

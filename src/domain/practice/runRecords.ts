@@ -1,5 +1,5 @@
-import type { FlashSession, QuizAttempt } from '../../schemas/api';
-import type { PracticeRun } from './run';
+import type { FlashAnswer, FlashSession, QuizAttempt, QuizResult } from '../../schemas/api';
+import type { PracticeAnswer, PracticeRun } from './run';
 
 /** The record kind that stores each mode's runs, and the content kind of its items. */
 export const KINDS_BY_MODE = {
@@ -7,17 +7,31 @@ export const KINDS_BY_MODE = {
   quiz: { recordKind: 'quizAttempts', contentKind: 'questions' },
 } as const;
 
+// A record is replaced, never mutated, so each version is converted once for all screens.
+const runsByRecord = new WeakMap<FlashSession | QuizAttempt, PracticeRun>();
+
+function readAnswer(
+  { correct, specialty, answeredAt, itemUpdatedAt }: FlashAnswer | QuizResult,
+  itemId: string,
+  chosenIndexes: number[],
+  durationMs = 0,
+): PracticeAnswer {
+  return { itemId, chosenIndexes, durationMs, correct, specialty, answeredAt, itemUpdatedAt };
+}
+
 function readFlashSession({ vignetteIds, answers, ...sharedFields }: FlashSession): PracticeRun {
   return {
     ...sharedFields,
     mode: 'flash',
     itemIds: vignetteIds,
-    answers: answers.map(({ vignetteId, chosenIndex, ms, ...verdict }) => ({
-      ...verdict,
-      itemId: vignetteId,
-      chosenIndexes: chosenIndex === null ? [] : [chosenIndex],
-      durationMs: ms,
-    })),
+    answers: answers.map((answer) =>
+      readAnswer(
+        answer,
+        answer.vignetteId,
+        answer.chosenIndex === null ? [] : [answer.chosenIndex],
+        answer.ms,
+      ),
+    ),
   };
 }
 
@@ -27,17 +41,18 @@ function readQuizAttempt(attempt: QuizAttempt): PracticeRun {
     ...sharedFields,
     mode: 'quiz',
     itemIds: questionIds,
-    answers: results.map(({ questionId, ...verdict }, index) => ({
-      ...verdict,
-      itemId: questionId,
-      chosenIndexes: answers[index] ?? [],
-      durationMs: 0,
-    })),
+    answers: results.map((result, index) =>
+      readAnswer(result, result.questionId, answers[index] ?? []),
+    ),
   };
 }
 
 export function readRun(record: FlashSession | QuizAttempt): PracticeRun {
-  return 'vignetteIds' in record ? readFlashSession(record) : readQuizAttempt(record);
+  const run =
+    runsByRecord.get(record) ??
+    ('vignetteIds' in record ? readFlashSession(record) : readQuizAttempt(record));
+  runsByRecord.set(record, run);
+  return run;
 }
 
 export function convertToFlashSession(run: PracticeRun): FlashSession {

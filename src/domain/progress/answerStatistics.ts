@@ -2,6 +2,7 @@ import { endOfDay } from 'date-fns/endOfDay';
 import { startOfDay } from 'date-fns/startOfDay';
 
 import type { Specialty } from '../../schemas/api';
+import { groupAnswers } from '../practice/answerHistory';
 import type { PracticeAnswer } from '../practice/run';
 
 const MIN_WEAK_SPECIALTY_ANSWER_COUNT = 10;
@@ -25,13 +26,14 @@ export function getAccuracy(answers: readonly { correct: boolean }[]): Accuracy 
 
 /** Lists the answered specialties from most to least accurate. A tie puts more answers last. */
 export function getSpecialtyAccuracies(answers: readonly PracticeAnswer[]): SpecialtyAccuracy[] {
-  const answeredSpecialties = [...new Set(answers.map(({ specialty }) => specialty))].sort();
-  return answeredSpecialties
-    .map((specialty) => ({
-      specialty,
-      ...getAccuracy(answers.filter((answer) => answer.specialty === specialty)),
-    }))
-    .sort((first, second) => second.ratio - first.ratio || first.answerCount - second.answerCount);
+  return [...groupAnswers(answers, 'specialty')]
+    .map(([specialty, specialtyAnswers]) => ({ specialty, ...getAccuracy(specialtyAnswers) }))
+    .sort(
+      (first, second) =>
+        second.ratio - first.ratio ||
+        first.answerCount - second.answerCount ||
+        first.specialty.localeCompare(second.specialty),
+    );
 }
 
 export function findWeakSpecialty(

@@ -43,5 +43,4 @@ export const home = {
     sheetsHint: 'The essentials',
     quizHint: 'Exam practice',
   },
-  enterMailedCode: 'Enter the code we sent you',
 };

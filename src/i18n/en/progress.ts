@@ -1,6 +1,6 @@
 export const progress = {
   title: 'Progress',
-  pending: 'Your earlier work has not reached this phone yet. You can train in the meantime.',
+  pending: 'Your progress has not reached this phone yet.',
   fetchNow: 'Fetch it now',
   counts: { cases: 'Cases', flash: 'Flash', sheets: 'Bookmarks', quiz: 'MCQ' },
   scores: {

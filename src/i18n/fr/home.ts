@@ -46,5 +46,4 @@ export const home: Translation<typeof english> = {
     sheetsHint: 'L’essentiel',
     quizHint: 'Pour l’examen',
   },
-  enterMailedCode: 'Saisissez le code reçu par e-mail',
 };

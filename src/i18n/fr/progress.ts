@@ -3,9 +3,8 @@ import type { Translation } from '../translation';
 
 export const progress: Translation<typeof english> = {
   title: 'Progression',
-  pending:
-    'Votre historique n’est pas encore arrivé sur ce téléphone. Vous pouvez vous entraîner en attendant.',
-  fetchNow: 'Le récupérer maintenant',
+  pending: 'Votre progression n’est pas encore arrivée sur ce téléphone.',
+  fetchNow: 'La récupérer maintenant',
   counts: { cases: 'Cas', flash: 'Flash', sheets: 'Favoris', quiz: 'QCM' },
   scores: {
     title: 'Scores des cas',
