@@ -11,6 +11,7 @@
       - heart-pain|heart-hurt|cp
       - chest @pain|tightness|pressure @exertion -@worse|@better|@start
       - chest @pain|tightness +any -@worse|@better|before|previous|@start
+      - chest-pain +tell-me-about|more-about
       - '~chest'
       - '~chest @pain'
     fr:
@@ -30,7 +31,7 @@
     fr: La respiration est normale, sans essoufflement.
   keywords:
     en:
-      - '@breath -@detail'
+      - '@breath'
       - '@breath +when-you|how-far|at-rest -@worse|@better|@pain'
       - '@exertion|rest @breath -@worse|@better|@pain|@start'
       - breathing @trouble|hard|harder|ok|how-is|fast|faster|rapid|laboured|struggle|heavy|normal|normally|can-not|change|quickly|properly|how-has|well
@@ -39,14 +40,16 @@
       - full-sentences|complete-sentences
       - '~breathing|@breath'
     fr:
-      - '@souffle -@détail'
+      - '@souffle'
       - '@souffle +quand|repos -@aggrave|@soulage|@douleur|depuis|@début'
       - '@effort|repos @souffle -@aggrave|@soulage|@début'
       - respirer|respiration|respiratoire difficulté|difficile|gêne|bien|comment|vite|rapide|normalement|peine|détresse|arrivez|correctement|difficilement|courte|coupée
       - mal-à-respirer|respirez-mal|mal-pour-respirer|problème-pour-respirer
       - problème-de-respiration
       - combien étages|marches +monter
+      - reprendre-votre-souffle|manquer-de-souffle|cherchez-votre-air
       - '~respirer|respiration|@souffle -fort|fond|profondément|calmement'
+      - '~monter escaliers|étages'
 
 - id: orthopnea
   label:
@@ -84,6 +87,7 @@
     en:
       - cough|tussis|whooping
       - cough dry|wet|barking|chesty|tickly|fits|productive
+      - cough night|morning +do-you-cough
     fr:
       - toux|toussez|toussote|quintes|tousse
       - toux sèche|grasse|productive|rauque

@@ -89,7 +89,8 @@
       - how-can-i-help|how-may-i-help|how-can-we-help|what-can-i-do|what-can-we-do
       - what-can-i-help|how-could-i-help|how-can-i-assist|how-i-can-help|can-i-help-you
       - chief|main|presenting|primary complaint|problem|issue|symptom
-      - what-is-going-on|what-has-been-going-on|what-is-been-going-on|what-is-wrong|what-is-the-matter|what-seems-to-be|what-is-bothering|what-is-troubling -think
+      - what-is-going-on|what-has-been-going-on|what-is-been-going-on|what-is-wrong -think
+      - what-is-the-matter|what-seems-to-be|what-is-bothering|what-is-troubling -think
       - what here-for|here-today|in-for|seeing-you-for|come-in-for|see-me-about|come-in-with
       - what like-to-talk|like-to-discuss|want-to-talk|want-to-discuss -else
       - what troubling-you|bothering-you|made-you-come|decide-to-come|prompted|led-you-to|help-you-with -most|else
@@ -99,6 +100,9 @@
       - what like-to-address|want-to-address|like-to-focus -else
       - you-are-here-for|you-are-in-for|you-are-here-about|you-came-in-for
       - you-are-here-because|you-are-here-today|you-are-coming-in
+      - what i-can-help|we-can-help|can-i-assist|assist-you|do-for-you -else|anything|hoping
+      - why are-you-in|are-you-at|you-are-in +office|clinic|hospital|today|emergency|department -pain
+      - what-concerns-bring|what-problem-brings|what-symptoms-brought|whats-up
       - '~what-is-the-problem|what-is-the-trouble|what-is-the-issue|what-is-happening'
       - '~been-happening|what-is-up|what-are-your-symptoms|what-symptoms|describe-your-symptoms'
       - '~complaint'
@@ -110,6 +114,9 @@
       - '~here-for|here-about|here-today|come-in|came-in|in-today|here-because|how-can-i'
       - '~can-i-help'
       - '~fill-me-in'
+      - '~not-feeling-well|not-been-feeling|not-feeling-great|what-problems|what-issues'
+      - '~problem-today|issue-today|what-are-you-feeling|what-are-you-experiencing'
+      - '~what-have-you-been-experiencing|what-have-you-noticed|what-do-you-feel'
     fr:
       - qui-vous-amène|qui-vous-emmène|bon-vent|qui-vous-arrive|que-vous-arrive|qui-ne-va-pas
       - qui-se-passe|que-se-passe -quand|si|avant|pensez
@@ -119,6 +126,10 @@
       - puis-je|peux-je|je-peux|peut-on aider|faire-pour|utile
       - quoi plaignez|souffrez
       - pourquoi rendez-vous|rdv
+      - qui-vous-fait-venir|qui-vous-a-fait-venir|qui-vous-a-amené|qui-vous-conduit
+      - qui-vous-pousse|qui-vous-a-poussé|qui-vous-a-décidé|qui-motive|à-quel-sujet
+      - comment-puis-je|comment-vous-aider|pour-quelle-raison-êtes
+      - pourquoi hôpital|cabinet|clinique +êtes -allé|été
       - '~racontez|expliquez|je-vous-écoute|dites-moi-tout|dites-m’en-plus|en-dire-plus'
       - '~davantage|motif|plainte|que-ressentez|quel-est-le-problème|quel-est-le-souci'
       - '~quoi-le-problème|quels-sont-vos-symptômes|quels-symptômes|qui-s’est-passé'
@@ -128,6 +139,8 @@
       - '~c’est-pour-quoi|qu’est-ce-que-vous-avez|qu’avez-vous|qu’est-ce-que-tu-as'
       - '~qu’est-ce-qu’il-y-a|qu’est-ce-qu’il-a|qu’est-ce-qu’elle-a|qu’y-a-t-il|votre-problème'
       - '~quel-problème|vous-venez'
+      - '~ça-ne-va-pas|ça-n’allait-pas|qui-vous-gêne|qui-vous-embête|qui-vous-dérange'
+      - '~vous-ressentez-quoi|quelles-sont-vos-plaintes|vos-symptômes|votre-histoire'
 
 - id: additional_concerns
   label:
@@ -167,10 +180,12 @@
       - goals|aims visit|today|appointment|treatment|consultation
       - '~worried|concerns|afraid|scared|fears|ideas|expectations'
     fr:
-      - à-votre-avis|selon-vous|d’après-vous-quoi|qu’en-pensez|que-pensez|quoi-pensez -@aggrave|@soulage|position|moment|repas|médical|spécialiste
+      - à-votre-avis|selon-vous|d’après-vous quoi|pourquoi|cause|d’où|origine
+      - qu’en-pensez|que-pensez|quoi-pensez -@aggrave|@soulage|position|moment|repas|médical|spécialiste
       - pensez|idée|croyez|savez cause|origine|dû|due|vient|venir|ça-peut|ça-pourrait|quoi|que-c’est
       - attribuez
       - inquiète|inquiet|inquiétude|préoccupe|peur|tracasse +qui|que|quoi|chose|particulier|plus|grave
       - craignez|craintes|redoutez|attentes|espérez
       - attendez que|quoi -enfant|bébé|je
+      - '~à-votre-avis|selon-vous|d’après-vous'
       - '~inquiet|inquiétude|peur|idée'

@@ -10,6 +10,7 @@
       - '@abdomen @pain|cramp|colic|spasm -@detail'
       - stomachache|bellyache|tummyache -@detail
       - '@abdomen @pain +any -@worse|@better|before|previous|@start'
+      - '@abdomen @pain +tell-me-about|more-about'
       - '~@abdomen|stomachache|bellyache'
       - '~@abdomen @pain'
     fr:
@@ -33,7 +34,7 @@
       - keep down +food|anything|things|meals
       - '@vomit colour|food|bile|look-like|after-eating'
       - bring back-up +food|anything|milk|feed
-      - '~sickness|sick'
+      - '~sickness|sick -note|leave|day'
     fr:
       - '@vomi|nausées|nauséeux|mal-au-cœur|haut-le-cœur|écœuré|barbouillé|envie-de-rendre|en-jet'
       - garder aliments|repas|nourriture|mange
@@ -75,6 +76,7 @@
       - '@selles|transit|constipé|constipation|gaz|flatulences|pets|péter|laxatif|ténesme'
       - intestinaux
       - '@selles couleur|molles|liquides|dures|décolorées|pâles|glaires|aspect|@douleur|fréquence|odeur|jaunes|grasses'
+      - arrêt-des-matières|allez-aux-toilettes-normalement|gastro-entérite -entourage|crèche|quelqu’un|autour
       - '~toilettes|intestins|troubles-digestifs|problèmes-digestifs|signes-digestifs'
 
 - id: blood_in_stool
@@ -166,9 +168,9 @@
       - skin|eye|whites|complexion|look|turn|gone yellow|yellowish -sputum|phlegm|discharge|@stool|@vomit
       - '~yellow'
     fr:
-      - ictère|jaunisse|ictérique|subictère|jaunissement
-      - peau|yeux|teint|blanc|devenu|visage|étiez jaune|jauni|jaunâtre
-      - '~jaune'
+      - ictère|jaunisse|ictérique|subictère
+      - peau|yeux|teint|blanc|devenu|visage|étiez jaune|jauni|jaunâtre|jaunissement
+      - '~jaune|jaunir'
 
 - id: recent_meals
   label:
@@ -178,8 +180,8 @@
     en:
       - last eat|ate|eaten|meal|food|eat-or-drink|to-eat
       - eat|ate|eaten|food|meal unusual|different|out-of-the-ordinary|dodgy|undercooked|raw|spoiled|bad|new|yesterday|today|this-morning|last-night|recently|suspicious|strange|funny|contaminated|street|recent|before -able|appetite|off-your-food|@allergy|taste|@worse
-      - what-did-you-eat|what-have-you-eaten|have-you-eaten|did-you-eat|eaten-out|eat-out
-      - food-poisoning|takeaway|takeout|restaurant|leftovers|barbecue|fasting|nil-by-mouth
+      - what-did-you-eat|what-have-you-eaten|have-you-eaten|did-you-eat|eaten-out|eat-out -typical|usually
+      - food-poisoning|takeaway|takeout|restaurant|leftovers|barbecue|fasting|nil-by-mouth -typical|usually
       - have|had|eat breakfast|lunch|dinner|supper -usually|typical|normally
       - '~seafood|shellfish|eaten|ate'
     fr:

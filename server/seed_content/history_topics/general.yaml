@@ -11,11 +11,13 @@
       - running-hot
       - feel|been hot|warm -@joint|@leg|skin|flush|weather|intolerance
       - hot-to-touch -@joint|@leg
+      - '~degrees|celsius|fahrenheit'
     fr:
       - fièvre|fiévreux|fébrile|fébricule|température|hyperthermie|thermomètre|pyrexie
       - apyrétique
       - senti|sentez|trouvé|eu|est chaud|brûlant -@articulation|@jambe|@douleur|rouge
       - était-chaud|était-brûlant -@articulation|@jambe
+      - '~38|39|degrés'
 
 - id: chills
   label:
@@ -69,6 +71,7 @@
       - general|generally|generalised|overall|all-over weak|weakness|unwell
       - feel-weak -@bodyPart|side
       - '~unwell|under-the-weather'
+      - '~weak +feel -@bodyPart'
     fr:
       - fatigue|fatigabilité|fatiguant|épuisé|épuisement|asthénie|asthénique|énergie|crevé
       - lassitude|exténué|coup-de-pompe|tonus|affaibli|abattu|patraque
@@ -88,6 +91,7 @@
       - lose|gain|put-on|drop kilos|kg|pounds|lbs|stone|kilograms
       - clothes|trousers|pants loose|looser|tighter|fit|baggy
       - thinner|slimmer|weightloss|skinnier
+      - weight-issues|weight-problems|trying-to-lose
     fr:
       - poids perdu|perte|pris|prise|changé|changement|varié|variation|stable|bougé|modification|gagné|baissé|augmenté|évolué|prend|diminué|reprise
       - maigri|amaigrissement|amaigri|grossi|minci|pondérale|engraissé
@@ -105,7 +109,9 @@
       - weight -bear|lift|on-it|chest
       - how-heavy-are-you
     fr:
-      - poids|pesez|pèse|taille|mesurez-combien|combien-mesurez|imc|masse-corporelle|surpoids|obèse|obésité|corpulence -comme-un-poids|poitrine|boule|lésion|ganglion
+      - poids|pesez|pèse|taille|mesurez-combien|combien-mesurez|imc|masse-corporelle|surpoids -comme-un-poids|poitrine|boule|lésion|ganglion
+      - obèse|obésité|corpulence -comme-un-poids|poitrine|boule|lésion|ganglion
+      - combien-de-kilos-faites|combien-faites-vous-de-kilos
       - '~kilos|vous-mesurez'
 
 - id: appetite
@@ -139,7 +145,7 @@
       - fluid-intake|water-intake|oral-intake
       - dry mouth|lips|tongue
       - drink|drank|drunk|keep|getting|taking|how-much water|fluids|liquids -pass|tablet|pill|milk|bottle|formula
-      - drinking enough|plenty|more-than-usual|able|managing|normally|ok|lots|well|less -alcohol|how-much|beer|wine
+      - drinking enough|plenty|more-than-usual|able|managing|normally|ok|lots|well|less -alcohol|smoke|how-much|beer|wine
       - keep fluids-down|liquids-down|water-down
       - drinking +eating-and-drinking -last|when|what|@worse|@pain|anything|alcohol
       - '~fluids|drinking-more'
@@ -164,7 +170,7 @@
       - restless-nights
       - wake night|you-up|early|it-wake|pain-wake -@urine|@breath|toilet|what-time
       - how-are-your-nights
-      - go-to-bed|bedtime|well-rested|feel-rested|refreshed
+      - go-to-bed|bedtime|enough-rest|well-rested|feel-rested|refreshed
     fr:
       - sommeil|dormez|dormir|insomnie|endormir|endormissement|ronflez|ronflements|cauchemars
       - sieste|nuit-blanche|insomniante|réveils-nocturnes|rendormir
@@ -199,7 +205,9 @@
     fr: Il n’y a ni boutons, ni démangeaisons, ni autre changement de la peau.
   keywords:
     en:
-      - rash|skin|hives|urticaria|eczema|psoriasis|blister|lesion|mole|pimples|acne|spots|blotches|blotchy|petechiae|purpura|welts|pale|paler|pallor|mottled|wound|scab|peel|flaky|scaly|nails|hair|dermatitis|cuts|graze|complexion|pruritus|cyanosis -cut-down|cut-back|spotting-between|vision
+      - rash|skin|hives|urticaria|eczema|psoriasis|blister|lesion|mole|pimples|acne|spots -cut-down|cut-back|spotting-between|vision
+      - blotches|blotchy|petechiae|purpura|welts|pale|paler|pallor|mottled|wound|scab|peel -cut-down|cut-back|spotting-between|vision
+      - flaky|scaly|nails|hair|dermatitis|any-cuts|a-cut|graze|complexion|pruritus|cyanosis -cut-down|cut-back|spotting-between|vision
       - itch|itchy|itchiness|scratch|redness|flushed -eye|nose|throat|ear|@genitals|@joint
       - blue lips|turn|go|fingers
       - rash|spots|redness spread|fade|@pain
@@ -209,7 +217,10 @@
       - '~red|sores|ulcer|marks'
       - '~weeping|oozing|pus|crusting|raised|warm-to-touch|discolouration|scar|cracked'
     fr:
-      - peau|éruption|boutons|cutané|urticaire|eczéma|psoriasis|plaques|taches|cloques|vésicules|lésions|grain-de-beauté|acné|pétéchies|purpura|pâle|pâleur|marbrures|plaie|croûtes|desquamation|ongles|cheveux|érythème|rash|exanthème|dermatologique|coupure|cyanose|pèle -vision|yeux
+      - peau|éruption|boutons|cutané|urticaire|eczéma|psoriasis|plaques|taches|cloques -vision|yeux
+      - vésicules|lésions|grain-de-beauté|acné|pétéchies|purpura|pâle|pâleur|marbrures|plaie -vision|yeux
+      - croûtes|desquamation|ongles|cheveux|érythème|rash|exanthème|dermatologique|coupure -vision|yeux
+      - cyanose|pèle -vision|yeux
       - démange|démangeaisons|grattez|grattage|prurit|rougeurs -yeux|nez|gorge|oreille|@sexe|@articulation
       - lèvres|doigts bleues
       - boutons|éruption|lésions|rougeurs @douleur|étendu

@@ -7,11 +7,13 @@
     fr: La gorge ne fait pas mal et la voix est normale.
   keywords:
     en:
-      - throat|hoarse|hoarseness|tonsils|tonsillitis|pharyngitis|laryngitis|strep|croaky|drool|saliva|thrush-in-mouth|toothache|canker -removed|out
+      - throat|hoarse|hoarseness|tonsils|tonsillitis|pharyngitis|laryngitis|strep|croaky|drool -removed|out
+      - saliva|thrush-in-mouth|toothache|canker -removed|out
       - throat @pain|@swelling|itchy|scratchy|lump|tight
       - back-of-your-throat
       - voice change|lose|husky|different|raspy|muffled
       - mouth|tongue|lips ulcers|sores|@swelling|@pain|lesions|spots|blisters
+      - sore-throat|clear-your-throat
       - '~mouth|teeth|tongue|dental'
     fr:
       - gorge|enroué|enrouement|amygdales|pharyngite|laryngite|dysphonie|aphtes|aphone|salive|bave|pharyngée -opéré|enlevé

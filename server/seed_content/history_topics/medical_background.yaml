@@ -15,7 +15,8 @@
       - '@illness any|other|past|previous|suffer|known|have -@organ|depression|anxiety|@sti|recent|recently|contact|mental|anyone|like|such-as|this|sexually'
       - see-a-doctor|see-your-gp|see-your-family-doctor|treated|followed|under for +anything|@illness|regularly
       - family-doctor +@illness
-      - been-sick|been-ill|been-unwell past|before|seriously
+      - been-sick|been-ill|been-unwell past|before
+      - seriously-ill|seriously-unwell
       - diagnosed anything|any|other|previous -this|with-any
       - cancer|tumour|leukaemia|lymphoma|thyroid|hypothyroidism|hyperthyroidism|anaemia
       - anaemic|hepatitis|cirrhosis|liver|parkinson|lupus|autoimmune|crohn|colitis|ibd|ibs
@@ -27,9 +28,14 @@
       - medical-history +anything-else
       - health-issues|health-problems|medical-issues|medical-problems|medical-conditions -mental|like|such-as
       - rheumatic-fever|sarcoidosis|glandular-fever|scarlet-fever|chickenpox|measles -contact|@vaccine|anyone
-      - myasthenia|fibromyalgia|rheumatoid|spondylitis|scoliosis|herniated-disc|slipped-disc|hiatal-hernia|hiatus-hernia|gastritis|meningitis|myeloma|melanoma|metastatic|metastases|thalassaemia|addison|cushing|graves|hashimoto|marfan|malnutrition|radiotherapy|radiation-therapy|ckd -contact|@vaccine
+      - myasthenia|fibromyalgia|rheumatoid|spondylitis|scoliosis|herniated-disc|slipped-disc -contact|@vaccine
+      - hiatal-hernia|hiatus-hernia|gastritis|meningitis|myeloma|melanoma|metastatic -contact|@vaccine
+      - metastases|thalassaemia|addison|cushing|graves|hashimoto|marfan|malnutrition -contact|@vaccine
+      - radiotherapy|radiation-therapy|ckd -contact|@vaccine
+      - transfusion|blood-transfusion
       - '~history|diagnosed|health|healthy|@illness|kidney|suffer-from|malaria'
       - '~syndrome|deficiency|pancreas|gallbladder'
+      - '~risk-factors'
     fr:
       - antécédents|atcd médicaux|personnels|particuliers|notables|autres|quels|importants -chirurgicaux|cardiaques
       - antécédents-médicaux|passé-médical|histoire-médicale|comorbidités|ald
@@ -44,10 +50,15 @@
       - immunodéprimé|immunosupprimé|immunitaire|chimiothérapie|glaucome|endométriose|fibrome
       - diverticulite|dialyse|colique-néphrétique|kyste
       - reins|rénale @maladie|problème|insuffisance|insuffisant
-      - myasthénie|fibromyalgie|spondylarthrite|scoliose|hernie-discale|hernie-hiatale|gastrite|méningite|myélome|mélanome|métastases|thalassémie|addison|cushing|basedow|hashimoto|marfan|dénutrition|radiothérapie|colopathie|côlon-irritable|colique-hépatique|lithiase|cholécystite|occlusion|varicelle|rougeole -contact|@vaccin
+      - myasthénie|fibromyalgie|spondylarthrite|scoliose|hernie-discale|hernie-hiatale -contact|@vaccin
+      - gastrite|méningite|myélome|mélanome|métastases|thalassémie|addison|cushing|basedow -contact|@vaccin
+      - hashimoto|marfan|dénutrition|radiothérapie|colopathie|côlon-irritable -contact|@vaccin
+      - colique-hépatique|lithiase|cholécystite|occlusion|varicelle|rougeole -contact|@vaccin
       - ulcère -bouche|peau|@jambe|@sexe
+      - transfusion|transfusé
       - '~antécédents|atcd|santé|diagnostiqué|atteint|suivi|paludisme'
       - '~syndrome|carence|pancréas|vésicule|reins|rénal'
+      - '~êtes-vous-malade|vous-êtes-malade|dossier-médical|facteurs-de-risque'
 
 - id: past_surgical_history
   label:
@@ -72,6 +83,8 @@
       - appendicite|dents-de-sagesse
       - enlevé|retiré|toujours|encore vésicule|amygdales|utérus|rate|organe|vésicule-biliaire
       - opéré|opération|chirurgie @partieDuCorps|cœur|vésicule|hernie|cancer|tumeur|thyroïde|vésicule-biliaire
+      - été-endormi|vous-a-endormi|vous-a-déjà-endormi|péridurale|rachianesthésie|intubation
+      - intubé|cicatrice-sur-le-ventre
 
 - id: hospitalizations
   label:
@@ -85,6 +98,7 @@
       - hospitalised|hospitalisation|admitted|admission|inpatient|intensive-care|icu
       - hospital been-in|been-to|stay|ever|before|overnight|night|previous|past|recently|last|spent -bring|coming|came
       - hospitalised|admitted|hospitalisation asthma|copd|pneumonia|heart|@illness|before
+      - emergency-room|er admitted|overnight
       - '~hospital'
     fr:
       - hospitalisé|hospitalisation|réanimation|soins-intensifs
@@ -126,6 +140,7 @@
       - diabète|diabétique|prédiabète|glycémie|hba1c|glyquée|insuline|hypoglycémie
       - hyperglycémie|dextro|sucre-dans-le-sang|taux-de-sucre|problème-de-sucre
       - diabète @médicament|@maladie|traité|gestationnel
+      - avez-du-sucre|avez-vous-du-sucre|trop-de-sucre-dans
 
 - id: cholesterol_history
   label:
@@ -177,14 +192,17 @@
     fr: Il n’y a jamais eu d’asthme ni d’autre maladie des poumons.
   keywords:
     en:
-      - asthma|asthmatic|copd|emphysema|bronchitis|bronchiolitis|pneumonia|tuberculosis|tb|pneumothorax|collapsed-lung|cystic-fibrosis|bronchiectasis|sleep-apnoea|chest-infection|pleurisy|home-oxygen|croup -contact|exposed|@vaccine
+      - asthma|asthmatic|copd|emphysema|bronchitis|bronchiolitis|pneumonia|tuberculosis|tb -contact|exposed|@vaccine
+      - pneumothorax|collapsed-lung|cystic-fibrosis|bronchiectasis|sleep-apnoea -contact|exposed|@vaccine
+      - chest-infection|pleurisy|home-oxygen|croup -contact|exposed|@vaccine
       - lung|respiratory|pulmonary @illness|@trouble|history|cancer|fibrosis
       - chest|breathing @illness
       - breathing-problems +history|past|ever|child
       - fluid lungs
       - '~lungs'
     fr:
-      - asthme|asthmatique|bpco|mpoc|emphysème|bronchite|bronchiolite|pneumonie|pneumopathie|tuberculose|pneumothorax|mucoviscidose|pleurésie|apnées|sahos|saos|oxygène-à-domicile -contact|@vaccin
+      - asthme|asthmatique|bpco|mpoc|emphysème|bronchite|bronchiolite|pneumonie|pneumopathie -contact|@vaccin
+      - tuberculose|pneumothorax|mucoviscidose|pleurésie|apnées|sahos|saos|oxygène-à-domicile -contact|@vaccin
       - apnées sommeil
       - poumons|pulmonaire|respiratoire|bronches @maladie|problème|antécédents|insuffisance|infection|souci|cancer|insuffisant|atcd -embolie
       - '~poumons|pulmonaire'
@@ -228,16 +246,26 @@
       - side-effects|milligrams|mg|drug-history|prescription-drugs|prescribed-drugs
       - regular-drugs|inhaler|puffer|water-tablets|sleeping-pills|sleeping-tablets
       - herbal-remedies|natural-remedies|counter-drugs
-      - antibiotics|steroids|corticosteroids|prednisolone|prednisone|antidepressants|antipsychotics|diuretics|beta-blockers|ace-inhibitors|metformin|levothyroxine|hormones|hrt|decongestants|immunosuppressants|lithium|antimalarials|prophylaxis|ramipril|lisinopril|spironolactone|furosemide|amlodipine|omeprazole|digoxin|amiodarone|benzodiazepines|folic-acid -allergic|allergy|reaction
+      - antibiotics|steroids|corticosteroids|prednisolone|prednisone|antidepressants -allergic|allergy|reaction
+      - antipsychotics|diuretics|beta-blockers|ace-inhibitors|metformin|levothyroxine|hormones -allergic|allergy|reaction
+      - hrt|decongestants|immunosuppressants|lithium|antimalarials|prophylaxis|ramipril -allergic|allergy|reaction
+      - lisinopril|spironolactone|furosemide|amlodipine|omeprazole|digoxin|amiodarone -allergic|allergy|reaction
+      - benzodiazepines|folic-acid -allergic|allergy|reaction
       - take|taking|on anything|drugs +regularly|regular|daily|every-day|prescribed
       - '~take-anything|taking-anything|what-do-you-take|what-are-you-taking|do-you-take'
       - '~are-you-taking|still-taking|been-taking|you-are-taking|are-you-on-anything'
+      - '~how-often|how-many-times|how-much|how-many|how-long take|taking -it-take|time-off'
     fr:
       - '@médicament|ordonnance|compléments|compléments-alimentaires|vitamines|phytothérapie'
       - plantes|homéopathie|posologie|dose|dosage|effets-secondaires|effets-indésirables|mg
       - inhalateur|ventoline|somnifères|prescrit|thérapeutique
-      - antibiotiques|corticoïdes|cortisone|corticostéroïdes|antidépresseurs|anxiolytiques|neuroleptiques|diurétiques|bêtabloquants|bêta-bloquants|iec|metformine|lévothyrox|hormones|hormonal|décongestionnants|immunosuppresseurs|lithium|antipaludique|prophylaxie|chimioprophylaxie|ramipril|spironolactone|furosémide|lasilix|amlodipine|oméprazole|digoxine|amiodarone|benzodiazépines -allergique|allergie|réaction
+      - antibiotiques|corticoïdes|cortisone|corticostéroïdes|antidépresseurs|anxiolytiques -allergique|allergie|réaction
+      - neuroleptiques|diurétiques|bêtabloquants|bêta-bloquants|iec|metformine|lévothyrox -allergique|allergie|réaction
+      - hormones|hormonal|décongestionnants|immunosuppresseurs|lithium|antipaludique -allergique|allergie|réaction
+      - prophylaxie|chimioprophylaxie|ramipril|spironolactone|furosémide|lasilix|amlodipine -allergique|allergie|réaction
+      - oméprazole|digoxine|amiodarone|benzodiazépines -allergique|allergie|réaction
       - '~prenez-vous|vous-prenez|tu-prends|prenez-quelque-chose|que-prenez-vous'
+      - '~en-prenez|le-prenez|la-prenez|les-prenez'
 
 - id: medication_adherence
   label:
@@ -268,10 +296,14 @@
     fr: Il n’y a eu aucune prise d’anticoagulant, d’aspirine ou d’anti-inflammatoire.
   keywords:
     en:
-      - '@nsaid|anticoagulant|anticoagulation|anticoagulated|blood-thinner|blood-thinning|thin-your-blood|antiplatelet|warfarin|coumadin|heparin|apixaban|eliquis|rivaroxaban|xarelto|dabigatran|edoxaban|clopidogrel|plavix|doac|noac -allergic|allergy'
+      - '@nsaid|anticoagulant|anticoagulation|anticoagulated|blood-thinner|blood-thinning -allergic|allergy'
+      - thin-your-blood|antiplatelet|warfarin|coumadin|heparin|apixaban|eliquis|rivaroxaban -allergic|allergy
+      - xarelto|dabigatran|edoxaban|clopidogrel|plavix|doac|noac -allergic|allergy
       - '@medicine|drugs|painkillers @nsaid|blood-thinning|thin-your-blood|anticoagulant|blood-thinner -allergic|allergy|tried|help'
     fr:
-      - '@ains|anticoagulant|anti-coagulant|antiagrégant|anti-agrégant|antiplaquettaire|fluidifiant|avk|aod|warfarine|coumadine|préviscan|sintrom|héparine|lovenox|eliquis|apixaban|xarelto|rivaroxaban|pradaxa|plavix|clopidogrel|kardégic -allergique|allergie'
+      - '@ains|anticoagulant|anti-coagulant|antiagrégant|anti-agrégant|antiplaquettaire -allergique|allergie'
+      - fluidifiant|avk|aod|warfarine|coumadine|préviscan|sintrom|héparine|lovenox|eliquis -allergique|allergie
+      - apixaban|xarelto|rivaroxaban|pradaxa|plavix|clopidogrel|kardégic -allergique|allergie
       - fluidifier|fluidifiant|éclaircir|liquéfier|fluide sang
       - '@médicament fluidifier|fluidifiant|éclaircir|@ains|anticoagulant -allergique|allergie|essayé'
 
@@ -289,6 +321,8 @@
       - intolerance|intolerant -heat|cold|light|exercise
       - '@medicine|drugs|food|antibiotics|pets|animals|dust|environmental|cats|anaesthetic|contrast @allergy|reaction|react -take|taking|on-any'
       - '@medicine|drugs|food allergic-to|allergy-to|reaction-to'
+      - not-agree-with-you|can-not-take|can-not-tolerate|bad-reaction|adverse-reaction -heat|light|breath|care
+      - '@medicine not-agree|can-not-take|can-not-tolerate'
       - '~reaction|what-happens-when-you-take'
     fr:
       - '@allergie|anaphylaxie|anaphylactique|œdème-de-quincke|quincke|rhume-des-foins|atopie'
@@ -328,12 +362,14 @@
       - '!@relative -@household|family-doctor|family-planning|family-name|are-you-the-mother|are-you-the-father|are-you-mum|hello|hi'
       - '!family-history|runs-in-the-family|run-in-your-family|hereditary|inherited|genetic'
       - '!familial|fhx|fh|blood-relatives'
-      - '!@relative alive|still-living|died|passed-away|deceased|death|@illness|history|cancer|diabetes|heart -family-doctor|contact'
+      - '!@relative alive|still-living|died|passed-away|deceased|death|@illness|history|cancer|diabetes|heart -family-doctor|contact|you-or-anyone'
       - '!@relative living +are -with|where|near'
       - '!they die|died|pass-away|alive|healthy|conditions|medical|health|diagnosed'
       - '!did-he-die|he-died|he-passed-away|cause-of-death'
       - '!anyone @illness|diabetes|cancer|asthma|heart|stroke|blood-pressure|diagnosed -told|tell|seen|see|said|contact|around|checked|mentioned|diagnosed-you'
       - '!children|son|daughter medical-problems|health-problems|healthy|medical-conditions +do-your-children|are-your-children'
+      - family-history +@allergy|@medicine|smoke|alcohol|surgery|travel|personal -family-history-of
+      - '@relative +you-or-anyone|you-or-your-family'
     fr:
       - '!@parent -@foyer|médecin-de-famille|nom-de-famille|situation|bonjour|vous-êtes-la-maman|vous-êtes-le-papa|planning'
       - '!antécédents-familiaux|atcd-familiaux|héréditaire|hérédité|génétique|histoire-familiale'
@@ -343,3 +379,6 @@
       - '!quel-âge mort|décédé'
       - '!mort-subite'
       - '!proches @maladie|antécédents|cancer|diabète|cardiaque|infarctus'
+      - '!chez-vos-proches|parmi-vos-proches|ascendants|du-côté-de-votre -malade|@symptôme'
+      - familiaux antécédents +personnels|chirurgicaux|@médicament|tabac|fumez
+      - familiaux +personnels

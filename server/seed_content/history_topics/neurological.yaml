@@ -10,6 +10,7 @@
       - headache|migraine|cephalalgia -@detail
       - head @pain|pounding|pressure|throbbing -@detail
       - any-headaches -before|previous
+      - headache +tell-me-about|more-about
       - '~headache|migraine|head'
       - '~head @pain'
     fr:
@@ -160,6 +161,7 @@
       - in-the-dark
       - light|noise|sound|sunlight|brightness sensitive|sensitivity|bother|hurt|avoid|tolerate|intolerance|uncomfortable|aversion|bright|loud|worse|painful -sounds-like|that-sounds|flashing|light-headed|light-headedness
       - light eye hurt|bother|sensitive|@pain
+      - '~light-and-noise|light-or-noise|light-or-sound'
     fr:
       - photophobie|phonophobie|photophobe|photosensibilité|sonophobie|dans-le-noir|obscurité
       - pénombre|ébloui

@@ -28,7 +28,9 @@
     fr: Alimentation du nourrisson
   keywords:
     en:
-      - breastfeed|breastfed|breast-feed|breast-fed|breast-milk|breastmilk|bottle-fed|bottle-feed|breast-or-bottle|formula|feed|feeding|fed|latch|suck|weaned|weaning|solids|solid-food|purees|ounces -fed-up|swallow|alcohol|beer|wine
+      - breastfeed|breastfed|breast-feed|breast-fed|breast-milk|breastmilk|bottle-fed -fed-up|swallow|alcohol|beer|wine
+      - bottle-feed|breast-or-bottle|formula|feed|feeding|fed|latch|suck|weaned|weaning|solids -fed-up|swallow|alcohol|beer|wine
+      - solid-food|purees|ounces -fed-up|swallow|alcohol|beer|wine
       - bottle|milk take|taking|finish|how-much|how-many|drink|refuse|taken|took -wine|beer|alcohol|water|vodka|whisky
       - feed|feeding how-often|how-long|how-many-times
       - '~bottle|milk|nursing'
@@ -40,6 +42,7 @@
       - biberons boit|bu|finit|prend|refuse|mange
       - diversification alimentaire
       - comment nourri +est
+      - alimentation bébé|nourrisson
       - '~lait'
 
 - id: growth_development

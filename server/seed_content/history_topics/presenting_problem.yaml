@@ -9,7 +9,8 @@
       - how-long-ago -@background
       - how-long going-on|been-like|been-feeling|been-happening
       - how-many-days|how-many-weeks|how-many-months|how-many-hours -@background|sleep|a-week|per-week|a-day|per-day|a-month|last
-      - when-did|when-was|when-have|when-it|when-this|when-the-pain|when-the-symptoms|what-time|what-day @start|notice|happen|occur|first -@background|@circumstance|doing|what-happened|do-it|usually|where|were-you|compared|than|before
+      - when @start|notice|happen +tell-me|remember|know|recall|say|ask -@background|doing|what|if|how
+      - when-did|when-was|when-have|what-time|what-day|began-when|started-when @start|notice|happen|occur|first -@background|@circumstance|doing|what-happened|do-it|usually|where|were-you|compared|than|before
       - when-did|when-exactly @start +@pain
       - when-did -@background|last
       - how-long-have +last
@@ -21,20 +22,24 @@
       - for-days|for-weeks|for-months|for-long|for-a-while|for-a-long-time|days-or-weeks +been|had -@background|sit|bed|immobile
       - going-on-long|long-has-it-been|how-far-back
       - date injury|accident|onset|@start
+      - '@start weekend|monday|tuesday|wednesday|thursday|friday|saturday|sunday|days|weeks|months +did -@background|@circumstance|doing|before|anything|over'
       - '~onset|duration|since|when-was-that|when-was-this|is-this-new|is-it-new|is-it-recent'
       - '~how-recent|long-time'
       - '~when @start'
+      - '~that-is-new|is-that-new|how-recently|how-long-ago'
     fr:
       - depuis-quand|depuis-combien|combien-de-temps|depuis-longtemps|fait-longtemps|depuis-quelle-heure -@habitude
       - depuis-quand|depuis-combien|combien-de-temps|depuis-longtemps +@douleur
       - combien-de-jours|combien-d’heures|combien-de-semaines +depuis|fait -@habitude
       - quand-avez-vous remarqué|constaté|ressenti -@habitude
-      - quand|quelle-heure|quel-jour|quel-moment|quelle-date @début|remonte|date|première-fois -@habitude|quand-vous|faisiez|train|étiez|généralement|journée|dernier|dernière
+      - quand|quelle-heure|quel-jour|quel-moment|quelle-date @début|remonte|date|première-fois -@habitude|quand-vous|faisiez|train|étiez|avez-eu|avez-vous-eu|senti|généralement|journée|dernier|dernière
       - '@début hier|aujourd’hui|matin|récemment|longtemps|jours|semaine -@habitude'
       - depuis-combien-de-temps|depuis-quand|fait-combien-de-temps dure|durent
+      - ça-fait plusieurs-jours|quelques-jours|des-jours|des-semaines|plusieurs-semaines|un-moment -@habitude
       - '~depuis|début|ancienneté|récent|c’était-quand|c’est-nouveau'
       - '~quand -@habitude|quand-vous|je|j|on'
       - '~il-y-a-longtemps'
+      - '~depuis-hier|depuis-ce-matin'
 
 - id: onset_mode
   label:
@@ -49,14 +54,17 @@
       - seconds|minutes|hours come-on-over|develop-over|build-over
       - came-on-over|come-on-all
       - overnight @start
+      - immediate|immediately|instant|instantaneous|straight-away|right-away +onset|@start|slow|gradual|build|@pain -@better|@medicine|walk
       - '~sudden|suddenly|abrupt|thunderclap'
     fr:
-      - brutal|brutalement|brusque|brusquement|soudain|soudainement|subitement|d’un-seul-coup|tout-d’un-coup|coup-de-tonnerre|jour-au-lendemain|insidieux|d’emblée -mort|poids|mouvement
+      - brutal|brutalement|brusque|brusquement|soudain|soudainement|subitement|d’un-seul-coup -mort|poids|mouvement
+      - tout-d’un-coup|coup-de-tonnerre|jour-au-lendemain|insidieux|d’emblée -mort|poids|mouvement
       - progressif|progressivement|petit-à-petit|peu-à-peu|graduel|graduellement|crescendo -@aggrave
       - coup|rapidement|vite|lentement|doucement|rapide @début|installé|venu|installation -reçu|pris|après
       - mode installation|début|apparition|survenue
       - combien-de-temps maximum|maximale|atteindre
       - d’un-coup -poignard|couteau|suite|reçu|pied|poing
+      - tout-de-suite|immédiatement|d’entrée violent|fort|intense|maximale|très-mal
 
 - id: onset_context
   label:
@@ -64,7 +72,8 @@
     fr: Circonstances
   keywords:
     en:
-      - what-were-you-doing|what-you-were-doing|what-had-you-been-doing|you-were-doing|were-you-doing|where-were-you -@travel|born|out-in
+      - what-were-you-doing|what-you-were-doing|what-had-you-been-doing|you-were-doing -@travel|born|out-in
+      - were-you-doing|where-were-you -@travel|born|out-in
       - how-did|how-it|how-this|how-the-pain|how-that @start|happen|occur|come-about -sudden|suddenly|gradually|often
       - what-happened +before|@start|time|first|that-day
       - anything|what triggered-it|brought-it-on|brought-this-on|set-it-off|set-this-off|cause|trigger|precipitate|provoke +did|have|first|were -think|know|idea|any-triggers|@worse
@@ -92,6 +101,8 @@
       - faux-mouvement|effort-particulier|effort-inhabituel
       - qui-s’est-passé +avant|@début|moment
       - qui-a-déclenché|qui-a-provoqué|qui-a-causé|qui-l’a-déclenché +qui-a|qui-l’a
+      - étiez|aviez-fait +quand-c’est-arrivé|quand-ça-a-commencé|à-ce-moment|au-moment|quand-la-douleur -@souffle|sueur|pâle|stressé
+      - avant-que @début|arrive -@symptôme
 
 - id: symptom_course
   label:
@@ -102,7 +113,8 @@
       - getting|become|becoming|grown|growing worse|better|bigger|stronger|severe|intense|frequent -when|with|if|after|make|anything|@trigger|night|morning|you-better
       - better-or-worse|worse-or-better -make|anything|when|with|@trigger
       - worsening|improving|improvement|easing-off|settling|deteriorating|subsided|resolved -make|anything|what|when|with|if|after|@trigger|@remedy|@medicine|factors|settle-him|baby
-      - progressed|progression|evolved|evolution|stayed-the-same|about-the-same|remained-the-same|stable|unchanged|over-time|time-course -weight|relationship|mood|@background
+      - progressed|progression|evolved|evolution|stayed-the-same|about-the-same -weight|relationship|mood|@background
+      - remained-the-same|stable|unchanged|over-time|time-course -weight|relationship|mood|@background
       - changed|different|worse|better|increased|same since|over-the-last|over-the-past|now|today|than-yesterday -weight|@stool|@medicine|appetite|vision
       - it-changed|pain-changed|symptoms-changed -when|with|if|@trigger
       - still-there
@@ -116,10 +128,13 @@
       - getting-any-worse|getting-any-better|getting-worse|getting-better -when|with|after|make|@trigger|night|morning|anything|what|do-it|do-the-pain|do-they|you-better
       - how-has-it-been|how-have-things-been|what-has-happened since
       - getting-any-worse|getting-any-better +the-same
-      - how-is|how-has|how-have been|since|now|today +the-pain|your-pain|symptoms -affect|impact|rate
+      - how-is|how-has|how-have been|since|now|today +the-pain|your-pain|symptoms -affect|impact|rate|sleep|appetite|mood|energy|since-the-pain
+      - intensity|severity|character|frequency|quality changed|increased|decreased -@urine|@stool
+      - gone-down|calmed-down|cleared-up|settled-down|eased-off|worn-off|died-down +has-it|has-the|has-that -leg|arm|weight
       - '~any-better|any-worse|any-change|course'
     fr:
-      - évolué|évolution|stable|stationnaire|stagne|dégradé|détériore|de-pire-en-pire|de-plus-en-plus|de-moins-en-moins|régressé|amplifié|avec-le-temps|fil-du-temps -poids|couple|relation|@habitude
+      - évolué|évolution|stable|stationnaire|stagne|dégradé|détériore|de-pire-en-pire -poids|couple|relation|@habitude
+      - de-plus-en-plus|de-moins-en-moins|régressé|amplifié|avec-le-temps|fil-du-temps -poids|couple|relation|@habitude
       - aggravé|aggravation|empiré|amélioré|amélioration|intensifié -qui|chose|quand|facteurs|quoi|par|avec|si|@déclencheur|@remède|@médicament|nuit
       - changé|modifié|augmenté|diminué|pire|mieux|pareil|même|calmé|plus-fort|moins-fort depuis|maintenant|aujourd’hui|qu’hier|qu’au-début -poids|@médicament|@selles|appétit
       - '@douleur est-passée|pas-passée|disparu|persiste|changé|cessé|augmenté|diminué -qui|chose|quand|par|avec|si|@déclencheur|@remède|@médicament|quoi'
@@ -127,6 +142,8 @@
       - toujours-pareil|toujours-la-même|augmente-ou-diminue
       - va-mieux|sentez-mieux -qui|quand|après|avec|si|@déclencheur
       - depuis pas-arrêté|pas-cessé|pas-bougé|ça-continue -@habitude
+      - ça-augmente|ça-diminue|elle-augmente|elle-diminue|ça-s’arrange|ça-progresse -qui|chose|quand|par|avec|si|@déclencheur|@remède|@médicament|nuit
+      - s’est-aggravé|a-empiré|s’est-amélioré|s’est-calmé|s’est-intensifié -avec|après|comment|@déclencheur|@remède
       - '~pas-passé|est-passé|persiste|disparu|changement|changé'
 
 - id: symptom_pattern
@@ -139,14 +156,14 @@
       - intermittent|intermittently|come-and-go|on-and-off|off-and-on|in-waves|always-there
       - episodic|fluctuate|wax-and-wane|periodic|sporadic|timing|time-of-day|time-in-the-day
       - day-or-night|pain-free
-      - how-often|how-frequently|how-frequent|how-many-times|how-many-episodes|how-many-attacks -@background|opening|@stool|@urine|@vomit|bathroom|toilet|wake|get-up|fall|sick
+      - how-often|how-frequently|how-frequent|how-many-times|how-many-episodes|how-many-attacks +@complaint|get|happen|feel -@background|opening|@stool|@urine|@vomit|bathroom|toilet|wake|get-up|fall|sick
       - how-often|how-frequently +@pain -take
       - how-long last|each|episode|attack|go-on-for|at-a-time -how-long-have|period|cycle|ago|since
       - episodes|attacks last|duration|length -when
       - worse|better|worst|more|mostly|mainly|only|happen|occur|come at-night|in-the-morning|in-the-evening|during-the-day|nighttime|end-of-the-day|during-the-night -@urine|sweat
       - particular|certain|specific time|times
       - throughout-the-day|through-the-day -@background
-      - pattern +@complaint -sleep|@stool|@background
+      - pattern +@complaint -heart|heartbeat|sleep|@stool|@background
       - same-time each-day|every-day|each-night
       - go-away|let-up|ease-off|stop ever|completely|at-times|in-between +it|@pain -make|@trigger|@medicine
       - how-long each|bout|spell go-on
@@ -155,11 +172,14 @@
       - worse|better|worst particular-time|certain-times|time-of-day|any-time
       - any-breaks|any-respite|off-or-on
       - at-night|in-the-morning|in-the-evening|during-the-day +@pain -wake|sleep|keep|awake|@urine|@start|@medicine|@leg
-      - '~pattern|frequency|at-night|in-the-morning|every-day|episodes|when-do-you-get'
-      - '~when-does-it|when-does-the-pain|when-do-you-feel|how-often|always'
+      - '~at-night|in-the-morning|every-day +@complaint -@background'
+      - '~pattern|frequency|episodes|when-do-you-get|when-does-it|when-does-the-pain'
+      - '~when-do-you-feel|always'
+      - '~how-often|how-many-times -@background'
       - '~constant|continuous|all-the-time'
     fr:
-      - continue|continuelle|constante|constamment|permanente|en-permanence|tout-le-temps|toute-la-journée|sans-arrêt|sans-cesse|continu -fatigue|soif|@habitude|@urine
+      - continue|continuelle|constante|constamment|permanente|en-permanence|tout-le-temps -fatigue|soif|@habitude|@urine
+      - toute-la-journée|sans-arrêt|sans-cesse|continu -fatigue|soif|@habitude|@urine
       - intermittente|intermittence|par-crises|par-moments|par-vagues|par-épisodes
       - par-périodes|par-à-coups|par-poussées|par-pics|va-et-vient|ça-va-ça-vient
       - part-et-revient|paroxystique|fluctuante|épisodique|accalmie|répit|périodicité|cyclique
@@ -171,6 +191,8 @@
       - nuit|matin|soir surtout|plus-présents|plus-marqués|plus-fréquents|pire|plus-fort|plus-mal|davantage|prédomine|plus-intense -@urine|sueurs
       - arrive|revient|survient|produit souvent|régulièrement|tous-les-jours +ça|@douleur
       - la-nuit|le-matin|le-soir +@douleur -réveille|dormir|empêche|@urine|@début|@médicament|@jambe|passée
+      - ça-vous-prend|ça-vous-arrive|ça-arrive|ça-revient|ça-survient combien-de-fois|quand|quel-moment -quand-vous|depuis
+      - quand-est-ce-que-vous-avez-mal|quand-avez-vous-mal|à-quel-moment-avez-vous-mal -depuis|@déclencheur|faites|prenez|ça
       - '~durée -@habitude|cycle'
       - '~souvent|la-nuit|le-matin|fréquent|tous-les-jours|nocturne|quel-moment|de-temps-en-temps'
 
@@ -183,7 +205,7 @@
     fr: Ce n’était jamais arrivé auparavant.
   keywords:
     en:
-      - before|previously|in-the-past|ever like-this|anything-like-it|happened|had-this|had-these|had-it|had-that|experienced-this|felt-this|this-way|same|similar|occurred -@start|anything-happen|what-happened|anyone
+      - before|previously|in-the-past|ever|never like-this|anything-like-it|happened|had-this|had-these|had-it|had-that|experienced-this|felt-this|this-way|same|similar|occurred -@start|anything-happen|what-happened|anyone
       - '@pain|headache|symptoms before|previously|in-the-past +ever|had|experienced -@start|before-the-pain|before-it|before-you|week|days|month'
       - previous|prior|past|earlier|similar|other episodes|attacks|bouts|occurrences
       - previous|prior|history @pain -prior-to
@@ -193,11 +215,11 @@
       - normally|usually|often like-this +get|have
       - '~before|similar|previously'
     fr:
-      - déjà|jamais|auparavant|par-le-passé|dans-le-passé arrivé|eu-ça|ressenti|similaire|semblable|pareil|identique|même-chose|ce-genre|ce-type|produit|connu-ça|vécu-ça|comparable -entourage|quelqu’un|@habitude|perdre|évanouir
-      - '@douleur|symptômes|crise|épisode déjà-eu|jamais-eu|auparavant|par-le-passé|déjà-ressenti|déjà-présenté -cardiaque|asthme|épilepsie|cœur|angoisse|dépressif|convulsive|goutte|panique'
+      - déjà|jamais|auparavant arrivé|eu-ça|ressenti|similaire|semblable|pareil|identique|même-chose|ce-genre|ce-type|produit|connu-ça|vécu-ça|comparable -entourage|quelqu’un|@habitude|perdre|évanouir
+      - '@douleur|symptômes|crise|épisode déjà-eu|jamais-eu|auparavant|déjà-ressenti|déjà-présenté -cardiaque|asthme|épilepsie|cœur|angoisse|dépressif|convulsive|goutte|panique'
       - première-fois|premier-épisode|première-crise -quand|@habitude
       - épisodes|crises|@douleur similaires|antérieurs|précédents|semblables|identiques|antécédents
-      - déjà comme-ça|comme-celle|même
+      - déjà|l’habitude|jamais comme-ça|comme-celle|même
       - récidive|récidivant|récurrent
       - '@douleur connaissez|habituelle|habituel -cause|origine|traitement'
       - '~auparavant|déjà-eu-avant'
@@ -211,12 +233,13 @@
     fr: Il n’y a aucune douleur, nulle part.
   keywords:
     en:
-      - other-pain|other-aches|pain-anywhere|hurt-anywhere|pain-elsewhere|hurt-elsewhere|sore-anywhere|anything-hurt|anything-else-hurt|anywhere-else-hurt -@medicine|killer|relief|spread|radiate|go|move|@bodyPart
-      - '~@pain|in-pain|any-pain|suffering -the-pain|your-pain|this-pain|that-pain'
+      - other-pain|other-aches|pain-anywhere|hurt-anywhere|pain-elsewhere|hurt-elsewhere -@medicine|killer|relief|spread|radiate|go|move|@bodyPart
+      - sore-anywhere|anything-hurt|anything-else-hurt|anywhere-else-hurt -@medicine|killer|relief|spread|radiate|go|move|@bodyPart
+      - '~@pain|in-pain|any-pain|suffering -the-pain|your-pain|this-pain|that-pain|what|when|how|which|why'
     fr:
       - autres-douleurs|mal-ailleurs|douleurs-ailleurs|mal-quelque-part|douleur-quelque-part
       - mal-autre-part
-      - '~@douleur|souffrez-vous -la-douleur|cette-douleur|votre-douleur|pas-mal-de'
+      - '~@douleur|souffrez-vous -la-douleur|cette-douleur|votre-douleur|pas-mal-de|comme|comment|quel|quoi|quand|pourquoi|c’est-une'
 
 - id: pain_location
   label:
@@ -241,15 +264,20 @@
       - is-it-behind|is-it-in|is-it-around|is-the-pain-in @bodyPart
       - where|which-part|what-part|whereabouts|which-side @bodyPart @pain
       - particular|specific|one|certain spot|place|area|location +it|@pain -stay|move|spread
+      - front|top|side|back|middle of-your-head +is-it|is-the -hit|bang
+      - front-or-back|inside-or-outside|high-or-low|what-hurts|which-one-hurts|what-is-hurting -most|more|when
       - '~where|show-me|left-side|right-side|on-the-left|on-the-right|upper-or-lower'
       - '~is-it-all-over'
     fr:
       - où @douleur|@symptôme|situe|exactement|précisément|trouve|siège|commencé -irradie|va|jusqu’où|habitez|travaillez|étiez|vient|vers
       - quel-niveau|quel-côté|quelle-partie|quelle-zone|quelle-région -études|famille|habitez|@voyage|échelle
       - localisée|localisation|localiser|situez|siège|topographie|montrez|avec-le-doigt -échelle|10|carnet|ordonnance|bébé
-      - gauche-ou-à-droite|droite-ou-à-gauche|un-seul-côté|deux-côtés|unilatérale|bilatérale|haut-ou-en-bas|bas-ou-en-haut|point-précis|endroit-précis -faiblesse|force|gonflé|famille
+      - gauche-ou-à-droite|droite-ou-à-gauche|un-seul-côté|deux-côtés|unilatérale|bilatérale -faiblesse|force|gonflé|famille
+      - haut-ou-en-bas|bas-ou-en-haut|point-précis|endroit-précis -faiblesse|force|gonflé|famille
+      - zone|endroit|région|point douloureuse|indiquez|exact|mal
       - '~où|à-droite|à-gauche|au-milieu|en-haut|en-bas|partout -@habitude'
       - '~sous-les-côtes|creux-de-l’estomac|autour-du-nombril|devant-ou-derrière'
+      - '~côté-droit|côté-gauche|plutôt-à-droite|au-centre'
 
 - id: pain_character
   label:
@@ -271,15 +299,18 @@
       - burning|aching|cramping|pressure|tight|heavy|shooting|pounding|pressing +is-it|is-the-pain|like|sharp|dull|stabbing -@urine|blood-pressure|@worse|period|bleeding
       - a-cramp|an-ache|a-pressure|a-burning|a-tightness +it -@bodyPart|@urine
       - headache pounding|throbbing|dull|sharp +is-it|is-the-headache
+      - is-it-achy|is-it-aching|is-it-burning|words-to-describe
       - '~burning|describe|type-of-pain|kind-of-pain|character|quality|what-is-it-like'
+      - '~what-would-it-be-like|what-was-it-like|how-did-it-feel'
     fr:
-      - décrire|décrivez|décririez|description|caractériser|qualifier|qualifieriez|définir|caractéristiques|caractère|nature @douleur|sensation|ressentez -où
+      - décrire|décrivez|décririez|description|caractériser|qualifier|qualifieriez|définir @douleur|sensation|ressentez -où
+      - caractéristiques|caractère|nature @douleur|sensation|ressentez -où
       - type|genre|sorte @douleur|sensation -déjà|@médicament|jamais
       - comment-est|est-comment|comment-sont|était-comment|comment-était|comme-quoi|ressemble +@douleur|ça -@selles|@urine|@vomi|@habitude|crachats|passé|@début|arrivé
       - mal-comment|douleur-comment|comment-la-douleur|quelle-sensation
-      - coup-de-poignard|coup-de-couteau|étau|lancinante|pulsatile|sourde|transfixiante
-      - constrictive|déchirure|déchirement|décharge|torsion|broiement|ça-serre|ça-lance
-      - ça-tape|ça-tire|ça-pique|ça-tord|élancement|pincement|tiraillement
+      - coup-de-poignard|coup-de-couteau|étau|lancinante|pulsatile|sourde|transfixiante -@urine|yeux|@jambe|gorge
+      - constrictive|déchirure|déchirement|décharge|torsion|broiement|ça-serre|ça-lance -@urine|yeux|@jambe|gorge
+      - ça-tape|ça-tire|ça-pique|ça-tord|élancement|pincement|tiraillement -@urine|yeux|@jambe|gorge
       - brûlure|brûle|crampe|serrement|pesanteur|piqûre|poids|pression|barre|spasme +comme|type|ça-brûle|c’est -@urine|estomac|remonte|quel|perdu|pris|artérielle|stable
       - qui-serre|qui-brûle|qui-pique|qui-lance|qui-tire|qui-tord|qui-tape|qui-appuie|qui-pèse +douleur
       - quoi-comme-douleur|comme-douleur|quelle-douleur
@@ -300,14 +331,15 @@
       - it-move|pain-move|it-travel|pain-travel
       - '@bodyPart radiate|radiation|spread|shoot|travel|extend|go-down|go-into|it-go-to|pain-go-to|go-through|go-up|move-to|move-into|move-down|move-up -rash|swelling|redness|go-back|went-back|travel-back'
       - stay one-place|one-spot|there|same-place|put|one-area|same-spot +it|@pain
-      - feel-it anywhere-else|elsewhere
-      - '@bodyPart also|too|as-well +feel-it'
+      - feel-it|feel-the-pain anywhere-else|elsewhere|other-places|other-parts
+      - '@bodyPart feel-it-in|feel-it-down -where|which'
       - '@pain @bodyPart radiate|spread|shoot|travel|extend|go-down|go-into|go-to|go-through|move-to|move-into|move-down|move-up|run-down -when'
       - '~anywhere-else'
     fr:
       - irradie|irradiation|irradiante|propage|propagation|migre|rayonne|jusqu’où
       - déplace|diffuse|étend|descend|bouge|remonte|monte|part|va|répand|lance|voyage ailleurs|autre-part|quelque-part|vers|autre-endroit -quand
-      - douleur-se-déplace|douleur-bouge|ça-se-déplace|ça-diffuse|ça-s’étend|douleur-s’étend|douleur-s’est-déplacée|ça-descend|trajet-de-la-douleur|changé-de-place -quand
+      - douleur-se-déplace|douleur-bouge|ça-se-déplace|ça-diffuse|ça-s’étend|douleur-s’étend -quand
+      - douleur-s’est-déplacée|ça-descend|trajet-de-la-douleur|changé-de-place -quand
       - '@partieDuCorps irradie|irradiation|propage|descend|remonte-dans|monte-dans|va-dans|part-dans|lance-dans|s’étend|diffuse-dans|jusque|jusqu’à|vers -brûlure|acide|boutons|éruption'
       - reste même-endroit|localisée|fixe|sur-place
       - se-déplace|elle-bouge|elle-descend|elle-remonte|elle-diffuse|s’est-déplacée -quand|seule|comment|canne|bébé|@souffle
@@ -323,7 +355,10 @@
     fr: 'Zéro sur dix : rien ne fait mal.'
   keywords:
     en:
-      - scale|out-of-ten|out-of-10|1-to-10|0-to-10|one-to-ten|zero-to-ten|1-10|0-10|one-to-10|one-and-ten|nought-to-ten|severity|intensity|how-bad|how-badly|how-severe|how-intense|how-painful|how-strong|how-sore|unbearable|bearable|excruciating|tolerable|mild-moderate -itch|@background|skin|mood|anxiety|stress|energy|weigh
+      - scale|out-of-ten|out-of-10|1-to-10|0-to-10|one-to-ten|zero-to-ten|1-10|0-10|one-to-10 -itch|@background|skin|mood|anxiety|stress|energy|weigh
+      - one-and-ten|nought-to-ten|severity|intensity|how-bad|how-badly|how-severe|how-intense -itch|@background|skin|mood|anxiety|stress|energy|weigh
+      - how-painful|how-strong|how-sore|unbearable|bearable|excruciating|tolerable -itch|@background|skin|mood|anxiety|stress|energy|weigh
+      - mild-moderate -itch|@background|skin|mood|anxiety|stress|energy|weigh
       - rate|score|grade|rank|level|number|quantify @pain|it|headache -heart|sugar|energy
       - how-much-pain|how-much-does-it-hurt -@medicine|relief|killer
       - worst @pain|headache|ten|10 +ever|life|imaginable|ten|10|imagine
@@ -332,9 +367,10 @@
       - scale|out-of-ten|out-of-10|how-bad|how-severe +@pain
       - '~severe|hurt-a-lot|lot-of-pain|how-is-the-pain'
     fr:
-      - échelle|sur-10|sur-dix|0-à-10|1-à-10|zéro-à-dix|intensité|eva|insupportable|supportable|intolérable|atroce|quel-point|sévérité -tombé|chute
+      - échelle|sur-10|sur-dix|0-à-10|1-à-10|zéro-à-dix|intensité|eva|insupportable -tombé|chute
+      - supportable|intolérable|atroce|quel-point|sévérité -tombé|chute
       - notez|noteriez|évaluez|évalueriez|coter|coteriez|chiffrer|quantifier|estimez|note @douleur -côté-droit|gauche|droite|quel-côté|un-côté-seul|autre +combien|comment|pouvez|quelle
-      - '@douleur forte|intense|violente|sévère|importante|très|beaucoup|modérée -plus|moins|@partieDuCorps'
+      - '@douleur forte|intense|violente|sévère|importante|très|beaucoup|modérée|grosse|légère|terrible -plus|moins|@partieDuCorps'
       - pire +vie|jamais
       - '@douleur combien -temps|depuis|fois|jours|dure|heures|@médicament'
       - cotez-votre-douleur|coter-la-douleur|notez-votre-douleur|notez-la-douleur|évaluez-votre-douleur -quel-côté|avez-vous-noté
@@ -351,7 +387,8 @@
       - '@trigger @worse'
       - '@trigger @pain +when|while|whenever|after|if|during|with|on|to -@start|@better|chest|calf|leg|@joint|stop|prevent|able|keep|were-you|did-you|can-you|interfere|affect'
       - '@trigger affect|change|difference|related|linked|associated|relation|effect +it|@pain -ability|it-affect|pain-affect|any-change'
-      - trigger|brings-it-on|brings-on|brings-them-on|bring-the-pain-on|sets-it-off|sets-off|sparks|flare|precipitate|makes-it-hurt|makes-it-come|makes-it-start|makes-it-happen -did|flare-up
+      - trigger|brings-it-on|brings-on|brings-them-on|bring-the-pain-on|sets-it-off|sets-off -did|flare-up
+      - sparks|precipitate|makes-it-hurt|makes-it-come|makes-it-start|makes-it-happen -did|flare-up
       - flare-up +what|make|cause
       - '@trigger happen|occur|come-on|come|get-it|notice-it|bring-it-on|cause +when|while|after|with|during|on -did|were'
       - pleuritic|positional|exertional
@@ -361,13 +398,15 @@
       - '@trigger make-it-hurt|makes-it-painful|cause-it-to-hurt'
       - pain-affected-by|it-affected-by|influenced-by|depend-on
       - '@trigger affected-by|vary-with|change-with|related-to'
+      - '@trigger link|connection|relation|relationship-to|relationship-with|association'
+      - hurt-when-i|hurt-if-i|painful-when-i|sore-when-i
       - '~worse'
       - '~triggers'
     fr:
       - '@aggrave +qui|chose|quand|facteurs|quoi|par|avec|si|lors|après|éléments|en-position'
       - aggravant|exacerbe|majore|favorisant|positionnelle|réveille-la-douleur
       - '@déclencheur @aggrave'
-      - '@déclencheur @douleur +quand|en|lors|après|si|pendant|effort|inspiration|palpation|mouvement -@début|@soulage|mollet|jambes|empêche|venu|en-êtes'
+      - '@déclencheur @douleur +quand|en|lors|après|si|pendant|effort|inspiration|palpation|mouvement -du-mal|@début|@soulage|mollet|jambes|empêche|venu|en-êtes'
       - déclenche|provoque|favorise +qui|chose|quoi|par -pu|a-été
       - '@déclencheur déclenche|provoque|liée|rapport-avec|rythmée|change|modifie|dépend|varie|influence|survient|lien'
       - '~pire|appuie'
@@ -385,10 +424,12 @@
       - takes-the-edge-off
       - comfortable position
       - '~better|relief|relieve|ease'
+      - '~help +does -you|i|anyone|need|it-help|that-help'
     fr:
-      - '@soulage +qui|chose|quand|facteurs|quoi|par|avec|si|rien|comment|pour|après|éléments -pris|prenez|essayé|@remède|@médicament|qui-se-passe|s’est-passé|comment-se-passe|sont-passés|bien-passé|comment-ça-se-passe|par-le-passé|quelqu’un|je'
+      - '@soulage +qui|chose|quand|facteurs|quoi|par|avec|si|rien|comment|pour|après|éléments -pris|prenez|essayé|@remède|@médicament|qui-se-passe|s’est-passé|comment-se-passe|sont-passés|bien-passé|comment-ça-se-passe|quelqu’un|je'
       - position-antalgique|soulageant
       - '@déclencheur|repos|reposez @soulage -s’est-passé|comment'
+      - '@vomi|@selles soulage|calme -@médicament|@remède|pris'
       - '~soulage|calme|soulagement'
 
 - id: treatment_tried
@@ -411,7 +452,7 @@
       - '@nsaid help|tried|work|relieve|relief|for-it|for-this|for-the-pain|better|effective|ease|how-much|how-many|how-often|dose'
       - over-the-counter|otc for-it|for-this|for-the-pain|tried|help
       - injections|therapy|exercises|brace|splint|stretches for-this|for-it|for-the-pain|tried|help
-      - anything-for|medicine-for|medication-for @symptom|@pain +take|took|taken|use|tried|given|gave
+      - anything-for|medicine-for|medication-for @symptom|@pain +take|took|taken|use|tried|given|gave -blood-pressure
       - do-for-it|done-for-it|do-about-it|done-about-it|doing-for-it|do-for-the-pain
       - done-for-the-pain|doing-for-the-pain|manage-the-pain|treat-it|treat-the-pain
       - treat-this
@@ -436,8 +477,8 @@
     en:
       - other|associated|additional|accompanying|more|further|new|related symptoms|signs -like|such-as|anyone|people|tell-me-more|@trigger|urinary
       - noticed|felt|experienced|feeling anything-else|what-else -share|tell|should
-      - anything-else going-on|wrong|bothering|unusual|with-it|along|same-time|happening|also|troubling
-      - anything|symptoms come-with|go-with|along-with|accompany|alongside|same-time -smell
+      - anything-else going-on|wrong|bothering|unusual|with-it|along|at-the-same-time|happening|also|troubling
+      - anything|symptoms come-with|go-with|along-with|accompany|alongside -smell
       - '~any-symptoms|noticed-anything|accompanied|other-changes'
     fr:
       - autres|associés|accompagnateurs|supplémentaires|nouveaux symptômes|signes|manifestations|troubles|plaintes -comme|personnes|quelqu’un|entourage|urinaires|digestifs
@@ -454,8 +495,10 @@
   keywords:
     en:
       - affect|impact|interfere|limit|restrict|stop-you|prevent|keep-you|kept-you|disrupt|get-in-the-way|effect life|work|job|activities|daily|day-to-day|doing|things|routine|function|school|ability|anything|hobbies -side-effect
-      - daily-activities|daily-life|everyday-activities|everyday-life|usual-activities|normal-activities|daily-living|daily-tasks|day-to-day-activities|adls|housework|chores|self-care -enjoy|enjoyment|interest|pleasure
-      - able|can-you|still|manage|unable to-work|go-to-work|dress|wash|shower|bathe|function|look-after-yourself|care-of-yourself|drive|cook|shopping|go-to-school|normal-things|usual-things|things-you-need|do-your-job|get-around|get-out-of-bed
+      - daily-activities|daily-life|everyday-activities|everyday-life|usual-activities -enjoy|enjoyment|interest|pleasure
+      - normal-activities|daily-living|daily-tasks|day-to-day-activities|adls|housework|chores -enjoy|enjoyment|interest|pleasure
+      - self-care -enjoy|enjoyment|interest|pleasure
+      - able|can-you|still|manage|unable to-work|go-to-work|dress|wash|shower|bathe|function|look-after-yourself|care-of-yourself|drive|cook|shopping|go-to-school|to-exercise|play-sport|normal-things|usual-things|things-you-need|do-your-job|get-around|get-out-of-bed
       - can-you-work|can-you-still-work|off-work|time-off|off-school|sick-leave|days-off
       - missed-work|missed-school|missed-any-work
       - how affecting-you|impacting-you|coping|managing -stress|diabetes|heat|cold
@@ -468,7 +511,7 @@
       - vie-quotidienne|tâches-ménagères|gestes-du-quotidien
       - activités quotidiennes|habituelles -plaisir|intérêt|physique
       - arrivez|pouvez|capable|continuez|pu|réussissez travailler|habiller|laver|courses|ménage|conduire|aller-au-travail|faire-votre-toilette|activités -dire|parler|décrire
-      - manqué|arrêté|raté travail|école|cours
+      - manqué|arrêté|raté travail|travailler|école|cours|activités -quand|âge|retraite
       - '~empêche|impact|gênant|handicape'
 
 - id: trauma
@@ -487,6 +530,8 @@
       - hit|bang|bump|knock|blow|struck|twist|injury|injured|trauma|broke|broken|land @bodyPart|yourself -nose|any-bumps
       - did-you-hurt yourself|@bodyPart
       - did-you-land
+      - anything-to-injure|hurt-it|hurt-yourself-at|sports-injury|car-accident|mva|rta -when|if|does
+      - rear-ended|seatbelt|airbag -when|if|does
       - '~fell|accident|trip-over|slip|twist|hit|knock'
     fr:
       - traumatisme|trauma|traumatique|blessé|blessure|cogné|heurté|fracture|entorse|cassé|avp
@@ -507,14 +552,19 @@
   keywords:
     en:
       - seen|saw|see|consulted|visited|been-to|went-to|spoken|spoke|talked|contacted|called|go-to @doctor|anyone-about|anyone-for|anyone-else-about|anyone-else-for -@illness|i-am|i-see
-      - family-doctor|regular-doctor|usual-doctor|own-doctor|primary-care|have-a-doctor|have-a-gp|who-is-your-doctor|who-is-your-gp|another-doctor|other-doctor|pcp|doctor-say|gp-say -@illness
+      - family-doctor|regular-doctor|usual-doctor|own-doctor|primary-care|have-a-doctor -@illness
+      - have-a-gp|who-is-your-doctor|who-is-your-gp|another-doctor|other-doctor|pcp|doctor-say -@illness
+      - gp-say -@illness
       - x-ray|xray|mri|ct|scan|ultrasound|imaging|ecg|ekg|echocardiogram|blood-work|bloodwork
       - blood-test|bloods-done|labs|lab-work|investigations|workup|work-up-done|stress-test
       - endoscopy|gastroscopy|urine-test|check-up|checkup|last-physical|medical-attention
       - medical-advice|medical-help
       - tests had|done|any|results|recent -@sti|pregnancy
       - er|a-and-e|a-e|emergency-department|walk-in-clinic go-to|been-to|went-to|seen-in|visit -what|why
+      - covid-test|tested-for-covid|swab|seen-anyone|been-seen|sought|second-opinion -@sti|sick|ill|mental|dating
+      - follow-up-with|last-visit-to -@sti|sick|ill|mental|dating
       - '~results|checked-out|looked-at|reports|investigated|evaluated'
+      - '~consultations +previous|prior|other'
     fr:
       - vu|consulté|voir|allé|appelé|parlé|contacté|suivi|voyez @médecin|quelqu’un -je-suis|malade|psychiatre|psychologue
       - médecin-traitant|médecin-de-famille|médecin-généraliste|autre-médecin

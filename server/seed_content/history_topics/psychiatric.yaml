@@ -7,8 +7,10 @@
     fr: Le moral est bon, comme d’habitude.
   keywords:
     en:
-      - mood|moody|depressed|sad|sadness|hopeless|hopelessness|worthless|guilty|guilt|tearful|unhappy|miserable|irritable|irritability|self-esteem|emotionally|emotional|in-good-spirits|how-are-your-spirits|low-spirits|angry -drink|stress
-      - feel|been low|down|blue|happy|lonely -energy|blood|pain|leg|arm|sugar|lying|back
+      - mood|moody|depressed|sad|sadness|hopeless|hopelessness|worthless|guilty|guilt|tearful -drink|stress
+      - unhappy|miserable|irritable|irritability|self-esteem|emotionally|emotional -drink|stress
+      - in-good-spirits|your-spirits|low-spirits|angry -drink|stress
+      - feel|been low|down|blue|happy|lonely -weight|energy|blood|pain|leg|arm|sugar|lying|back
       - cry +feel|sad|easily|spells
       - feel about-the-future|about-yourself
       - '~depression|happy|mentally'
@@ -33,6 +35,7 @@
       - interest|interested|pleasure lose|less|little|lack|still|no|things|activities|hobbies|decreased|reduced|take|find -sex|food|meet
       - enjoy still|things|used-to|anymore|any-more|no-longer|life|able|less|usually|normally|stopped -job|work|what
       - hobbies|activities enjoy|interest|pleasure +still|lose|anymore|used-to|less
+      - interest-or-pleasure
     fr:
       - anhédonie|motivation|motivé|démotivé|désintérêt|aboulie|apragmatisme|élan-vital
       - entrain|envie-de-rien|goût-à-rien|goût-de-vivre|goût-à-la-vie
@@ -57,6 +60,7 @@
       - worry a-lot|too-much|constantly|excessively|all-the-time|everything|often|more-than
       - stress|stressful|pressure work|job|home|school|family -blood
       - major|big|recent changes life
+      - pressure-at-work|pressure-at-home
     fr:
       - anxiété|anxieux|angoisse|stress|stressé|stressant|panique|nerveux|nervosité|surmené
       - surmenage|burn-out|burnout|sous-pression|débordé|phobie|deuil|contrariété|contrarié
@@ -65,6 +69,7 @@
       - sentez|êtes tendu -@ventre|seins
       - inquiet nature|tempérament|tout|souvent
       - événement difficile|marquant|vie
+      - '~soucis|soucieux|préoccupé|appréhension|détendu'
 
 - id: suicidal_ideation
   label:
@@ -149,7 +154,7 @@
       - on-top-of-the-world|reckless|recklessly|impulsive|spree|hyperactive
       - mood elevated|high|highs
       - racing thoughts|mind
-      - energy|energetic|happy|confident excess|excessive|too-much|unusually|full-of|lots-of|extra|increased|overly|extremely|bursts|more-than-usual|abnormally
+      - energy|energetic|happy|confident excess|excessive|too-much|unusually|full-of|lots-of|extra|increased|overly|extremely|bursts|abnormally
       - need less|little|reduced|not|decreased|without sleep
       - spending money|excessive|too-much|more-than
       - talking faster
@@ -183,7 +188,7 @@
       - psychiatrique|psychiatre|psychiatrie|psychologue|psychologique|psychothérapie
       - psychothérapeute|psy|santé-mentale|maladie-mentale|troubles-mentaux|bipolaire
       - schizophrénie|schizophrène|toc|tdah|boulimie|cmp|psychique
-      - dépression|dépressif|anxiété|anxieux déjà|antécédents|diagnostiqué|traité|passé|suivi|fait|diagnostic|traitement|souffert
+      - dépression|dépressif|anxiété|anxieux déjà|antécédents|diagnostiqué|traité|auparavant|suivi|fait|diagnostic|traitement|souffert
       - psychiatrique|psychiatrie|psychologique|psy|psychiatre|psychologue antécédents|@maladie|hospitalisé|suivi|hospitalisation|déjà-consulté|traitement
 
 - id: abuse_safety
@@ -195,15 +200,18 @@
     fr: Il n’y a aucune violence, ni à la maison ni ailleurs.
   keywords:
     en:
-      - abuse|abusive|violence|violent|assault|rape|mistreated|neglect|bullied|bullying|threatened|unsafe|safeguarding|molested -drug|substance|alcohol|muscle|cough|headache|@vomit
-      - safe feel|home|relationship -sex
+      - abuse|abusive|violence|violent|assault|rape|mistreated|neglect|bullied|bullying -drug|substance|alcohol|muscle|cough|headache|@vomit
+      - threatened|unsafe|safeguarding|molested -drug|substance|alcohol|muscle|cough|headache|@vomit
+      - safe|safety feel|home|relationship -sex
       - anyone|@partner hurt-you|hit-you|harm-you|force|control|kick|slap|push|hurt-or|beat
       - afraid|scared|frightened|fear @partner|anyone|at-home|go-home
       - been-hit-by anyone|@partner
       - sexual|sexually|sex abuse|assault|forced|against-your-will|pressured
       - '@partner|home|relationship|family violent|abusive|safe|threatened|violence|abuse'
     fr:
-      - violences|maltraitance|maltraité|agressé|agression|viol|harcelé|harcèlement|battu|frappé|menacé|sévices|attouchements|insécurité|en-sécurité|en-danger|victime|brutalisé|humilie|levé-la-main -accident|avc|infarctus
+      - violences|maltraitance|maltraité|agressé|agression|viol|harcelé|harcèlement|battu -accident|avc|infarctus
+      - frappé|menacé|sévices|attouchements|insécurité|en-sécurité|en-danger|victime|brutalisé -accident|avc|infarctus
+      - humilie|levé-la-main -accident|avc|infarctus
       - abus|abusé -alcool|drogue|substances|@médicament
       - '@conjoint|quelqu’un|maison violent|peur|fait-du-mal|bat|frappe|menace|force|insulte|agressif|violences|sécurité'
       - sexuel|rapports violences|abus|forcé|agression|non-consentis

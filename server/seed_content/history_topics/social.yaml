@@ -11,11 +11,15 @@
       - rollies|pipe|shisha|hookah|pack-years|packs-a-day|packs-per-day|how-many-packs|snuff
       - secondhand
       - smoke|smoker anyone|home|house|around|household
+      - smoke|smoker|vape how-long|since-when|start
       - '~quit|packs'
+      - '~how-many-a-day|a-pack'
     fr:
       - fumez|fumeur|tabac|tabagisme|tabagique|cigarettes|clopes|cigare|cigarillos|nicotine
       - vapotez|vapoteuse|vapotage|vape|pipe|chicha|narguilé|paquets
       - fume|fumeur quelqu’un|maison|entourage|autour
+      - fumez|fumeur|vapotez depuis-quand|depuis-combien-de-temps|depuis
+      - '~sevrage|sevré|patchs'
 
 - id: alcohol
   label:
@@ -39,6 +43,7 @@
       - ivresse|cuite|picolez|buveur|gueule-de-bois|saoul
       - verres -eau|contact|lait
       - buvez -@aggrave|avaler|mange|bébé|quand-vous
+      - alcool depuis-quand|depuis-combien-de-temps
       - '~bu|boisson'
 
 - id: recreational_drugs
@@ -58,6 +63,7 @@
       - inject yourself|ever|anything|drugs
       - share|sharing|used needles
       - addiction|addicted -alcohol|smoke|nicotine
+      - drugs not-prescribed|recreational|illicit|illegal|street|recreationally|abuse|misuse
     fr:
       - drogues|droguez|stupéfiants|cannabis|joints|shit|herbe|beuh|haschich|marijuana|pétards
       - cocaïne|coke|crack|héroïne|ecstasy|mdma|amphétamines|kétamine|lsd|opiacés|toxicomanie
@@ -81,15 +87,19 @@
       - work do-you|are-you|where|what|kind|type|sort|still|did-you|how-is|involve|full-time|part-time|how-long|used-to|about -stress|stressful|work-out|it-work|that-work|@medicine|blood-work|@remedy
       - school|nursery|daycare|day-care|kindergarten|creche go|attend|in|at|how-is|which -anyone|sick|ill|else|other
       - support-yourself|source-of-income|how-do-you-earn
+      - what-do-you-do-for +money|income
+      - what-you-do-for|working-at-the-moment|working-from-home|on-disability|night-shifts
+      - shift-work|manual-labour|desk-job|level-of-education
       - '~what-do-you-do|work|school|student|daycare'
     fr:
       - '@travail|retraité|retraite|chômage|chômeur|études|étudiez|salarié|employeur|carrière'
       - gagnez-votre-vie|scolarisé|scolarité|quelle-classe|en-activité
       - activité-professionnelle
-      - faites|faisiez dans-la-vie
+      - faites|faisiez dans-la-vie +que|quoi
       - êtes-étudiant|êtes-actif -sexuellement|physiquement
       - école|crèche|collège|lycée|fac|université|nounou -malade|cas|épidémie|autres|gastro
       - mode-de-garde|est-gardé
+      - quel-domaine|quel-secteur|quel-poste|quelle-est-votre-activité|exercez -physique|sportive|sport
       - '~occupation|étudiant -je-suis'
 
 - id: living_situation
@@ -100,9 +110,14 @@
     en:
       - live|living alone|with|where|who|own|house|flat|apartment|together|by-yourself|nearby|situation|arrangements|conditions|home|near|close|independently|city|area -worth|for-a-living|abroad
       - '@relative|@partner|child live|living +with|together|nearby|near|close|home'
-      - at-home who|anyone|help|support|how-are-things|manage|cope|stairs|alone -sick|ill|unwell|poorly|safe|same|similar|@symptom|smoke
-      - housing|accommodation|homeless|household|carer|caregiver|care-home|nursing-home|home-help|home-situation|home-life|roommate|flatmate|housemate|bungalow|social-history|social-situation|social-support|support-system|support-network|independent|assisted-living|package-of-care|house-or-flat|house-or-apartment -sick|ill|unwell
+      - at-home who|anyone|help|support|how-are-things|manage|cope|stairs|alone -sick|ill|unwell|poorly|safe|safety|same|similar|@symptom|smoke
+      - housing|accommodation|homeless|household|carer|caregiver|care-home|nursing-home -sick|ill|unwell
+      - home-help|home-situation|home-life|roommate|flatmate|housemate|bungalow|social-history -sick|ill|unwell
+      - social-situation|social-support|support-system|support-network|independent -sick|ill|unwell
+      - assisted-living|package-of-care|house-or-flat|house-or-apartment -sick|ill|unwell
       - '@relative|friends|anyone|neighbours|who help-you|support|look-after|care-for|care-of-you|help-out|rely|can-help|nearby|close-by|check-on'
+      - home-environment|who-do-you-have-at-home|who-is-with-you|on-your-own-at-home
+      - next-of-kin|accommodation
       - '~live|home|support|your-address|friends|social-life|stairs|lifestyle'
     fr:
       - vivez|habitez seul|avec|où|qui|maison|appartement|ville|campagne|ensemble|étage|domicile|chez|loin|près
@@ -115,6 +130,7 @@
       - '@parent|amis|quelqu’un|voisins|proches|entourage aider|soutien|soutenir|occuper|compter|proximité|soutient'
       - qui s’occupe
       - '~domicile|maison|adresse|soutien|amis|vivez|aides|habitudes-de-vie|hygiène-de-vie'
+      - '~personne-de-confiance|personne-à-prévenir|êtes-seul|êtes-vous-seul'
 
 - id: family_status
   label:
@@ -129,6 +145,7 @@
       - any-children|any-siblings|any-brothers|brothers-or-sisters -with|who|@illness|history|sick|ill|@symptom|@trouble|healthy|parents
       - children|son|daughter|@partner how-old|ages
       - '~@partner|children|relationship|single|son|daughter'
+      - '~do-you-have-family|do-you-have-a-family|have-any-family'
     fr:
       - marié -frappe|violent|malade|@symptôme|remarqué|dit
       - mariage|célibataire|divorcé|veuf|veuve|pacsé|séparé|en-couple|concubinage
@@ -178,7 +195,8 @@
       - going-around|going-round +anything|bug|virus|illness|is-there
       - outbreak|epidemic|contagious
       - '@symptom|whooping-cough|cold contact-with|been-around|exposed-to +anyone|people|person -it|this'
-      - anyone-you-live-with|people-you-live-with|anyone-at-home|anyone-else-at-home|anyone-at-work|anyone-at-school sick|ill|unwell|poorly|similar|same
+      - anyone-you-live-with|people-you-live-with|anyone-at-home|anyone-else-at-home sick|ill|unwell|poorly|similar|same
+      - anyone-at-work|anyone-at-school sick|ill|unwell|poorly|similar|same
       - '~contacts'
     fr:
       - entourage|quelqu’un|personnes|autour|proches|collègues|gens|@conjoint|autres-enfants|crèche|école|maison|camarades malade|mêmes-symptômes|même-chose|symptômes-similaires|pareil|contagieux|gastro|grippe|mêmes-signes|cas|mêmes-troubles -@parent
@@ -197,7 +215,10 @@
     fr: Il n’y a eu aucun contact avec des animaux, des insectes, des poussières ou des produits chimiques.
   keywords:
     en:
-      - pets|animals|cat|dog|birds|pigeons|livestock|farm|insect|mosquito|tick|bug-bites|stung|asbestos|mould|mold|damp|dust|dusty|chemicals|fumes|toxins|toxic|pesticides|solvents|pollution|carbon-monoxide|hazards|hazardous|silica|irritants|fresh-water|freshwater|detergent|soap|repellent|well-water|tap-water -cat-scan
+      - pets|animals|cat|dog|birds|pigeons|livestock|farm|insect|mosquito|tick|bug-bites|stung -cat-scan
+      - asbestos|mould|mold|damp|dust|dusty|chemicals|fumes|toxins|toxic|pesticides|solvents -cat-scan
+      - pollution|carbon-monoxide|hazards|hazardous|silica|irritants|fresh-water|freshwater -cat-scan
+      - detergent|soap|repellent|well-water|tap-water -cat-scan
       - bite|bitten -tongue|eat
       - exposed|exposure|asbestos|chemicals|dust|fumes work|job|occupational|environmental
       - swim|swam lake|river
@@ -253,7 +274,7 @@
       - active-lifestyle|football|tennis|golf|soccer
       - do-you-run|do-you-swim|do-you-cycle|go-running|go-for-walks|go-swimming|lift-weights
       - are-you-active
-      - like-to-do|on-weekends|enjoy-doing|do-to-relax -today|about|drink|alcohol|still|used-to
+      - like-to-do|do-on-weekends|enjoy-doing|do-to-relax -today|about|drink|alcohol|still|used-to
       - '~active|activities|swimming|running|interests'
     fr:
       - sport|sportif|activité-physique|activité-sportive|exercice|gym|gymnastique|musculation

@@ -2,11 +2,14 @@ import type { Keyword, KeywordIndex, Term } from './keywordIndex';
 import type { Span } from './locatePhrases';
 import type { Multimap } from './multimap';
 
-const MAX_TOKENS_BETWEEN_TERMS = 6;
+// The number of tokens allowed between two terms of a keyword. Adjacent words of two clauses are
+// separate list items: "chest pain or leg swelling" does not ask about leg pain.
+const GAP_IN_CLAUSE = { min: 0, max: 7 };
+const GAP_ACROSS_CLAUSES = { min: 1, max: 4 };
 
 export interface Match {
   keyword: Keyword;
-  /** The indexes of the matched tokens in their segment, ascending. */
+  /** The indexes of the matched tokens in their segment, in the order of the keyword's terms. */
   tokenIndexes: number[];
   /** The number of tokens between the keyword's first term and its other terms. */
   gapLength: number;
@@ -55,21 +58,19 @@ function matchKeyword(keyword: Keyword, anchor: Span, spans: Multimap<Span>): Ma
   }
   return {
     keyword,
-    tokenIndexes: matchedSpans.flatMap(listTokenIndexes).sort((first, second) => first - second),
+    tokenIndexes: matchedSpans.flatMap(listTokenIndexes),
     gapLength,
     crossesClauses: matchedSpans.some((span) => span.clauseIndex !== anchor.clauseIndex),
   };
 }
 
 function canJoin(span: Span, matchedSpans: readonly Span[]): boolean {
-  return (
-    matchedSpans.some((other) => measureGap(span, other) <= MAX_TOKENS_BETWEEN_TERMS) &&
-    matchedSpans.every((other) => {
-      // Adjacent words of two clauses are list items: "chest pain or leg swelling" is no leg pain.
-      const minGap = span.clauseIndex === other.clauseIndex ? 0 : 1;
-      return measureGap(span, other) >= minGap;
-    })
-  );
+  return matchedSpans.every((other) => {
+    const { min, max } =
+      span.clauseIndex === other.clauseIndex ? GAP_IN_CLAUSE : GAP_ACROSS_CLAUSES;
+    const gapLength = measureGap(span, other);
+    return gapLength >= min && gapLength <= max;
+  });
 }
 
 /** Returns the number of tokens between two spans, negative if they overlap. */

@@ -11,7 +11,7 @@ const MAX_REPLY_COUNT = 3;
 /** One thing that a question asks about. */
 interface Subject {
   match: Match;
-  /** The matches of the case's own keywords that share a word with `match`, longest first. */
+  /** The matches of the case's own keywords that share a word with `match`. */
   optionMatches: Match[];
 }
 
@@ -59,8 +59,7 @@ function findSubjects(
     optionMatches: segments
       .filter(({ matches }) => matches.includes(match))
       .flatMap(({ optionMatches }) => optionMatches)
-      .filter((optionMatch) => sharesToken(match, optionMatch))
-      .sort((first, second) => second.tokenIndexes.length - first.tokenIndexes.length),
+      .filter((optionMatch) => sharesToken(match, optionMatch)),
   }));
 }
 
@@ -76,7 +75,10 @@ function findOptionId(
     match.tokenIndexes.every((index) => tokenIndexes.includes(index)),
   );
   const topicOption = options.find(({ topicId }) => topicId === match.keyword.ownerId);
-  return fullMatch?.keyword.ownerId ?? topicOption?.id ?? optionMatches[0]?.keyword.ownerId;
+  const [partialMatch] = match.tokenIndexes.flatMap((index) =>
+    optionMatches.filter(({ tokenIndexes }) => tokenIndexes.includes(index)),
+  );
+  return fullMatch?.keyword.ownerId ?? topicOption?.id ?? partialMatch?.keyword.ownerId;
 }
 
 function limitReplies(ids: readonly string[]): string[] {

@@ -36,7 +36,9 @@ function hasConflict(match: Match, selected: readonly Match[]): boolean {
   );
   return (
     rivals.some((rival) => !rival.crossesClauses && !match.crossesClauses) ||
-    match.tokenIndexes.every((index) => rivals.some((rival) => rival.tokenIndexes.includes(index)))
+    match.tokenIndexes.every((index) =>
+      selected.some((other) => other.tokenIndexes.includes(index)),
+    )
   );
 }
 
@@ -46,6 +48,7 @@ function sortBySpecificity(matches: readonly Match[]): Match[] {
       second.tokenIndexes.length - first.tokenIndexes.length ||
       Number(first.crossesClauses) - Number(second.crossesClauses) ||
       second.keyword.requiredContext.length - first.keyword.requiredContext.length ||
+      Number(second.keyword.isDominant) - Number(first.keyword.isDominant) ||
       first.gapLength - second.gapLength ||
       compareByPosition(first, second) ||
       compareByOwner(first, second),

@@ -13,28 +13,49 @@ export const englishRules: LanguageRules = {
     [/\bi ?m\b/g, 'i am'],
     [/\b(you|they) ?re\b|\b(we) re\b/g, '$1$2 are'],
     [/\b(i|you|we|they) ?ve\b/g, '$1 have'],
+    [/\b(i|you|we) d\b/g, '$1 would'],
     [/ ll\b/g, ' will'],
+    [/\bmed student/g, 'student'],
+    [/\bhx\b/g, 'history'],
     // American spelling, before typo correction counts it as an error.
     [/(\w{3}[il])z(?=[eai])/g, '$1s'],
-    [/\b(i|you|we) d\b/g, '$1 would'],
+    // A set phrase whose words mean something else on their own.
+    [/\bat the same time\b(?! each| every| of)/g, 'simultaneously'],
+    // A greeting is a clause of its own, even without a comma.
+    [/^(hello|hi|good (morning|afternoon|evening))\b/, '$1,'],
     // Put to a parent, "drinking" is about fluids.
     [/\b(he|she)( still| been)? drinking\b(?! alcohol)/g, '$1 drinking fluids'],
     // Initials as transcripts spell them: "M R I", "E R".
     [/\b([b-z]) ([b-hj-z])(?: ([a-z]))?(?: ([b-hj-z]))?\b/g, '$1$2$3$4'],
   ],
   ignoredPatterns: [
-    // False starts and filler.
+    // Question tags, false starts and filler.
+    /, (ok|okay|alright|all right) ?\?/g,
     /\b((is|are) there|(do|did|have) you)( had| have| been)?( any)?,/g,
     /\b(a (little )?bit|all right|at all|by any chance|right now|(any|some)thing( else)? like that)\b/g,
     /\b(if you do not mind( m[ey] asking)?|are you able to (?=tell|describe|show)|would you say)\b/g,
-    /\b((sorry|glad|good|happy) to hear|do not worry|no worries|^no problem|thanks?( you)? for \w+( in)?)\b/g,
+    /\b((sorry|glad|good|happy) to hear|do not worry|no worries|^no problem)\b/g,
+    /\bthanks?( you)? for \w+( in)?\b/g,
     /\b(some|a few|couple of)( \w+){0,2} questions( (about|on|regarding|related to)( \w+){1,3})?/g,
     /\b(before we (start|begin|go on|finish|go any further|move on)|to start with|first of all)\b/g,
-    /^(and |so |ok,? )?(mum|mom|dad),|, (mum|mom|dad)(?= ?\?)|\bin the past(?= (\w+ ){0,2}(day|week|month|year))/g,
+    /\b(if you (can )?(remember|recall)|that you know of|or anything else(?= ?\?|$))/g,
+    /(?<=^|[,.?!] )((and|so|just) )*(ok|okay|alright|great|good|fine|right|well|now|next)(?= ?,| and | so )/g,
+    /\b(moving on|(quick|last) question|(one more|another|last) thing|that helps|this is hard)(?= ?[,.])/g,
+    /\b(i (forgot|have|need|wanted|want)|sorry) to ask( you)?( again)?(?= ?[,.])/g,
+    // A time frame, which does not change what is asked.
+    /\b(in|during|within) the (past|last) (\w+ ){0,2}(hour|day|week|month|year)s?\b/g,
+    /\b(when (this|that|it) happens|during this time|as well(?= ?\?|$))/g,
+    /(?<=\bsince) (all )?(this|it|the pain|the symptoms)( all| first)? (started|began)\b/g,
+    // A parent who is addressed is not family history.
+    /^(and |so |ok,? )?(mum|mom|dad),|, (mum|mom|dad)(?= ?\?)/g,
     // A symptom that is only mentioned: "apart from the cough", "with this headache".
     /\b(apart from|aside from|besides|other than|along with|in addition to) (the|your|this) (?!period)\w+( pain)?/g,
     /\bwith (this|these) (\w+ )?(pain|headache|cough|fever|rash)s?\b/g,
-    // An instruction of the physical examination.
+    // The site of a pain that is already known: "does the back pain spread".
+    /(?<=\b(the|your|this|that)) (lower )?(back|chest|stomach|tummy|belly|abdominal)(?= pain \w)/g,
+    // An offer, or an instruction of the physical examination.
+    /\bwould you (like (a|an|some) |be (willing|happy|ok))[^,.?]*/g,
+    /\b(are you (happy|ok) (with th|to|for|if)|do you mind if i (?!ask))[^,.?]*/g,
     /\b(can|could) you (just )?(lift|raise|bend|stand|open|push|press|squeeze|turn|lie|sit)\b.* for me\b/g,
   ],
   stemRewrites: [
@@ -77,8 +98,9 @@ export const englishRules: LanguageRules = {
     doctor: 'dr doc physician physicians',
     yourself: 'himself herself',
   },
-  invariantWords: `imaging screening interesting sectioned monthlies headed doing evening spotting pregnancies deliveries timing dating ringing fasting winded
-    tearing testes housing motions piles spirits others`,
+  invariantWords: `dating deliveries doing evening fasting headed housing imaging interesting
+    monthlies motions others piles pregnancies ringing screening sectioned spirits spotting tearing
+    testes times timing winded`,
   stopWords: `a an the your ur his her their of and or but s um uh erm please just really so
     currently actually maybe perhaps possibly quite very some`,
   wordClasses: englishWordClasses,
@@ -88,6 +110,8 @@ export const englishRules: LanguageRules = {
     /^((so|ok|okay|now|then|also|well) )*(what|when|where|why|who|which|how)\b(?! (i|we|you|it)\b)/,
     /^((so|ok|okay|now|then|also|well) )*(do|does|did|have|has|is|are|was|were|can|could|would)\b/,
     /\b((do|did|have|are|were|can|could|would) you|(tell|talk|walk) me(?! if| when)|describe)\b/,
+    /\b(what|when|where|why|how) (is|are|was|did|does|has|long|much|many|often|makes|brings)\b/,
+    /\b(does|did|is|has) (it|there|anything|the pain)\b/,
     /\b(ask|to know|wondering) (you )?(if|whether|how|what|when)\b/,
   ],
   statementPatterns: [
@@ -102,7 +126,7 @@ export const englishRules: LanguageRules = {
   ],
   recapPatterns: [
     /\b(you (have )?(also )?(said|mentioned|told|were saying)|sounds like|i (know|understand|hear))\b/,
-    /^so (the|your|it|this) .*ed\b/,
+    /^so (the|your|it|this) .*ed\b|\b(in terms of|regarding|as for) (?!.*family)/,
   ],
   continuationPatterns: [
     /^(like|such as|for (example|instance)|(any)?things? like|especially|if so)\b/,

@@ -25,17 +25,36 @@ export const frenchRules: LanguageRules = {
     ],
     // The past tense of these verbs changes the subject: "mangez" is diet, "avez mangé" a meal.
     [/\b(avez|as|aviez|il a|elle a|a t)( vous| tu| il| elle)? mang(e|er|ez)\b/g, '$1$2 ingere'],
+    // Set phrases whose words mean something else on their own.
+    [/\b(par|dans) le passe\b/g, 'auparavant'],
+    [/\ben meme temps\b/g, 'simultanement'],
+    // A greeting is a clause of its own, even without a comma.
+    [/^(bonjour|bonsoir)\b/, '$1,'],
+    // The spellings of "est-ce que".
     [/\bquest ce\b/g, 'qu est ce'],
     [/\b(est? ?ce( que?)?|esque|eske)\b/g, 'estceque'],
   ],
   ignoredPatterns: [
-    /\b(d accord|ca marche(?= *[.,!])|s il (vous|te) plait|^tres bien)\b/g,
+    // Question tags and filler.
+    /\b(d accord|ok|hein) ?\?/g,
+    /\b(d accord|ca marche(?= *[.,!])|s il (vous|te) plait)\b/g,
     /\b(ne (vous|t) inquiete[sz]? pas|(calmez|detendez|rassurez) vous)\b/g,
     /\b(un (petit )?peu|a peu pres|tout a l heure|en fait|du coup|en ce moment|quand meme)\b/g,
     /\b(au niveau|au courant|par rapport|de plus pres)\b/g,
     /\bquelques( \w+)? questions( (sur|concernant)( \w+){1,3})?/g,
+    /\b(par ailleurs|a votre connaissance|(des|quelque) choses? comme ca|ou autre chose(?= ?\?|$))/g,
+    /(?<=^|[,.?!] ) *(tres bien|bien|bon|parfait|autre chose|(une )?(derniere|autre) question)(?= ?,)|^tres bien/g,
+    // A time frame, which does not change what is asked.
+    /\bces (\w+ )?(derniers|dernieres) (temps|jours|semaines|mois|annees)\b/g,
+    /(?<!depuis|est|et) quand (ca (vous )?arrive|vous avez (mal|la douleur))(?= ?\?|$)/g,
+    /(?<=\bdepuis) que (ca|la douleur) a (commence|debute)\b/g,
+    // An offer, or an instruction of the physical examination.
+    /\b((voulez|souhaitez) vous|vous (voulez|souhaitez)) (une?|que?|du|des) [^,.?]*/g,
+    /^(mettez|allongez|tournez|deshabillez) vous (sur|la|ici)[^,.?]*/g,
     // A symptom that is only mentioned: "à part la toux".
     /\b(a part|en dehors d[eu]|en plus d[eu]|hormis) (l[ea]s?|l|ce|cette|ces|votre|vos) (?!regle|repas)\w+/g,
+    // The site of a pain that is already known: "la douleur au ventre est forte ?".
+    /(?<=\b(la|cette|votre) douleur) (au ventre|au dos|dans la poitrine|abdominale|thoracique)(?= \w)/g,
   ],
   stemRewrites: [
     // Plurals, feminines, then verb endings.
@@ -85,14 +104,17 @@ export const frenchRules: LanguageRules = {
     dose: 'dose doses',
     partie: 'partie parties',
     parti: 'parti partis partir',
+    assis: 'assis assise',
     petit: 'petit petits',
     grossir: 'grossi grossir grossit grossissez',
     courir: 'courir courez',
     couper: 'coupe coupee coupez couper',
   },
-  invariantWords: `jaunisse agit grandit tante tantes mars metier pays moitie fils foie plait palais etranger puree purees compagnie
-    penis attente jeter voler foule boite morale rapporte ouie toux fois mois grossesses manie envie medecine gens assez jeun motif mere laitiers bossez
-    ains pipe tempes reglisse pilulier rhum cran mari tournis bouffi devez sortir fumees bouchees cuite poule`,
+  invariantWords: `agit ains assez attente boite bossez bouchees bouffi compagnie cran cuite devez
+    envie etranger fils foie fois foule fumees gens grandit grossesses jaunisse jeter jeun laitiers
+    manie mari mars medecine mere metier mois moitie morale motif ouie palais pays penis pilulier
+    pipe plait poule puree purees rapporte reglisse rhum sortir tante tantes tempes tournis toux
+    voler`,
   stopWords: `le la les l un une des de du d au aux a votre vos ton ta tes son sa ses leur leurs ce cet
     cette ces c vous tu il elle ils elles t te se s ne n y lui et ou mais avez as ont avoir aviez
     avait avais estceque euh alors donc svp madame monsieur actuellement plutot`,
@@ -102,15 +124,15 @@ export const frenchRules: LanguageRules = {
   questionPatterns: [
     /^((alors|donc|sinon) )*(quel(le)?s?|qu|comment|combien|pourquoi|quand(?! (vous|tu|on|je|j)\b))\b/,
     /^((alors|donc|sinon) )*(tu|vous(?! allez (vous|etre|devoir|prendre|faire)| dev(ri)?ez))\b/,
-    /\b(estceque|(\w+ez|etes|faites) vous(?! faire)|as tu|t (il|elle))\b/,
-    /\b((dites|parlez|racontez) moi|(demander|savoir) si)\b/,
+    /\b(estceque|depuis quand|combien|(\w+ez|etes|faites) vous(?! faire)|as tu|t (il|elle))\b/,
+    /\b((dites|parlez|racontez) moi(?! si ca fait)|(demander|savoir) si)\b/,
   ],
   statementPatterns: [
     /\b(je (vais|pense|suis desolee?)|on va|nous allons|il (va falloir|faut|faudra|faudrait))\b/,
     /\bje vous (prescris|propose|conseille|envoie|recommande|donne|laisse|fais|revois|adresse)\b/,
     /\bvous (allez (vous|etre|devoir|prendre|faire)|devez|devriez)\b/,
     /\b(c est|il s agit) (probablement|surement|sans doute)\b|\bca va (aller|passer|bien se)\b/,
-    /^(votre|vos) \w+ (est|sont) (bon|normal|normaux|correct)/,
+    /^(votre|vos) (tension|examens?|analyses|radio|resultats|bilan) (est|sont) (bon|norma|correct)/,
     /^((alors|bon) )?(prenez|revenez|evitez|arretez|continuez|ouvrez) (?!vous)/,
   ],
   recapPatterns: [/\b(je (comprends|vois|sais)|j ai (bien )?(compris|note))\b/],

@@ -1,7 +1,8 @@
 export const frenchWordClasses = {
   douleur: 'douleur douloureux mal souffrez gêne inconfort',
-  symptôme: `symptôme ça toux tousse fièvre boutons éruption vomissements vomi diarrhée nausées
-    vertiges gonflement saignement boule démangeaisons raideur fourmillements lésion brûlure`,
+  symptôme: `symptôme ça toux tousse fièvre boutons éruption vomissements vomi diarrhée diarrhéique
+    nausées vertiges gonflement saignement boule démangeaisons raideur fourmillements lésion
+    brûlure`,
   maladie: 'maladie pathologie affection',
   détail: `depuis quand combien-de-temps où quel-niveau quel-côté commencé débuté apparu aggrave
     augmente soulage calme décrire décrivez échelle intensité sur-10 irradie type genre comment
@@ -43,7 +44,7 @@ export const frenchWordClasses = {
   souffle: `essoufflé essoufflement dyspnée dyspnéique souffle souffle-court manque-d’air
     manquez-d’air étouffez étouffement suffoquez haletant hors-d’haleine`,
   urine: 'urine urinez urinant urinaire pipi pisser miction mictionnel',
-  selles: 'selles caca diarrhée déféquer défécation fécal excréments grosse-commission',
+  selles: 'selles caca diarrhée diarrhéique déféquer défécation fécal excréments grosse-commission',
   vomi: 'vomi vomissement vomissez dégobillé gerbé',
   règles: 'règles menstruations menstruel cycle cycle-menstruel ragnagnas',
   ist: 'ist mst vih sida chlamydia gonocoque syphilis herpès vénérienne salpingite',
@@ -59,7 +60,7 @@ export const frenchWordClasses = {
   médecin: `médecin généraliste spécialiste cardiologue neurologue gynécologue gynéco pédiatre
     dermatologue pneumologue gastro-entérologue pharmacien sage-femme professionnel-de-santé sos`,
   parent: `famille familial père mère papa maman parents frère sœur grands-parents grand-père
-    grand-mère oncle tante cousin paternel côté-maternel apparentés`,
+    grand-mère oncle tante cousin paternel côté-maternel apparentés tantes`,
   conjoint: `conjoint mari époux épouse femme compagnon compagne copain copine petit-ami petite-amie
     partenaire`,
   enfant: 'enfant fils fille',
