@@ -18,7 +18,7 @@ interface ApiFormOptions<Input, Output> {
   onSubmit: (values: Output) => Promise<unknown>;
 }
 
-interface ApiForm<Input extends FieldValues, Output> extends Pick<
+export interface ApiForm<Input extends FieldValues, Output> extends Pick<
   UseFormReturn<Input, unknown, Output>,
   'control' | 'getValues' | 'setFocus'
 > {

@@ -41,6 +41,14 @@ it('gives the lock a spoken label', async () => {
   expect(await screen.findAllByLabelText('Locked, needs Premium')).toHaveLength(1);
 });
 
+it('opens the paywall for a locked case', async () => {
+  await renderLibrary();
+
+  await pressControl(/Chest pain/);
+
+  expect(await screen.findByText('See every patient')).toBeOnTheScreen();
+});
+
 it.each([
   ['Specialty', 'Cardiology', 'Chest pain'],
   ['Difficulty', 'Medium', 'Sudden breathlessness'],

@@ -30,13 +30,7 @@ export function ForgotPasswordScreen({
       submitLabel={t('account.code.send')}
       form={form}
     >
-      <FormField
-        control={form.control}
-        name="email"
-        kind="email"
-        label={t('account.fields.email')}
-        onSubmit={form.submitForm}
-      />
+      <FormField form={form} name="email" kind="email" />
     </FormScreen>
   );
 }

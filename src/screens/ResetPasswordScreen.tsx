@@ -45,21 +45,8 @@ function ResetPasswordForm({ email, code }: MailLink): ReactElement {
       submitLabel={t('account.reset.submit')}
       form={form}
     >
-      <FormField
-        control={form.control}
-        name="code"
-        kind="code"
-        label={t('account.fields.code')}
-        onNext={() => form.setFocus('password')}
-      />
-      <FormField
-        control={form.control}
-        name="password"
-        kind="newPassword"
-        label={t('account.fields.newPassword')}
-        hint={t('account.fields.passwordHint')}
-        onSubmit={form.submitForm}
-      />
+      <FormField form={form} name="code" kind="code" nextName="password" />
+      <FormField form={form} name="password" kind="newPassword" />
       <ResendCodeButton onResend={() => requestPasswordReset({ email })} />
     </FormScreen>
   );

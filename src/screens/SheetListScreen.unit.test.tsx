@@ -72,3 +72,11 @@ it('shows the lock of a premium sheet', async () => {
 
   expect(await screen.findByLabelText('Locked, needs Premium')).toBeOnTheScreen();
 });
+
+it('opens the paywall for a locked sheet', async () => {
+  await renderSheetList({ library: { sheets: [buildSheet({ premium: true })] } });
+
+  await pressControl(/Pulmonary embolism/);
+
+  expect(await screen.findByText('Read every sheet')).toBeOnTheScreen();
+});

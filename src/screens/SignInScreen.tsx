@@ -51,23 +51,13 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
         onChange={setMethod}
       />
       <FormField
-        control={form.control}
+        form={form}
         name="email"
         kind="email"
-        label={t('account.fields.email')}
         hint={usesPassword ? undefined : t('account.signIn.linkHint')}
-        onNext={usesPassword ? () => form.setFocus('password') : undefined}
-        onSubmit={form.submitForm}
+        nextName={usesPassword ? 'password' : undefined}
       />
-      {usesPassword && (
-        <FormField
-          control={form.control}
-          name="password"
-          kind="password"
-          label={t('account.fields.password')}
-          onSubmit={form.submitForm}
-        />
-      )}
+      {usesPassword && <FormField form={form} name="password" kind="password" />}
       {!!form.errorMessage && <Notice tone="danger" message={form.errorMessage} />}
       <Button
         label={t(usesPassword ? 'account.signIn.submit' : 'account.signIn.sendLink')}

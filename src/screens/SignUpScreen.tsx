@@ -26,32 +26,20 @@ export function SignUpScreen({ route }: ScreenProps<'SignUp'>): ReactElement {
       submitLabel={t('account.signUp.submit')}
       form={form}
     >
-      <FormField
-        control={form.control}
-        name="email"
-        kind="email"
-        label={t('account.fields.email')}
-        onNext={() => form.setFocus('password')}
-      />
-      <FormField
-        control={form.control}
-        name="password"
-        kind="newPassword"
-        label={t('account.fields.password')}
-        hint={t('account.fields.passwordHint')}
-        onNext={() => form.setFocus('displayName')}
-      />
-      <FormField
-        control={form.control}
-        name="displayName"
-        kind="name"
-        label={t('account.fields.displayName')}
-      />
       <Controller
         control={form.control}
         name="level"
         render={({ field }) => <LevelChips value={field.value} onChange={field.onChange} />}
       />
+      <FormField form={form} name="email" kind="email" nextName="password" />
+      <FormField
+        form={form}
+        name="password"
+        kind="newPassword"
+        label={t('account.fields.password')}
+        nextName="displayName"
+      />
+      <FormField form={form} name="displayName" kind="displayName" />
     </FormScreen>
   );
 }

@@ -47,13 +47,7 @@ function VerifyCodeForm({ email, code: linkCode }: MailLink): ReactElement {
       submitLabel={t(user ? 'account.verify.confirm' : 'account.signIn.submit')}
       form={form}
     >
-      <FormField
-        control={form.control}
-        name="code"
-        kind="code"
-        label={t('account.fields.code')}
-        onSubmit={form.submitForm}
-      />
+      <FormField form={form} name="code" kind="code" />
       <ResendCodeButton onResend={() => requestMagicLink({ email })} />
     </FormScreen>
   );

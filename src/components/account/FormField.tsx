@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
+import { useController, type FieldValues, type Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import type { ApiForm } from '../../hooks/useApiForm';
 import { translateFieldError } from '../../i18n/errorMessages';
 import { TextField, type TextFieldProps } from '../TextField';
 
@@ -19,50 +20,49 @@ const inputPropsByKind = {
   },
   newPassword: { icon: 'lock-closed-outline', secureTextEntry: true, autoComplete: 'new-password' },
   code: { icon: 'key-outline', autoCapitalize: 'characters', autoComplete: 'one-time-code' },
-  name: { icon: 'person-outline', autoCapitalize: 'words', autoComplete: 'name' },
+  displayName: { icon: 'person-outline', autoCapitalize: 'words', autoComplete: 'name' },
 } satisfies Record<string, Partial<TextFieldProps>>;
 
-interface Props<Input extends FieldValues, Output> extends Pick<
-  TextFieldProps,
-  'label' | 'hint' | 'autoFocus'
-> {
-  control: Control<Input, unknown, Output>;
+interface Props<Input extends FieldValues, Output> {
+  form: ApiForm<Input, Output>;
   name: Path<Input>;
-  /** Selects the icon, the keyboard and the autofill hint. */
+  /** Selects the default label, the icon, the keyboard and the autofill hint. */
   kind: keyof typeof inputPropsByKind;
-  /** Makes the return key move to another field. It takes precedence over `onSubmit`. */
-  onNext?: () => void;
-  onSubmit?: () => void;
+  label?: string;
+  hint?: string;
+  /** The field that the return key focuses. Without it, the return key submits the form. */
+  nextName?: Path<Input>;
 }
 
 export function FormField<Input extends FieldValues, Output>({
-  control,
+  form,
   name,
   kind,
-  onNext,
-  onSubmit,
-  ...textFieldProps
+  label,
+  hint,
+  nextName,
 }: Props<Input, Output>): ReactElement {
   const { t } = useTranslation();
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
-  } = useController({ control, name });
+  } = useController({ control: form.control, name });
 
   return (
     <TextField
       autoCapitalize="none"
       autoCorrect={false}
       {...inputPropsByKind[kind]}
-      {...textFieldProps}
       ref={ref}
+      label={label ?? t(`account.fields.${kind}`)}
+      hint={kind === 'newPassword' ? t('account.fields.passwordHint') : hint}
       value={value}
       onChangeText={onChange}
       onBlur={onBlur}
       error={error?.message && translateFieldError(t, error.message)}
-      enterKeyHint={onNext ? 'next' : 'done'}
-      submitBehavior={onNext ? 'submit' : 'blurAndSubmit'}
-      onSubmitEditing={onNext ?? onSubmit}
+      enterKeyHint={nextName ? 'next' : 'done'}
+      submitBehavior={nextName ? 'submit' : 'blurAndSubmit'}
+      onSubmitEditing={nextName ? () => form.setFocus(nextName) : form.submitForm}
     />
   );
 }

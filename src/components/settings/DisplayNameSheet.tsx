@@ -34,13 +34,7 @@ export function DisplayNameSheet({ displayName, onClose }: Props): ReactElement 
         <Button label={t('settings.save')} loading={form.isSubmitting} onPress={form.submitForm} />
       }
     >
-      <FormField
-        control={form.control}
-        name="displayName"
-        kind="name"
-        label={t('account.fields.displayName')}
-        onSubmit={form.submitForm}
-      />
+      <FormField form={form} name="displayName" kind="displayName" />
     </BottomSheet>
   );
 }
