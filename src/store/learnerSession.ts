@@ -24,6 +24,8 @@ import { openEntitlementStore } from './entitlementStore';
 import type { EntitlementState } from './entitlementStore';
 import { createOfflineDownloadStore } from './offlineDownloadStore';
 import type { OfflineDownloadState } from './offlineDownloadStore';
+import { createPracticeStore } from './practiceStore';
+import type { PracticeState } from './practiceStore';
 import { createProfileStore } from './profileStore';
 import type { ProfileState } from './profileStore';
 import { openRecordStore } from './recordStore';
@@ -40,6 +42,7 @@ export interface LearnerSession {
   contentListStore: StoreApi<ContentListState>;
   caseDetailStore: StoreApi<CaseDetailState>;
   caseDraftStore: StoreApi<CaseDraftState>;
+  practiceStore: StoreApi<PracticeState>;
   offlineDownloadStore: StoreApi<OfflineDownloadState>;
   loadImage: ContentLoader['loadImage'];
   requestFullSync: () => void;
@@ -135,6 +138,7 @@ export async function openLearnerSession(options: LearnerSessionOptions): Promis
     ...syncedStores,
     connectivityStore,
     caseDraftStore: createCaseDraftStore(),
+    practiceStore: createPracticeStore(),
     offlineDownloadStore: createOfflineDownloadStore(contentLoader, contentRepository),
     loadImage: contentLoader.loadImage,
     requestFullSync,

@@ -247,7 +247,7 @@
     fr: Siège de la douleur
   default_reply:
     en: 'There’s no sore spot to show you: nothing hurts.'
-    fr: 'Il n’y a pas d’endroit à vous montrer : rien ne fait mal.'
+    fr: 'Il n’y a pas d’endroit à vous montrer : rien ne fait mal.'
   keywords:
     en:
       - where|whereabouts @pain|@symptom|feel|located|exactly|worst -go|spread|radiate|travel|move|live|work|were-you|come-from|think|scale|10|ten|times-where|point-where|episodes-where|position
@@ -352,7 +352,7 @@
     fr: Intensité
   default_reply:
     en: 'Zero out of ten: nothing hurts.'
-    fr: 'Zéro sur dix : rien ne fait mal.'
+    fr: 'Zéro sur dix : rien ne fait mal.'
   keywords:
     en:
       - scale|out-of-ten|out-of-10|1-to-10|0-to-10|one-to-ten|zero-to-ten|1-10|0-10|one-to-10 -itch|@background|skin|mood|anxiety|stress|energy|weigh
