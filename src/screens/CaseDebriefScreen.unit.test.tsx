@@ -5,16 +5,22 @@ import {
   changeAttemptRemotely,
   dropRequest,
   interceptPath,
+  openCaseFromLibrary,
   pressGuardedControl,
-  renderPlayerAt,
 } from '../../dev/testing/caseInteractions';
 import { pressControl } from '../../dev/testing/interactions';
 import { playCase } from '../../dev/testing/playCase';
+import { renderApp } from '../../dev/testing/renderApp';
 import { buildSheet } from '../../dev/testing/sheetBuilders';
 
 async function renderScores(plan, options) {
-  const app = await renderPlayerAt('exam', {}, options);
-  await changeAttemptRemotely(app, playCase(plan).attempt);
+  const app = await renderApp({
+    library: { cases: [buildCaseDetail()] },
+    records: { attempts: [playCase(plan).attempt] },
+    ...options,
+  });
+  await openCaseFromLibrary();
+  await pressControl('See the debrief');
   await screen.findByRole('heading', { name: 'Debrief' });
   return app;
 }

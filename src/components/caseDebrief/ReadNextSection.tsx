@@ -19,9 +19,10 @@ export function ReadNextSection({ clinicalCase, nextCase, onOpenCase }: Props): 
   const { t } = useTranslation();
   const sheets = useContentList('sheets').items;
   const { relatedSheetIds, similarCaseIds } = clinicalCase;
-  const suggestedCases = useContentList('cases').items.filter(
-    ({ id }) => similarCaseIds.includes(id) || id === nextCase?.id,
+  const similarCases = useContentList('cases').items.filter(
+    ({ id }) => similarCaseIds.includes(id) && id !== nextCase?.id,
   );
+  const suggestedCases = nextCase ? [nextCase, ...similarCases] : similarCases;
   return (
     <Section title={t('debrief.readNext')}>
       {relatedSheetIds

@@ -29,6 +29,7 @@ export const strengthIcons: Record<Strength['type'], IconName> = {
   targetedTests: 'flask',
   acceptedDisposition: 'navigate',
   targetedExam: 'body',
+  usefulChoices: 'checkmark-done',
 };
 
 /** Labels may hold commas, so a middle dot separates them. */
@@ -94,6 +95,8 @@ export function describeStrength(strength: Strength, t: TFunction): FeedbackText
     }
     case 'mustNotMissCovered':
       return { title, subtitle: joinLabels(strength.diagnoses) };
+    case 'usefulChoices':
+      return { title, subtitle: joinLabels(strength.options) };
     case 'targetedTests': {
       const { cost, budget } = strength;
       return { title, subtitle: t('debrief.strengths.targetedTestsDetail', { cost, budget }) };

@@ -88,6 +88,7 @@ export function HistoryStep({ player }: Props): ReactElement {
         renderItem={({ item }) => <ChatExchangeView exchange={item} />}
         ListHeaderComponent={chat.haveTopicsFailed ? topicsFailure : null}
         ListFooterComponent={opening}
+        keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.messages}
       />

@@ -37,6 +37,8 @@ export function RankingList({ player }: Props): ReactElement {
   return (
     <>
       <DraggableFlatList
+        // A quick tap starts a drag that the list never ends. Remounting after the picker clears it.
+        key={diagnosisToMove?.id}
         data={diagnoses}
         keyExtractor={({ id }) => id}
         scrollEnabled={false}

@@ -99,7 +99,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   finalRank: { backgroundColor: colors.brand },
   label: { flex: 1 },
+  // The list disables its cells on press-in, and the handle must still receive the end of a tap.
   handle: {
+    pointerEvents: 'auto',
     width: sizes.touchTarget,
     alignSelf: 'stretch',
     alignItems: 'center',

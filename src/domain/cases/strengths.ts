@@ -13,7 +13,8 @@ export type Strength =
   | { type: 'completeHistory' }
   | { type: 'targetedTests'; cost: number; budget: number }
   | { type: 'acceptedDisposition'; option: CaseOption }
-  | { type: 'targetedExam' };
+  | { type: 'targetedExam' }
+  | { type: 'usefulChoices'; options: CaseOption[] };
 
 /** True when the learner chose no useless option of `step` and at least half of the useful ones. */
 function isTargeted(state: AttemptState, step: 'exam' | 'investigation'): boolean {
@@ -54,6 +55,13 @@ function checkTargetedExam(state: AttemptState): Strength | null {
   return isTargeted(state, 'exam') ? { type: 'targetedExam' } : null;
 }
 
+function listUsefulChoices({ clinicalCase, chosenIds }: AttemptState): Strength[] {
+  const options = clinicalCase.nodes
+    .flatMap((node) => filterChosen(node.options, chosenIds))
+    .filter(({ isUseful, isKey }) => isUseful || isKey);
+  return options.length > 0 ? [{ type: 'usefulChoices', options }] : [];
+}
+
 const RULES_BY_IMPORTANCE = [
   checkHypothesisRevised,
   checkMustNotMissCovered,
@@ -63,8 +71,8 @@ const RULES_BY_IMPORTANCE = [
   checkTargetedExam,
 ];
 
-/** At most `MAX_STRENGTH_COUNT` things that went well in a completed attempt. */
+/** At most `MAX_STRENGTH_COUNT` strengths. When no rule applies, the useful choices. */
 export function getStrengths(state: AttemptState): Strength[] {
   const strengths = RULES_BY_IMPORTANCE.flatMap((checkRule) => checkRule(state) ?? []);
-  return strengths.slice(0, MAX_STRENGTH_COUNT);
+  return strengths.length > 0 ? strengths.slice(0, MAX_STRENGTH_COUNT) : listUsefulChoices(state);
 }

@@ -29,8 +29,12 @@ it.each([
   ['a change from one wrong diagnosis to another', { hypotheses: { history: 'asthma' } }],
   ['useful tests mixed with a useless one', { investigation: ['ecg', 'angiogram', 'brain-mri'] }],
   ['under half of the useful examinations', { exam: ['lungs'] }],
-])('finds no strength in %s', (_description, planChanges) => {
-  expect(getStrengthTypes(planChanges)).toEqual([]);
+])('credits only the useful choices of %s', (_description, planChanges) => {
+  expect(getStrengthTypes(planChanges)).toEqual(['usefulChoices']);
+});
+
+it('finds no strength when nothing useful was chosen', () => {
+  expect(getStrengthTypes({ history: [], actions: [] })).toEqual([]);
 });
 
 it('lists at most three strengths', () => {

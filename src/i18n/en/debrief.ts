@@ -55,6 +55,7 @@ export const debrief = {
     targetedTests: 'No unnecessary tests',
     targetedTestsDetail: 'You spent {{cost}} of a budget of {{budget}}.',
     acceptedDisposition: 'The right disposition',
+    usefulChoices: 'These choices were right',
     targetedExam: 'A focused examination',
     targetedExamDetail: 'Everything that you examined was relevant.',
   },

@@ -58,6 +58,7 @@ export const debrief: Translation<typeof english> = {
     targetedTests: 'Aucun examen inutile',
     targetedTestsDetail: 'Votre bilan a coûté {{cost}} pour un budget de {{budget}}.',
     acceptedDisposition: 'La bonne orientation',
+    usefulChoices: 'Ces choix étaient pertinents',
     targetedExam: 'Un examen clinique ciblé',
     targetedExamDetail: 'Tout ce que vous avez examiné était pertinent.',
   },
