@@ -7,6 +7,7 @@ import { test as base, expect } from '@playwright/test';
 import logins from '../../dev/accounts.json';
 import { createFakeApi } from '../../dev/fakeApi/fakeApi';
 import { createSeededState } from '../../dev/fakeApi/seededState';
+import { createFakeReceipt } from '../../dev/fakeBilling/fakeReceipt';
 import { buildCaseAttempt } from '../../dev/testing/caseBuilders';
 import { playCase } from '../../dev/testing/playCase';
 import type { SheetNoteRequest } from '../../src/schemas/api';
@@ -228,11 +229,51 @@ function defineRecordTests() {
   });
 }
 
+function defineBillingTests() {
+  const createReceipt = () => createFakeReceipt('premium_monthly', crypto.randomUUID());
+  const postReceipt = ({ api }: Learner, receipt: string) =>
+    api.client.post('/entitlements/receipt', { store: 'google', receipt });
+
+  test('records one entitlement for a receipt sent twice', async ({ learner }) => {
+    const receipt = createReceipt();
+    await postReceipt(learner, receipt);
+
+    const { data } = await postReceipt(learner, receipt);
+
+    expect(data.results).toEqual([
+      {
+        productId: 'premium_monthly',
+        status: 'active',
+        source: 'store',
+        store: 'google',
+        expiresAt: expect.any(String),
+        updatedAt: expect.any(String),
+      },
+    ]);
+  });
+
+  test('moves a purchase to the account that presents it', async ({ server, learner }) => {
+    const receipt = createReceipt();
+    await postReceipt(learner, receipt);
+
+    await postReceipt(await signUpLearner(server.url), receipt);
+
+    expect(await learner.api.fetchEntitlements()).toEqual([]);
+  });
+
+  test('refuses an unknown receipt', async ({ learner }) => {
+    const expected = { status: 400, code: 'invalid_receipt' };
+
+    await expect(postReceipt(learner, 'unknown')).rejects.toMatchObject(expected);
+  });
+}
+
 for (const serverName of ['Django', 'The in-memory stand-in']) {
   test.describe(serverName, () => {
     test.use({ serverName });
     defineAccountTests();
     defineContentTests();
     defineRecordTests();
+    defineBillingTests();
   });
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from './AppText';
@@ -17,6 +17,8 @@ interface Props {
   error?: string | null;
   onConfirm: () => void;
   onCancel: () => void;
+  /** Rendered under the message. */
+  children?: ReactNode;
 }
 
 export function ConfirmationSheet({
@@ -30,6 +32,7 @@ export function ConfirmationSheet({
   error,
   onConfirm,
   onCancel,
+  children,
 }: Props): ReactElement {
   const { t } = useTranslation();
   return (
@@ -55,6 +58,7 @@ export function ConfirmationSheet({
       }
     >
       <AppText color="textSecondary">{message}</AppText>
+      {children}
       {!!error && <Notice tone="danger" message={error} />}
     </BottomSheet>
   );

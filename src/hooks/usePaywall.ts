@@ -12,13 +12,15 @@ export interface Paywall extends BillingState {
 }
 
 export function usePaywall(): Paywall {
-  const { billingStore, connectivityStore } = useLearnerSession();
+  const { billingStore, connectivityStore, requestFullSync } = useLearnerSession();
   const billingState = useStore(billingStore);
   const { isOnline } = useStore(connectivityStore);
   const [selectedId, selectProduct] = useState<string>();
   const { products, outcome, loadProducts, clearOutcome } = billingState;
 
   useEffect(() => void loadProducts(), [loadProducts, isOnline]);
+  // A lock that a subscriber runs into means that the phone's entitlements or lists are stale.
+  useEffect(() => requestFullSync(), [requestFullSync]);
   useEffect(() => clearOutcome, [clearOutcome]);
 
   return {

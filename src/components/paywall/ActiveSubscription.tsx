@@ -41,9 +41,6 @@ export function ActiveSubscription({ origin, onClose, onContinue }: Props): Reac
       <Reveal style={styles.confirmation}>
         <StateView icon="star" tone="warning" title={title} message={summary} />
       </Reveal>
-      <Card>
-        <BenefitList />
-      </Card>
       <SettingsGroup>
         <ExternalLinkRow
           page="storeSubscriptions"
@@ -52,6 +49,9 @@ export function ActiveSubscription({ origin, onClose, onContinue }: Props): Reac
           description={t(`paywall.manageDetail.${store}`)}
         />
       </SettingsGroup>
+      <Card>
+        <BenefitList />
+      </Card>
     </Screen>
   );
 }

@@ -48,8 +48,12 @@ export function PremiumOffer({ paywall, lockedItem, onClose }: Props): ReactElem
       {outcome && outcome !== 'purchased' && outcome !== 'restored' && (
         <OutcomeNotice outcome={outcome} />
       )}
-      <PurchaseButton paywall={paywall} />
-      <Row wrap style={styles.links}>
+      {outcome === 'pending' || outcome === 'unconfirmed' ? (
+        <Button variant="secondary" label={t('paywall.leave')} onPress={onClose} />
+      ) : (
+        <PurchaseButton paywall={paywall} />
+      )}
+      <Row wrap gap="xl" style={styles.links}>
         <ExternalLink page="terms" label={t('paywall.terms')} />
         <ExternalLink page="privacy" label={t('paywall.privacy')} />
       </Row>
@@ -97,5 +101,5 @@ function PurchaseButton({ paywall }: Pick<Props, 'paywall'>): ReactElement {
 
 const styles = StyleSheet.create({
   // The links' touch targets already include the footer's vertical spacing.
-  links: { justifyContent: 'center', columnGap: spacing.xl, marginVertical: -spacing.sm },
+  links: { justifyContent: 'center', marginVertical: -spacing.sm },
 });

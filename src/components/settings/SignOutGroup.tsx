@@ -5,6 +5,7 @@ import { useAccount } from '../../hooks/useAccount';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { ConfirmationSheet } from '../ConfirmationSheet';
+import { ExternalLink } from '../ExternalLink';
 import { SettingsGroup } from './SettingsGroup';
 import { SettingsRow } from './SettingsRow';
 
@@ -52,7 +53,9 @@ export function SignOutGroup(): ReactElement {
         error={deleteAction.errorMessage}
         onConfirm={() => deleteAction.runAction(deleteAccount)}
         onCancel={() => setOpenSheet(null)}
-      />
+      >
+        <ExternalLink page="storeSubscriptions" label={t('paywall.manage')} />
+      </ConfirmationSheet>
     </SettingsGroup>
   );
 }

@@ -43,10 +43,11 @@ export const paywall = {
   },
   saving: 'Save {{percent}}',
   renewal: {
-    apple: 'Renews until you cancel in the App Store.',
-    google: 'Renews until you cancel in Google Play.',
+    apple: 'Renews automatically until you cancel in the App Store.',
+    google: 'Renews automatically until you cancel in Google Play.',
   },
   restore: 'Restore',
+  leave: 'Keep studying meanwhile',
   terms: 'Terms',
   privacy: 'Privacy',
   loading: 'Loading prices…',

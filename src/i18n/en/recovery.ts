@@ -1,6 +1,6 @@
 export const recovery = {
   title: 'Something went wrong',
-  message: 'Ausculta had to stop. Your saved progress is safe.',
+  message: 'Ausculta stopped unexpectedly. Your saved progress is safe.',
   restart: 'Restart Ausculta',
   support: 'If it happens again, write to {{email}}.',
 };

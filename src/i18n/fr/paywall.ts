@@ -46,10 +46,11 @@ export const paywall: Translation<typeof english> = {
   },
   saving: '−{{percent}}',
   renewal: {
-    apple: 'Renouvelé jusqu’à résiliation dans l’App Store.',
-    google: 'Renouvelé jusqu’à résiliation dans Google Play.',
+    apple: 'Renouvellement automatique jusqu’à résiliation dans l’App Store.',
+    google: 'Renouvellement automatique jusqu’à résiliation dans Google Play.',
   },
   restore: 'Restaurer',
+  leave: 'Réviser en attendant',
   terms: 'Conditions',
   privacy: 'Confidentialité',
   loading: 'Chargement des tarifs…',

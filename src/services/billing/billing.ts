@@ -48,9 +48,11 @@ export function createBilling(options: BillingOptions): Billing {
   async function submitPurchase({ id, receipt, state }: StorePurchase): Promise<Entitlement[]> {
     const request: ReceiptRequest = { store: storeClient.store, receipt };
     const { data } = await client.post<EntitlementList>('/entitlements/receipt', request);
-    // If finishing fails, access is still granted, and the next sync submits the purchase again.
-    if (state === 'unfinished') await storeClient.finishPurchase(id).catch(() => undefined);
-    await onEntitlements(data.results);
+    await Promise.all([
+      onEntitlements(data.results),
+      // If finishing fails, access is still granted, and the next sync submits the purchase again.
+      state === 'unfinished' && storeClient.finishPurchase(id).catch(() => undefined),
+    ]);
     return data.results;
   }
 

@@ -1,7 +1,7 @@
 {% extends "legal/base.html" %}
 
 {% block content %}
-  <p>Ausculta stores what it needs to keep your progress. It shows no advertising, has no usage tracker and sells no data.</p>
+  <p>Ausculta stores what it needs to keep your progress. It shows no advertising and sells no data.</p>
   <h2>What your account holds</h2>
   <ul>
     <li><strong>Profile.</strong> Your e-mail address, your name if you give one, your level, your language, your choice about crash reports and the date you signed up.</li>
@@ -13,7 +13,7 @@
   <h2>What our editors see</h2>
   <p>To improve the library, editors see the questions that a simulated patient did not understand, and how often each MCQ is answered correctly. Neither shows who typed or answered. Never enter details of a real patient.</p>
   <h2>Crash reports</h2>
-  <p>After a crash, the app sends Firebase Crashlytics (Google) the type of error, its position in the code, the phone’s model and system version, and an installation identifier. Reports are not linked to your account. Turn them off in Settings with <strong>Send crash reports</strong>.</p>
+  <p>After a crash, the app sends Firebase Crashlytics (Google) the type of error, its position in the code, the phone’s model and system version, and an installation identifier. Crashlytics also counts launches, to measure how often they end in a crash. Reports are not linked to your account. Turn them off in Settings with <strong>Send crash reports</strong>.</p>
   <h2>Security data</h2>
   <p>Sign-in codes expire after 15 minutes. To limit abuse, we count sign-in requests for 15 minutes under a hash of the e-mail address and of the IP address. Server logs can hold your IP address.</p>
   <h2>Who else handles your data</h2>

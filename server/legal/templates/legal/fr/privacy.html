@@ -1,7 +1,7 @@
 {% extends "legal/base.html" %}
 
 {% block content %}
-  <p>Ausculta conserve le nécessaire pour garder votre progression. Pas de publicité, pas de traceur d’usage, aucune vente de données.</p>
+  <p>Ausculta conserve le nécessaire pour garder votre progression. Aucune publicité, aucune vente de données.</p>
   <h2>Ce que contient votre compte</h2>
   <ul>
     <li><strong>Profil.</strong> Votre adresse e-mail, votre nom si vous le donnez, votre niveau, votre langue, votre choix sur les rapports de plantage et votre date d’inscription.</li>
@@ -13,7 +13,7 @@
   <h2>Ce que voient nos rédacteurs</h2>
   <p>Pour améliorer la bibliothèque, ils voient les questions qu’un patient simulé n’a pas comprises et le taux de réussite de chaque QCM, sans savoir qui a écrit ou répondu. Ne saisissez jamais d’informations sur un patient réel.</p>
   <h2>Rapports de plantage</h2>
-  <p>Après un plantage, l’application envoie à Firebase Crashlytics (Google) le type d’erreur, sa position dans le code, le modèle du téléphone, la version du système et un identifiant d’installation. Ces rapports ne sont pas liés à votre compte. Désactivez-les dans Réglages, avec <strong>Envoyer les rapports de plantage</strong>.</p>
+  <p>Après un plantage, l’application envoie à Firebase Crashlytics (Google) le type d’erreur, sa position dans le code, le modèle du téléphone, la version du système et un identifiant d’installation. Crashlytics compte aussi les lancements, pour mesurer le taux de plantage. Ces rapports ne sont pas liés à votre compte. Désactivez-les dans Réglages, avec <strong>Envoyer les rapports de plantage</strong>.</p>
   <h2>Données de sécurité</h2>
   <p>Les codes de connexion expirent après 15 minutes. Contre les abus, nous comptons les demandes de connexion pendant 15 minutes, sous une empreinte de l’adresse e-mail et de l’adresse IP. Les journaux du serveur peuvent contenir votre adresse IP.</p>
   <h2>Autres destinataires</h2>
