@@ -4,7 +4,7 @@ from contextlib import suppress
 import pytest
 from channels.db import database_sync_to_async
 from channels.testing import WebsocketCommunicator
-from django.db import connection, transaction
+from django.db import connection, connections, transaction
 
 from accounts.models import DeviceToken
 from accounts.tests.factories import UserFactory
@@ -45,6 +45,8 @@ async def open_socket():
         relay.task.cancel()
         with suppress(asyncio.CancelledError):
             await relay.task
+    # The communicator disables Channels' own connection cleanup.
+    await database_sync_to_async(connections.close_all)()
 
 
 async def receive_topic(socket):
