@@ -3,35 +3,28 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../constants/theme';
 
-// Below this window width, in points divided by the font scale, the labels no longer fit.
-const MIN_SCALED_WINDOW_WIDTH = 300;
+// Below this window width, in points divided by the font scale, two columns clip their labels.
+const MIN_TWO_COLUMN_WIDTH = 300;
 
 interface Props {
-  /** Halved under a large font. */
-  columnCount: number;
-  gap?: keyof typeof spacing;
   children: ReactNode;
 }
 
-/** Lays its children out in columns of equal width. */
-export function CardGrid({ columnCount, gap = 'md', children }: Props): ReactElement {
+/** Lays its children out in two equal columns, or in one under a large font. */
+export function CardGrid({ children }: Props): ReactElement {
   const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_SCALED_WINDOW_WIDTH;
-  const fittedColumnCount = isNarrow ? Math.floor(columnCount / 2) : columnCount;
-  const padding = spacing[gap] / 2;
-  const flexBasis = `${Math.floor(100 / fittedColumnCount) - 1}%` as const;
+  const flexBasis = width / fontScale < MIN_TWO_COLUMN_WIDTH ? '100%' : '40%';
 
   return (
-    <View style={[styles.grid, { margin: -padding }]}>
+    <View style={styles.grid}>
       {Children.map(children, (child) => (
-        <View style={[styles.cell, { flexBasis, padding }]}>{child}</View>
+        <View style={[styles.cell, { flexBasis }]}>{child}</View>
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap' },
-  // Its basis is just under its share and it grows, so that pixel rounding cannot wrap a row.
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   cell: { flexGrow: 1 },
 });

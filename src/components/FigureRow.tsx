@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { spacing, type ColorName } from '../constants/theme';
 import { AppText } from './AppText';
 import { Card } from './Card';
-import { CardGrid } from './CardGrid';
+import { Row } from './Row';
 
 interface Props {
   figures: readonly { label: string; value: string; color: ColorName }[];
@@ -13,7 +13,7 @@ interface Props {
 /** A row of small cards, each with one figure above its label. */
 export function FigureRow({ figures }: Props): ReactElement {
   return (
-    <CardGrid columnCount={figures.length} gap="sm">
+    <Row wrap>
       {figures.map(({ label, value, color }) => (
         <Card
           key={label}
@@ -25,21 +25,22 @@ export function FigureRow({ figures }: Props): ReactElement {
           <AppText tabular centered variant="title" color={color}>
             {value}
           </AppText>
-          <AppText
-            centered
-            variant="caption"
-            color="textSecondary"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-          >
+          <AppText centered variant="caption" color="textSecondary">
             {label}
           </AppText>
         </Card>
       ))}
-    </CardGrid>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, gap: 0, padding: spacing.xxs, minHeight: 68, justifyContent: 'center' },
+  card: {
+    flexGrow: 1,
+    gap: 0,
+    padding: spacing.xs,
+    minWidth: '20%',
+    minHeight: 68,
+    justifyContent: 'center',
+  },
 });

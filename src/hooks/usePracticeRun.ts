@@ -8,8 +8,8 @@ import {
   readRun,
 } from '../domain/practice/runRecords';
 import type { FlashSession, QuizAttempt } from '../schemas/api';
+import { useLearnerSession } from './useAppRuntime';
 import { useAppServices } from './useAppServices';
-import { usePracticeStore } from './usePracticeStore';
 import { useRecord, useRecordActions } from './useRecords';
 
 interface PracticeRunResult {
@@ -21,7 +21,7 @@ interface PracticeRunResult {
 
 export function usePracticeRun(mode: PracticeMode, runId: string): PracticeRunResult {
   const { recordKind } = KINDS_BY_MODE[mode];
-  const practiceStore = usePracticeStore();
+  const { practiceStore } = useLearnerSession();
   const { getCurrentTime } = useAppServices();
   const { getRecord, saveRecord } = useRecordActions();
   const unsavedRun = useStore(practiceStore, (state) =>

@@ -4,9 +4,9 @@ import { drawItemIds } from '../domain/practice/draw';
 import { filterBySpecialty } from '../domain/practice/items';
 import { createRun, type PracticeRun } from '../domain/practice/run';
 import type { Specialty } from '../schemas/api';
+import { useLearnerSession } from './useAppRuntime';
 import { useAppServices } from './useAppServices';
 import type { PracticeModule } from './usePracticeModule';
-import { usePracticeStore } from './usePracticeStore';
 
 interface RunLauncher {
   openRun: (run: PracticeRun) => void;
@@ -19,7 +19,7 @@ export function useRunLauncher(): RunLauncher {
   const navigation = useNavigation();
   const route = useRoute();
   const { createId, getCurrentTime } = useAppServices();
-  const practiceStore = usePracticeStore();
+  const { practiceStore } = useLearnerSession();
 
   // A run replaces the results that it starts from, so that closing it returns to the tabs.
   function openRun({ mode, id }: PracticeRun, isReview = false): void {

@@ -39,7 +39,7 @@ export function DailyCounters({ flash, quiz }: Props): ReactElement {
 
   return (
     <>
-      <CardGrid columnCount={2}>
+      <CardGrid>
         <CounterCard count={flashCount} label={t('home.flashToday')} onPress={openFlashTab}>
           <ProgressRing
             progress={flashCount / FLASH_VIGNETTE_COUNT}

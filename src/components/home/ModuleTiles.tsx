@@ -54,7 +54,7 @@ export function ModuleTiles({ cases, attempts, quizAnswers, bookmarkCount }: Pro
   };
 
   return (
-    <CardGrid columnCount={2}>
+    <CardGrid>
       {tiles.map(({ moduleName, tabName }) => (
         <Card
           key={moduleName}
