@@ -38,20 +38,11 @@ const rules: RenderRules = {
 interface Props {
   children: string;
   color?: ColorName;
-  /** Colour of text between double asterisks. */
-  strongColor?: ColorName;
 }
 
-export function MarkdownText({
-  children,
-  color = 'textSecondary',
-  strongColor = 'text',
-}: Props): ReactElement {
+export function MarkdownText({ children, color = 'textSecondary' }: Props): ReactElement {
   const { colors } = useTheme();
-  const style = useMemo(
-    () => createMarkdownStyles(colors, color, strongColor),
-    [colors, color, strongColor],
-  );
+  const style = useMemo(() => createMarkdownStyles(colors, color), [colors, color]);
   return (
     <Markdown markdownit={parser} rules={rules} style={style}>
       {children}
@@ -59,16 +50,12 @@ export function MarkdownText({
   );
 }
 
-function createMarkdownStyles(
-  colors: Palette,
-  color: ColorName,
-  strongColor: ColorName,
-): Record<string, TextStyle> {
+function createMarkdownStyles(colors: Palette, color: ColorName): Record<string, TextStyle> {
   const heading = { ...typography.bodyStrong, color: colors.text };
   return {
     body: { ...typography.body, color: colors[color], gap: spacing.sm },
     paragraph: { marginTop: 0, marginBottom: 0 },
-    strong: { fontFamily: fontFamilies.semiBold, fontWeight: 'normal', color: colors[strongColor] },
+    strong: { fontFamily: fontFamilies.semiBold, fontWeight: 'normal', color: colors.text },
     bullet_list: { gap: spacing.sm },
     ordered_list: { gap: spacing.sm },
     heading1: heading,

@@ -11,10 +11,9 @@ interface Props {
   label: string;
   value: string;
   onChangeText: (text: string) => void;
-  onFocus?: () => void;
 }
 
-export function SearchField({ label, value, onChangeText, onFocus }: Props): ReactElement {
+export function SearchField({ label, value, onChangeText }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <InputBox
@@ -24,7 +23,6 @@ export function SearchField({ label, value, onChangeText, onFocus }: Props): Rea
       icon="search"
       value={value}
       onChangeText={onChangeText}
-      onFocus={onFocus}
       maxLength={MAX_QUERY_LENGTH}
       autoCapitalize="none"
       autoCorrect={false}
