@@ -39,7 +39,7 @@ class Inbox:
 
 
 @pytest.fixture
-def inbox(settings, transactional_db):
+def smtp_inbox(settings, transactional_db):
     with socket.create_server(("127.0.0.1", 0)) as listener:
         host, port = listener.getsockname()
     settings.EMAIL_BACKEND = "django.core.mail.backends.smtp.EmailBackend"

@@ -21,7 +21,7 @@ def find_tables_naming(user):
     return list(filter(contains_user, connection.introspection.table_names()))
 
 
-def test_no_row_names_the_user_after_deletion(inbox, user, user_client):
+def test_no_row_names_the_user_after_deletion(smtp_inbox, user, user_client):
     put_one_record_of_each_kind(user_client)
     user_client.delete(f"/attempts/{uuid4()}")
     EntitlementFactory(user=user)
@@ -50,12 +50,12 @@ def test_deletion_signs_out_the_other_device(user, user_client):
     assert other_device.get("/changes").status_code == 401
 
 
-def test_same_address_gets_an_empty_account_after_deletion(inbox, user, user_client):
+def test_same_address_gets_an_empty_account_after_deletion(smtp_inbox, user, user_client):
     put_one_record_of_each_kind(user_client)
     user_client.delete("/me")
 
     request_magic_link(user.email)
-    token = verify_code(inbox.receive_mail().code, user.email).json()["token"]
+    token = verify_code(smtp_inbox.receive_mail().code, user.email).json()["token"]
 
     page = create_token_client(token).get("/changes").json()
     assert page["attempts"] + page["flashSessions"] + page["quizAttempts"] + page["notes"] == []

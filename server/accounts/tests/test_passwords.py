@@ -70,39 +70,39 @@ def test_logout_revokes_only_this_device(user, user_client):
     assert other_device.get("/me").status_code == 200
 
 
-def test_reset_replaces_the_password(inbox, user):
+def test_reset_replaces_the_password(smtp_inbox, user):
     request_reset(user.email)
 
-    confirm_reset(inbox.receive_mail().code, user.email)
+    confirm_reset(smtp_inbox.receive_mail().code, user.email)
 
     assert log_in(user.email).status_code == 400
     assert log_in(user.email, NEW_PASSWORD).status_code == 200
 
 
-def test_reset_revokes_the_other_tokens(inbox, user, user_client):
+def test_reset_revokes_the_other_tokens(smtp_inbox, user, user_client):
     request_reset(user.email)
 
-    token = confirm_reset(inbox.receive_mail().code, user.email).json()["token"]
+    token = confirm_reset(smtp_inbox.receive_mail().code, user.email).json()["token"]
 
     assert user_client.get("/me").status_code == 401
     assert create_token_client(token).get("/me").status_code == 200
 
 
-def test_reset_confirms_the_address(inbox):
+def test_reset_confirms_the_address(smtp_inbox):
     UserFactory(email=EMAIL, email_confirmed=False)
     request_reset()
 
-    assert confirm_reset(inbox.receive_mail().code).json()["user"]["emailConfirmed"]
+    assert confirm_reset(smtp_inbox.receive_mail().code).json()["user"]["emailConfirmed"]
 
 
-def test_weak_password_does_not_consume_the_reset_code(inbox, user):
+def test_weak_password_does_not_consume_the_reset_code(smtp_inbox, user):
     request_reset(user.email)
-    code = inbox.receive_mail().code
+    code = smtp_inbox.receive_mail().code
 
     assert confirm_reset(code, user.email, "short").status_code == 400
     assert confirm_reset(code, user.email).status_code == 200
 
 
-def test_reset_of_an_unknown_address_is_accepted_and_sends_nothing(inbox):
+def test_reset_of_an_unknown_address_is_accepted_and_sends_nothing(smtp_inbox):
     assert request_reset().status_code == 202
-    assert inbox.mails.empty()
+    assert smtp_inbox.mails.empty()

@@ -44,12 +44,12 @@ def test_successful_logins_are_not_limited(user):
     assert {log_in(user.email).status_code for _ in range(12)} == {200}
 
 
-def test_password_guesses_do_not_block_the_magic_link(inbox):
+def test_password_guesses_do_not_block_the_magic_link(smtp_inbox):
     fail_logins(EMAIL, 11)
 
     request_magic_link()
 
-    assert verify_code(inbox.receive_mail().code).status_code == 200
+    assert verify_code(smtp_inbox.receive_mail().code).status_code == 200
 
 
 def test_sixth_mail_to_one_address_is_refused():

@@ -58,7 +58,7 @@ def test_purge_keeps_unconsumed_messages(transactional_db):
 
 
 def test_sign_in_through_daphne_and_the_worker_logs_no_secret(
-    settings, inbox, start_module, start_daphne, process_log_path
+    settings, smtp_inbox, start_module, start_daphne, process_log_path
 ):
     run_management_command("declare_queue")
     start_module(
@@ -68,7 +68,7 @@ def test_sign_in_through_daphne_and_the_worker_logs_no_secret(
     url = f"http://{start_daphne()}"
 
     requests.post(f"{url}/auth/signup", json={"email": EMAIL, "password": PASSWORD})
-    mail = inbox.receive_mail()
+    mail = smtp_inbox.receive_mail()
     requests.get(mail.link.replace(settings.PUBLIC_URL, url))
     result = requests.post(f"{url}/auth/verify", json={"email": EMAIL, "code": mail.code}).json()
     requests.get(f"{url}/me", headers={"Authorization": f"Bearer {result['token']}"})

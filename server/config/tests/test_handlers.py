@@ -10,24 +10,24 @@ RESPONSE_TIMEOUT_SECONDS = 60
 
 
 @pytest.fixture
-def handler(settings):
-    handler = ThreadPoolHandler(thread_count=settings.DATABASE_POOL_SIZE)
-    yield handler
-    handler.executor.shutdown()
+def http_handler(settings):
+    http_handler = ThreadPoolHandler(thread_count=settings.DATABASE_POOL_SIZE)
+    yield http_handler
+    http_handler.executor.shutdown()
 
 
-async def get_response(handler, path):
-    communicator = HttpCommunicator(handler, "GET", path, headers=[(b"host", b"localhost")])
+async def get_response(http_handler, path):
+    communicator = HttpCommunicator(http_handler, "GET", path, headers=[(b"host", b"localhost")])
     return await communicator.get_response(RESPONSE_TIMEOUT_SECONDS)
 
 
-async def test_more_requests_than_database_connections_all_succeed(transactional_db, handler):
-    responses = await asyncio.gather(*(get_response(handler, "/health") for _ in range(100)))
+async def test_more_requests_than_database_connections_all_succeed(transactional_db, http_handler):
+    responses = await asyncio.gather(*(get_response(http_handler, "/health") for _ in range(100)))
 
     assert {response["status"] for response in responses} == {200}
 
 
-async def test_streamed_file_is_sent_whole(handler):
-    response = await get_response(handler, "/static/accounts/code_link.js")
+async def test_streamed_file_is_sent_whole(http_handler):
+    response = await get_response(http_handler, "/static/accounts/code_link.js")
 
     assert response["body"] == (BASE_DIR / "accounts/static/accounts/code_link.js").read_bytes()

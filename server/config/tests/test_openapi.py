@@ -27,7 +27,7 @@ def keep_connection_open():
 
 
 @pytest.fixture
-def headers(user):
+def request_headers(user):
     # Schemathesis's in-process transport does not decompress responses.
     return {"Authorization": f"Bearer {issue_token(user)}", "Accept-Encoding": "identity"}
 
@@ -40,9 +40,9 @@ def headers(user):
     deadline=None,
     suppress_health_check=list(HealthCheck),
 )
-def test_generated_request_gets_a_documented_response_and_no_server_error(case, headers):
+def test_generated_request_gets_a_documented_response_and_no_server_error(case, request_headers):
     with transaction.atomic():
-        response = case.call(headers=headers)
+        response = case.call(headers=request_headers)
         transaction.set_rollback(True)
 
     case.validate_response(response, checks=[not_a_server_error, response_schema_conformance])

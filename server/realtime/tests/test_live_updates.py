@@ -20,7 +20,7 @@ RECEIVE_TIMEOUT_SECONDS = 20
 
 
 @pytest.fixture
-def token(user):
+def device_token(user):
     return issue_token(user)
 
 
@@ -29,12 +29,12 @@ async def open_socket():
     relay = NotificationRelay()
     sockets = []
 
-    async def connect_socket(token=None):
+    async def connect_socket(device_token=None):
         socket = WebsocketCommunicator(consumers.LiveUpdateConsumer.as_asgi(relay=relay), "/ws")
         sockets.append(socket)
         await socket.connect(RECEIVE_TIMEOUT_SECONDS)
-        if token:
-            await socket.send_json_to({"token": token})
+        if device_token:
+            await socket.send_json_to({"token": device_token})
             assert await receive_topic(socket) == "ready"
         return socket
 
@@ -81,8 +81,8 @@ async def test_socket_without_a_token_times_out(open_socket, monkeypatch):
     assert await receive_close_code(await open_socket()) == 4408
 
 
-async def test_socket_gets_no_topic_of_another_user(open_socket, token):
-    socket = await open_socket(token)
+async def test_socket_gets_no_topic_of_another_user(open_socket, device_token):
+    socket = await open_socket(device_token)
     other_user = await database_sync_to_async(UserFactory)()
 
     await database_sync_to_async(notify_user)(other_user.pk, "records")
@@ -91,8 +91,8 @@ async def test_socket_gets_no_topic_of_another_user(open_socket, token):
     assert await receive_topic(socket) == "content"
 
 
-async def test_rolled_back_change_sends_nothing(open_socket, user, token):
-    socket = await open_socket(token)
+async def test_rolled_back_change_sends_nothing(open_socket, user, device_token):
+    socket = await open_socket(device_token)
 
     @transaction.atomic
     def notify_and_roll_back():
@@ -105,27 +105,29 @@ async def test_rolled_back_change_sends_nothing(open_socket, user, token):
     assert await receive_topic(socket) == "entitlements"
 
 
-async def test_logout_closes_only_that_devices_socket(open_socket, user, token):
-    socket = await open_socket(token)
+async def test_logout_closes_only_that_devices_socket(open_socket, user, device_token):
+    socket = await open_socket(device_token)
     other_socket = await open_socket(await database_sync_to_async(issue_token)(user))
 
-    await database_sync_to_async(create_token_client(token).post)("/auth/logout")
+    await database_sync_to_async(create_token_client(device_token).post)("/auth/logout")
     await database_sync_to_async(notify_all_users)("content")
 
     assert await receive_close_code(socket) == 4401
     assert await receive_topic(other_socket) == "content"
 
 
-async def test_account_deletion_closes_the_other_devices_socket(open_socket, token, user_client):
-    socket = await open_socket(token)
+async def test_account_deletion_closes_the_other_devices_socket(
+    open_socket, device_token, user_client
+):
+    socket = await open_socket(device_token)
 
     await database_sync_to_async(user_client.delete)("/me")
 
     assert await receive_close_code(socket) == 4401
 
 
-async def test_relay_reconnects_and_asks_for_a_full_refetch(open_socket, token):
-    socket = await open_socket(token)
+async def test_relay_reconnects_and_asks_for_a_full_refetch(open_socket, device_token):
+    socket = await open_socket(device_token)
 
     await terminate_listener()
 
@@ -133,8 +135,8 @@ async def test_relay_reconnects_and_asks_for_a_full_refetch(open_socket, token):
     assert topics == ["content", "entitlements", "records"]
 
 
-async def test_revocation_missed_by_the_relay_closes_the_socket(open_socket, token):
-    socket = await open_socket(token)
+async def test_revocation_missed_by_the_relay_closes_the_socket(open_socket, device_token):
+    socket = await open_socket(device_token)
     await database_sync_to_async(DeviceToken.objects.all().delete)()
 
     await terminate_listener()
