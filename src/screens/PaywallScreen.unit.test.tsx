@@ -116,7 +116,7 @@ describe('Subscribe', () => {
     await pressSubscribe();
     await findCasePlayer();
 
-    await pressControl(/^Close|^Leave/);
+    await pressControl('Close');
 
     expect(await screen.findByRole('tab', { name: 'Cases', selected: true })).toBeOnTheScreen();
   });
