@@ -46,4 +46,13 @@ module.exports = defineConfig([
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: importZones }],
     },
   },
+  {
+    files: ['src/**', 'modules/**', 'App.tsx', 'index.ts'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { name: 'zod', message: 'Import zod/v3. Metro bundles the main entry with every locale.' },
+      ],
+    },
+  },
 ]);

@@ -1,7 +1,7 @@
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { createElement } from 'react';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { App } from './App';
 import { nativeStoreClient } from './modules/store-billing';
@@ -9,8 +9,8 @@ import { createCrashlyticsReporter } from './src/services/crashReports/crashlyti
 import { createDeviceServices } from './src/services/deviceServices';
 
 const deviceServices = createDeviceServices({
-  apiUrl: z.url().parse(process.env.EXPO_PUBLIC_API_URL),
-  supportEmail: z.email().parse(process.env.EXPO_PUBLIC_SUPPORT_EMAIL),
+  apiUrl: z.string().url().parse(process.env.EXPO_PUBLIC_API_URL),
+  supportEmail: z.string().email().parse(process.env.EXPO_PUBLIC_SUPPORT_EMAIL),
 });
 const services = {
   ...deviceServices,

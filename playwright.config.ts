@@ -26,5 +26,9 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: chromiumPath },
   },
-  webServer: [definePreviewServer(), defineDjangoServer(ports.api, 'e2e/content')],
+  webServer: [
+    definePreviewServer(),
+    defineDjangoServer(ports.api, 'e2e/content'),
+    defineDjangoServer(ports.libraryApi, 'server/seed_content'),
+  ],
 });

@@ -24,6 +24,7 @@ export const apiUrl = `http://127.0.0.1:${ports.api}`;
 export const libraryApiUrl = `http://127.0.0.1:${ports.libraryApi}`;
 
 export const scratchDirectory = path.join(tmpdir(), `ausculta-e2e-${firstPort}`);
+export const previewDirectory = path.join(scratchDirectory, 'preview');
 export const mailDirectory = path.join(scratchDirectory, 'mail');
 
 /** The settings of the Django server on `port`, which has a database of its own. */

@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { getServerEnvironment, ports, projectRoot, scratchDirectory } from './environment';
+import { getServerEnvironment, ports, previewDirectory, projectRoot } from './environment';
 
 const STARTUP_TIMEOUT_MS = 300_000;
 
@@ -24,11 +24,11 @@ export function defineDjangoServer(port: number, contentDirectory: string) {
 
 /** The dev entry, exported for the browser. */
 export function definePreviewServer() {
-  const outputDirectory = JSON.stringify(path.join(scratchDirectory, 'preview'));
+  const outputDirectory = JSON.stringify(previewDirectory);
   return {
     command: [
       `npx expo export --platform web --output-dir ${outputDirectory}`,
-      `python3 -m http.server ${ports.preview} --bind 127.0.0.1 --directory ${outputDirectory} 2>/dev/null`,
+      `npx tsx ../e2e/support/previewServer.ts`,
     ].join(' && '),
     cwd: path.join(projectRoot, 'dev'),
     env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import {
   useForm,
   type DefaultValues,
@@ -7,13 +7,13 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { z } from 'zod';
+import type { z } from 'zod/v3';
 
 import { ApiError } from '../domain/apiError';
 import { translateError } from '../i18n/errorMessages';
 
 interface ApiFormOptions<Input, Output> {
-  schema: z.ZodType<Output, Input>;
+  schema: z.ZodType<Output, z.ZodTypeDef, Input>;
   defaultValues: NoInfer<DefaultValues<Input>>;
   onSubmit: (values: Output) => Promise<unknown>;
 }
@@ -39,7 +39,7 @@ export function useApiForm<Input extends FieldValues, Output extends FieldValues
     Input,
     unknown,
     Output
-  >({ resolver: zodResolver(schema), defaultValues });
+  >({ resolver: standardSchemaResolver(schema), defaultValues });
   const { isSubmitting, errors } = formState;
 
   async function submitValues(values: Output): Promise<void> {

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { Level } from './api';
 
@@ -11,7 +11,7 @@ const MAX_DISPLAY_NAME_LENGTH = 80;
 
 export const levels = ['student', 'extern', 'intern', 'doctor', 'other'] as const satisfies Level[];
 
-const email = z.string().trim().max(MAX_EMAIL_LENGTH, 'max_length').pipe(z.email('email_invalid'));
+const email = z.string().trim().max(MAX_EMAIL_LENGTH, 'max_length').email('email_invalid');
 const code = z.string().trim().min(1, 'required');
 const newPassword = z
   .string()
@@ -37,7 +37,7 @@ export const signInFormSchema = z
   .object({ method: z.enum(['link', 'password']), email, password: z.string() })
   .refine(({ method, password }) => method === 'link' || password !== '', {
     path: ['password'],
-    error: 'required',
+    message: 'required',
   });
 
 /** The parameters of a mail link, which come from outside the app. */

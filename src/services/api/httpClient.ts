@@ -1,6 +1,6 @@
 import { create, isAxiosError, isCancel } from 'axios';
 import type { AxiosInstance, AxiosResponse } from 'axios';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { ApiError } from '../../domain/apiError';
 import type { AppServices } from '../appServices';
