@@ -12,6 +12,8 @@
       - chest @pain|tightness|pressure @exertion -@worse|@better|@start
       - chest @pain|tightness +any -@worse|@better|before|previous|@start
       - chest-pain +tell-me-about|more-about
+      - elephant|band|sitting|crushing|gripping on-your-chest|around-your-chest|across-your-chest -is-it|like
+      - chest @pain|tightness|pressure +@presence|when-you -where|how|what|which|before|@worse|@better
       - '~chest'
       - '~chest @pain'
     fr:
@@ -19,6 +21,7 @@
       - précordialgie|oppression|oppressé|douleur-au-cœur|douleur-cardiaque|pointe-au-cœur -@détail
       - poitrine|thorax|thoracique @douleur|serrement|oppression @effort -@aggrave|@soulage|@début
       - ça-serre|ça-brûle poitrine|thorax
+      - poitrine|thorax|thoracique @douleur|serrement|oppression +@repère|quand-vous -depuis-quand|combien|où|@aggrave|@soulage
       - '~poitrine|thorax'
       - '~poitrine|thoracique|cœur @douleur'
 
@@ -38,16 +41,19 @@
       - how-far-can-you-walk +before|stop|without
       - flights|how-many stairs
       - full-sentences|complete-sentences
+      - hyperventilate|hyperventilating|tachypnoea|smothering|exercise-tolerance
       - '~breathing|@breath'
     fr:
       - '@souffle'
       - '@souffle +quand|repos -@aggrave|@soulage|@douleur|depuis|@début'
       - '@effort|repos @souffle -@aggrave|@soulage|@début'
       - respirer|respiration|respiratoire difficulté|difficile|gêne|bien|comment|vite|rapide|normalement|peine|détresse|arrivez|correctement|difficilement|courte|coupée
-      - mal-à-respirer|respirez-mal|mal-pour-respirer|problème-pour-respirer
+      - mal-à-respirer|mal-pour-respirer|problème-pour-respirer
       - problème-de-respiration
       - combien étages|marches +monter
       - reprendre-votre-souffle|manquer-de-souffle|cherchez-votre-air
+      - polypnée|hyperventilation|pompez-l’air
+      - respirez-mal -ou-mal|et-mal
       - '~respirer|respiration|@souffle -fort|fond|profondément|calmement'
       - '~monter escaliers|étages'
 
@@ -62,7 +68,7 @@
     en:
       - orthopnoea|pillows|pnd|paroxysmal-nocturnal|paroxysmal-nocturnal-dyspnoea|propped-up
       - prop-yourself|recliner
-      - '@breath|breathing lie|lying|lay|flat|night|in-bed|wake -@pain'
+      - '@breath|breathing lie|lying|lay|flat|at-night|the-night|nighttime|in-bed|wake -@pain'
       - '@breath|breathing lie|lying|lay|flat @worse|@trouble|harder'
       - '@breath|breathing wake night|sleep|suddenly'
       - sleep pillows|upright|sitting-up|chair|flat|propped
@@ -70,7 +76,7 @@
     fr:
       - orthopnée|oreillers|coussins|dyspnée-paroxystique|dyspnée-de-décubitus|demi-assis
       - semi-assis
-      - '@souffle|respirer|mal-à-respirer allongé|couché|à-plat|nuit|décubitus|réveille|nocturne -douleur'
+      - '@souffle|respirer|mal-à-respirer allongé|couché|à-plat|nuit|décubitus|réveille|nocturne -douleur|sueurs'
       - '@souffle|respirer allongé|couché @aggrave|difficulté|gêne'
       - '@souffle|respirer réveille nuit'
       - dormez oreillers|assis|fauteuil|à-plat|coussins|surélevé
@@ -108,11 +114,13 @@
       - productive|produce +cough|is-it
       - anything-come-up|anything-coming-up
       - cough bring-anything-up|bring-up-anything|anything-come-up
+      - hack-up|hawk-up|loogie
     fr:
       - crachats|crachez|expectorations|expectorez|mucosités|sécrétions-bronchiques|encombré
       - encombrement|graillons
       - glaires|mucus -@selles|nez|@sexe
       - toussez|toux crachez|crachats|glaires +quand|en|ramène
+      - mollards|flegme|des-sécrétions -nez|nasal|@sexe
       - '~productive|grasse'
 
 - id: hemoptysis
@@ -125,13 +133,13 @@
   keywords:
     en:
       - haemoptysis
-      - '@blood cough|cough-up|sputum|phlegm|mucus|spit|bring-up -@stool|@vomit|blood-pressure|blood-test'
-      - sputum|phlegm pink|rusty|red|streaks
+      - '@blood cough|cough-up|sputum|phlegm|mucus|spit|bring-up -@stool|@vomit|@urine|vaginal|blood-pressure|blood-test|blood-clot'
+      - sputum|phlegm pink|rusty|red|streaks -red-eyes
       - '@blood cough phlegm|sputum|mucus +in'
     fr:
       - hémoptysie|hémoptoïque
-      - '@sang crachez|crachats|toussez|toux|expectorations|toussant|glaires -@selles|prise-de-sang'
-      - crachats|expectorations rosés|rouillés|rouges
+      - '@sang crachez|crachats|toussez|toux|expectorations|toussant|glaires -@selles|@urine|vaginaux|prise-de-sang'
+      - crachats|expectorations rosés|rouillés|rouges -yeux-rouges
       - '@sang crachez|crachats toussez|toussant'
 
 - id: wheeze
@@ -164,6 +172,7 @@
       - missed-beats|extra-beats
       - heart|pulse racing|race|pounding|skip|fast|faster|irregular|thumping|beating|jump|rapid|flutter|quickly|slow|funny|irregularly|hammering -a-fib|fibrillation
       - chest racing|pounding|thumping|flutter
+      - miss-a-beat|skip-a-beat|flip-flop|aware-of-your-heart|bradycardia
     fr:
       - palpitations|palpite|tachycardie|extrasystoles|battements|chamade
       - cœur|pouls|rythme-cardiaque bat|battre|emballe|vite|rapide|irrégulier|accélère|accélération|cogne|tape|saute|ratés|battait|fort
@@ -179,6 +188,7 @@
     en:
       - faint|syncope|presyncope|syncopal|pass-out|black-out|blackout|collapse|unconscious
       - consciousness|lose-consciousness|knocked-out|loc|unresponsive|keel-over|conscious
+      - funny-turn|vasovagal|grey-out|out-cold|come-round|came-round|lose-awareness
     fr:
       - syncope|lipothymie|évanoui|évanouissement|malaise|inconscient|dans-les-pommes
       - dans-les-vapes|tourné-de-l’œil|pdc|voile-noir|présyncope|coma|défaillir
@@ -198,6 +208,7 @@
       - shoes|socks|rings tight|tighter|marks
       - hands|face|fingers @swelling
       - ankles|legs|foot puff-up
+      - swelling +any-swelling -@bodyPart|@joint|@genitals|glands|nodes|lump|lips|tongue|mouth|breast|redness|bruising|there|stiffness|rash|@pain
       - '~@swelling'
     fr:
       - '@jambe|chevilles|pieds @gonflé|grosses|volume|grossi'

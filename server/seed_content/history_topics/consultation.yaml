@@ -8,13 +8,13 @@
   keywords:
     en:
       - '~hello|hi|hey|hiya|greetings|welcome|good-morning|good-afternoon|good-evening|morning-mr|morning-mrs -@pain|what|how|tell'
-      - '~nice|pleased|pleasure|good|lovely|glad meet|meeting|see-you'
-      - '~my-name|i-am-doctor|this-is-doctor|introduce-myself'
-      - '~i-am student|intern|resident|registrar|nurse|doctor|gp'
+      - '~nice|pleased|pleasure|good|lovely|glad meet|meeting|see-you -what-happened|tell-me'
+      - '~my-name|i-am-doctor|this-is-doctor|introduce-myself -what-happened|tell-me'
+      - '~i-am student|intern|resident|registrar|nurse|doctor|gp -what-happened|tell-me'
     fr:
       - '~bonjour|bonsoir|salut|coucou|hello|bjr|enchanté|bienvenue|asseyez|installez -@douleur|dites|comment|que'
-      - '~je-m’appelle|mon-nom|je-me-présente|ravi-rencontrer'
-      - '~je-suis docteur|dr|médecin|interne|externe|étudiant|infirmier|anesthésiste|chirurgien|urgentiste'
+      - '~je-m’appelle|mon-nom|je-me-présente|ravi-rencontrer -est-passé|dites|en-dire'
+      - '~je-suis docteur|dr|médecin|interne|externe|étudiant|infirmier|anesthésiste|chirurgien|urgentiste -est-passé|dites|en-dire'
 
 - id: patient_name
   label:
@@ -22,7 +22,7 @@
     fr: Nom
   keywords:
     en:
-      - name|surname -my-name|@medicine|@doctor|@relative|@illness|@partner
+      - name|surname -my-name|name-of|@medicine|@doctor|@relative|@illness|@partner
       - what-is-your-name|full-name|first-name|last-name|family-name -@medicine|@doctor|@illness|mother|father
       - name +my-name +what|confirm|tell
       - who speaking-with|speaking-to|talking-to|pleasure
@@ -130,6 +130,7 @@
       - qui-vous-pousse|qui-vous-a-poussé|qui-vous-a-décidé|qui-motive|à-quel-sujet
       - comment-puis-je|comment-vous-aider|pour-quelle-raison-êtes
       - pourquoi hôpital|cabinet|clinique +êtes -allé|été
+      - '@chirurgie prévue|programmée|allez-vous-être|allez-être|devez-être|allez-vous-faire|venez'
       - '~racontez|expliquez|je-vous-écoute|dites-moi-tout|dites-m’en-plus|en-dire-plus'
       - '~davantage|motif|plainte|que-ressentez|quel-est-le-problème|quel-est-le-souci'
       - '~quoi-le-problème|quels-sont-vos-symptômes|quels-symptômes|qui-s’est-passé'
@@ -151,16 +152,18 @@
     fr: Je crois que je vous ai tout dit.
   keywords:
     en:
-      - anything-else|anything-more|anything add|discuss|tell-me|share|mention|ask|address|talk-about|should-know|to-know|help-you|do-for-you|say|cover|go-over|on-your-mind|me-to-know|i-need-to-know|bring-up|aware -@relative|cough|history
+      - anything-else|anything-more|anything add|discuss|tell-me|share|mention|ask|address|talk-about|should-know|to-know|help-you|do-for-you|say|cover|go-over|on-your-mind|me-to-know|i-need-to-know|bring-up|be-aware -@relative|cough|history
       - anything missed|forgotten|forgot|left-out|not-asked|not-covered|not-discussed|not-talked
       - any-questions|other-questions|questions-for-me|have-questions|further-questions|any-more-questions -i-have|ask-you
       - other|additional|further|more concerns
+      - anything-else bothering|troubling|concerning|concerned|worrying|worried
       - '~anything-else|what-else|is-that-all|is-that-everything|is-that-it|nothing-else'
       - '~other-problems|other-issues|other-things|other-complaints'
     fr:
-      - chose|choses|rien ajouter|rajouter|signaler|me-dire|aborder|mentionner|préciser|discuter|me-parler|savoir|sache|demander|oublié -@parent|@soulage|@aggrave|si
+      - chose|choses|rien ajouter|rajouter|signaler|me-dire|aborder|mentionner|préciser|discuter|me-parler|savoir|sache|demander|oublié -quelque-chose-sur|@parent|@soulage|@aggrave|si
       - des-questions -poser|pose|quelques|répondre|ma|petite|dernière
       - questions me-poser
+      - autre-chose inquiète|préoccupe|tracasse|embête|dérange
       - '~autre-chose|autres-problèmes|autres-soucis|c’est-tout|rien-d’autre|quoi-d’autre'
       - '~fait-le-tour|tout-dit|ajouter|rajouter|autres-informations|autres-remarques'
       - '~autres-préoccupations'
@@ -178,11 +181,12 @@
       - what like-me-to-do|like-us-to-do|want-me-to-do|want-us-to-do|get-out-of|want-from
       - want-from-today|want-from-me|want-from-this
       - goals|aims visit|today|appointment|treatment|consultation
+      - put-it-down-to|attribute|googled|read-online|looked-it-up|your-understanding
       - '~worried|concerns|afraid|scared|fears|ideas|expectations'
     fr:
       - à-votre-avis|selon-vous|d’après-vous quoi|pourquoi|cause|d’où|origine
       - qu’en-pensez|que-pensez|quoi-pensez -@aggrave|@soulage|position|moment|repas|médical|spécialiste
-      - pensez|idée|croyez|savez cause|origine|dû|due|vient|venir|ça-peut|ça-pourrait|quoi|que-c’est
+      - pensez|idée|croyez|savez cause|origine|dû|due|vient|venir|ça-peut|ça-pourrait|quoi|pourquoi|que-c’est -@habitude
       - attribuez
       - inquiète|inquiet|inquiétude|préoccupe|peur|tracasse +qui|que|quoi|chose|particulier|plus|grave
       - craignez|craintes|redoutez|attentes|espérez

@@ -11,11 +11,13 @@
       - stomachache|bellyache|tummyache -@detail
       - '@abdomen @pain +any -@worse|@better|before|previous|@start'
       - '@abdomen @pain +tell-me-about|more-about'
+      - '@abdomen @pain|cramp +@presence -where|how|what|which|before|@worse|@better'
       - '~@abdomen|stomachache|bellyache'
       - '~@abdomen @pain'
     fr:
       - '@ventre @douleur|crampes|spasmes|coliques|barre|pesanteur -@détail'
       - épigastralgie|gastralgie
+      - '@ventre @douleur +@repère -depuis-quand|combien|où|@aggrave|@soulage'
       - '~@ventre|coliques'
       - '~@ventre @douleur'
 
@@ -34,11 +36,13 @@
       - keep down +food|anything|things|meals
       - '@vomit colour|food|bile|look-like|after-eating'
       - bring back-up +food|anything|milk|feed
+      - upset-stomach|upset-tummy|stomach-upset|queasiness|heaving|posset|spit-up -@blood|phlegm|sputum
       - '~sickness|sick -note|leave|day'
     fr:
       - '@vomi|nausées|nauséeux|mal-au-cœur|haut-le-cœur|écœuré|barbouillé|envie-de-rendre|en-jet'
       - garder aliments|repas|nourriture|mange
       - '@vomi couleur|bile|alimentaires|repas|mangé|aspect'
+      - mal-des-transports|mal-de-mer
       - '~digestifs|rendu'
 
 - id: hematemesis
@@ -51,12 +55,12 @@
   keywords:
     en:
       - haematemesis|coffee-grounds|ground-coffee
-      - '@blood @vomit|in-the-sick -blood-pressure'
-      - '@vomit coffee-grounds|coffee|black|red'
+      - '@blood @vomit|in-the-sick -blood-pressure|vaginal'
+      - '@vomit coffee-grounds|coffee|black|red -red-eyes|black-out'
     fr:
       - hématémèse|marc-de-café
-      - '@sang @vomi'
-      - '@vomi noir|rouge|marc-de-café|noirâtre'
+      - '@sang @vomi -vaginaux'
+      - '@vomi noir|rouge|marc-de-café|noirâtre -yeux-rouges'
 
 - id: bowel_habit
   label:
@@ -70,14 +74,16 @@
       - '@stool|constipated|constipation|flatus|flatulence|fart|laxative|tenesmus|steatorrhoea'
       - pass|passing|break wind|gas
       - '@stool colour|loose|watery|hard|pale|change|mucus|smell|@pain|runny|greasy|last|regular|frequency'
+      - backed-up|bunged-up-down|stool-softener|enema|suppository|bristol
       - '~toilet|bathroom|loo|restroom'
       - '~watery|loose|runny'
     fr:
-      - '@selles|transit|constipé|constipation|gaz|flatulences|pets|péter|laxatif|ténesme'
+      - '@selles|transit|constipé|constipation|des-gaz|de-gaz|les-gaz|flatulences|pets|péter|laxatif|ténesme'
       - intestinaux
       - '@selles couleur|molles|liquides|dures|décolorées|pâles|glaires|aspect|@douleur|fréquence|odeur|jaunes|grasses'
       - arrêt-des-matières|allez-aux-toilettes-normalement|gastro-entérite -entourage|crèche|quelqu’un|autour
       - '~toilettes|intestins|troubles-digestifs|problèmes-digestifs|signes-digestifs'
+      - '~gaz'
 
 - id: blood_in_stool
   label:
@@ -89,13 +95,16 @@
   keywords:
     en:
       - melaena|haematochezia|tarry|haemorrhoids|piles|pr-bleeding
-      - '@stool @blood|black|tar|red|dark|darker -blood-pressure|dark-urine'
+      - '@stool @blood -blood-pressure|blood-test|vaginal-bleeding'
       - '@blood rectal|rectum|back-passage|bottom|anus|wipe|toilet-paper|bum|toilet-bowl|anal|toilet'
+      - blood-in-your-stool|black-stools
+      - '@stool black|tar|red|dark|darker -dark-urine|red-eyes'
     fr:
       - méléna|mélæna|rectorragie|hématochézie|hémorroïdes|goudron
-      - '@selles @sang|noires|rouges|noirâtres|goudron'
+      - '@selles @sang -prise-de-sang'
       - selles-foncées
       - '@sang anus|rectum|rectal|anal|papier|essuyez|cuvette|toilettes'
+      - '@selles noires|rouges|noirâtres|goudron -yeux-rouges'
 
 - id: dysphagia
   label:
@@ -138,6 +147,7 @@
       - goût amer|acide
       - brûlure|brûle remonte|œsophage|estomac
       - brûlure|brûle remonte gorge|bouche|estomac
+      - brûlements-d’estomac|brûlements-de-l’estomac
       - '~remontées'
 
 - id: bloating
@@ -166,6 +176,7 @@
     en:
       - jaundice|icterus|icteric
       - skin|eye|whites|complexion|look|turn|gone yellow|yellowish -sputum|phlegm|discharge|@stool|@vomit
+      - yellow-skin|yellow-eyes
       - '~yellow'
     fr:
       - ictère|jaunisse|ictérique|subictère
@@ -179,7 +190,7 @@
   keywords:
     en:
       - last eat|ate|eaten|meal|food|eat-or-drink|to-eat
-      - eat|ate|eaten|food|meal unusual|different|out-of-the-ordinary|dodgy|undercooked|raw|spoiled|bad|new|yesterday|today|this-morning|last-night|recently|suspicious|strange|funny|contaminated|street|recent|before -able|appetite|off-your-food|@allergy|taste|@worse
+      - eat|ate|eaten|food|meal unusual|different|out-of-the-ordinary|dodgy|undercooked|raw|spoiled|bad|new|yesterday|today|this-morning|last-night|recently|suspicious|strange|funny|contaminated|street|recent|before -do-you-eat|able|appetite|off-your-food|@allergy|taste|@worse
       - what-did-you-eat|what-have-you-eaten|have-you-eaten|did-you-eat|eaten-out|eat-out -typical|usually
       - food-poisoning|takeaway|takeout|restaurant|leftovers|barbecue|fasting|nil-by-mouth -typical|usually
       - have|had|eat breakfast|lunch|dinner|supper -usually|typical|normally

@@ -9,14 +9,18 @@
     en:
       - fever|feverish|febrile|pyrexia|temperature|temp|thermometer|burning-up|hot-and-cold
       - running-hot
-      - feel|been hot|warm -@joint|@leg|skin|flush|weather|intolerance
+      - feel|been hot|warm -@joint|@leg|skin|flush|weather|intolerance|bath|shower|water|drinks|country|room
       - hot-to-touch -@joint|@leg
+      - high-temp|pyrexial|feverishness|afebrile
+      - feel boiling|roasting
+      - get-hot -@joint|@leg|flush|flash
       - '~degrees|celsius|fahrenheit'
     fr:
       - fièvre|fiévreux|fébrile|fébricule|température|hyperthermie|thermomètre|pyrexie
       - apyrétique
       - senti|sentez|trouvé|eu|est chaud|brûlant -@articulation|@jambe|@douleur|rouge
       - était-chaud|était-brûlant -@articulation|@jambe
+      - chaud +nuit|froid|frissons|sueurs -@articulation|@jambe|@douleur|pays|bain|douche
       - '~38|39|degrés'
 
 - id: chills
@@ -70,6 +74,7 @@
       - worn-out|run-down|rundown|drained|weary|sluggish|knackered|wiped-out|asthenia
       - general|generally|generalised|overall|all-over weak|weakness|unwell
       - feel-weak -@bodyPart|side
+      - shattered|zonked|pooped-out|stamina|lassitude|washed-out|get-up-and-go|fatigability
       - '~unwell|under-the-weather'
       - '~weak +feel -@bodyPart'
     fr:
@@ -77,6 +82,7 @@
       - lassitude|exténué|coup-de-pompe|tonus|affaibli|abattu|patraque
       - faible|faiblesse sentez|générale|généralisée -@partieDuCorps|côté
       - altération-de-l’état-général|aeg
+      - raplapla|flagada|magané|coup-de-barre|sans-force|à-bout-de-forces
 
 - id: weight_change
   label:
@@ -92,6 +98,7 @@
       - clothes|trousers|pants loose|looser|tighter|fit|baggy
       - thinner|slimmer|weightloss|skinnier
       - weight-issues|weight-problems|trying-to-lose
+      - belt|waistband loose|looser|notch|tighter
     fr:
       - poids perdu|perte|pris|prise|changé|changement|varié|variation|stable|bougé|modification|gagné|baissé|augmenté|évolué|prend|diminué|reprise
       - maigri|amaigrissement|amaigri|grossi|minci|pondérale|engraissé
@@ -128,9 +135,11 @@
       - eating ok|well|normally|less|more|enough|properly|able|managing|as-usual|as-much|still|stopped -@pain|@worse|healthy|swallow
       - eating +eating-and-drinking -last|when|what|@worse|@pain|anything
       - how-is-your-eating|have-you-been-eating -what|anything|out
+      - off-food|peckish|ravenous|skipping-meals|finish-your-meals|feel-full
     fr:
       - appétit|faim|anorexie|inappétence|envie-de-manger|dégoût|satiété|rassasié
       - mangez|alimenter|nourrir bien|normalement|moins|plus|assez|arrivez|pouvez|correctement|comme-d’habitude|réussi|refuse|suffisamment|toujours -@douleur|@aggrave|équilibré|dire|gras|salé
+      - mangez|alimenter|nourrir empêche|difficulté|capable|incapable -avaler
 
 - id: thirst_fluid_intake
   label:
@@ -171,11 +180,13 @@
       - wake night|you-up|early|it-wake|pain-wake -@urine|@breath|toilet|what-time
       - how-are-your-nights
       - go-to-bed|bedtime|enough-rest|well-rested|feel-rested|refreshed
+      - toss-and-turn|drop-off|nod-off|doze|shut-eye|sleepwalk|up-all-night|up-at-night -@urine|toilet|bathroom|loo|@breath
     fr:
       - sommeil|dormez|dormir|insomnie|endormir|endormissement|ronflez|ronflements|cauchemars
       - sieste|nuit-blanche|insomniante|réveils-nocturnes|rendormir
       - réveille nuit|@douleur|ça|tôt|souvent -@urine|@souffle|quelle-heure
       - nuits comment|bonnes|agitées|mauvaises
+      - somnambule|somnambulisme|grasse-matinée|fermé-l’œil|réveil-précoce
 
 - id: palpable_masses
   label:
@@ -205,26 +216,32 @@
     fr: Il n’y a ni boutons, ni démangeaisons, ni autre changement de la peau.
   keywords:
     en:
-      - rash|skin|hives|urticaria|eczema|psoriasis|blister|lesion|mole|pimples|acne|spots -cut-down|cut-back|spotting-between|vision
-      - blotches|blotchy|petechiae|purpura|welts|pale|paler|pallor|mottled|wound|scab|peel -cut-down|cut-back|spotting-between|vision
-      - flaky|scaly|nails|hair|dermatitis|any-cuts|a-cut|graze|complexion|pruritus|cyanosis -cut-down|cut-back|spotting-between|vision
+      - rash|skin|hives|urticaria|eczema|psoriasis|blister|lesion|mole|pimples|acne
+      - blotches|blotchy|petechiae|purpura|welts|pale|paler|pallor|mottled|wound|scab|peel
+      - flaky|scaly|nails|hair|dermatitis|any-cuts|a-cut|graze|complexion|pruritus|cyanosis
       - itch|itchy|itchiness|scratch|redness|flushed -eye|nose|throat|ear|@genitals|@joint
       - blue lips|turn|go|fingers
       - rash|spots|redness spread|fade|@pain
       - rash|spots|lesions|itch where|spread
       - spread +rash|spots|redness
       - cheeks|face|area red
+      - boil|abscess|wart|pustules|papules|vesicles|plaques|freckles|birthmark|sunburn|dandruff
+      - pigmentation|stretch-marks|bedsore|pressure-sore|ashen|alopecia|bald|break-out-in
+      - spots -vision|the-spot|sore-spot|tender-spot|exact-spot
       - '~red|sores|ulcer|marks'
-      - '~weeping|oozing|pus|crusting|raised|warm-to-touch|discolouration|scar|cracked'
+      - '~weeping|oozing|pus|crusting|raised|warm-to-touch|discolouration|scar'
     fr:
-      - peau|éruption|boutons|cutané|urticaire|eczéma|psoriasis|plaques|taches|cloques -vision|yeux
-      - vésicules|lésions|grain-de-beauté|acné|pétéchies|purpura|pâle|pâleur|marbrures|plaie -vision|yeux
-      - croûtes|desquamation|ongles|cheveux|érythème|rash|exanthème|dermatologique|coupure -vision|yeux
-      - cyanose|pèle -vision|yeux
+      - peau|éruption|boutons|cutané|urticaire|eczéma|psoriasis|plaques|cloques
+      - vésicules|lésions|grain-de-beauté|acné|pétéchies|purpura|pâle|pâleur|marbrures|plaie
+      - croûtes|desquamation|ongles|cheveux|érythème|rash|exanthème|dermatologique|coupure
+      - cyanose|pèle
       - démange|démangeaisons|grattez|grattage|prurit|rougeurs -yeux|nez|gorge|oreille|@sexe|@articulation
       - lèvres|doigts bleues
       - boutons|éruption|lésions|rougeurs @douleur|étendu
       - joues|visage rouges
+      - furoncle|abcès|verrue|pustules|papules|squames|pellicules|vergetures|escarre|dartres
+      - coup-de-soleil|pigmentation|blême|livide|alopécie|égratignure|écorchure|grafigne|gerçures
+      - taches -vision|yeux|vue
       - '~rouge|teint|cicatrice'
 
 - id: bleeding_bruising
@@ -240,8 +257,10 @@
       - coagulation
       - bleed|blood gums|nose
       - bleed easily|disorder|tendency|problems|anywhere|prolonged
+      - bleeding +any-bleeding|or-bleeding|bleeding-or -@period|@genitals|@stool|@urine|discharge|spotting|cramps|pregnant|rash|mole|skin|ear|contractions
       - '~bleeding|haemorrhage|blood-loss|lost-blood|any-blood'
     fr:
       - bleus|ecchymoses|hématomes|épistaxis|gingivorragie|hémophilie|coagulation|hémostase -lèvres|doigts
       - '@sang gencives|nez|facilement|brossez|coupez|longtemps|prolongé|tendance'
+      - des-saignements -@règles|@sexe|@selles|@urine|pertes|enceinte|contractions|digestifs
       - '~saignez|saignements|hémorragie|sang'

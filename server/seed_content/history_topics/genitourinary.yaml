@@ -13,12 +13,14 @@
       - '@urine wake|get-up night'
       - toilet|bathroom|loo|restroom more-often|frequently|at-night|rush|more-than-usual|a-lot|during-the-night
       - weak stream|flow
+      - catheter|urinary-retention|kidney-infection|bladder-infection|frothy-urine|empty-your-bladder
     fr:
       - '@urine|dysurie|pollakiurie|nycturie|polyurie|oligurie|anurie|vessie|cystite|urgenturie'
       - impériosités|diurèse|prostate|envies-pressantes|jet-faible
       - '@urine @douleur|brûlures|brûle|souvent|couleur|odeur|foncées|troubles|nuit|difficulté|pique|infection|fréquence|forcer'
       - '@urine levez|réveillez nuit'
       - toilettes plus-souvent|nuit|souvent
+      - '@urine brûlements|concentrées|chauffe|mousseuses|rétention|sonde'
       - '~jet'
 
 - id: hematuria
@@ -32,6 +34,7 @@
     en:
       - haematuria
       - '@urine|in-your-water @blood|red|pink|cola -blood-pressure|blood-test|blood-sugar'
+      - blood-in-your-urine
     fr:
       - hématurie
       - '@urine @sang|rouges|rosées|porto|caillots -prise-de-sang'
@@ -50,7 +53,7 @@
       - '@urine|@stool|bladder control|leak|leakage|hold|accidents|incontinence|incontinent|involuntary'
       - loss-of-urine
       - toilet|bathroom in-time
-      - accidents toilet|bathroom
+      - accidents +toilet|bathroom|loo
       - '~leak|leakage'
     fr:
       - incontinence|incontinent|énurésie|fuites|sphinctériens|sphincters|pipi-au-lit
@@ -77,5 +80,6 @@
       - '@sexe|érection|érectile|impuissance|éjaculation|dyspareunie|leucorrhées|mycose'
       - '@sexe pertes|écoulement|@douleur|démangeaisons|@gonflé|boutons|lésions|brûlures|sécheresse|boule'
       - pertes blanches|anormales|malodorantes|inhabituelles|odorantes|jaunes|gynécologiques|verdâtres|odeur|sales -poids|sang
-      - '@douleur rapports -par-rapport|rapport-avec'
+      - '@douleur rapports'
+      - des-pertes -pertes-de|pertes-d’
       - '~pertes|écoulement|gynécologique'

@@ -21,7 +21,7 @@
     fr: Cycles menstruels
   keywords:
     en:
-      - '@period -period-of-time|long-period|prolonged-period|for-a-period|periods-when|periods-where|extended-period|time-period'
+      - '@period -period-of|long-period|short-period|this-period|that-period|prolonged-period|for-a-period|periods-when|periods-where|extended-period|time-period'
       - menarche|menopause|menopausal|postmenopausal|perimenopause|dysmenorrhoea|menorrhagia
       - hot-flushes|hot-flashes|tampons|through-the-change
       - '@period regular|irregular|heavy|@pain|first|flow|length|how-long|how-many-days|cramps|clots|start|lighter|heavier|stop|bleed -last-period|last-menstrual|between|outside'
@@ -46,11 +46,14 @@
       - '@blood|spotting vagina|vaginal|vaginally|down-below|down-there|underwear|after-sex|after-intercourse|postmenopausal|pv'
       - '@blood|spotting between|outside|apart|other-than @period'
       - '@blood menopause|pregnancy|this-pregnancy|pregnant -blood-pressure|blood-test|blood-group|blood-sugar|blood-clot'
+      - bleeding|spotting since-your-last-period|since-your-period
+      - bleeding +discharge|cramps|contractions -ear|nose|nipple|wound|rash|skin|@stool|@period|rectal
     fr:
       - métrorragies|spotting|pertes-de-sang|pertes-sanglantes|pertes-brunes|pertes-marron
       - perdez-du-sang
       - '@sang vaginal|vaginaux|vagin|gynécologiques|génitaux|en-bas|par-le-bas|culotte|ménopause|grossesse|rapports|voie-basse -prise-de-sang'
       - '@sang entre|dehors|hors @règles'
+      - saignements +pertes|contractions -poids|connaissance|nez|@selles
 
 - id: pregnancy_status
   label:
@@ -90,6 +93,7 @@
       - pregnant|pregnancy before|ever|previous|past|how-many-times|first|last|prior|other|previously|earlier|history -test
       - caesarean|c-section -born
       - first-baby|other-babies
+      - stillborn|episiotomy|pregnancy-loss|lost-a-baby|lost-a-pregnancy|postnatal
       - '~delivery|labour'
     fr:
       - fausse-couche|ivg|avortement|avorté|interruption-de-grossesse|interruption-volontaire
@@ -98,6 +102,7 @@
       - accouché|accouchements|césarienne -né|prévu|naissance
       - grossesse|enceinte déjà|précédente|antérieure|première|dernière|combien-de-fois|eu|autre|jamais -test|pendant|règles
       - premier-bébé|premier-enfant
+      - mort-né|épisiotomie|multipare|perdu-un-bébé|suites-de-couches
 
 - id: contraception
   label:
@@ -107,11 +112,12 @@
     en:
       - contraception|contraceptive|birth-control|condom|iud|ius|coil|mirena|nexplanon|depo
       - morning-after|family-planning|tubes-tied|vasectomy|diaphragm|ocp|cocp|combined-pill
-      - mini-pill|contraceptive-pill|birth-control-pill|morning-after-pill|on-the-pill|plan-b
+      - mini-pill|contraceptive-pill|birth-control-pill|morning-after-pill|plan-b
       - use protection|precautions
       - prevent|avoid|stop-you pregnancy|pregnant|getting-pregnant
-      - take-the-pill|taking-the-pill -for|any|what|how-many
+      - the-pill +take|on|use|miss|stop -for-the|for-your
       - condom|protection sex|intercourse
+      - nuvaring|vaginal-ring|implanon|spermicide|sterilised|sterilisation|tubal-ligation
       - '~implant|protection'
     fr:
       - contraception|contraceptif|préservatif|capote|stérilet|diu|nexplanon|anneau-vaginal
@@ -135,14 +141,17 @@
       - partners how-many|new|multiple|other|casual|male|female|number|more-than-one|regular
       - sexually-transmitted infection|disease|illness
       - '@sti tested|test|screened|history|screening'
+      - monogamous|hook-up|one-night-stand|virgin
+      - people|partners|men|women|anyone slept-with
     fr:
       - sexuel|sexuellement|sexualité|libido|@ist|fidèle|infidèle|faites-l’amour|vie-intime
       - relations-intimes|homosexuel|hétérosexuel|bisexuel
-      - rapports -par-rapport|rapport-avec|en-rapport
-      - rapports protégés|non-protégés|risque|dernier
+      - rapports -rapports-avec
+      - rapports|rapport protégés|non-protégés|risque|dernier|eu-un
       - partenaires combien|nouveau|nouvelle|plusieurs|multiples|autres|changé|occasionnels|stable|régulier|seul
       - sexuellement-transmissible maladie|infection
       - '@ist dépistage|test|antécédents'
+      - rapports +hommes|femmes|partenaire|quelqu’un
       - '~partenaire|sexe'
 
 - id: screening_history

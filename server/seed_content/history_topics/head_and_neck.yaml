@@ -14,6 +14,7 @@
       - voice change|lose|husky|different|raspy|muffled
       - mouth|tongue|lips ulcers|sores|@swelling|@pain|lesions|spots|blisters
       - sore-throat|clear-your-throat
+      - globus|cold-sore|bad-breath|halitosis|white-patches
       - '~mouth|teeth|tongue|dental'
     fr:
       - gorge|enroué|enrouement|amygdales|pharyngite|laryngite|dysphonie|aphtes|aphone|salive|bave|pharyngée -opéré|enlevé
@@ -21,6 +22,7 @@
       - gorge @douleur|@gonflé|gratte|boule|serrée
       - voix changé|cassée|rauque|modifiée|extinction|perdu|modification|changement
       - bouche|langue|lèvres|dents lésions|plaies|@gonflé|@douleur|boutons|ulcères
+      - prothèse|appareil|implant dentaire
       - '~bouche|dents|dentaire|orl'
 
 - id: nasal_symptoms
@@ -36,10 +38,12 @@
       - snot|rhinorrhoea|rhinitis|coryza|coryzal|postnasal|bunged-up|urti|uri
       - upper-respiratory|flu-like
       - flu|influenza|virus|viral|covid -@vaccine|contact|anyone|exposed|exposure|test
-      - cold had|recent|recently|catch|caught|symptoms|cough|flu|have-a|got|like|common|any -feel|sweat|hands|feet|weather|intolerance|air|hot|heat|sore
+      - cold had|recent|recently|catch|caught|symptoms|cough|flu|have-a|got|like|common|any -the-cold|feel|sweat|hands|feet|weather|intolerance|air|hot|heat|sore
       - cold +cough|flu -feel|sweat|air|weather
       - viral|respiratory|recent|recently infection|illness|bug -anyone|contact|urinary|urine|@sti|chest|around
       - been-ill|been-sick|been-unwell recently|lately -anyone|contact|around|who
+      - post-nasal|stuffed-up|head-cold|sniffly|sniffling|runny-nose|blocked-nose
+      - nose|nasal polyps|discharge|itchy|blocked
       - '~cold'
     fr:
       - nez|nasal|nasaux|narines|éternuez|éternuements|sinus|sinusite|rhume|enrhumé|rhinite
@@ -47,6 +51,8 @@
       - grippal|grippé|virose
       - virus|viral|covid -@vaccin|contact|entourage|test|hépatite
       - infection|infectieux|été-malade récente|récemment|derniers|dernièrement|orl -urinaire|entourage|quelqu’un|contact
+      - nez|nasal polypes|écoulement|bouché|coule|congestion
+      - congestionné|morve|guédille|reniflez
 
 - id: ear_symptoms
   label:
@@ -60,6 +66,8 @@
       - ear|earache|otitis|otalgia|tinnitus|deaf|deafness|ringing|buzzing|earwax
       - ear @pain|discharge|infection|pulling|fluid|itchy
       - hearing loss|@trouble|change|aid|ok|how-is|muffled|reduced|well|vision|affected|normal -voices|things|me
+      - otorrhoea|eardrum|glue-ear|hearing-aid
+      - hearing-loss|loss-of-hearing
       - '~your-hearing|can-you-hear-well|hard-of-hearing'
     fr:
       - oreilles|otite|otalgie|otorrhée|acouphènes|bourdonnements|surdité|audition|auditif
@@ -79,6 +87,7 @@
     en:
       - anosmia|ageusia|dysgeusia|sense-of-smell|sense-of-taste
       - smell|taste -@urine|@stool|discharge|acid|sour|bitter|@vomit|foul|sputum|phlegm|breath|sensitive
+      - loss-of-smell|loss-of-taste
     fr:
       - odorat|anosmie|agueusie|dysgueusie|olfaction|saveurs
       - goût|odeurs -@urine|@selles|pertes-vaginales|acide|amer|@vomi|vie|vivre|rien|choses|mauvaise|haleine|activités
@@ -98,6 +107,8 @@
       - eye @pain|red|itchy|discharge|watery|@swelling|dry|bulging
       - see|seeing spots|stars|lights|flashes|lines|clearly|properly|sparkles|dots
       - trouble-seeing|difficulty-seeing|problems-seeing|can-you-see-ok|blind-spots
+      - cataracts|bloodshot|stye|pink-eye|squint|tunnel-vision|curtain|spectacles|ptosis
+      - eye tested|test|exam|checked
     fr:
       - vision|visuel|flou|diplopie|voyez-double|aveugle|cécité|phosphènes|scotome
       - aura-visuelle|mouches-volantes|conjonctivite|paupières|lunettes|lentilles|oculaire
@@ -106,6 +117,7 @@
       - yeux @douleur|rouges|@gonflé|grattent|coulent|piquent
       - voyez|vu trouble|double|bien|mal|moins|taches|éclairs|étoiles|points|mouches|flashs|lumières -je|@médecin
       - points|taches|éclairs|flashs lumineux|brillants|scintillants
+      - cataracte|orgelet|strabisme|ptosis|ptose|myope|myopie|presbyte|voile-devant|vue-embrouillée
       - '~vue|aura'
 
 - id: neck_symptoms

@@ -7,7 +7,7 @@
     fr: Il n’y a jamais eu de maladie grave ni de maladie chronique.
   keywords:
     en:
-      - medical|health|chronic|underlying|long-term|existing|ongoing|serious|major|significant|childhood @illness|@trouble|history|background|concerns -mental|like|such-as
+      - medical|health|chronic|underlying|long-term|existing|ongoing|serious|major|significant|childhood @illness|@trouble|history|background|concerns -mental
       - pmh|pmhx|comorbidities|past-history|overall-health|general-health|good-health
       - fit-and-well|fit-and-healthy|how-is-your-health|otherwise-well|otherwise-healthy
       - generally-healthy|normally-well|usually-well|generally-well|are-you-healthy
@@ -26,16 +26,23 @@
       - ovarian-cyst
       - kidney|renal @illness|@trouble|failure|function
       - medical-history +anything-else
-      - health-issues|health-problems|medical-issues|medical-problems|medical-conditions -mental|like|such-as
+      - health-issues|health-problems|medical-issues|medical-problems|medical-conditions -mental
       - rheumatic-fever|sarcoidosis|glandular-fever|scarlet-fever|chickenpox|measles -contact|@vaccine|anyone
       - myasthenia|fibromyalgia|rheumatoid|spondylitis|scoliosis|herniated-disc|slipped-disc -contact|@vaccine
       - hiatal-hernia|hiatus-hernia|gastritis|meningitis|myeloma|melanoma|metastatic -contact|@vaccine
       - metastases|thalassaemia|addison|cushing|graves|hashimoto|marfan|malnutrition -contact|@vaccine
       - radiotherapy|radiation-therapy|ckd -contact|@vaccine
       - transfusion|blood-transfusion
+      - '*itis|*opathy|*aemia|*emia|carcinoma|sarcoma|malignancy|chemo|polyps|diverticular'
+      - lyme|shingles|polio|mononucleosis|sepsis|cerebral-palsy|muscular-dystrophy|down-syndrome -contact|@vaccine|anyone
+      - irritable-bowel|inflammatory-bowel|bowel-obstruction|fatty-liver|gall-stones|renal-colic
+      - polycystic|haemochromatosis|osteopenia|duodenal-ulcer|gastric-ulcer|spinal-stenosis
+      - cancer|tumour|carcinoma skin|bowel|breast|prostate|bladder|throat|stomach|testicular -screening|screened
+      - history|diagnosed|known +arthritis|osteoarthritis|gout|migraine|ulcer|hernia
       - '~history|diagnosed|health|healthy|@illness|kidney|suffer-from|malaria'
       - '~syndrome|deficiency|pancreas|gallbladder'
       - '~risk-factors'
+      - '~*osis|*oma|disability|born-with'
     fr:
       - antécédents|atcd médicaux|personnels|particuliers|notables|autres|quels|importants -chirurgicaux|cardiaques
       - antécédents-médicaux|passé-médical|histoire-médicale|comorbidités|ald
@@ -56,9 +63,18 @@
       - colique-hépatique|lithiase|cholécystite|occlusion|varicelle|rougeole -contact|@vaccin
       - ulcère -bouche|peau|@jambe|@sexe
       - transfusion|transfusé
+      - '*opathie|carcinome|sarcome|chimio|polypes|diverticules|diverticulose|sigmoïdite|péritonite'
+      - lyme|zona|poliomyélite|mononucléose|septicémie|oreillons|rubéole|scarlatine|picote -contact|@vaccin
+      - pyélonéphrite|prostatite|colite|œsophagite|cœliaque|sarcoïdose|hémochromatose|trisomie
+      - intestin-irritable|ovaires-polykystiques|sopk|pierres-aux-reins|pierres-au-foie|stéatose
+      - cancer|tumeur|carcinome peau|sein|prostate|vessie|gorge|estomac|testicule -dépistage
+      - antécédents|diagnostiqué|connu +arthrite|arthrose|goutte|eczéma|psoriasis|migraine|hernie
+      - médicaux +chirurgicaux
+      - antécédents|atcd -antécédents-de|antécédents-d’|@organe|chirurgicaux|familiaux|allergiques|gynécologiques|obstétricaux|anesthésiques|traumatiques|thromboemboliques
       - '~antécédents|atcd|santé|diagnostiqué|atteint|suivi|paludisme'
       - '~syndrome|carence|pancréas|vésicule|reins|rénal'
       - '~êtes-vous-malade|vous-êtes-malade|dossier-médical|facteurs-de-risque'
+      - '~problème-particulier|souci-particulier|handicap|invalidité|malformation'
 
 - id: past_surgical_history
   label:
@@ -69,22 +85,27 @@
     fr: Il n’y a jamais eu d’opération.
   keywords:
     en:
-      - surgery|surgical|operation|operated|procedure|anaesthetic|anaesthesia|post-op
+      - '@surgery|anaesthetic|anaesthesia|post-op|keyhole|put-under|put-to-sleep|epidural'
       - postoperative|under-the-knife|appendectomy|appendicectomy|cholecystectomy|hysterectomy
       - tonsillectomy|splenectomy|laparoscopy|transplant|psh|ops
       - appendix|gallbladder|tonsils|spleen|womb|uterus|anything removed|taken-out|still-have
       - appendix|tonsils-out|gallbladder-out
       - hip|knee|joint|valve replacement|replaced
-      - surgery|operation|operated @bodyPart|tumour|cancer|heart|bowel|hernia
+      - '@surgery @bodyPart|@abdomen|tumour|cancer|heart|bowel|hernia|breast|nose|sinus|bladder|prostate|thyroid|liver|joint|gallstones'
+      - hernia-repair|gastric-band|gastric-bypass|gastric-sleeve|spinal-fusion|skin-graft|stoma
+      - wisdom-teeth|grommets|ear-tubes|lasik|adenoids|metalwork|plates-or-screws|pins-or-plates
+      - ovary|kidney|thyroid|prostate|breast|cataract|mole|lump|cyst|polyp|tumour|organ removed|removal|taken-out
     fr:
-      - opéré|opération|chirurgie|chirurgical|chirurgicaux|intervention|anesthésie|anesthésié
+      - '@chirurgie|anesthésie|anesthésié|laparoscopie|végétations|curetage|conisation|stomie'
       - bloc-opératoire|sur-le-billard|appendicectomie|cholécystectomie|hystérectomie
       - amygdalectomie|cœlioscopie|greffe|ablation|prothèse|postopératoire|appendice
       - appendicite|dents-de-sagesse
       - enlevé|retiré|toujours|encore vésicule|amygdales|utérus|rate|organe|vésicule-biliaire
-      - opéré|opération|chirurgie @partieDuCorps|cœur|vésicule|hernie|cancer|tumeur|thyroïde|vésicule-biliaire
+      - '@chirurgie @partieDuCorps|cœur|vésicule|hernie|cancer|tumeur|thyroïde|vésicule-biliaire|sein|nez|sinus|vessie|prostate|foie|varices|cataracte|calculs|kyste'
       - été-endormi|vous-a-endormi|vous-a-déjà-endormi|péridurale|rachianesthésie|intubation
       - intubé|cicatrice-sur-le-ventre
+      - sleeve|bypass|by-pass|anneau-gastrique|ostéosynthèse|arthrodèse|sous-le-bistouri
+      - enlevé|retiré|ablation ovaire|rein|thyroïde|prostate|sein|kyste|polype|tumeur|grain-de-beauté
 
 - id: hospitalizations
   label:
@@ -99,7 +120,9 @@
       - hospital been-in|been-to|stay|ever|before|overnight|night|previous|past|recently|last|spent -bring|coming|came
       - hospitalised|admitted|hospitalisation asthma|copd|pneumonia|heart|@illness|before
       - emergency-room|er admitted|overnight
+      - kept-in|stay-overnight|stayed-overnight|on-a-ventilator|intubated|high-dependency
       - '~hospital'
+      - '~discharged'
     fr:
       - hospitalisé|hospitalisation|réanimation|soins-intensifs
       - hôpital|clinique séjour|séjourné|déjà|été|admis|nuit|récemment|resté|passage -amène|pourquoi
@@ -117,11 +140,12 @@
     en:
       - hypertension|hypertensive|blood-pressure|bp|htn|antihypertensive|pre-eclampsia
       - preeclampsia|hypotension
-      - blood-pressure|hypertension @medicine|@illness|treated
+      - blood-pressure|hypertension @illness|treated
     fr:
       - hypertension|hypertendu|hta|tension|pression-artérielle|antihypertenseur
       - haute-pression|hypotension|prééclampsie|pré-éclampsie|hypertendue
-      - tension|hypertension @médicament|@maladie|traité
+      - tension|hypertension @maladie|traité
+      - faites-de-la-pression|basse-pression|votre-pression|pression-sanguine|tensiomètre
 
 - id: diabetes_history
   label:
@@ -134,13 +158,15 @@
     en:
       - diabetes|diabetic|prediabetes|prediabetic|blood-sugar|sugar-levels|glucose
       - blood-glucose|hba1c|a1c|insulin|hypoglycaemia|hyperglycaemia|hypos|t2dm|high-sugar
-      - diabetes @medicine|@illness|treated|gestational
+      - diabetes @illness|treated|gestational
+      - glucometer|finger-prick|ketones|ketoacidosis|dka|t1dm|sugar-problems|sugar-diabetes
       - '~sugars'
     fr:
       - diabète|diabétique|prédiabète|glycémie|hba1c|glyquée|insuline|hypoglycémie
       - hyperglycémie|dextro|sucre-dans-le-sang|taux-de-sucre|problème-de-sucre
-      - diabète @médicament|@maladie|traité|gestationnel
+      - diabète @maladie|traité|gestationnel
       - avez-du-sucre|avez-vous-du-sucre|trop-de-sucre-dans
+      - glucomètre|acidocétose|cétones|acétone|antidiabétique|faites-du-sucre
 
 - id: cholesterol_history
   label:
@@ -153,11 +179,11 @@
     en:
       - cholesterol|lipids|triglycerides|hyperlipidaemia|dyslipidaemia|hypercholesterolaemia
       - statin|ldl|blood-fats
-      - cholesterol @medicine|@illness|treated|test
+      - cholesterol @illness|treated|test
     fr:
       - cholestérol|hypercholestérolémie|dyslipidémie|triglycérides|lipides|bilan-lipidique
       - hyperlipidémie|statine|ldl|graisses-dans-le-sang|gras-dans-le-sang
-      - cholestérol @médicament|@maladie|traité
+      - cholestérol @maladie|traité
 
 - id: cardiovascular_history
   label:
@@ -173,6 +199,9 @@
       - defibrillator|murmur|atrial-fibrillation|afib|a-fib|af|arrhythmia|aneurysm
       - cerebrovascular|cva|angioplasty|cardiomyopathy|pericarditis|endocarditis|chf|cad|ihd
       - poor-circulation|transient-ischaemic
+      - cabg|pci|stemi|nstemi|atherosclerosis|myocarditis|aortic|carotid|atrial-flutter|svt|pvd
+      - hole-in-the-heart|enlarged-heart|weak-heart|bad-heart|leaky-valve|cardiac-arrest
+      - fluid|water on-the-lungs|in-the-lungs|on-your-lungs|in-your-lungs
       - '~heart|cardiac|cardiovascular'
     fr:
       - cœur|cardiaque|cardiovasculaire|cardio|vasculaire|coronaires|artères|valve|circulation|cardiologiques @maladie|problème|antécédents|insuffisance|insuffisant|crise|souci|malformation|bouchées|accident|attaque|malade|souffrez|risque|trouble|atcd|arrêt
@@ -181,6 +210,8 @@
       - artérite|aomi|cardiopathie|coronaropathie|coronarien|valvulopathie|angioplastie
       - péricardite|idm|attaque-cérébrale|accident-ischémique|êtes-cardiaque|artériopathie
       - cœur suivi|suivi-pour|traité|soigné
+      - athérosclérose|athérome|myocardite|endocardite|cardiomyopathie|aortique|carotide|flutter
+      - eau|œdème poumons|pulmonaire
       - '~cœur|cardiaque|cardiovasculaire|attaque'
 
 - id: respiratory_history
@@ -192,19 +223,21 @@
     fr: Il n’y a jamais eu d’asthme ni d’autre maladie des poumons.
   keywords:
     en:
-      - asthma|asthmatic|copd|emphysema|bronchitis|bronchiolitis|pneumonia|tuberculosis|tb -contact|exposed|@vaccine
+      - bronchitis|bronchiolitis|pneumonia|tuberculosis|tb -contact|exposed|@vaccine
       - pneumothorax|collapsed-lung|cystic-fibrosis|bronchiectasis|sleep-apnoea -contact|exposed|@vaccine
       - chest-infection|pleurisy|home-oxygen|croup -contact|exposed|@vaccine
       - lung|respiratory|pulmonary @illness|@trouble|history|cancer|fibrosis
       - chest|breathing @illness
       - breathing-problems +history|past|ever|child
-      - fluid lungs
+      - asbestosis|silicosis|pleural-effusion|cpap|nebuliser|on-oxygen|reactive-airway
+      - asthma|asthmatic|copd|emphysema
       - '~lungs'
     fr:
       - asthme|asthmatique|bpco|mpoc|emphysème|bronchite|bronchiolite|pneumonie|pneumopathie -contact|@vaccin
       - tuberculose|pneumothorax|mucoviscidose|pleurésie|apnées|sahos|saos|oxygène-à-domicile -contact|@vaccin
       - apnées sommeil
       - poumons|pulmonaire|respiratoire|bronches @maladie|problème|antécédents|insuffisance|infection|souci|cancer|insuffisant|atcd -embolie
+      - asbestose|silicose|épanchement-pleural|dilatation-des-bronches|fibrose-kystique|cpap|ppc
       - '~poumons|pulmonaire'
 
 - id: thrombosis_risk
@@ -223,6 +256,7 @@
       - clot|blood-clot @leg|lung|vein
       - sitting|in-bed|still|inactive|seated|sat|not-moving long-time|long-periods|prolonged|stuck|confined|for-days|for-hours|extended-periods -@pain|@worse
       - unable-to-get-up|unable-to-move|off-your-feet|less-mobile +days|recently|lately -arm|side
+      - thrombus|thromboembolism|thrombophlebitis|antiphospholipid|compression-stockings
       - '~bed-bound'
     fr:
       - phlébite|thrombose|embolie|embolie-pulmonaire|tvp|mtev|thromboembolique|thrombo
@@ -232,6 +266,7 @@
       - caillot sang|@jambe|poumon|veine
       - resté lit|assis|allongé|couché|sans-bouger +longtemps|jours|prolongé|récemment|heures -@douleur
       - thromboembolique|veineuse @maladie
+      - thrombus|thrombophlébite|paraphlébite|antiphospholipides
 
 - id: medications
   label:
@@ -252,18 +287,37 @@
       - lisinopril|spironolactone|furosemide|amlodipine|omeprazole|digoxin|amiodarone -allergic|allergy|reaction
       - benzodiazepines|folic-acid -allergic|allergy|reaction
       - take|taking|on anything|drugs +regularly|regular|daily|every-day|prescribed
+      - '*pril|*sartan|*olol|*dipine|*thiazide|*semide|*prazole|*tidine|*gliptin|*gliflozin|*glutide -allergic|allergy|reaction'
+      - '*cillin|*mycin|*oxacin|*cycline|*azole|*azepam|*zolam|*oxetine|*pram|*triptyline|*apine -allergic|allergy|reaction'
+      - '*asone|*olone|*terol|*tropium|*dronate|*umab|*imab|salbutamol|ventolin|symbicort|seretide -allergic|allergy|reaction'
+      - sertraline|prozac|zoloft|venlafaxine|mirtazapine|xanax|valium|zopiclone|ambien|melatonin -allergic|allergy|reaction
+      - gabapentin|pregabalin|valproate|lamotrigine|levetiracetam|keppra|carbamazepine|phenytoin -allergic|allergy|reaction
+      - methotrexate|allopurinol|colchicine|tamoxifen|gliclazide|ozempic|thyroxine|synthroid|lasix -allergic|allergy|reaction
+      - viagra|sildenafil|tamsulosin|accutane|isotretinoin|trimethoprim|nitrofurantoin|ssri|ppi -allergic|allergy|reaction
+      - multivitamin|probiotics|fish-oil|st-johns-wort|herbs|refill|*statin|lipitor|crestor|ezetimibe
+      - take-anything|taking-anything +blood-pressure|hypertension|diabetes|cholesterol|asthma|thyroid
+      - drugs prescribed|prescription|for-it|for-your -not-prescribed|recreational|illicit|illegal
       - '~take-anything|taking-anything|what-do-you-take|what-are-you-taking|do-you-take'
       - '~are-you-taking|still-taking|been-taking|you-are-taking|are-you-on-anything'
       - '~how-often|how-many-times|how-much|how-many|how-long take|taking -it-take|time-off'
     fr:
       - '@médicament|ordonnance|compléments|compléments-alimentaires|vitamines|phytothérapie'
-      - plantes|homéopathie|posologie|dose|dosage|effets-secondaires|effets-indésirables|mg
+      - des-plantes|de-plantes|tisanes|homéopathie|posologie|dose|dosage|effets-secondaires|effets-indésirables|mg
       - inhalateur|ventoline|somnifères|prescrit|thérapeutique
       - antibiotiques|corticoïdes|cortisone|corticostéroïdes|antidépresseurs|anxiolytiques -allergique|allergie|réaction
       - neuroleptiques|diurétiques|bêtabloquants|bêta-bloquants|iec|metformine|lévothyrox -allergique|allergie|réaction
       - hormones|hormonal|décongestionnants|immunosuppresseurs|lithium|antipaludique -allergique|allergie|réaction
       - prophylaxie|chimioprophylaxie|ramipril|spironolactone|furosémide|lasilix|amlodipine -allergique|allergie|réaction
       - oméprazole|digoxine|amiodarone|benzodiazépines -allergique|allergie|réaction
+      - '*pril|*sartan|*olol|*dipine|*thiazide|*prazole|*tidine|*gliptine|*gliflozine|*glutide -allergique|allergie|réaction'
+      - '*cilline|*mycine|*oxacine|*cycline|*azole|*azépam|*zolam|*oxétine|*pram|*triptyline|*apine -allergique|allergie|réaction'
+      - '*asone|*olone|*térol|*tropium|*dronate|*umab|*imab|salbutamol|symbicort|sérétide|prednisone -allergique|allergie|réaction'
+      - sertraline|prozac|séroplex|deroxat|effexor|xanax|lexomil|valium|témesta|stilnox|zopiclone -allergique|allergie|réaction
+      - gabapentine|lyrica|dépakine|lamictal|keppra|tégrétol|méthotrexate|allopurinol|colchicine -allergique|allergie|réaction
+      - coversyl|triatec|amlor|cardensiel|cordarone|glucophage|ozempic|synthroid|inexium|mopral -allergique|allergie|réaction
+      - solupred|cortancyl|augmentin|clamoxyl|bactrim|viagra|roaccutane|mélatonine|ipp|*statine|tahor|crestor -allergique|allergie|réaction
+      - vente-libre|produits-naturels|huiles-essentielles|probiotiques|millepertuis|vos-pompes|des-pompes
+      - prenez-quelque-chose +tension|hypertension|diabète|cholestérol|asthme|thyroïde
       - '~prenez-vous|vous-prenez|tu-prends|prenez-quelque-chose|que-prenez-vous'
       - '~en-prenez|le-prenez|la-prenez|les-prenez'
 
@@ -278,11 +332,11 @@
     en:
       - adherence|adherent|compliance|compliant|as-prescribed|as-directed|dosette|pill-box
       - pillbox
-      - '@medicine|dose|insulin|inhaler|to-take|taking-them|taking-it miss|forget|forgot|forgotten|skip|stop|run-out|ran-out|remember|as-prescribed|as-directed|properly|correctly|compliant|consistently|stick|supposed|always|faithfully|finish -name|what|@pain'
+      - '@medicine|dose|insulin|inhaler|to-take|taking-them|taking-it miss|forget|forgot|forgotten|skip|stop|run-out|ran-out|remember|as-prescribed|as-directed|properly|correctly|compliant|consistently|stick|supposed|always|faithfully|as-you-should|finish -name|what|@pain'
       - '@medicine|them|insulin take every-day|regularly -any|what|which|other|anything'
     fr:
       - observance|observant|compliance|pilulier|comme-prescrit|rupture-de-traitement
-      - '@médicament|dose|prise|insuline|prendre oubliez|oublis|sautez|arrêté|arrêt|interrompu|manqué|correctement|respectez|comme-prescrit|scrupuleusement|raté|comme-il-faut|jusqu’au-bout -nom|poids'
+      - '@médicament|dose|prise|insuline|prendre oubliez|oublis|sautez|arrêté|arrêt|cessé|stoppé|interrompu|manqué|correctement|respectez|comme-prescrit|scrupuleusement|raté|comme-il-faut|jusqu’au-bout -nom|poids'
       - '@médicament prenez-bien|suivez-bien|bien-pris|bien-suivi'
       - votre-traitement|vos-médicaments|vos-comprimés|vos-traitements tous-les-jours|régulièrement +prenez -quel
       - '~prenez-bien|prenez-tous-les-jours|prenez-régulièrement'
@@ -300,12 +354,14 @@
       - thin-your-blood|antiplatelet|warfarin|coumadin|heparin|apixaban|eliquis|rivaroxaban -allergic|allergy
       - xarelto|dabigatran|edoxaban|clopidogrel|plavix|doac|noac -allergic|allergy
       - '@medicine|drugs|painkillers @nsaid|blood-thinning|thin-your-blood|anticoagulant|blood-thinner -allergic|allergy|tried|help'
+      - '*parin|*grel|*grelor|pradaxa|lovenox|clexane|brilinta|inr'
     fr:
       - '@ains|anticoagulant|anti-coagulant|antiagrégant|anti-agrégant|antiplaquettaire -allergique|allergie'
       - fluidifiant|avk|aod|warfarine|coumadine|préviscan|sintrom|héparine|lovenox|eliquis -allergique|allergie
       - apixaban|xarelto|rivaroxaban|pradaxa|plavix|clopidogrel|kardégic -allergique|allergie
       - fluidifier|fluidifiant|éclaircir|liquéfier|fluide sang
       - '@médicament fluidifier|fluidifiant|éclaircir|@ains|anticoagulant -allergique|allergie|essayé'
+      - '*parine|*grel|*grélor|dabigatran|fluindione|innohep|brilique|inr'
 
 - id: allergies
   label:
@@ -323,12 +379,14 @@
       - '@medicine|drugs|food allergic-to|allergy-to|reaction-to'
       - not-agree-with-you|can-not-take|can-not-tolerate|bad-reaction|adverse-reaction -heat|light|breath|care
       - '@medicine not-agree|can-not-take|can-not-tolerate'
+      - adrenaline-pen|auto-injector|sulfa|iodine|contrast-dye
       - '~reaction|what-happens-when-you-take'
     fr:
       - '@allergie|anaphylaxie|anaphylactique|œdème-de-quincke|quincke|rhume-des-foins|atopie'
       - atopique|pénicilline|latex|pollen|iode
       - intolérance|intolérant -chaleur|froid|lumière|effort|bruit
       - '@médicament|médicamenteuse|alimentaire|aliments|antibiotiques|animaux|poussière|chats|anesthésie|produits @allergie|réaction|supportez-pas|intolérance|tolérez-pas -prenez'
+      - sulfamides|produit-de-contraste|épipen|anapen|stylo-d’adrénaline|acariens|désensibilisation
       - '~réaction'
 
 - id: vaccinations
@@ -344,11 +402,15 @@
       - shots +up-to-date|had|get|childhood|all|covid|travel -drink|alcohol|steroid|cortisone
       - '@vaccine hepatitis|@travel|yellow-fever|pneumonia|whooping-cough|childhood|hpv'
       - injections|needles up-to-date
+      - pneumococcal|meningococcal|rotavirus|dtap|tdap|pneumovax|gardasil
+      - '@vaccine covid|flu|influenza|meningitis|measles|chickenpox|shingles|tb'
       - '~up-to-date'
     fr:
       - '@vaccin|tétanos|ror|bcg|dtp|immunisé'
       - rappels +jour|dernier|fait|eu -vous-rappelez-quand|quand
       - '@vaccin hépatite|@voyage|fièvre-jaune|grippe|@maladie|hpv'
+      - pneumocoque|méningocoque|rotavirus|gardasil|prévenar|antitétanique|antigrippal
+      - '@vaccin covid|méningite|rougeole|varicelle|zona|tuberculose|coqueluche'
 
 - id: family_history
   label:
@@ -359,7 +421,7 @@
     fr: Il n’y a pas de maladie particulière dans la famille.
   keywords:
     en:
-      - '!@relative -@household|family-doctor|family-planning|family-name|are-you-the-mother|are-you-the-father|are-you-mum|hello|hi'
+      - '!@relative -@household|family-doctor|family-planning|family-name|are-you-the-mother|are-you-the-father|are-you-mum|hello|hi|notice-you|notice-that-you|get-along|relationship'
       - '!family-history|runs-in-the-family|run-in-your-family|hereditary|inherited|genetic'
       - '!familial|fhx|fh|blood-relatives'
       - '!@relative alive|still-living|died|passed-away|deceased|death|@illness|history|cancer|diabetes|heart -family-doctor|contact|you-or-anyone'
@@ -382,3 +444,4 @@
       - '!chez-vos-proches|parmi-vos-proches|ascendants|du-côté-de-votre -malade|@symptôme'
       - familiaux antécédents +personnels|chirurgicaux|@médicament|tabac|fumez
       - familiaux +personnels
+      - '!vos-enfants bonne-santé|problèmes-de-santé|@maladie'

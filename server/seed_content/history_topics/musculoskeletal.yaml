@@ -9,12 +9,14 @@
     en:
       - back|flank|loin|spine|lumbar|kidney @pain -@detail|come-back|back-of-your-head|back-passage|go-back|get-back
       - backache|lumbago|sciatica|pain-in-your-side -@detail
+      - back-pain|flank-pain +@presence|any -where|how|what|which|before|previous|history|@worse|@better|the-back-pain|your-back-pain
       - '~back-problems|back-trouble|back-issues|flank|backache|spine|how-is-your-back'
       - '~about-your-back'
       - '~back @pain'
     fr:
       - dos|lombaires|reins|flanc|colonne|rachis|dorsale|omoplates @douleur -@détail
       - lombalgie|dorsalgie|lumbago|sciatique|rachialgie|tour-de-reins -@détail
+      - dos @douleur +@repère -depuis-quand|combien|où|@aggrave|@soulage
       - '~dos|lombaires|lombalgie'
       - '~dos @douleur'
 
@@ -32,9 +34,10 @@
       - '@joint @swelling|red|hot|warm|redness'
       - stiff|stiffness morning -neck|back
       - dislocate|dislocation|crepitus|giving-way|give-out-on-you
+      - rheumatism|bursitis|tendonitis|tendinitis|frozen-shoulder
       - '~@joint|stiff|stiffness|clicking|locking|popping|give-way'
       - '~@joint @pain'
-      - '~hear-a-pop|buckle|snap'
+      - '~hear-a-pop|hear-a-crack|buckle|snap'
     fr:
       - articulations|articulaire|arthralgies|arthrite|arthrose|rhumatismes|dérouillage
       - raideur-matinale|crise-de-goutte|polyarthrite
@@ -56,6 +59,7 @@
       - pain-all-over|feel-achy|generalised-aches|general-aches|body-pain
       - muscle|muscular @pain|cramp|spasm|stiff|stiffness|tight
       - aches-and-pains -other|else|joint|@bodyPart
+      - charley-horse|achy-muscles|aching-everywhere|hurt-everywhere
       - '~muscle|cramps|spasms|achy'
     fr:
       - courbatures|courbaturé|myalgies|mal-partout|douleurs-diffuses|contractures|courbatu

@@ -11,11 +11,14 @@
       - head @pain|pounding|pressure|throbbing -@detail
       - any-headaches -before|previous
       - headache +tell-me-about|more-about
+      - headache +@presence -where|how|what|which|before|@worse|@better
       - '~headache|migraine|head'
       - '~head @pain'
     fr:
       - céphalées|migraine|migraineux -@détail
       - tête|crâne|tempes|front @douleur -@détail
+      - mal-de-bloc|mal-au-crâne|mal-aux-cheveux -@détail
+      - tête @douleur +@repère -depuis-quand|combien|où|@aggrave|@soulage
       - '~céphalées|migraine|tête'
       - '~tête @douleur'
 
@@ -32,6 +35,7 @@
       - giddy|giddiness|woozy|spinning|room-spin
       - dizzy|dizziness|lightheaded|light-headed stand|get-up
       - light-headed|light-headedness stand +when
+      - head-spin|head-rush|swimmy|vertiginous|off-kilter
     fr:
       - vertiges|vertigineux|étourdi|étourdissements|tournis|tangue|ébriété
       - tourne tête|pièce|autour|tout -@douleur|pouvez|quand-vous-tournez
@@ -49,14 +53,17 @@
       - foot-drop|motor-deficit|lopsided|dropping-things|grip
       - weak|weakness arm|@leg|hand|face|side|limb|foot|muscle|facial
       - move|lift|raise|use arm|@leg|hand|limb|fingers|toes +can|able|@trouble|unable -@pain
+      - drag|dragging foot|leg
+      - wiggle toes|fingers
       - '~weak|neurological'
     fr:
-      - paralysie|paralysé|hémiplégie|hémiparésie|parésie|déficit-moteur|motricité|force
+      - paralysie|paralysé|hémiplégie|hémiparésie|parésie|déficit-moteur|motricité|de-force|la-force|votre-force|vos-forces
       - faiblesse|lâchez-des-objets|asymétrie
       - faible|faiblesse bras|@jambe|main|visage|côté|membre|musculaire|muscles
       - bouger|lever|utiliser|serrer bras|@jambe|main|membre|doigts +pouvez|arrivez|difficulté|mal-à -douleur
       - mal-à-bouger|mal-à-lever bras|@jambe|main
       - bouche|visage déviée|travers|tombe|affaissé|déformé
+      - traînez jambe|pied
       - '~faible|neurologique|déficit'
 
 - id: numbness_tingling
@@ -74,6 +81,7 @@
       - loss-of-feeling|lost-any-feeling|lack-of-feeling
       - numb|numbness|tingle|sensation @genitals|groin|buttocks|back-passage|between-your-legs -burning
       - can-you-feel toes|foot|fingers|hands|legs -@pain|@swelling
+      - dead-arm|dead-leg|gone-dead|crawling-sensation|burning-feet
     fr:
       - engourdi|engourdissement|fourmillements|fourmis|fourmille|picotements|paresthésies
       - hypoesthésie|dysesthésie|sensitif|anesthésie-en-selle|insensible
@@ -92,12 +100,14 @@
       - speech|slur|aphasia|dysarthria|dysphasia|garbled
       - speak|talk|words @trouble|difficult|hard|finding|unable|normally|muddled|jumbled|struggle|getting-out|mixing -about|to-you|own-words
       - understanding @trouble +people|others|words|said|saying
+      - trouble-speaking|difficulty-speaking -speaking-about|speaking-to
     fr:
       - élocution|aphasie|dysarthrie|parole|langage|articuler|bafouillez|manque-du-mot
       - bredouille
       - parler|mots|exprimer difficulté|trouver|cherchez|trouble|normalement|bizarrement|peine -me-parler|parlez-moi
       - mal-à-parler|mal-à-trouver|mal-à-vous-exprimer|mal-à-articuler|mal-à-comprendre
       - problème-pour-parler
+      - difficulté comprendre|articuler
 
 - id: seizures
   label:
@@ -141,6 +151,7 @@
       - remembering|focusing|thinking trouble|difficulty|hard -you-think|you-remember
       - know|tell-me where-you-are|what-day|the-date|what-year
       - what-day-is-it|what-year-is-it
+      - absent-minded|spaced-out|groggy|alzheimer|train-of-thought|attention-span|incoherent
     fr:
       - confus|confusion|confuse|mémoire|désorienté|désorientation|somnolent|somnolence
       - concentrer|concentration|amnésie|démence|incohérent|cognitif|mnésique|vigilance
@@ -159,8 +170,9 @@
     en:
       - photophobia|phonophobia|photosensitivity|photosensitive|photophobic|dark-room
       - in-the-dark
-      - light|noise|sound|sunlight|brightness sensitive|sensitivity|bother|hurt|avoid|tolerate|intolerance|uncomfortable|aversion|bright|loud|worse|painful -sounds-like|that-sounds|flashing|light-headed|light-headedness
+      - light|noise|sound|sunlight|brightness sensitive|sensitivity|bother|hurt|avoid|tolerate|intolerance|uncomfortable|aversion|bright|loud|painful -sounds-like|that-sounds|flashing|light-headed|light-headedness
       - light eye hurt|bother|sensitive|@pain
+      - light|noise|sunlight @worse
       - '~light-and-noise|light-or-noise|light-or-sound'
     fr:
       - photophobie|phonophobie|photophobe|photosensibilité|sonophobie|dans-le-noir|obscurité
@@ -182,9 +194,11 @@
       - ataxia|mobility|off-balance|walking-stick|walking-aid|cane|walker|zimmer|wheelchair
       - crutches|steady-on-your-feet
       - balance -diet|meals
-      - walk|stand @trouble|able|can-you|unable|ok|normally|unaided|how-is|change|still -through|@breath
+      - walk|stand @trouble|able|can-you|unable|ok|normally|unaided|how-is|change|still -through|when-you-stand|@breath
       - weight bear|put-on-it|on-it -when|@worse
       - falls frequent|recurrent|repeated|often|keep
+      - walking-frame|rollator|shuffling|veer|bump-into-things|weight-bear -@worse|@pain
+      - trouble-walking|difficulty-walking -because|due-to
       - '~walking'
     fr:
       - équilibre -alimentation|mangez|repas|diabète|régime|tension|alimentaire

@@ -94,7 +94,7 @@
       - joue comme-d’habitude|encore|normalement|toujours|continue|envie
       - irritable|somnolent|endormi|calme|abattu bébé|enfant|fils|fille|petit
       - replie|remonte|ramène jambes|genoux -@douleur|dans
-      - difficile|mal à-réveiller
+      - difficile|difficulté à-réveiller
       - '~joue'
       - '~entre-les-crises|entre-les-épisodes'
 

@@ -4,7 +4,7 @@
     fr: Début
   keywords:
     en:
-      - how-long|since-when -@background
+      - how-long|since-when -@background|do-you-sleep|can-you-walk|can-you-stand|can-you-sit
       - how-long|since-when +@pain
       - how-long-ago -@background
       - how-long going-on|been-like|been-feeling|been-happening
@@ -27,8 +27,9 @@
       - '~how-recent|long-time'
       - '~when @start'
       - '~that-is-new|is-that-new|how-recently|how-long-ago'
+      - '~first-notice|how-new|start-date'
     fr:
-      - depuis-quand|depuis-combien|combien-de-temps|depuis-longtemps|fait-longtemps|depuis-quelle-heure -@habitude
+      - depuis-quand|depuis-combien|combien-de-temps|depuis-longtemps|fait-longtemps|depuis-quelle-heure -@habitude|dormez-vous|pouvez-vous-marcher|pas-vus
       - depuis-quand|depuis-combien|combien-de-temps|depuis-longtemps +@douleur
       - combien-de-jours|combien-d’heures|combien-de-semaines +depuis|fait -@habitude
       - quand-avez-vous remarqué|constaté|ressenti -@habitude
@@ -36,6 +37,7 @@
       - '@début hier|aujourd’hui|matin|récemment|longtemps|jours|semaine -@habitude'
       - depuis-combien-de-temps|depuis-quand|fait-combien-de-temps dure|durent
       - ça-fait plusieurs-jours|quelques-jours|des-jours|des-semaines|plusieurs-semaines|un-moment -@habitude
+      - ça-date|date-de-quand -@habitude
       - '~depuis|début|ancienneté|récent|c’était-quand|c’est-nouveau'
       - '~quand -@habitude|quand-vous|je|j|on'
       - '~il-y-a-longtemps'
@@ -60,7 +62,7 @@
       - brutal|brutalement|brusque|brusquement|soudain|soudainement|subitement|d’un-seul-coup -mort|poids|mouvement
       - tout-d’un-coup|coup-de-tonnerre|jour-au-lendemain|insidieux|d’emblée -mort|poids|mouvement
       - progressif|progressivement|petit-à-petit|peu-à-peu|graduel|graduellement|crescendo -@aggrave
-      - coup|rapidement|vite|lentement|doucement|rapide @début|installé|venu|installation -reçu|pris|après
+      - coup|rapidement|vite|vitesse|lentement|doucement|rapide @début|installé|venu|installation -reçu|pris|après|cœur|respirez
       - mode installation|début|apparition|survenue
       - combien-de-temps maximum|maximale|atteindre
       - d’un-coup -poignard|couteau|suite|reçu|pied|poing
@@ -78,8 +80,8 @@
       - what-happened +before|@start|time|first|that-day
       - anything|what triggered-it|brought-it-on|brought-this-on|set-it-off|set-this-off|cause|trigger|precipitate|provoke +did|have|first|were -think|know|idea|any-triggers|@worse
       - what-caused|what-started-it|what-started-this|what-started-the-pain|what-led
-      - anything happen|change|unusual|different|new|strenuous|particular|special +before|@start|time|beforehand|prior -eat|ate|eaten|like-this|similar|ever|time-of-day
-      - '@circumstance|@exertion @start +did|were|after -@background|do-it|do-the-pain'
+      - anything happen|change|unusual|different|new|strenuous|particular|special +before|@start|the-time|that-time|beforehand|prior -eat|ate|eaten|like-this|similar|ever|time-of-day
+      - '@circumstance|@exertion @start +did|were|after -@background|do-it|do-the-pain|did-you-have|any'
       - '@start after|while|following|when-you|during -do-it|do-the-pain|@medicine|usually|do-they'
       - did-you-do-anything -@better
       - circumstances|precipitating-event|inciting-event
@@ -87,22 +89,28 @@
       - incident|specific-event|particular-event
       - how-did +hurt|injure|injury|fall
       - doing before|at-the-time|when-it|when-this|when-the-pain|beforehand|that-day -do-you-stop
+      - change|changed|new|different routine|habits|lifestyle|activities +recently|lately|before|@start -@stool|@urine|bladder|eating|sleep
+      - anything|what led-up|leading-up|contributed|sparked-it|kicked-it-off|started-it
+      - overdo|overdone|overexert|strenuous +did|have|recently|anything -@worse
       - '~context|at-the-time|lifting'
     fr:
-      - faisiez|en-train-de-faire|circonstances|contexte|quelle-occasion -@travail|sport|retraite|dans-la-vie
+      - que-faisiez|que-vous-faisiez|faisiez-quoi|faisiez-quelque-chose|en-train-de-faire|circonstances|contexte|quelle-occasion -@travail|sport|retraite|dans-la-vie
       - comment @début|arrivé|venu|produit -urgences|hôpital|ici|coup|brutalement|progressivement|brutal|progressif
       - '@début|venu|arrivé après|suite|pendant|lors|en-faisant -@médicament'
-      - '@déclencheur @début|venu|arrivé -@habitude|quand'
+      - '@déclencheur @début|venu|arrivé -@habitude|quand|avant-que'
       - facteur|élément|événement déclenchant|déclencheur
       - chose|événement particulier|spécial|inhabituel|changé|passé +avant|@début|fait|veille -mangé|ingéré
       - qui-a-pu déclencher|provoquer|causer
       - où-étiez-vous
       - porté|soulevé|port lourd|charge -@travail|@aggrave
-      - faux-mouvement|effort-particulier|effort-inhabituel
+      - faux-mouvement|effort-particulier|effort-inhabituel|effort-important|gros-effort
       - qui-s’est-passé +avant|@début|moment
       - qui-a-déclenché|qui-a-provoqué|qui-a-causé|qui-l’a-déclenché +qui-a|qui-l’a
       - étiez|aviez-fait +quand-c’est-arrivé|quand-ça-a-commencé|à-ce-moment|au-moment|quand-la-douleur -@souffle|sueur|pâle|stressé
       - avant-que @début|arrive -@symptôme
+      - changé|changement|modifié habitudes|routine|activités +récemment|dernièrement|avant|@début -@selles|@urine|alimentaires|intestinales
+      - étiez-en-train
+      - '~faisiez -ça|@douleur'
 
 - id: symptom_course
   label:
@@ -114,7 +122,7 @@
       - better-or-worse|worse-or-better -make|anything|when|with|@trigger
       - worsening|improving|improvement|easing-off|settling|deteriorating|subsided|resolved -make|anything|what|when|with|if|after|@trigger|@remedy|@medicine|factors|settle-him|baby
       - progressed|progression|evolved|evolution|stayed-the-same|about-the-same -weight|relationship|mood|@background
-      - remained-the-same|stable|unchanged|over-time|time-course -weight|relationship|mood|@background
+      - remained-the-same|stable|unchanged|over-time|time-course|plateaued -weight|relationship|mood|housing|@joint|@background
       - changed|different|worse|better|increased|same since|over-the-last|over-the-past|now|today|than-yesterday -weight|@stool|@medicine|appetite|vision
       - it-changed|pain-changed|symptoms-changed -when|with|if|@trigger
       - still-there
@@ -131,7 +139,9 @@
       - how-is|how-has|how-have been|since|now|today +the-pain|your-pain|symptoms -affect|impact|rate|sleep|appetite|mood|energy|since-the-pain
       - intensity|severity|character|frequency|quality changed|increased|decreased -@urine|@stool
       - gone-down|calmed-down|cleared-up|settled-down|eased-off|worn-off|died-down +has-it|has-the|has-that -leg|arm|weight
-      - '~any-better|any-worse|any-change|course'
+      - improved|improving|worsened|worsening|getting-better|getting-worse +your-cough|the-cough|your-breathing -when|with|make|what|anything|night
+      - '~any-better|any-worse|any-change|course|persisted|got-worse|gotten-better|no-better'
+      - '~is-the-pain-there|is-it-there|have-it-now'
     fr:
       - évolué|évolution|stable|stationnaire|stagne|dégradé|détériore|de-pire-en-pire -poids|couple|relation|@habitude
       - de-plus-en-plus|de-moins-en-moins|régressé|amplifié|avec-le-temps|fil-du-temps -poids|couple|relation|@habitude
@@ -143,8 +153,8 @@
       - va-mieux|sentez-mieux -qui|quand|après|avec|si|@déclencheur
       - depuis pas-arrêté|pas-cessé|pas-bougé|ça-continue -@habitude
       - ça-augmente|ça-diminue|elle-augmente|elle-diminue|ça-s’arrange|ça-progresse -qui|chose|quand|par|avec|si|@déclencheur|@remède|@médicament|nuit
-      - s’est-aggravé|a-empiré|s’est-amélioré|s’est-calmé|s’est-intensifié -avec|après|comment|@déclencheur|@remède
-      - '~pas-passé|est-passé|persiste|disparu|changement|changé'
+      - s’est-aggravé|a-empiré|s’est-amélioré|s’est-calmé|s’est-intensifié -avec|après|quand|en|comment|@effort|@remède
+      - '~pas-passé|est-passé|est-resté|persiste|disparu|changement|changé|ça-continue|estompé'
 
 - id: symptom_pattern
   label:
@@ -152,7 +162,7 @@
     fr: Rythme
   keywords:
     en:
-      - constant|constantly|continuous|continuously|persistent|all-the-time|all-day|whole-time|non-stop|nonstop|steady +@complaint|is -tired|fatigue|thirsty|@background|@urine|worry|feet
+      - constant|constantly|continuous|continuously|persistent|all-the-time|all-day|whole-time|non-stop|nonstop|steady +@complaint|is-the|is-your|is-that|was-the|has-the -tired|fatigue|thirsty|@background|@urine|worry|feet|bed|sit|stand|weight
       - intermittent|intermittently|come-and-go|on-and-off|off-and-on|in-waves|always-there
       - episodic|fluctuate|wax-and-wane|periodic|sporadic|timing|time-of-day|time-in-the-day
       - day-or-night|pain-free
@@ -161,7 +171,7 @@
       - how-long last|each|episode|attack|go-on-for|at-a-time -how-long-have|period|cycle|ago|since
       - episodes|attacks last|duration|length -when
       - worse|better|worst|more|mostly|mainly|only|happen|occur|come at-night|in-the-morning|in-the-evening|during-the-day|nighttime|end-of-the-day|during-the-night -@urine|sweat
-      - particular|certain|specific time|times
+      - particular-time|certain-times|specific-time|special-time
       - throughout-the-day|through-the-day -@background
       - pattern +@complaint -heart|heartbeat|sleep|@stool|@background
       - same-time each-day|every-day|each-night
@@ -172,29 +182,31 @@
       - worse|better|worst particular-time|certain-times|time-of-day|any-time
       - any-breaks|any-respite|off-or-on
       - at-night|in-the-morning|in-the-evening|during-the-day +@pain -wake|sleep|keep|awake|@urine|@start|@medicine|@leg
+      - when-you-get +tell-me|about -when-you-get-up
       - '~at-night|in-the-morning|every-day +@complaint -@background'
       - '~pattern|frequency|episodes|when-do-you-get|when-does-it|when-does-the-pain'
       - '~when-do-you-feel|always'
       - '~how-often|how-many-times -@background'
-      - '~constant|continuous|all-the-time'
+      - '~constant|continuous|all-the-time|all-day|seasonal|time-of-year'
     fr:
-      - continue|continuelle|constante|constamment|permanente|en-permanence|tout-le-temps -fatigue|soif|@habitude|@urine
-      - toute-la-journée|sans-arrêt|sans-cesse|continu -fatigue|soif|@habitude|@urine
+      - continue|continuelle|constante|permanente -fatigue|soif|@habitude|@urine|continuez-à|continuez-de|continuez-vous|ça-continue
+      - constamment|en-permanence|tout-le-temps|toute-la-journée|sans-arrêt|sans-cesse|non-stop +@douleur|@symptôme|c’est|elle-est|est-elle|présent -fatigue|soif|lit|@habitude|@urine
       - intermittente|intermittence|par-crises|par-moments|par-vagues|par-épisodes
       - par-périodes|par-à-coups|par-poussées|par-pics|va-et-vient|ça-va-ça-vient
       - part-et-revient|paroxystique|fluctuante|épisodique|accalmie|répit|périodicité|cyclique
       - fréquence|combien-de-fois|combien-d’épisodes|combien-de-crises|tous-les-combien -@habitude|@selles|@urine|@vomi|toilettes|cardiaque|levez|réveillez|tombé
       - dure|durent|durer combien-de-temps|longtemps|combien -depuis|règles|cycle|ça-fait
       - moment journée|particulier|précis
-      - horaire|rythme -@travail|cardiaque|cœur|trouble|sommeil|vie
+      - horaire|rythme -@travail|@selles|@règles|cardiaque|cœur|trouble|sommeil|vie
       - matin-ou-le-soir|jour-ou-la-nuit|nuit-ou-le-jour|soir-ou-le-matin|jour-comme-de-nuit
       - nuit|matin|soir surtout|plus-présents|plus-marqués|plus-fréquents|pire|plus-fort|plus-mal|davantage|prédomine|plus-intense -@urine|sueurs
       - arrive|revient|survient|produit souvent|régulièrement|tous-les-jours +ça|@douleur
-      - la-nuit|le-matin|le-soir +@douleur -réveille|dormir|empêche|@urine|@début|@médicament|@jambe|passée
+      - la-nuit|le-matin|le-soir +@douleur -réveille|dormir|empêche|sueurs|@urine|@début|@médicament|@jambe|passée
       - ça-vous-prend|ça-vous-arrive|ça-arrive|ça-revient|ça-survient combien-de-fois|quand|quel-moment -quand-vous|depuis
       - quand-est-ce-que-vous-avez-mal|quand-avez-vous-mal|à-quel-moment-avez-vous-mal -depuis|@déclencheur|faites|prenez|ça
       - '~durée -@habitude|cycle'
       - '~souvent|la-nuit|le-matin|fréquent|tous-les-jours|nocturne|quel-moment|de-temps-en-temps'
+      - '~tout-le-temps|toute-la-journée|en-permanence|constamment|sans-arrêt|saisonnier'
 
 - id: previous_episodes
   label:
@@ -211,11 +223,12 @@
       - previous|prior|history @pain -prior-to
       - first-time|first-episode|first-attack -when|@background
       - recurrent|recurrence|recurring -infection
-      - history|previous|past|before back-problems|back-trouble|back-issues
+      - history|previous|past|before|ever back-problems|back-trouble|back-issues
       - normally|usually|often like-this +get|have
+      - happen|had|felt once-before|other-times|another-time
       - '~before|similar|previously'
     fr:
-      - déjà|jamais|auparavant arrivé|eu-ça|ressenti|similaire|semblable|pareil|identique|même-chose|ce-genre|ce-type|produit|connu-ça|vécu-ça|comparable -entourage|quelqu’un|@habitude|perdre|évanouir
+      - déjà|jamais|auparavant arrivé|eu-ça|ressenti|similaire|semblable|pareil|identique|même-chose|ce-genre|ce-type|produit|connu-ça|vécu-ça|comparable -arrivé-de|ressenti-des|entourage|quelqu’un|@habitude|perdre|évanouir
       - '@douleur|symptômes|crise|épisode déjà-eu|jamais-eu|auparavant|déjà-ressenti|déjà-présenté -cardiaque|asthme|épilepsie|cœur|angoisse|dépressif|convulsive|goutte|panique'
       - première-fois|premier-épisode|première-crise -quand|@habitude
       - épisodes|crises|@douleur similaires|antérieurs|précédents|semblables|identiques|antécédents
@@ -268,10 +281,11 @@
       - front-or-back|inside-or-outside|high-or-low|what-hurts|which-one-hurts|what-is-hurting -most|more|when
       - '~where|show-me|left-side|right-side|on-the-left|on-the-right|upper-or-lower'
       - '~is-it-all-over'
+      - '~top-or-bottom|which-bit|near-the|in-the-middle|deep-or-superficial|diffuse'
     fr:
       - où @douleur|@symptôme|situe|exactement|précisément|trouve|siège|commencé -irradie|va|jusqu’où|habitez|travaillez|étiez|vient|vers
       - quel-niveau|quel-côté|quelle-partie|quelle-zone|quelle-région -études|famille|habitez|@voyage|échelle
-      - localisée|localisation|localiser|situez|siège|topographie|montrez|avec-le-doigt -échelle|10|carnet|ordonnance|bébé
+      - localisée|localisation|localiser|situez|siège|topographie|montrez-moi|me-montrer|avec-le-doigt -échelle|10|carnet|ordonnance|bébé
       - gauche-ou-à-droite|droite-ou-à-gauche|un-seul-côté|deux-côtés|unilatérale|bilatérale -faiblesse|force|gonflé|famille
       - haut-ou-en-bas|bas-ou-en-haut|point-précis|endroit-précis -faiblesse|force|gonflé|famille
       - zone|endroit|région|point douloureuse|indiquez|exact|mal
@@ -296,24 +310,25 @@
       - sharp|dull|stabbing|throbbing|crushing|squeezing|tearing|ripping|gnawing|colicky
       - pulsating|pulsatile|knife|vice|vise|band-like|tight-band|electric|piercing|searing
       - crampy
-      - burning|aching|cramping|pressure|tight|heavy|shooting|pounding|pressing +is-it|is-the-pain|like|sharp|dull|stabbing -@urine|blood-pressure|@worse|period|bleeding
+      - burning|aching|cramping|pressure|tight|heavy|shooting|pounding|pressing +is-it|is-the-pain|was-it|feel-like|more-like|like-a|sharp|dull|stabbing -lifting|@urine|blood-pressure|@worse|period|bleeding
       - a-cramp|an-ache|a-pressure|a-burning|a-tightness +it -@bodyPart|@urine
       - headache pounding|throbbing|dull|sharp +is-it|is-the-headache
       - is-it-achy|is-it-aching|is-it-burning|words-to-describe
+      - stinging|gripping|twisting|pinching|boring|niggling|nagging|pulling +is-it|is-the-pain|feel-like|pain -@urine|@worse|when|with|by
       - '~burning|describe|type-of-pain|kind-of-pain|character|quality|what-is-it-like'
       - '~what-would-it-be-like|what-was-it-like|how-did-it-feel'
     fr:
       - décrire|décrivez|décririez|description|caractériser|qualifier|qualifieriez|définir @douleur|sensation|ressentez -où
       - caractéristiques|caractère|nature @douleur|sensation|ressentez -où
       - type|genre|sorte @douleur|sensation -déjà|@médicament|jamais
-      - comment-est|est-comment|comment-sont|était-comment|comment-était|comme-quoi|ressemble +@douleur|ça -@selles|@urine|@vomi|@habitude|crachats|passé|@début|arrivé
+      - comment-est|est-comment|comment-sont|était-comment|comment-était|comme-quoi|ressemble +@douleur|ça -@selles|@urine|@vomi|@habitude|crachats|appétit|sommeil|moral|passé|@début|arrivé
       - mal-comment|douleur-comment|comment-la-douleur|quelle-sensation
       - coup-de-poignard|coup-de-couteau|étau|lancinante|pulsatile|sourde|transfixiante -@urine|yeux|@jambe|gorge
       - constrictive|déchirure|déchirement|décharge|torsion|broiement|ça-serre|ça-lance -@urine|yeux|@jambe|gorge
       - ça-tape|ça-tire|ça-pique|ça-tord|élancement|pincement|tiraillement -@urine|yeux|@jambe|gorge
-      - brûlure|brûle|crampe|serrement|pesanteur|piqûre|poids|pression|barre|spasme +comme|type|ça-brûle|c’est -@urine|estomac|remonte|quel|perdu|pris|artérielle|stable
+      - brûlure|brûle|crampe|serrement|pesanteur|piqûre|poids|pression|barre|spasme +comme-un|comme-une|comme-des|type|genre|plutôt-une|ça-brûle|c’est -@urine|estomac|remonte|quel|perdu|pris|artérielle|stable
       - qui-serre|qui-brûle|qui-pique|qui-lance|qui-tire|qui-tord|qui-tape|qui-appuie|qui-pèse +douleur
-      - quoi-comme-douleur|comme-douleur|quelle-douleur
+      - quoi-comme-douleur|comme-douleur|quelle-douleur -comme-une|comme-des
       - '~brûlure|décrire|décrivez|est-comment|ressemble|pesanteur'
 
 - id: pain_radiation
@@ -328,12 +343,12 @@
       - radiate|radiation|irradiate|migrate|referred-pain -therapy|exposure|exposed
       - spread -rash|cancer|redness|spots|infection
       - do-it-go|did-it-go|pain-go|it-move|pain-move|it-travel|pain-travel|it-shoot|pain-shoot|it-extend|pain-extend|it-run|that-go|it-shift|pain-shift|discomfort-go +anywhere|elsewhere|down|into|to|through|up|around|where|towards|across -away
-      - it-move|pain-move|it-travel|pain-travel
-      - '@bodyPart radiate|radiation|spread|shoot|travel|extend|go-down|go-into|it-go-to|pain-go-to|go-through|go-up|move-to|move-into|move-down|move-up -rash|swelling|redness|go-back|went-back|travel-back'
+      - it-move|pain-move|it-travel|pain-travel -any
+      - '@bodyPart radiate|radiation|spread|shoot|it-travel|pain-travel|travel-down|extend|go-down|go-into|it-go-to|pain-go-to|go-through|go-up|move-to|move-into|move-down|move-up -rash|swelling|redness|go-back|went-back|travel-back'
       - stay one-place|one-spot|there|same-place|put|one-area|same-spot +it|@pain
       - feel-it|feel-the-pain anywhere-else|elsewhere|other-places|other-parts
       - '@bodyPart feel-it-in|feel-it-down -where|which'
-      - '@pain @bodyPart radiate|spread|shoot|travel|extend|go-down|go-into|go-to|go-through|move-to|move-into|move-down|move-up|run-down -when'
+      - '@pain @bodyPart radiate|spread|shoot|travel-to|travel-down|travel-up|travel-into|extend|go-down|go-into|go-to|go-through|move-to|move-into|move-down|move-up|run-down -when'
       - '~anywhere-else'
     fr:
       - irradie|irradiation|irradiante|propage|propagation|migre|rayonne|jusqu’où
@@ -355,10 +370,10 @@
     fr: 'Zéro sur dix : rien ne fait mal.'
   keywords:
     en:
-      - scale|out-of-ten|out-of-10|1-to-10|0-to-10|one-to-ten|zero-to-ten|1-10|0-10|one-to-10 -itch|@background|skin|mood|anxiety|stress|energy|weigh
-      - one-and-ten|nought-to-ten|severity|intensity|how-bad|how-badly|how-severe|how-intense -itch|@background|skin|mood|anxiety|stress|energy|weigh
-      - how-painful|how-strong|how-sore|unbearable|bearable|excruciating|tolerable -itch|@background|skin|mood|anxiety|stress|energy|weigh
-      - mild-moderate -itch|@background|skin|mood|anxiety|stress|energy|weigh
+      - scale|out-of-ten|out-of-10|1-to-10|0-to-10|one-to-ten|zero-to-ten|1-10|0-10|one-to-10 -@background|any-scales|anxiety|stress|energy|weigh
+      - one-and-ten|nought-to-ten|severity|intensity|how-bad|how-badly|how-severe|how-intense -@background|anxiety|stress
+      - how-painful|how-strong|how-sore|how-itchy|unbearable|bearable|excruciating|tolerable -@background|anxiety|stress
+      - mild-moderate|mild-or-severe|moderate-or-severe|how-serious|how-uncomfortable -@background|anxiety|stress
       - rate|score|grade|rank|level|number|quantify @pain|it|headache -heart|sugar|energy
       - how-much-pain|how-much-does-it-hurt -@medicine|relief|killer
       - worst @pain|headache|ten|10 +ever|life|imaginable|ten|10|imagine
@@ -370,10 +385,11 @@
       - échelle|sur-10|sur-dix|0-à-10|1-à-10|zéro-à-dix|intensité|eva|insupportable -tombé|chute
       - supportable|intolérable|atroce|quel-point|sévérité -tombé|chute
       - notez|noteriez|évaluez|évalueriez|coter|coteriez|chiffrer|quantifier|estimez|note @douleur -côté-droit|gauche|droite|quel-côté|un-côté-seul|autre +combien|comment|pouvez|quelle
-      - '@douleur forte|intense|violente|sévère|importante|très|beaucoup|modérée|grosse|légère|terrible -plus|moins|@partieDuCorps'
+      - '@douleur forte|intense|violente|sévère|importante|très|beaucoup|modérée|grosse|légère|terrible -plus|moins|soif|@partieDuCorps'
       - pire +vie|jamais
       - '@douleur combien -temps|depuis|fois|jours|dure|heures|@médicament'
       - cotez-votre-douleur|coter-la-douleur|notez-votre-douleur|notez-la-douleur|évaluez-votre-douleur -quel-côté|avez-vous-noté
+      - légère-modérée|modérée-ou-sévère|modérée-ou-intense|légère-ou-forte
       - '~intense|c’est-fort'
 
 - id: aggravating_factors
@@ -382,15 +398,15 @@
     fr: Facteurs aggravants
   keywords:
     en:
-      - '@worse +make|anything|what|when|with|if|after|factors|things|on|by -worst|the-same'
+      - '@worse +make|anything|what|when|with|if|after|factors|things|on|by -worst|the-same|increase-in|any-increased|increased-thirst|increased-appetite|increased-frequency|dose'
       - aggravate|exacerbate|provoke|provocation
-      - '@trigger @worse'
-      - '@trigger @pain +when|while|whenever|after|if|during|with|on|to -@start|@better|chest|calf|leg|@joint|stop|prevent|able|keep|were-you|did-you|can-you|interfere|affect'
+      - '@trigger @worse -any-increased|increased-thirst|increased-appetite|increase-in|your-cough|the-cough|your-breathing'
+      - '@trigger @pain +when|while|whenever|after|if|during|pain-with|pain-on|discomfort-with|discomfort-on|hurt-with|hurt-on|painful-with|painful-on|hurt-to|hurt-you-to|painful-to|sore-to|tender-to|uncomfortable-to -@start|@better|chest|calf|leg|@joint|stop|prevent|able|keep|were-you|did-you|can-you|interfere|affect'
       - '@trigger affect|change|difference|related|linked|associated|relation|effect +it|@pain -ability|it-affect|pain-affect|any-change'
       - trigger|brings-it-on|brings-on|brings-them-on|bring-the-pain-on|sets-it-off|sets-off -did|flare-up
       - sparks|precipitate|makes-it-hurt|makes-it-come|makes-it-start|makes-it-happen -did|flare-up
       - flare-up +what|make|cause
-      - '@trigger happen|occur|come-on|come|get-it|notice-it|bring-it-on|cause +when|while|after|with|during|on -did|were'
+      - '@trigger happen|occur|come-on|come|get-it|notice-it|bring-it-on|cause +when|while|after|with|during|on -did|were|come-with'
       - pleuritic|positional|exertional
       - '@trigger bother|irritate|bring-it-on|set-it-off|cause-pain|cause-the-pain -light'
       - '@trigger brought-on|triggered|set-off|provoked|comes-on-with|induced -did|were'
@@ -400,15 +416,20 @@
       - '@trigger affected-by|vary-with|change-with|related-to'
       - '@trigger link|connection|relation|relationship-to|relationship-with|association'
       - hurt-when-i|hurt-if-i|painful-when-i|sore-when-i
+      - '@pain|happen|occur|come-on|get-it|notice-it when-you|whenever|if-you|after-you|while-you +do|is-it|is-the-pain -@start|@better|@urine|@stool|@leg|@joint|@period|chest|swallow|sex|intercourse|take|wake|toilet'
+      - '@worse alcohol|coffee|caffeine|drink|smoke|heat|cold|dust|work|sex|period +make|with|by|after|when|during'
       - '~worse'
       - '~triggers'
     fr:
       - '@aggrave +qui|chose|quand|facteurs|quoi|par|avec|si|lors|après|éléments|en-position'
       - aggravant|exacerbe|majore|favorisant|positionnelle|réveille-la-douleur
-      - '@déclencheur @aggrave'
+      - '@déclencheur @aggrave -votre-toux'
       - '@déclencheur @douleur +quand|en|lors|après|si|pendant|effort|inspiration|palpation|mouvement -du-mal|@début|@soulage|mollet|jambes|empêche|venu|en-êtes'
       - déclenche|provoque|favorise +qui|chose|quoi|par -pu|a-été
       - '@déclencheur déclenche|provoque|liée|rapport-avec|rythmée|change|modifie|dépend|varie|influence|survient|lien'
+      - '@douleur|ça-vient|ça-arrive|ça-survient|ça-revient|ça-vous-prend quand-vous|quand-tu|quand-on|quand-je|quand-j’appuie|si-vous|dès-que -@début|@soulage|@urine|@selles|@jambe|@règles|avalez|rapports|prenez|réveillez|toilettes|depuis|poitrine'
+      - ça-vient|ça-arrive|ça-survient|ça-revient|ça-vous-prend @déclencheur
+      - '@aggrave|déclenche|provoque alcool|café|tabac|froid|chaleur|poussière|travail|fatigue|règles'
       - '~pire|appuie'
 
 - id: relieving_factors
@@ -417,18 +438,18 @@
     fr: Facteurs soulageants
   keywords:
     en:
-      - '@better +make|anything|what|when|with|if|after|factors|things|by|nothing -take|took|taken|tried|@remedy|@medicine|i-help|can-help-you|we-help|home|anyone|help-you|need|i'
+      - '@better +make|anything|what|when|with|if|after|factors|things|by|nothing -take|took|taken|tried|@remedy|@medicine|i-help|can-help-you|we-help|home|anyone|@partner|help-you|need|i'
       - alleviate|relieving-factors|palliating
-      - '@trigger|rest|nothing @better'
+      - '@trigger|rest|nothing @better -has-your-cough|has-the-cough|is-your-cough|your-breathing|with-the-shopping'
       - makes-it-go-away|makes-it-stop|make-the-pain-go-away|takes-the-pain-away
       - takes-the-edge-off
       - comfortable position
       - '~better|relief|relieve|ease'
       - '~help +does -you|i|anyone|need|it-help|that-help'
     fr:
-      - '@soulage +qui|chose|quand|facteurs|quoi|par|avec|si|rien|comment|pour|après|éléments -pris|prenez|essayé|@remède|@médicament|qui-se-passe|s’est-passé|comment-se-passe|sont-passés|bien-passé|comment-ça-se-passe|quelqu’un|je'
+      - '@soulage +qui|chose|quand|facteurs|quoi|par|avec|si|rien|comment|pour|après|éléments -pris|prenez|essayé|@remède|@médicament|qui-se-passe|s’est-passé|comment-se-passe|sont-passés|bien-passé|comment-ça-se-passe|quelqu’un|je|passé-un|passé-une|passé-des|où|appétit'
       - position-antalgique|soulageant
-      - '@déclencheur|repos|reposez @soulage -s’est-passé|comment'
+      - '@déclencheur|repos|reposez @soulage -s’est-passé|comment|votre-toux'
       - '@vomi|@selles soulage|calme -@médicament|@remède|pris'
       - '~soulage|calme|soulagement'
 
@@ -457,17 +478,20 @@
       - done-for-the-pain|doing-for-the-pain|manage-the-pain|treat-it|treat-the-pain
       - treat-this
       - antibiotics|steroids|inhaler|puffer help|work|relief|difference|effective
+      - heat|ice|rest|elevation|stretching tried|applied|put|used
+      - treatment|treated|therapy so-far|already|received|did-you-get|were-you-given
       - '~did-it-help|did-that-help|did-it-work|does-it-help|does-that-help|has-it-helped'
       - '~has-that-helped|did-they-help|did-that-work|remedy|treated|tried'
+      - '~helping +is|are|has|have -you|i|anyone|who'
     fr:
-      - pris|prenez|donné|essayé|mis|utilisé|tenté|appliqué chose|quoi|@médicament|rien +@douleur|soulager|calmer|pour-ça|contre|fièvre|toux|passer
-      - pris|donné|essayé|tenté quelque-chose|quoi|rien -poids
+      - pris|prenez|donné|essayé|mis|utilisé|tenté|appliqué chose|quoi|@médicament|rien +@douleur|soulager|calmer|pour-ça|contre-ça|fièvre|toux|nausées|diarrhée|vomissements|passer
+      - pris|donné|essayé|tenté quelque-chose|quoi|rien -poids|repas|dîner|déjeuner
       - qu’avez-vous-pris|qu’avez-vous-essayé|que-lui-avez-vous-donné -repas|déjeuner
-      - '@médicament soulagé|calmé|essayé|efficace|pour-la-douleur|contre-la-douleur|pour-ça|fait-effet|marché|aidé|donné|pour-la-fièvre|tenté'
+      - '@médicament soulagé|calmé|essayé|efficace|pour-la-douleur|contre-la-douleur|pour-ça|fait-effet|a-marché|ont-marché|ça-marche|aidé|donné|pour-la-fièvre|tenté'
       - '@remède -allergique|allergie'
       - '@ains soulagé|calmé|essayé|efficace|pour-la-douleur|effet|aidé'
       - automédication|anti-douleur
-      - '~ça-a-soulagé|fait-effet|été-efficace|fonctionné|essayé|remède|ça-a-aidé|fait-du-bien'
+      - '~ça-a-soulagé|fait-effet|été-efficace|fonctionné|avez-essayé|vous-essayé|déjà-essayé|remède|ça-a-aidé|ça-a-marché|fait-du-bien'
 
 - id: associated_symptoms
   label:
@@ -477,7 +501,7 @@
     en:
       - other|associated|additional|accompanying|more|further|new|related symptoms|signs -like|such-as|anyone|people|tell-me-more|@trigger|urinary
       - noticed|felt|experienced|feeling anything-else|what-else -share|tell|should
-      - anything-else going-on|wrong|bothering|unusual|with-it|along|at-the-same-time|happening|also|troubling
+      - anything-else going-on|wrong|unusual|with-it|along|at-the-same-time|happening|also|associated|out-of-the-ordinary
       - anything|symptoms come-with|go-with|along-with|accompany|alongside -smell
       - '~any-symptoms|noticed-anything|accompanied|other-changes'
     fr:
@@ -494,7 +518,7 @@
     fr: Retentissement
   keywords:
     en:
-      - affect|impact|interfere|limit|restrict|stop-you|prevent|keep-you|kept-you|disrupt|get-in-the-way|effect life|work|job|activities|daily|day-to-day|doing|things|routine|function|school|ability|anything|hobbies -side-effect
+      - affect|impact|interfere|limit|restrict|stop-you|prevent|keep-you|kept-you|disrupt|get-in-the-way|effect life|work|job|activities|daily|day-to-day|doing|things|routine|function|school|ability|anything|hobbies|exercise|sport|relationship -side-effect|affect-it|affect-the-pain
       - daily-activities|daily-life|everyday-activities|everyday-life|usual-activities -enjoy|enjoyment|interest|pleasure
       - normal-activities|daily-living|daily-tasks|day-to-day-activities|adls|housework|chores -enjoy|enjoyment|interest|pleasure
       - self-care -enjoy|enjoyment|interest|pleasure
@@ -504,15 +528,20 @@
       - how affecting-you|impacting-you|coping|managing -stress|diabetes|heat|cold
       - can-not-you-do|you-can-not-do|can-you-not-do|unable-to-do|no-longer-do|not-able-to-do
       - managing-around|managing-at-home|stopped-doing|hold-you-back|quality-of-life
+      - housebound|house-bound|incapacitated|disabling|debilitating|slow-you-down
+      - '@trouble|struggle|need-help|any-help dressing|washing|bathing|showering|cooking|shopping|getting-dressed'
       - '~affect|impact|limit|interfere|coping'
     fr:
       - empêche|gêne|limite|impact|handicape|perturbe|affecte|répercussions|conséquences travailler|travail|activités|quotidien|vie|faire|tous-les-jours|école|sport
       - retentissement|retentit|invalidant|handicapant|arrêt-de-travail|arrêt-maladie
       - vie-quotidienne|tâches-ménagères|gestes-du-quotidien
       - activités quotidiennes|habituelles -plaisir|intérêt|physique
-      - arrivez|pouvez|capable|continuez|pu|réussissez travailler|habiller|laver|courses|ménage|conduire|aller-au-travail|faire-votre-toilette|activités -dire|parler|décrire
+      - arrivez|pouvez|capable|incapable|difficulté|continuez|pu|réussissez travailler|habiller|laver|courses|ménage|conduire|aller-au-travail|faire-votre-toilette|activités -dire|parler|décrire
       - manqué|arrêté|raté travail|travailler|école|cours|activités -quand|âge|retraite
+      - cloué-au-lit|garder-le-lit|qualité-de-vie|congé-de-maladie|incapacitant
+      - empêche|gêne|limite faire-du-sport|faire-de-l’exercice
       - '~empêche|impact|gênant|handicape'
+      - '~ménage|vos-courses|votre-toilette'
 
 - id: trauma
   label:
@@ -532,7 +561,10 @@
       - did-you-land
       - anything-to-injure|hurt-it|hurt-yourself-at|sports-injury|car-accident|mva|rta -when|if|does
       - rear-ended|seatbelt|airbag -when|if|does
+      - roll|rolled|jam|jammed|crush|tweak|wrench|pull|pulled|tore|torn ankle|muscle|ligament|tendon|hamstring
+      - head-injury|blow-to|knock-to|run-over|knocked-over|knocked-down|tumble
       - '~fell|accident|trip-over|slip|twist|hit|knock'
+      - '~tripped'
     fr:
       - traumatisme|trauma|traumatique|blessé|blessure|cogné|heurté|fracture|entorse|cassé|avp
       - percuté|commotion|tordu|foulé|trébuché|glissé
@@ -541,6 +573,7 @@
       - choc -anaphylactique|émotionnel|allergique
       - coup reçu|pris|eu-un|donné -froid|d’un-coup|d’un-seul|poignard
       - coup|choc|cogné|traumatisme @partieDuCorps -poignard|couteau
+      - luxation|déboîté|claquage|élongation|coup-du-lapin|renversé|carambolage|enfargé
 
 - id: prior_workup
   label:
@@ -563,6 +596,11 @@
       - er|a-and-e|a-e|emergency-department|walk-in-clinic go-to|been-to|went-to|seen-in|visit -what|why
       - covid-test|tested-for-covid|swab|seen-anyone|been-seen|sought|second-opinion -@sti|sick|ill|mental|dating
       - follow-up-with|last-visit-to -@sti|sick|ill|mental|dating
+      - '*scopy|*scopies|*ography|*ogram|biopsy|echo|eeg|emg|holter|doppler|cat-scan|radiograph'
+      - spirometry|peak-flow|lung-function|breathing-test|lumbar-puncture|spinal-tap|urinalysis
+      - urine-sample|stool-sample|blood-sample|blood-drawn|bloods-taken|nerve-conduction
+      - x-ray|xray|mri|ct|scan|ultrasound|biopsy @bodyPart|liver|kidney|thyroid|bladder|bowel|breast|skin|joint
+      - sleep-study|imaging-studies|other-studies
       - '~results|checked-out|looked-at|reports|investigated|evaluated'
       - '~consultations +previous|prior|other'
     fr:
@@ -575,4 +613,8 @@
       - fibroscopie|gastroscopie|endoscopie|épreuve-d’effort|test-d’effort|coronarographie
       - biologie
       - examens|tests fait|déjà|eu|passé|complémentaires|résultats|récents|réalisé -grossesse|@ist|dépistage
+      - '*scopie|*ographie|*ogramme|biopsie|doppler|holter|eeg|emg|efr|spirométrie|tdm|taco'
+      - résonance-magnétique|ponction-lombaire|bandelette|bandelette-urinaire|prélèvement|nfs
+      - radio|radiographie|scanner|irm|échographie|écho|biopsie|bilan @partieDuCorps|foie|hépatique|thyroïde|thyroïdien|vessie|sein|peau|vésicule-biliaire
+      - suivi dentaire|gynécologique|cardiologique|ophtalmologique|spécialisé
       - '~résultats|compte-rendu|consulté|examens|spécialiste|cardiologue|médecin -je-suis'

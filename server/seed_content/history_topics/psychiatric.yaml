@@ -7,12 +7,14 @@
     fr: Le moral est bon, comme d’habitude.
   keywords:
     en:
-      - mood|moody|depressed|sad|sadness|hopeless|hopelessness|worthless|guilty|guilt|tearful -drink|stress
-      - unhappy|miserable|irritable|irritability|self-esteem|emotionally|emotional -drink|stress
-      - in-good-spirits|your-spirits|low-spirits|angry -drink|stress
-      - feel|been low|down|blue|happy|lonely -weight|energy|blood|pain|leg|arm|sugar|lying|back
+      - mood|moody|depressed|sad|sadness|hopeless|hopelessness|worthless|tearful
+      - unhappy|miserable|irritable|irritability|self-esteem|emotionally
+      - in-good-spirits|your-spirits|low-spirits
+      - feel-low|feel-down|feel-blue|feel-happy|been-low|been-down|get-you-down|lonely -energy|blood|sugar|@bodyPart
       - cry +feel|sad|easily|spells
       - feel about-the-future|about-yourself
+      - despair|despondent|gloomy|down-in-the-dumps|fed-up|weepy|short-tempered|mood-swings
+      - guilty|guilt|angry|emotional -drink|stress
       - '~depression|happy|mentally'
     fr:
       - moral|humeur|déprimé|triste|tristesse|cafard|désespoir|désespéré|culpabilité|coupable
@@ -20,6 +22,7 @@
       - envie-de-pleurer|moralement|psychologiquement|broyez-du-noir|colère
       - sentez inutile|vide|heureux|dépressif|nul
       - voyez avenir
+      - morose|abattement|mélancolie|sautes-d’humeur|à-fleur-de-peau|bout-du-rouleau|le-bourdon
       - '~dépression|dépressif|heureux'
 
 - id: anhedonia
@@ -61,6 +64,7 @@
       - stress|stressful|pressure work|job|home|school|family -blood
       - major|big|recent changes life
       - pressure-at-work|pressure-at-home
+      - keyed-up|wound-up|uptight|apprehensive|impending-doom|sense-of-dread|grieving|on-your-plate
     fr:
       - anxiété|anxieux|angoisse|stress|stressé|stressant|panique|nerveux|nervosité|surmené
       - surmenage|burn-out|burnout|sous-pression|débordé|phobie|deuil|contrariété|contrarié
@@ -152,19 +156,19 @@
     en:
       - manic|mania|hypomania|hypomanic|euphoric|euphoria|elated|elation|grandiose|invincible
       - on-top-of-the-world|reckless|recklessly|impulsive|spree|hyperactive
-      - mood elevated|high|highs
+      - mood elevated|high|highs -blood
       - racing thoughts|mind
       - energy|energetic|happy|confident excess|excessive|too-much|unusually|full-of|lots-of|extra|increased|overly|extremely|bursts|abnormally
       - need less|little|reduced|not|decreased|without sleep
       - spending money|excessive|too-much|more-than
       - talking faster
-      - periods energy|energetic|happy|high
+      - periods energy|energetic|happy|high -blood|heavy
     fr:
       - maniaque|manie|hypomanie|hypomaniaque|euphorie|euphorique|exalté|exaltation|surexcité
       - invincible|tout-puissant|mégalomanie|désinhibé|tachypsychie|logorrhée|hyperactif
       - survolté|impulsif
       - humeur élevée|exaltée|haute
-      - pensées|idées accélérées|défilent|fusent|bousculent|vite|grandeur
+      - pensées|idées accélérées|défilent|fusent|bousculent|vite|grandeur -pensez-vous|vous-pensez
       - énergie trop|débordant|excès|débordez|plein|excessive|inhabituelle
       - besoin moins|pas|peu|sans|réduit dormir|sommeil
       - dépenses|dépensé|achats
@@ -208,6 +212,7 @@
       - been-hit-by anyone|@partner
       - sexual|sexually|sex abuse|assault|forced|against-your-will|pressured
       - '@partner|home|relationship|family violent|abusive|safe|threatened|violence|abuse'
+      - safe|abused|threatened in-your-relationship
     fr:
       - violences|maltraitance|maltraité|agressé|agression|viol|harcelé|harcèlement|battu -accident|avc|infarctus
       - frappé|menacé|sévices|attouchements|insécurité|en-sécurité|en-danger|victime|brutalisé -accident|avc|infarctus

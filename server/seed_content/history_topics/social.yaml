@@ -12,6 +12,7 @@
       - secondhand
       - smoke|smoker anyone|home|house|around|household
       - smoke|smoker|vape how-long|since-when|start
+      - juul|ciggies|chain-smoke|ex-smoker|chewing-tobacco|light-up|pack-a-day
       - '~quit|packs'
       - '~how-many-a-day|a-pack'
     fr:
@@ -19,6 +20,7 @@
       - vapotez|vapoteuse|vapotage|vape|pipe|chicha|narguilé|paquets
       - fume|fumeur quelqu’un|maison|entourage|autour
       - fumez|fumeur|vapotez depuis-quand|depuis-combien-de-temps|depuis
+      - puff|e-cigarette|ex-fumeur|non-fumeur
       - '~sevrage|sevré|patchs'
 
 - id: alcohol
@@ -36,6 +38,8 @@
       - drink|drank -@trigger|@worse|swallow|anything-to|last-eat
       - drink +smoke|do-you-drink -@worse
       - drink|drinking cut-down|guilty|annoyed|criticised|morning
+      - lager|ale|rum|brandy|bourbon|scotch|tequila|prosecco|champagne|sherry|tipple|nightcap
+      - sober|sobriety|tipsy|alcoholics-anonymous|happy-hour
       - '~spirits|drunk|glasses'
     fr:
       - alcool|alcoolisées|alcoolique|alcoolisme|alcoolisation|vin|bière|whisky|vodka|pastis
@@ -44,6 +48,8 @@
       - verres -eau|contact|lait
       - buvez -@aggrave|avaler|mange|bébé|quand-vous
       - alcool depuis-quand|depuis-combien-de-temps
+      - champagne|cognac|gin|ricard|pinard|pinte|cocktails|éméché
+      - abstinent|sobre|alcoolo|état-d’ébriété
       - '~bu|boisson'
 
 - id: recreational_drugs
@@ -57,13 +63,16 @@
     en:
       - drugs|recreational|recreationally|illicit|illegal|cannabis|marijuana|weed|pot|hash
       - cocaine|crack-cocaine|heroin|ecstasy|mdma|amphetamines|meth|methamphetamine|ketamine
-      - lsd|opioids|opiates|narcotics|substances|thc|cbd|edibles|ivdu|get-high|legal-highs
+      - lsd|opioids|opiates|narcotics|substances|thc|cbd|edibles|ivdu|legal-highs
       - stimulants
       - smoke cannabis|marijuana|weed|pot|joints|crack|anything-else|hash
       - inject yourself|ever|anything|drugs
       - share|sharing|used needles
       - addiction|addicted -alcohol|smoke|nicotine
       - drugs not-prescribed|recreational|illicit|illegal|street|recreationally|abuse|misuse
+      - fentanyl|methadone|suboxone|crystal-meth|magic-mushrooms|shrooms|hallucinogens|psychedelics
+      - poppers|nitrous|laughing-gas|ghb|pcp|spliff|dope|snort|shoot-up|inhalants
+      - get-high -blood|temperature|fever|sugar
     fr:
       - drogues|droguez|stupéfiants|cannabis|joints|shit|herbe|beuh|haschich|marijuana|pétards
       - cocaïne|coke|crack|héroïne|ecstasy|mdma|amphétamines|kétamine|lsd|opiacés|toxicomanie
@@ -73,6 +82,8 @@
       - fumez cannabis|joints|shit|herbe|autre-chose|beuh|pétards
       - injecté déjà|produits|drogues
       - consommez produits|autre-chose -laitiers
+      - fentanyl|méthadone|subutex|hallucinogènes|gaz-hilarant|ghb|speed|weed|sniffez|du-pot
+      - fumez du-pot|weed|crack
       - '~dépendance'
 
 - id: occupation
@@ -84,12 +95,14 @@
       - occupation|job|profession|career|employed|employment|unemployed|employer|retired
       - retirement|for-a-living|for-work|line-of-work|workplace|livelihood|are-you-a-student
       - study|university|college|education|what-grade|what-year-are-you
-      - work do-you|are-you|where|what|kind|type|sort|still|did-you|how-is|involve|full-time|part-time|how-long|used-to|about -stress|stressful|work-out|it-work|that-work|@medicine|blood-work|@remedy
+      - work do-you|are-you|where|what|kind|type|sort|still|did-you|how-is|involve|full-time|part-time|how-long|used-to|about -at-work|stress|stressful|work-out|it-work|that-work|@medicine|blood-work|@remedy
       - school|nursery|daycare|day-care|kindergarten|creche go|attend|in|at|how-is|which -anyone|sick|ill|else|other
       - support-yourself|source-of-income|how-do-you-earn
       - what-do-you-do-for +money|income
       - what-you-do-for|working-at-the-moment|working-from-home|on-disability|night-shifts
       - shift-work|manual-labour|desk-job|level-of-education
+      - make-a-living|earn-a-living|day-job|your-boss|laid-off|redundant|pension|self-employed
+      - homemaker|housewife|stay-at-home|apprenticeship|your-major|military|veteran|uni
       - '~what-do-you-do|work|school|student|daycare'
     fr:
       - '@travail|retraité|retraite|chômage|chômeur|études|étudiez|salarié|employeur|carrière'
@@ -100,6 +113,7 @@
       - école|crèche|collège|lycée|fac|université|nounou -malade|cas|épidémie|autres|gastro
       - mode-de-garde|est-gardé
       - quel-domaine|quel-secteur|quel-poste|quelle-est-votre-activité|exercez -physique|sportive|sport
+      - fonctionnaire|intérimaire|artisan|ouvrier|au-foyer|licenciement|télétravail|cégep|garderie|cpe -malade|cas|épidémie|autres|gastro
       - '~occupation|étudiant -je-suis'
 
 - id: living_situation
@@ -118,6 +132,9 @@
       - '@relative|friends|anyone|neighbours|who help-you|support|look-after|care-for|care-of-you|help-out|rely|can-help|nearby|close-by|check-on'
       - home-environment|who-do-you-have-at-home|who-is-with-you|on-your-own-at-home
       - next-of-kin|accommodation
+      - sheltered|hostel|dorm|dormitory|condo|ground-floor|stairlift|meals-on-wheels|social-worker
+      - '@relative get-along|relationship'
+      - '@partner|son|daughter|neighbours help -@medicine'
       - '~live|home|support|your-address|friends|social-life|stairs|lifestyle'
     fr:
       - vivez|habitez seul|avec|où|qui|maison|appartement|ville|campagne|ensemble|étage|domicile|chez|loin|près
@@ -129,6 +146,7 @@
       - maison|domicile|chez-vous aide|qui-est|seul|escaliers|infirmière|comment-ça-se-passe -malade|diagnostiqué
       - '@parent|amis|quelqu’un|voisins|proches|entourage aider|soutien|soutenir|occuper|compter|proximité|soutient'
       - qui s’occupe
+      - chsld|résidence|foyer-logement|hlm|pavillon|colocataire|téléalarme|assistante-sociale
       - '~domicile|maison|adresse|soutien|amis|vivez|aides|habitudes-de-vie|hygiène-de-vie'
       - '~personne-de-confiance|personne-à-prévenir|êtes-seul|êtes-vous-seul'
 
@@ -170,6 +188,8 @@
       - long-drive|long-car|long-haul|outside-the-province|out-of-state|africa|asia|india
       - south-america|thailand|vietnam|mexico|caribbean|china|middle-east
       - when get-back|come-back|return +did-you
+      - europe|spain|brazil|peru|egypt|kenya|nigeria|ghana|pakistan|indonesia|safari|backpacking
+      - where-did-you-go|where-have-you-been|gone-away-anywhere|go-away-anywhere -@pain|feeling|getting|having
     fr:
       - '@voyage -douleur-voyage|corps-étranger'
       - êtes-parti|êtes-allé|été|revenez|rentré|revenu|retour|séjourné|quitté pays|loin|france|métropole|zone
@@ -177,6 +197,8 @@
       - long-trajet|outre-mer|afrique|asie|inde|amérique|thaïlande|antilles|guyane|maghreb
       - parti-récemment
       - quand êtes-rentré|êtes-revenu -@douleur|ça
+      - maroc|algérie|tunisie|sénégal|cameroun|madagascar|égypte|mexique|brésil|vietnam|chine
+      - où êtes-allé|êtes-parti
       - '~séjour|pays|trajet|là-bas'
 
 - id: sick_contacts
@@ -197,6 +219,8 @@
       - '@symptom|whooping-cough|cold contact-with|been-around|exposed-to +anyone|people|person -it|this'
       - anyone-you-live-with|people-you-live-with|anyone-at-home|anyone-else-at-home sick|ill|unwell|poorly|similar|same
       - anyone-at-work|anyone-at-school sick|ill|unwell|poorly|similar|same
+      - sick|ill|unwell|poorly +anyone-you|people-you -@relative
+      - son|daughter|child sick|ill|unwell|poorly +too|also
       - '~contacts'
     fr:
       - entourage|quelqu’un|personnes|autour|proches|collègues|gens|@conjoint|autres-enfants|crèche|école|maison|camarades malade|mêmes-symptômes|même-chose|symptômes-similaires|pareil|contagieux|gastro|grippe|mêmes-signes|cas|mêmes-troubles -@parent
@@ -204,6 +228,7 @@
       - contact|côtoyé|exposé|fréquenté malade|quelqu’un|personne|covid|tuberculose|infecté|contagieux|grippe|cas|rougeole|varicelle|coqueluche
       - '@symptôme entourage|autour-de-vous|quelqu’un-d’autre|autres-personnes -@parent|@douleur|tourne'
       - contage|contagion|épidémie|contagieux
+      - quelqu’un|personne|gens qui-tousse|qui-vomit|qui-a-de-la-fièvre|qui-a-la-diarrhée
       - '~entourage|contact'
 
 - id: environmental_exposure
@@ -222,6 +247,9 @@
       - bite|bitten -tongue|eat
       - exposed|exposure|asbestos|chemicals|dust|fumes work|job|occupational|environmental
       - swim|swam lake|river
+      - kitten|puppy|parrot|poultry|cattle|sheep|horses|rodents|rats|reptiles|fleas|bedbugs|spider
+      - radon|lead-paint|paint-fumes|coal|sawdust|welding|gas-heater|boiler|wood-stove|hot-tub
+      - poison-ivy|washing-powder|fabric-softener|cosmetics|shampoo|perfume|air-conditioning
       - '~exposed|exposure|hiking|camping|woods|environment'
     fr:
       - animaux|animal|chat|chien|oiseaux|pigeons|bétail|rongeurs|insectes|moustiques
@@ -232,6 +260,9 @@
       - exposé|exposition|amiante|chimiques|poussières @travail|fumées|toxiques|substances|produits
       - baigné|baignade lac|rivière|eau
       - logement humide|insalubre|moisissures
+      - chaton|chiot|perroquet|volailles|moutons|chevaux|rats|reptiles|puces|punaises|araignée
+      - radon|peintures|sciure|soudure|chaudière|chauffe-eau|chauffage-au-gaz|climatisation|jacuzzi
+      - maringouins|herbe-à-puce|adoucissant|cosmétiques|shampoing|savon|parfum
       - '~exposé|exposition|piqûre|forêt|environnement|chauffage|ferme'
 
 - id: diet
@@ -250,6 +281,7 @@
       - eat|food|meals usually|typical|typically|healthy|healthily|balanced|kind|type|sort|a-lot-of|fatty|spicy|salty|processed|regular|how-many|normal-day -@worse|@pain
       - what-do-you-eat|what-do-you-normally-eat
       - breakfast|lunch|dinner usually|typical|normally|typically
+      - carbs|carbohydrates|protein|calories|snacks|veggies|veg|fried-food|keto|espresso|red-bull -@urine
       - '~food|eat|meals'
     fr:
       - alimentation|régime|nutrition|végétarien|végétalien|végan|caféine|café|thé|sodas|coca
@@ -260,6 +292,7 @@
       - buvez café|thé|sodas|coca|jus|boissons-énergisantes|boissons-sucrées
       - mangez|repas|nourriture équilibré|gras|salé|sucré|épicé|sainement|habituellement|général|varié|de-tout|type|par-jour|souvent|quoi -@aggrave|@douleur|après
       - que-mangez-vous
+      - féculents|calories|fritures|malbouffe|plats-préparés|bonbons|pâtisseries|expresso|red-bull
       - '~mangez|nourriture|alimentaire|nourrissez'
 
 - id: physical_activity
@@ -275,6 +308,8 @@
       - do-you-run|do-you-swim|do-you-cycle|go-running|go-for-walks|go-swimming|lift-weights
       - are-you-active
       - like-to-do|do-on-weekends|enjoy-doing|do-to-relax -today|about|drink|alcohol|still|used-to
+      - pilates|basketball|rugby|hockey|baseball|cricket|skiing|biking|bike|dancing
+      - weightlifting|weight-lifting|bodybuilding|crossfit|marathon|treadmill|aerobics|photography
       - '~active|activities|swimming|running|interests'
     fr:
       - sport|sportif|activité-physique|activité-sportive|exercice|gym|gymnastique|musculation
@@ -283,4 +318,6 @@
       - physiquement-actif|actif-physiquement|passions|jardinage
       - marchez|bougez régulièrement|tous-les-jours|beaucoup|par-jour|souvent|assez
       - faites-de-la-marche
+      - pilates|basket|rugby|hockey|handball|ski|danse|golf|pétanque|piscine|marathon|bricolage
+      - entraînez-vous|entraînement|aquagym|photographie
       - '~activités'

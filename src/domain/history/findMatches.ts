@@ -4,7 +4,7 @@ import type { Multimap } from './multimap';
 
 // The number of tokens allowed between two terms of a keyword. Adjacent words of two clauses are
 // separate list items: "chest pain or leg swelling" does not ask about leg pain.
-const GAP_IN_CLAUSE = { min: 0, max: 7 };
+const GAP_IN_CLAUSE = { min: 0, max: 5 };
 const GAP_ACROSS_CLAUSES = { min: 1, max: 4 };
 
 export interface Match {
@@ -13,7 +13,10 @@ export interface Match {
   tokenIndexes: number[];
   /** The number of tokens between the keyword's first term and its other terms. */
   gapLength: number;
-  crossesClauses: boolean;
+  /** The distinct indexes of the clauses that hold the matched terms. */
+  clauseIndexes: number[];
+  /** True if every matched term starts in an incidental passage. */
+  isIncidental: boolean;
 }
 
 export function findMatches(spans: Multimap<Span>, index: KeywordIndex): Match[] {
@@ -60,7 +63,8 @@ function matchKeyword(keyword: Keyword, anchor: Span, spans: Multimap<Span>): Ma
     keyword,
     tokenIndexes: matchedSpans.flatMap(listTokenIndexes),
     gapLength,
-    crossesClauses: matchedSpans.some((span) => span.clauseIndex !== anchor.clauseIndex),
+    clauseIndexes: [...new Set(matchedSpans.map((span) => span.clauseIndex))],
+    isIncidental: matchedSpans.every((span) => span.isIncidental),
   };
 }
 

@@ -1,8 +1,9 @@
+import { normalizeText } from '../text';
 import { canonicalizeText, extractWords, type Lexicon, splitOnWhitespace } from './lexicon';
 import { appendValue, type Multimap } from './multimap';
-import { createVocabulary, registerWord, type Vocabulary } from './vocabulary';
+import { createVocabulary, registerSuffix, registerWord, type Vocabulary } from './vocabulary';
 
-/** Alternatives, each a class name (`@pain`) or a phrase (stems joined by spaces). */
+/** Alternatives, each a class (`@pain`), a suffix (`*ectomy`) or stems joined by spaces. */
 export type Term = readonly string[];
 
 /** A parsed keyword. docs/history-matching.md describes the notation. */
@@ -66,9 +67,12 @@ export function addKeyword(index: KeywordIndex, ownerId: string, source: string)
 }
 
 function parseAlternatives(sources: readonly string[], index: KeywordIndex): Term {
-  const alternatives = sources.map((source) =>
-    source.startsWith('@') ? source : parsePhrase(source, index),
-  );
+  const alternatives = sources.map((source) => {
+    if (source.startsWith('@')) return source;
+    if (source.startsWith('*'))
+      return registerSuffix(normalizeText(source.slice(1)), index.vocabulary);
+    return parsePhrase(source, index);
+  });
   return [...new Set(alternatives)].filter((alternative) => alternative !== '');
 }
 

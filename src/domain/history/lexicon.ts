@@ -6,6 +6,8 @@ import type { LanguageRules, RewriteRule } from './languages/languageRules';
 
 const RULES_BY_LANGUAGE: Record<Language, LanguageRules> = { en: englishRules, fr: frenchRules };
 
+export const WORD_PATTERN = /[a-z0-9]+/g;
+
 /** A language's rules, with its word lists parsed for look-up. */
 export interface Lexicon {
   rules: LanguageRules;
@@ -37,12 +39,12 @@ export function splitOnWhitespace(text: string): string[] {
 /** Reduces `text` to lower-case ASCII words and sentence punctuation, with contractions expanded. */
 export function canonicalizeText(text: string, { rules }: Lexicon): string {
   const accentedText = applyRewrites(text.normalize('NFC').toLowerCase(), rules.accentRewrites);
-  const asciiText = normalizeText(accentedText).replace(/[^a-z0-9.?!,;:]+/g, ' ');
+  const asciiText = normalizeText(accentedText).replace(/[^a-z0-9.?!,;:()]+/g, ' ');
   return applyRewrites(asciiText, rules.phraseRewrites);
 }
 
 export function extractWords(canonicalText: string): string[] {
-  return canonicalText.match(/[a-z0-9]+/g) ?? [];
+  return canonicalText.match(WORD_PATTERN) ?? [];
 }
 
 export function stemWord(word: string, lexicon: Lexicon): string {

@@ -8,6 +8,7 @@ export interface Span {
   start: number;
   end: number;
   clauseIndex: number;
+  isIncidental: boolean;
 }
 
 /** Lists where each phrase of `tokens`, and each word class, occurs. */
@@ -31,6 +32,7 @@ export function locatePhrases(
         start,
         end: start + contentStems.length - 1,
         clauseIndex: firstToken.clauseIndex,
+        isIncidental: firstToken.isIncidental,
       };
       appendValue(spans, phrase, span);
       classNamesByPhrase.get(phrase)?.forEach((className) => appendValue(spans, className, span));

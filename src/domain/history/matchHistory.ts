@@ -3,7 +3,8 @@ import { findMatches, type Match, sharesToken } from './findMatches';
 import { addKeyword, createKeywordIndex } from './keywordIndex';
 import { locatePhrases } from './locatePhrases';
 import { selectMatches } from './selectMatches';
-import { splitMessage, tokenizeSegment } from './tokenize';
+import { splitMessage } from './splitMessage';
+import { tokenizeText } from './tokenize';
 import { completeIndex, type TopicIndex } from './topicIndex';
 
 const MAX_REPLY_COUNT = 3;
@@ -46,7 +47,7 @@ function findSubjects(
   const vocabularies = [optionKeywords.vocabulary, topicKeywords.vocabulary];
   const segments = splitMessage(question, lexicon).map((segment) => {
     const spans = locatePhrases(
-      tokenizeSegment(segment, vocabularies, lexicon),
+      tokenizeText(segment.text, vocabularies, lexicon),
       classNamesByPhrase,
     );
     const optionMatches = findMatches(spans, optionKeywords);

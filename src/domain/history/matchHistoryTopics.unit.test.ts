@@ -23,6 +23,15 @@ const KEYWORDS = {
     diabetes: ['diabetes'],
     hospital: ['hospitalisation'],
     family: ['!father|family'],
+    surgery: ['surgery|*ectomy'],
+    contraception: ['vasectomy'],
+    allergies: ['allergy'],
+    aggravation: ['worse'],
+    relief: ['better'],
+    sleep: ['sleep'],
+    palpitations: ['heart racing'],
+    heartDisease: ['heart trouble'],
+    concerns: ['~anything-else|tell-me-more'],
   },
   fr: {
     location: ['où'],
@@ -30,7 +39,13 @@ const KEYWORDS = {
     swelling: ['œdème'],
     exertion: ['à-l’effort'],
     smoking: ['fumez'],
-    cough: ['toux'],
+    cough: ['toux|toussez'],
+    surgery: ['opéré|*ectomie'],
+    allergies: ['allergie'],
+    aggravation: ['aggrave'],
+    legPain: ['jambe @douleur'],
+    family: ['!famille'],
+    concerns: ['~autre-chose'],
   },
 };
 
@@ -52,6 +67,14 @@ describe('keyword notation', () => {
     ['accepts any alternative', 'Any temperature?', ['fever']],
     ['accepts terms in any order', 'Any pain in your chest?', ['chestPain']],
     ['expands a word class', 'Is your chest sore?', ['chestPain']],
+    ['matches an unknown word by its suffix', 'Any nephrectomy?', ['surgery']],
+    ['prefers a listed word to a suffix', 'Any vasectomy?', ['contraception']],
+    ['joins terms that are five words apart', 'chest one two three four five pain', ['chestPain']],
+    [
+      'does not join terms that are six words apart',
+      'leg one two three four five six swelling',
+      [],
+    ],
     ['keeps the words of a phrase together', 'Did you pass anything out?', []],
     ['keeps a stop word at the start of a phrase', 'How far can you walk?', []],
     ['applies a keyword whose required word is present', 'Have you caught a cold?', ['cold']],
@@ -121,6 +144,11 @@ describe('specificity', () => {
       'Any chest pain or leg swelling?',
       ['chestPain', 'legSwelling'],
     ],
+    [
+      'does not join list items that each have a subject',
+      'Any trouble sleeping or a racing heart?',
+      ['sleep', 'palpitations'],
+    ],
   ])('%s', (_, question, expectedIds) => {
     expect(matchQuestion(question)).toEqual(expectedIds);
   });
@@ -137,6 +165,20 @@ describe('messages', () => {
       'You mentioned a cough. Is that so?',
       ['cough'],
     ],
+    [
+      'prefers a fallback question to a preamble',
+      'You mentioned a cough. Anything else?',
+      ['concerns'],
+    ],
+    [
+      'applies "tell me more" to its preamble',
+      'You mentioned a cough, can you tell me more?',
+      ['cough'],
+    ],
+    ['ignores a recap in the same sentence', 'So you have a cough, do you smoke?', ['smoking']],
+    ['ignores a prohibition', 'Do not smoke tonight.', []],
+    ['ignores reassurance', 'The fever should settle soon.', []],
+    ['ignores a running commentary', 'I’m checking your temperature.', []],
     ['ignores a symptom that is only mentioned', 'Apart from the cough, any fever?', ['fever']],
     ['ignores a statement', 'I’ll take your temperature.', []],
     [
@@ -161,6 +203,60 @@ describe('messages', () => {
         expect([[], ['topic']]).toContainEqual(topicIds);
       }),
     );
+  });
+});
+
+describe('French messages', () => {
+  it.each([
+    ['prefers a fallback question to a recap', 'Donc vous toussez. Autre chose ?', ['concerns']],
+    ['ignores reassurance', 'La toux va disparaître.', []],
+    ['does not take "du mal à" for pain', 'Avez-vous du mal à plier la jambe ?', []],
+    [
+      'splits two unpunctuated questions',
+      'est-ce que vous fumez est-ce que vous avez de la famille',
+      ['smoking', 'family'],
+    ],
+  ])('%s', (_, question, expectedIds) => {
+    expect(matchQuestion(question, 'fr')).toEqual(expectedIds);
+  });
+});
+
+describe('incidental passages', () => {
+  it.each([
+    ['a circumstance', 'en', 'Do you cough when you smoke or sleep?', ['cough']],
+    ['a leading circumstance', 'en', 'When you smoke, do you cough?', ['cough']],
+    ['an object', 'en', 'Any surgery for the cough?', ['surgery']],
+    ['a time frame', 'en', 'Any fever since the surgery?', ['fever']],
+    [
+      'triggers after a verb',
+      'en',
+      'Is it worse with coughing, smoking or sleep?',
+      ['aggravation'],
+    ],
+    ['triggers before a verb', 'en', 'Does smoking or coughing make it worse?', ['aggravation']],
+    ['suggested answers', 'en', 'What makes it worse? Smoking? Coughing?', ['aggravation']],
+    ['examples of an answer', 'en', 'Any allergies, such as to smoke?', ['allergies']],
+    ['a gloss in parentheses', 'en', 'Any surgery (even for diabetes)?', ['surgery']],
+    ['a circumstance', 'fr', 'Toussez-vous quand vous fumez ?', ['cough']],
+    ['a reason', 'fr', 'Opéré à cause de la toux ?', ['surgery']],
+    ['triggers after a verb', 'fr', 'Est-ce aggravé par la toux ou à l’effort ?', ['aggravation']],
+    ['triggers before a verb', 'fr', 'Est-ce que la toux aggrave la douleur ?', ['aggravation']],
+    ['suggested answers', 'fr', 'Qu’est-ce qui l’aggrave ? La toux ?', ['aggravation']],
+    ['examples of an answer', 'fr', 'Une allergie, par exemple un œdème ?', ['allergies']],
+    ['a gloss in parentheses', 'fr', 'Une allergie (toux, œdème) ?', ['allergies']],
+  ])('ignores %s in %s', (_, language, question, expectedIds) => {
+    expect(matchQuestion(question, language)).toEqual(expectedIds);
+  });
+
+  it.each([
+    ['a passage that holds the only topic', 'Any problem when you sleep?', ['sleep']],
+    ['a keyword that reaches into a passage', 'Any blood when you cough?', ['hemoptysis']],
+    ['the list item after a passage', 'Any fever after surgery or a cough?', ['fever', 'cough']],
+    ['examples of a symptom', 'Any fever or other symptoms, such as a cough?', ['fever', 'cough']],
+    ['symptoms in parentheses', 'Any fever or other symptoms (cough)?', ['fever', 'cough']],
+    ['an indirect question', 'Describe the cough and when it started', ['cough', 'onset']],
+  ])('answers %s', (_, question, expectedIds) => {
+    expect(matchQuestion(question)).toEqual(expectedIds);
   });
 });
 

@@ -1,95 +1,40 @@
-import type { LanguageRules } from './languages/languageRules';
-import { canonicalizeText, extractWords, type Lexicon, stemWord } from './lexicon';
+import type { PassageRule } from './languages/languageRules';
+import { type Lexicon, stemWord, WORD_PATTERN } from './lexicon';
 import { resolveStem, type Vocabulary } from './vocabulary';
-
-const MAX_PROMPT_WORD_COUNT = 12;
 
 export interface Token {
   stem: string;
   isStopWord: boolean;
   /** Clauses are separated by punctuation and by "and" or "or". */
   clauseIndex: number;
+  /** True in a passage that only qualifies the question: "when you cough", "since the fall". */
+  isIncidental: boolean;
 }
 
-/** One self-contained question or statement of a message. Keywords never span two segments. */
-export interface Segment {
-  clauses: string[];
-  /** True for a statement that leads up to something else: "You mentioned a cough." */
-  isPreamble: boolean;
-}
-
-export function splitMessage(message: string, lexicon: Lexicon): Segment[] {
-  const { rules } = lexicon;
-  const text = rules.ignoredPatterns.reduce(
-    (result, pattern) => result.replace(pattern, ' '),
-    canonicalizeText(message, lexicon),
-  );
-  const sentences = text.match(/[a-z0-9][^.?!]*[.?!]*/g) ?? [];
-  const segments: Segment[] = [];
-  sentences.forEach((sentence, sentenceIndex) => {
-    const clauses = splitSentence(sentence, rules);
-    const previousSegment = segments.at(-1);
-    if (previousSegment && matchesAny(sentence, rules.continuationPatterns)) {
-      previousSegment.clauses.push(...clauses);
-    } else if (clauses.some((clause) => matchesAny(clause, rules.questionPatterns))) {
-      segments.push(...groupByQuestion(clauses, rules));
-    } else if (sentenceIndex < sentences.length - 1) {
-      segments.push({ clauses, isPreamble: !sentence.includes('?') });
-    } else if (!isExplanation(sentence)) {
-      segments.push({ clauses, isPreamble: false });
-    }
-  });
-  return segments;
-}
-
-export function tokenizeSegment(
-  { clauses }: Segment,
+export function tokenizeText(
+  canonicalText: string,
   vocabularies: readonly Vocabulary[],
   lexicon: Lexicon,
 ): Token[] {
-  return clauses.flatMap((clause, clauseIndex) =>
-    extractWords(clause).map((word) => {
-      const isStopWord = lexicon.stopWords.has(word);
-      const stem = isStopWord ? stemWord(word, lexicon) : resolveStem(word, vocabularies, lexicon);
-      return { stem, isStopWord, clauseIndex };
-    }),
-  );
-}
-
-/** A short statement may be a prompt ("Any fever."); a long one asks for nothing. */
-function isExplanation(sentence: string): boolean {
-  return /^[^?]*[^?.][.!]$/.test(sentence) && extractWords(sentence).length > MAX_PROMPT_WORD_COUNT;
-}
-
-/** Returns the clauses of `sentence`, less those from a statement to the next question. */
-function splitSentence(sentence: string, rules: LanguageRules): string[] {
-  const clauses = sentence.split(rules.clauseSeparator).map((clause) => clause.trim());
-  let isStatement = false;
-  const askedClauses = clauses.filter((clause) => {
-    isStatement =
-      (isStatement || matchesAny(clause, rules.statementPatterns)) &&
-      !matchesAny(clause, rules.questionPatterns);
-    return !isStatement;
+  const { clauseBoundary, incidentalPassages } = lexicon.rules;
+  const boundaries = [...canonicalText.matchAll(clauseBoundary)];
+  const passages = incidentalPassages.flatMap((rule) => findPassages(canonicalText, rule));
+  return [...canonicalText.matchAll(WORD_PATTERN)].map(({ 0: word, index: offset }) => {
+    const isStopWord = lexicon.stopWords.has(word);
+    return {
+      stem: isStopWord ? stemWord(word, lexicon) : resolveStem(word, vocabularies, lexicon),
+      isStopWord,
+      clauseIndex: boundaries.filter(({ index }) => index <= offset).length,
+      isIncidental: passages.some(({ start, end }) => start <= offset && offset < end),
+    };
   });
-  // A statement that runs up to a question mark is a question: "I'll just take your name?"
-  return isStatement && sentence.includes('?') ? clauses : askedClauses;
 }
 
-/** Starts a segment at each question clause. The first keeps its lead-in, unless that is a recap. */
-function groupByQuestion(clauses: readonly string[], rules: LanguageRules): Segment[] {
-  const questionIndexes = clauses.flatMap((clause, index) =>
-    matchesAny(clause, rules.questionPatterns) ? [index] : [],
-  );
-  const hasRecap = clauses
-    .slice(0, questionIndexes[0])
-    .some((clause) => matchesAny(clause, rules.recapPatterns));
-  const startIndexes = [0, ...questionIndexes.slice(hasRecap ? 0 : 1)];
-  return startIndexes.map((start, index) => ({
-    clauses: clauses.slice(start, startIndexes[index + 1]),
-    isPreamble: hasRecap && index === 0,
-  }));
-}
-
-function matchesAny(text: string, patterns: readonly RegExp[]): boolean {
-  return patterns.some((pattern) => pattern.test(text));
+/** Returns character offsets in `text`. `end` is exclusive. */
+function findPassages(text: string, rule: PassageRule): { start: number; end: number }[] {
+  return [...text.matchAll(rule.opening)].map(({ 0: opening, index: start }) => {
+    const bodyOffset = start + opening.length;
+    const bodyLength = text.slice(bodyOffset).search(rule.terminator);
+    return { start, end: bodyLength === -1 ? text.length : bodyOffset + bodyLength };
+  });
 }

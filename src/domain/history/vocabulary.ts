@@ -6,6 +6,7 @@ import { appendValue, type Multimap } from './multimap';
 const MIN_LENGTH_FOR_CORRECTION = 4;
 const MIN_LENGTH_FOR_SUBSTITUTION = 6;
 const MIN_LENGTH_FOR_TWO_ERRORS = 9;
+const MIN_LENGTH_BEFORE_SUFFIX = 3;
 
 /** The words that keywords use: the targets of typo correction. */
 export interface Vocabulary {
@@ -30,7 +31,17 @@ export function registerWord(word: string, vocabulary: Vocabulary, lexicon: Lexi
   return stem;
 }
 
-/** Returns the stem of `word` or, if `word` is a misspelled keyword, the stem of that keyword. */
+/** Adds a word ending to `vocabulary` and returns the stem of the unknown words that have it. */
+export function registerSuffix(suffix: string, vocabulary: Vocabulary): string {
+  const stem = `*${suffix}`;
+  vocabulary.stems.add(stem);
+  return stem;
+}
+
+/**
+ * Returns the stem of `word`. An unknown word takes the stem of the keyword that it misspells, or
+ * of a registered suffix.
+ */
 export function resolveStem(
   word: string,
   vocabularies: readonly Vocabulary[],
@@ -50,10 +61,26 @@ export function resolveStem(
   const candidates = vocabularies.flatMap(({ wordsByBucket }) =>
     buckets.flatMap((bucket) => wordsByBucket.get(bucket) ?? []),
   );
-  const findCandidate = (isClose: typeof hasOneError): string | undefined =>
-    candidates.find((candidate) => spellings.some((spelling) => isClose(spelling, candidate)));
-  const correction = findCandidate(hasOneError) ?? findCandidate(hasTwoErrors);
-  return correction === undefined ? stem : stemWord(correction, lexicon);
+  const findCorrectedStem = (isClose: typeof hasOneError): string | undefined => {
+    const correction = candidates.find((candidate) =>
+      spellings.some((spelling) => isClose(spelling, candidate)),
+    );
+    return correction && stemWord(correction, lexicon);
+  };
+  return (
+    findCorrectedStem(hasOneError) ??
+    findSuffixStem(word, vocabularies) ??
+    findCorrectedStem(hasTwoErrors) ??
+    stem
+  );
+}
+
+/** Returns the stem of the longest registered suffix of `word` or of its singular. */
+function findSuffixStem(word: string, vocabularies: readonly Vocabulary[]): string | undefined {
+  return Array.from(word, (_, offset) => `*${word.slice(offset)}`)
+    .slice(MIN_LENGTH_BEFORE_SUFFIX)
+    .flatMap((stem) => [stem, removePlural(stem)])
+    .find((stem) => vocabularies.some(({ stems }) => stems.has(stem)));
 }
 
 /** A typo leaves the start or the end of a word intact, so only those words are compared. */

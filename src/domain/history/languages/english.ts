@@ -1,3 +1,4 @@
+import { englishIncidentalPassages } from './englishIncidentalPassages';
 import { englishProtectedWords } from './englishProtectedWords';
 import { englishWordClasses } from './englishWordClasses';
 import type { LanguageRules } from './languageRules';
@@ -21,8 +22,22 @@ export const englishRules: LanguageRules = {
     [/(\w{3}[il])z(?=[eai])/g, '$1s'],
     // A set phrase whose words mean something else on their own.
     [/\bat the same time\b(?! each| every| of)/g, 'simultaneously'],
+    // The "if" of an indirect question sets no condition.
+    [
+      /\b(know|you tell me|ask|ask you|wondering|check|remember|recall|noticed?) if\b/g,
+      '$1 whether',
+    ],
+    // Short questions that suggest answers are examples: "What makes it worse? Stress? Coffee?"
+    [
+      /\?(?<=makes? (it|the pain) (worse|better)( ?\? \w+( \w+)?)* ?\?)(?= (?!any)\w+( \w+)? ?[?,])/g,
+      ', like',
+    ],
     // A greeting is a clause of its own, even without a comma.
     [/^(hello|hi|good (morning|afternoon|evening))\b/, '$1,'],
+    // Only the singular is a contraceptive.
+    [/\bthe pills\b/g, 'the tablets'],
+    // A bare "any pain?" is a full question, even beside another one.
+    [/\bany pain(?= ?(\?|$))/g, 'any pain anywhere'],
     // Put to a parent, "drinking" is about fluids.
     [/\b(he|she)( still| been)? drinking\b(?! alcohol)/g, '$1 drinking fluids'],
     // Initials as transcripts spell them: "M R I", "E R".
@@ -32,7 +47,7 @@ export const englishRules: LanguageRules = {
     // Question tags, false starts and filler.
     /, (ok|okay|alright|all right) ?\?/g,
     /\b((is|are) there|(do|did|have) you)( had| have| been)?( any)?,/g,
-    /\b(a (little )?bit|all right|at all|by any chance|right now|(any|some)thing( else)? like that)\b/g,
+    /\b(a (little )?bit|all right|at all|of course|(?<=new )or worsening|by any chance|right now|(any|some)thing( else)? like that)\b/g,
     /\b(if you do not mind( m[ey] asking)?|are you able to (?=tell|describe|show)|would you say)\b/g,
     /\b((sorry|glad|good|happy) to hear|do not worry|no worries|^no problem)\b/g,
     /\bthanks?( you)? for \w+( in)?\b/g,
@@ -98,21 +113,23 @@ export const englishRules: LanguageRules = {
     doctor: 'dr doc physician physicians',
     yourself: 'himself herself',
   },
-  invariantWords: `dating deliveries doing evening fasting headed housing imaging interesting
-    monthlies motions others piles pregnancies ringing screening sectioned spirits spotting tearing
-    testes times timing winded`,
+  invariantWords: `blinding boiling comforted dating deliveries discharged doing drained evening
+    fasting graves headed housing imaging interesting monthlies motions others piles pregnancies
+    privates ringing screening sectioned separated soil solids spirits spotted spotting sweets
+    tearing testes times timing tripped united winded`,
   stopWords: `a an the your ur his her their of and or but s um uh erm please just really so
     currently actually maybe perhaps possibly quite very some`,
   wordClasses: englishWordClasses,
   protectedWords: englishProtectedWords,
-  clauseSeparator: /[,;:]|\b(?:and|or|but)\b/,
+  clauseBoundary: /(?<=[,;:]|\b(?:and|or|but)\b)/g,
   questionPatterns: [
     /^((so|ok|okay|now|then|also|well) )*(what|when|where|why|who|which|how)\b(?! (i|we|you|it)\b)/,
-    /^((so|ok|okay|now|then|also|well) )*(do|does|did|have|has|is|are|was|were|can|could|would)\b/,
+    /^((so|ok|okay|now|then|also|well) )*(do(?! not (?!you))|does|did|have|has|is|are|was|were|can|could|would)\b/,
     /\b((do|did|have|are|were|can|could|would) you|(tell|talk|walk) me(?! if| when)|describe)\b/,
     /\b(what|when|where|why|how) (is|are|was|did|does|has|long|much|many|often|makes|brings)\b/,
     /\b(does|did|is|has) (it|there|anything|the pain)\b/,
     /\b(ask|to know|wondering) (you )?(if|whether|how|what|when)\b/,
+    /^anything else\b(?! like)/,
   ],
   statementPatterns: [
     /\b(i|we) (will|shall|(am|are) (just )?(going to|gonna|sorry|glad)|can|wanna|want you)\b/,
@@ -123,13 +140,27 @@ export const englishRules: LanguageRules = {
     /^((so|ok|okay|well|oh) )*(that|it|this) (sounds|must|could be|might be|is (probably|likely))\b/,
     /^your .* (is|are|was|were|looks?) (good|normal|fine|great|clear|high|low)\b/,
     /^((so|just|please) )*(take (?!any)|keep|try|make sure|avoid|if it gets|tell me if)\b/,
+    /^((so|just|please|now) )*(do not|stop|come back|call|continue|drink plenty|relax|breathe)\b/,
+    /\b(i am|we are) (just |now |only )?(?!wondering|asking|guessing|assuming)\w+ing\b(?! student)/,
+    /\b(i|we) (could|might|may|must|would(?! like| love))\b(?! ask)/,
+    /\b(i|we) (would like|want|have|plan) to (take|give|run|arrange|book|admit|keep|measure|put|rule)\b/,
+    /^(so )?you (must|may|might|have to|ought|do not (need|have to)|are (going to|in good hands))\b/,
+    /^(so )?(it|that|this|there) is (very |really |quite )?(important|common|best|nothing|no need)\b/,
+    /^(good for you|well done|sorry (about|for))\b|\b(is bad for|you (probably|most likely) have)\b/,
+    /\b(will|should) (help|settle|pass|improve|ease|clear|go away|get better|be (fine|ok|okay))\b/,
+    /^(the|your) (\w+ )?(results?|tests?|x ray|scan|ecg|exam\w*) (shows?|showed|came|is|are|was|were)\b/,
   ],
   recapPatterns: [
     /\b(you (have )?(also )?(said|mentioned|told|were saying)|sounds like|i (know|understand|hear))\b/,
     /^so (the|your|it|this) .*ed\b|\b(in terms of|regarding|as for) (?!.*family)/,
+    /^((so|ok|okay) )*you (have|had|are|were) (?!any|no|never)/,
+    /\b(to (recap|summarise|sum up)|you (want|wanted|would like) to (talk|discuss)|we have (covered|talked))\b/,
   ],
   continuationPatterns: [
     /^(like|such as|for (example|instance)|(any)?things? like|especially|if so)\b/,
-    /^(and )?(for )?(how (long|often|many times)( for| ago)?|since when|where) *\??$/,
+    /^(and )?(for )?(how (long|often|many times)( for| ago)?|since when|where( to)?|when( was (that|it))?|what happen(s|ed)) *\??$/,
+    /^(or (?!do|did|ha[sv]|is|are|was|were|any)|(for|with) (the|your)\b[^,]*$)/,
+    /^((can|could) you )?(please )?(tell me( more|(?= about))|elaborate)( (about|on) (it|them|(that|this)( pain)?))? *[.?]*$/,
   ],
+  incidentalPassages: englishIncidentalPassages,
 };

@@ -1,5 +1,11 @@
 export type RewriteRule = readonly [pattern: RegExp, replacement: string];
 
+/** A passage runs from `opening`, a global pattern, to the next `terminator` or its segment's end. */
+export interface PassageRule {
+  opening: RegExp;
+  terminator: RegExp;
+}
+
 /** Everything that the matcher knows about one language. Word lists are separated by whitespace. */
 export interface LanguageRules {
   /** Applied to lower-case text that still has its accents. */
@@ -20,14 +26,16 @@ export interface LanguageRules {
   wordClasses: Readonly<Record<string, string>>;
   /** Correctly spelled words that resemble a keyword and must not be corrected into it. */
   protectedWords: string;
-  /** Separates the clauses of a sentence. */
-  clauseSeparator: RegExp;
+  /** A global, zero-width pattern that matches after each separator of clauses. */
+  clauseBoundary: RegExp;
   /** Clauses that ask something. */
   questionPatterns: readonly RegExp[];
   /** Clauses in which the clinician announces, advises or sympathizes. */
   statementPatterns: readonly RegExp[];
   /** Clauses that repeat what the patient said. */
   recapPatterns: readonly RegExp[];
-  /** Sentences that only extend the previous one: "Like asthma?", "How often?" */
+  /** Sentences and clauses that only extend the previous one: "Like asthma?", "How often?" */
   continuationPatterns: readonly RegExp[];
+  /** Passages that name a topic without asking about it: a circumstance, a reason, an example. */
+  incidentalPassages: readonly PassageRule[];
 }
