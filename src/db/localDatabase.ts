@@ -25,6 +25,9 @@ export interface LocalDatabase {
 /** Stored with every value. A change to a stored shape raises it and migrates in `parseValue`. */
 const FORMAT_VERSION = 1;
 
+/** On a phone, `multiGet` removes duplicates from its keys in quadratic time. */
+const READ_BATCH_SIZE = 100;
+
 function serializeValue(value: unknown): string {
   return JSON.stringify({ formatVersion: FORMAT_VERSION, value });
 }
@@ -44,8 +47,12 @@ export function createLocalDatabase(storage: KeyValueStorage): LocalDatabase {
   }
 
   async function readValues<Value>(keys: readonly string[]): Promise<(Value | undefined)[]> {
-    if (keys.length === 0) return [];
-    return (await storage.multiGet(keys)).map(([, text]) => parseValue<Value>(text));
+    const values: (Value | undefined)[] = [];
+    for (let offset = 0; offset < keys.length; offset += READ_BATCH_SIZE) {
+      const pairs = await storage.multiGet(keys.slice(offset, offset + READ_BATCH_SIZE));
+      values.push(...pairs.map(([, text]) => parseValue<Value>(text)));
+    }
+    return values;
   }
 
   async function readValue<Value>(key: string): Promise<Value | undefined> {

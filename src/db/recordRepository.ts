@@ -1,7 +1,9 @@
+import { createSerialQueue } from '../domain/serialQueue';
 import type { LearnerRecord, RecordByKind, RecordEntry } from '../domain/sync/recordEntry';
 import type { RecordKind } from '../schemas/api';
 import type { LocalDatabase } from './localDatabase';
 import { getUserKeys } from './storageKeys';
+import type { UserKeys } from './storageKeys';
 
 /** One user's records. Reads come from memory; each change is written under its own key. */
 export interface RecordRepository {
@@ -21,6 +23,15 @@ export interface RecordRepository {
   subscribe(listener: () => void): () => void;
 }
 
+/** Removes a corrupt entry together with the cursor, so that the next pull starts over. */
+async function loadEntries(database: LocalDatabase, userKeys: UserKeys): Promise<RecordEntry[]> {
+  const keys = await database.listKeys(userKeys.recordPrefix);
+  const entries = await database.readValues<RecordEntry>(keys);
+  const corruptKeys = keys.filter((_, index) => entries[index] === undefined);
+  if (corruptKeys.length > 0) await database.removeValues([userKeys.cursor, ...corruptKeys]);
+  return entries.filter((entry) => entry !== undefined);
+}
+
 export async function openRecordRepository(
   database: LocalDatabase,
   userId: string,
@@ -31,17 +42,12 @@ export async function openRecordRepository(
   const recordListsByKind = new Map<RecordKind, readonly LearnerRecord[]>();
   const dirtyKeys = new Set<string>();
   const listeners = new Set<() => void>();
-  let lastWrite = Promise.resolve();
+  const enqueueWrite = createSerialQueue();
   let hasWriteFailure = false;
 
-  const storedEntries = await database.readValues<RecordEntry>(
-    await database.listKeys(userKeys.recordPrefix),
-  );
-  storedEntries.filter((entry) => entry !== undefined).forEach(indexEntry);
-  // Without a cursor the next pull starts over, which replaces a corrupt record.
-  const hasCorruptEntry = storedEntries.includes(undefined);
+  (await loadEntries(database, userKeys)).forEach(indexEntry);
   let storedCursor = (await database.readValue<string | null>(userKeys.cursor)) ?? null;
-  let cursor = hasCorruptEntry ? null : storedCursor;
+  let cursor = storedCursor;
 
   function getKey(kind: RecordKind, id: string): string {
     return `${userKeys.recordPrefix}${kind}/${id}`;
@@ -89,7 +95,7 @@ export async function openRecordRepository(
   }
 
   function flushWrites(): Promise<void> {
-    lastWrite = lastWrite.then(async () => {
+    return enqueueWrite(async () => {
       const keys = [...dirtyKeys];
       dirtyKeys.clear();
       try {
@@ -101,7 +107,6 @@ export async function openRecordRepository(
       }
       notifyListeners();
     });
-    return lastWrite;
   }
 
   return {

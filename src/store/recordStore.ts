@@ -40,6 +40,7 @@ export async function openRecordStore(context: SessionContext): Promise<StoreApi
   const { userId, services, database, client, createTask } = context;
   const repository = await openRecordRepository(database, userId);
   const api = createRecordApi(client);
+  const hasCursor = (): boolean => repository.getCursor() !== null;
 
   function getQueueStatus(): QueueStatus {
     const pendingCount = getPendingEntries(repository).length;
@@ -50,17 +51,16 @@ export async function openRecordStore(context: SessionContext): Promise<StoreApi
     };
   }
 
-  return createStore<RecordState>((set) => {
+  return createStore<RecordState>((set, get) => {
     repository.subscribe(() => set(getQueueStatus()));
 
     const requestSync = createTask(async () => {
       set({ isSyncing: true });
       try {
         await syncRecords({ api, repository, createId: services.createId });
-        set({ hasHistory: true });
         if (getPendingEntries(repository).length > 0) requestSync();
       } finally {
-        set({ isSyncing: false });
+        set({ isSyncing: false, hasHistory: get().hasHistory || hasCursor() });
       }
     });
 
@@ -89,7 +89,7 @@ export async function openRecordStore(context: SessionContext): Promise<StoreApi
     return {
       ...getQueueStatus(),
       isSyncing: false,
-      hasHistory: repository.getCursor() !== null,
+      hasHistory: hasCursor(),
       actions,
       requestSync,
       retryRejected,

@@ -1,3 +1,4 @@
+import { storeRow } from '../../dev/fakeApi/state';
 import { buildCaseAttempt, buildCaseDetail } from '../../dev/testing/caseBuilders';
 import { buildSheetNote } from '../../dev/testing/sheetBuilders';
 import { createTestServer } from '../../dev/testing/testDevice';
@@ -27,6 +28,11 @@ function interceptNextRequest(phone: TestRuntime, interceptor: Interceptor) {
     return interceptor(request, forward);
   };
 }
+
+const loseResponse: Interceptor = async (_, forward) => {
+  await forward();
+  throw new Error('Lost response.');
+};
 
 describe('the queue', () => {
   it('keeps an offline change across a restart', async () => {
@@ -65,10 +71,8 @@ describe('the queue', () => {
 
   it.each<[string, Interceptor]>([
     ['is lost', () => Promise.reject(new Error('Lost request.'))],
-    [
-      'loses its response',
-      (_, forward) => forward().then(() => Promise.reject(new Error('Lost.'))),
-    ],
+    ['loses its response', loseResponse],
+    ['meets a 500', async () => new Response(null, { status: 500 })],
     ['meets a 502 page', async () => new Response('<h1>Bad gateway</h1>', { status: 502 })],
     ['is throttled', async () => new Response(null, { status: 429 })],
   ])('stores one record when a request %s', async (_, interceptor) => {
@@ -143,6 +147,35 @@ describe('the queue', () => {
 
     expect(server.getRecords('attempts')).toEqual([attempt]);
     expect(server.getRecords('notes')).toEqual([note]);
+  });
+});
+
+describe('a record that always meets a 500', () => {
+  async function startPhoneWithFailingNote() {
+    const server = createTestServer();
+    const phone = await startSyncedPhone(server);
+    phone.network.interceptor = async (request, forward) =>
+      request.url.includes('/notes/') ? new Response(null, { status: 500 }) : forward();
+    phone.records.saveRecord('notes', note);
+    return { server, phone };
+  }
+
+  it('blocks no other record', async () => {
+    const { server, phone } = await startPhoneWithFailingNote();
+
+    phone.records.saveRecord('attempts', attempt);
+    await runBackgroundTasks();
+
+    expect(server.getRecords('attempts')).toHaveLength(1);
+  });
+
+  it('does not block the pull', async () => {
+    const { server, phone } = await startPhoneWithFailingNote();
+
+    storeRow(server.account, { kind: 'attempts', id: attempt.id, record: attempt });
+    await runBackgroundTasks();
+
+    expect(phone.records.getRecords('attempts')).toEqual([attempt]);
   });
 });
 
@@ -241,6 +274,41 @@ describe('notes', () => {
     expect(server.getRecords('notes')).toMatchObject([{ note: 'Second text', bookmarked: true }]);
   });
 
+  it.each([
+    ['a deletion', ''],
+    ['an edit', 'Second text'],
+  ])('applies %s made after a lost response, with no conflict', async (_, text) => {
+    const server = createTestServer();
+    const phone = await startSyncedPhone(server);
+    phone.network.interceptor = loseResponse;
+    phone.records.saveRecord('notes', note);
+    await runBackgroundTasks();
+    const restartedPhone = await restartOffline(phone);
+
+    restartedPhone.records.saveRecord('notes', { ...note, note: text });
+    restartedPhone.network.interceptor = undefined;
+    restartedPhone.network.setOnline(true);
+    await runBackgroundTasks();
+
+    expect(server.getRecords('notes')).toMatchObject([{ note: text, conflictingNote: null }]);
+  });
+
+  it('sends an edit of a refused text', async () => {
+    const server = createTestServer();
+    const phone = await startSyncedPhone(server);
+    phone.network.interceptor = async (request, forward) => {
+      const isRefused = (await request.clone().text()).includes(note.note);
+      return isRefused ? new Response(null, { status: 400 }) : forward();
+    };
+    phone.records.saveRecord('notes', note);
+    await runBackgroundTasks();
+
+    phone.records.saveRecord('notes', { ...note, note: 'Second text' });
+    await runBackgroundTasks();
+
+    expect(server.getRecords('notes')).toMatchObject([{ note: 'Second text' }]);
+  });
+
   it('dismisses a conflict on the server', async () => {
     const server = createTestServer({
       records: { notes: [{ ...note, conflictingNote: 'Other' }] },
@@ -281,18 +349,33 @@ describe('storage', () => {
     expect(server.getRecords('attempts')).toHaveLength(1);
   });
 
+  function corruptAttempt({ device }: TestRuntime) {
+    const { values } = device.storage;
+    const key = [...values.keys()].find((candidate) => candidate.endsWith(attempt.id))!;
+    values.set(key, '{"value":');
+  }
+
   it('pulls a corrupt record again', async () => {
     const phone = await startSyncedPhone(createTestServer({ records: { attempts: [attempt] } }));
     await phone.closeRuntime();
-    const { values } = phone.device.storage;
-    values.set(
-      [...values.keys()].find((key) => key.endsWith(attempt.id))!,
-      '{"value":',
-    );
+    corruptAttempt(phone);
 
     const restartedPhone = await startRuntime(phone.device);
     await runBackgroundTasks();
 
     expect(restartedPhone.records.getRecords('attempts')).toEqual([attempt]);
+  });
+
+  it('recovers from a corrupt record that the server never received', async () => {
+    const phone = await startSyncedPhone(createTestServer());
+    phone.records.saveRecord('attempts', attempt);
+    await phone.closeRuntime();
+    corruptAttempt(phone);
+    const recoveredPhone = await startRuntime(phone.device);
+    await runBackgroundTasks();
+
+    const restartedPhone = await restartOffline(recoveredPhone);
+
+    expect(restartedPhone.recordState.hasHistory).toBe(true);
   });
 });

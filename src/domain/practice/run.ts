@@ -6,7 +6,7 @@ export type PracticeMode = 'flash' | 'quiz';
 
 export const FLASH_VIGNETTE_COUNT = 10;
 export const FLASH_TIMEOUT_SECONDS = 60;
-export const FLASH_TIMEOUT_MS = FLASH_TIMEOUT_SECONDS * 1000;
+const FLASH_TIMEOUT_MS = FLASH_TIMEOUT_SECONDS * 1000;
 export const QUIZ_QUESTION_COUNTS = [10, 20, 40] as const;
 
 export interface PracticeAnswer extends Omit<QuizResult, 'questionId'> {
@@ -59,8 +59,9 @@ export function findResumableRun(
     .sort((first, second) => compareTimestamps(second.updatedAt, first.updatedAt))[0];
 }
 
-/** Ends the run and drops its unanswered items. */
+/** Ends the run and drops its unanswered items. Returns `run` itself if it is finished. */
 export function finishRun(run: PracticeRun, now: Date): PracticeRun {
+  if (run.finishedAt !== null) return run;
   const itemIds = run.answers.map(({ itemId }) => itemId);
   return { ...run, itemIds, finishedAt: now.toISOString() };
 }

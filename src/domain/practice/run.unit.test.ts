@@ -108,6 +108,12 @@ describe('finishing', () => {
     expect(finishRun(submitAnswer(newQuiz), PRACTICE_TIME).itemIds).toEqual(['item-1']);
   });
 
+  it('leaves a finished run unchanged when it is ended again', () => {
+    const finishedRun = finishRun(submitAnswer(newQuiz), PRACTICE_TIME);
+
+    expect(finishRun(finishedRun, PRACTICE_TIME)).toBe(finishedRun);
+  });
+
   it('rounds the mean duration to whole seconds', () => {
     const answers = [buildAnswer({ durationMs: 60_000 }), buildAnswer({ durationMs: 3400 })];
 

@@ -33,6 +33,11 @@ export interface RecordEntry {
   syncState: 'synced' | 'pending' | 'rejected';
   /** For an unsynced note, the server's texts that the learner's edits started from. */
   noteBase?: NoteTexts;
+  /**
+   * The version of a note that was sent without a response. The server may hold it, so it is sent
+   * again before any later edit, whose base text would otherwise be unknown.
+   */
+  unacknowledgedNote?: SheetNote;
 }
 
 export function isSheetNote(record: LearnerRecord | null): record is SheetNote {

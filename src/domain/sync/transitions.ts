@@ -26,7 +26,14 @@ export function queueChange(
   const updatedAt = new Date(Math.max(now.getTime(), previousTimeMs + 1)).toISOString();
   const noteBase =
     previous?.syncState === 'synced' ? getNoteTexts(previous.record) : previous?.noteBase;
-  return { kind, id: record.id, record: { ...record, updatedAt }, syncState: 'pending', noteBase };
+  return {
+    kind,
+    id: record.id,
+    record: { ...record, updatedAt },
+    syncState: 'pending',
+    noteBase,
+    unacknowledgedNote: previous?.unacknowledgedNote,
+  };
 }
 
 export function queueDeletion(kind: RecordKind, id: string): RecordEntry {
@@ -34,8 +41,8 @@ export function queueDeletion(kind: RecordKind, id: string): RecordEntry {
 }
 
 /** Queues an entry for a restored server, which may never have seen a note's base text. */
-export function queueResend(entry: RecordEntry): RecordEntry {
-  return { ...entry, syncState: 'pending', noteBase: undefined };
+export function queueResend({ kind, id, record }: RecordEntry): RecordEntry {
+  return { kind, id, record, syncState: 'pending' };
 }
 
 /** In-progress attempts go last, so that the abandonment before a restart arrives first. */
@@ -61,28 +68,56 @@ function isFinishedDifferently(sent: LearnerRecord, stored: LearnerRecord): bool
   return finishTime !== getFinishTime(stored) || sent.updatedAt !== stored.updatedAt;
 }
 
-interface Upload {
-  sent: RecordEntry;
-  /** The entry on the phone when the response arrived. */
-  current: RecordEntry;
-  /** The record on the server after the upload. Null if it is deleted there. */
-  stored: LearnerRecord | null;
+/** Returns the entry to store before an upload. */
+export function prepareUpload(entry: RecordEntry): RecordEntry {
+  if (!isSheetNote(entry.record) || entry.unacknowledgedNote) return entry;
+  return { ...entry, unacknowledgedNote: entry.record };
 }
 
-/** Returns the entries to store once the server has answered an upload. */
+export interface Upload {
+  /** Null for a deletion. */
+  sent: LearnerRecord | null;
+  /** The entry on the phone when the response arrived. */
+  current: RecordEntry;
+}
+
+function hasChangedSince({ sent, current }: Upload): boolean {
+  return current.record?.updatedAt !== sent?.updatedAt;
+}
+
+/**
+ * Returns the entries to store once the server has accepted an upload. `stored` is the record that
+ * the server then holds, or null if it is deleted there.
+ */
 export function resolveUpload(
-  { sent, current, stored }: Upload,
+  upload: Upload,
+  stored: LearnerRecord | null,
   createId: () => string,
 ): RecordEntry[] {
-  if (current !== sent) return [{ ...current, noteBase: getNoteTexts(sent.record) }];
+  const { sent, current } = upload;
+  if (hasChangedSince(upload)) {
+    return [{ ...current, noteBase: getNoteTexts(sent), unacknowledgedNote: undefined }];
+  }
 
-  const syncedEntry = createSyncedEntry(sent.kind, sent.id, stored);
-  if (sent.record && stored && isFinishedDifferently(sent.record, stored)) {
+  const syncedEntry = createSyncedEntry(current.kind, current.id, stored);
+  if (sent && stored && isFinishedDifferently(sent, stored)) {
     // Another phone finished it first. This phone's result becomes a record of its own.
     const id = createId();
-    return [{ ...sent, id, record: { ...sent.record, id } }, syncedEntry];
+    return [{ ...current, id, record: { ...sent, id } }, syncedEntry];
   }
   return [syncedEntry];
+}
+
+/** Returns the entry to store after an upload that the server did not apply. */
+export function resolveFailedUpload(
+  upload: Upload,
+  syncState: 'pending' | 'rejected',
+): RecordEntry {
+  return {
+    ...upload.current,
+    syncState: hasChangedSince(upload) ? 'pending' : syncState,
+    unacknowledgedNote: undefined,
+  };
 }
 
 export function getPulledEntries(page: ChangePage): RecordEntry[] {

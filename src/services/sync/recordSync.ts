@@ -5,10 +5,13 @@ import type { LearnerRecord, RecordEntry } from '../../domain/sync/recordEntry';
 import {
   buildNoteRequest,
   getPulledEntries,
+  prepareUpload,
   queueResend,
+  resolveFailedUpload,
   resolveUpload,
   sortForUpload,
 } from '../../domain/sync/transitions';
+import type { Upload } from '../../domain/sync/transitions';
 import type { RecordApi } from '../api/recordApi';
 
 interface SyncContext {
@@ -37,19 +40,33 @@ function isRecordRejection(error: unknown): boolean {
   return error instanceof ApiError && error.status !== 401 && !isTransientError(error);
 }
 
+/** Unlike a network error or a 502 to 504, a 500 can be caused by the content of one record. */
+function isInternalServerError(error: unknown): error is ApiError {
+  return error instanceof ApiError && error.status === 500;
+}
+
 async function pushEntry(context: SyncContext, { kind, id }: RecordEntry): Promise<void> {
   const { api, repository, createId } = context;
-  const sent = repository.getEntry(kind, id);
-  if (!sent) return;
+  const queuedEntry = repository.getEntry(kind, id);
+  if (!queuedEntry) return;
+  const entry = prepareUpload(queuedEntry);
+  if (entry !== queuedEntry) repository.setEntries([entry]);
   await repository.flushWrites();
+
+  const sent = entry.unacknowledgedNote ?? entry.record;
+  const getUpload = (): Upload => ({ sent, current: repository.getEntry(kind, id) ?? entry });
   try {
-    const stored = await sendEntry(api, sent);
-    const current = repository.getEntry(kind, id) ?? sent;
-    repository.setEntries(resolveUpload({ sent, current, stored }, createId));
+    const stored = await sendEntry(api, { ...entry, record: sent });
+    repository.setEntries(resolveUpload(getUpload(), stored, createId));
   } catch (error) {
-    if (!isRecordRejection(error)) throw error;
-    const isUnchanged = repository.getEntry(kind, id) === sent;
-    if (isUnchanged) repository.setEntries([{ ...sent, syncState: 'rejected' }]);
+    if (isRecordRejection(error)) {
+      repository.setEntries([resolveFailedUpload(getUpload(), 'rejected')]);
+      return;
+    }
+    if (isInternalServerError(error)) {
+      repository.setEntries([resolveFailedUpload(getUpload(), 'pending')]);
+    }
+    throw error;
   }
 }
 
@@ -71,12 +88,19 @@ export function getPendingEntries(repository: RecordRepository): RecordEntry[] {
 
 /**
  * Sends the pending changes, one request at a time, then pulls the server's. Changes that become
- * pending meanwhile are left for the next call. Calls must not overlap.
+ * pending meanwhile are left for the next call. A record's 500 is thrown last, so that it blocks
+ * nothing else. Calls must not overlap.
  */
 export async function syncRecords(context: SyncContext): Promise<void> {
   const { repository } = context;
+  let deferredError: ApiError | undefined;
   for (const entry of sortForUpload(getPendingEntries(repository))) {
-    await pushEntry(context, entry);
+    try {
+      await pushEntry(context, entry);
+    } catch (error) {
+      if (!isInternalServerError(error)) throw error;
+      deferredError = error;
+    }
   }
   try {
     await pullChanges(context);
@@ -87,4 +111,5 @@ export async function syncRecords(context: SyncContext): Promise<void> {
     repository.setCursor(null);
     await syncRecords(context);
   }
+  if (deferredError) throw deferredError;
 }
