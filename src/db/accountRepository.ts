@@ -24,9 +24,11 @@ async function removeUserValues(
 ): Promise<void> {
   const { prefix, cursor } = getUserKeys(userId);
   // The cursor goes first: without its records, it would hide them from the next pull.
-  await database.removeValues([ACCOUNT_KEY, cursor]);
+  await database.removeValues([cursor]);
   const keys = await database.listKeys(prefix);
   await database.removeValues(keys.filter((key) => !retainedKeys.has(key)));
+  // The account goes last: found without a token, it makes the next start complete this removal.
+  await database.removeValues([ACCOUNT_KEY]);
 }
 
 export function removeAllUserData(database: LocalDatabase, userId: string): Promise<void> {

@@ -12,7 +12,11 @@ const TOKEN_KEY = 'token';
 
 const secureTokenStorage: TokenStorage = {
   readToken: () => SecureStore.getItemAsync(TOKEN_KEY),
-  writeToken: (token) => SecureStore.setItemAsync(TOKEN_KEY, token),
+  // iOS can start the app while the phone is locked, and an unreadable token means a sign-out.
+  writeToken: (token) =>
+    SecureStore.setItemAsync(TOKEN_KEY, token, {
+      keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+    }),
   removeToken: () => SecureStore.deleteItemAsync(TOKEN_KEY),
 };
 

@@ -9,6 +9,7 @@ import {
 } from '../db/accountRepository';
 import type { StoredAccount } from '../db/accountRepository';
 import type { LocalDatabase } from '../db/localDatabase';
+import { createSerialQueue } from '../domain/serialQueue';
 import type {
   AuthResult,
   CodeRequest,
@@ -58,11 +59,14 @@ export async function openAccountStore(
   getLanguage: () => Language,
 ): Promise<StoreApi<AccountState>> {
   const { tokenStorage } = services;
+  // Whatever changes `credentials` runs in this queue, together with its request.
+  const enqueueTransition = createSerialQueue();
   let credentials: Credentials | null = null;
-  let cleanup = Promise.resolve();
 
   function createApi(token?: string): AccountApi {
-    return createAccountApi(createHttpClient(services, { getToken: () => token }));
+    return createAccountApi(
+      createHttpClient(services, { getToken: () => token, onUnauthorized: expireSession }),
+    );
   }
 
   async function startSession(account: StoredAccount, token: string): Promise<void> {
@@ -72,43 +76,62 @@ export async function openAccountStore(
       database,
       account,
       getToken: () => sessionCredentials.token,
-      onUnauthorized: () => void stopSession('sessionExpired'),
+      onUnauthorized: expireSession,
     });
     credentials = sessionCredentials;
     store.setState({ session });
   }
 
-  /** Signs out on the phone. Unsynced changes stay for that user's next sign-in. */
-  function stopSession(notice: AccountNotice | null): Promise<void> {
+  /** Signs out on the phone. Unsynced changes stay, unless the account was deleted. */
+  async function stopSession(notice: AccountNotice | null): Promise<void> {
     const { session } = store.getState();
-    const userId = credentials?.userId;
-    credentials = null;
     store.setState({ session: null, notice });
-    if (session && userId) {
-      cleanup = session.closeSession().then(async () => {
-        await Promise.allSettled([
-          tokenStorage.removeToken(),
-          removeSyncedUserData(database, userId),
-        ]);
-      });
-    }
-    return cleanup;
+    if (!session || !credentials) return;
+    const { userId } = credentials;
+    credentials = null;
+    await session.closeSession();
+    const removeUserData = notice === 'accountDeleted' ? removeAllUserData : removeSyncedUserData;
+    // Either removal is enough for the next start to be signed out.
+    await tokenStorage.removeToken().catch(() => undefined);
+    await removeUserData(database, userId).catch(() => undefined);
+  }
+
+  function expireSession(refusedToken: string): void {
+    void enqueueTransition(async () => {
+      if (credentials?.token === refusedToken) await stopSession('sessionExpired');
+    });
+  }
+
+  /** Does not wait for the response. Offline, the token leaves the phone without being revoked. */
+  function revokeToken(token: string): void {
+    createApi(token)
+      .revokeToken()
+      .catch(() => undefined);
   }
 
   async function acceptAuthResult({ token, user, passwordRemoved }: AuthResult): Promise<void> {
     if (credentials?.userId === user.id) {
       // The learner confirmed the address or set a password while signed in.
+      const replacedToken = credentials.token;
       credentials.token = token;
       await tokenStorage.writeToken(token);
+      revokeToken(replacedToken);
       store.getState().session?.profileStore.getState().replaceUser(user);
       store.setState({ notice: null });
       return;
     }
     await stopSession(passwordRemoved ? 'passwordRemoved' : null);
     const account = { user, pendingChanges: null };
-    await tokenStorage.writeToken(token);
+    // In this order, a kill never pairs one user's account with another's token. An old token can
+    // remain, because the iOS keychain outlives an uninstall.
+    await tokenStorage.removeToken();
     await writeAccount(database, account);
+    await tokenStorage.writeToken(token);
     await startSession(account, token);
+  }
+
+  function authenticateUser(sendRequest: () => Promise<AuthResult>): Promise<void> {
+    return enqueueTransition(async () => acceptAuthResult(await sendRequest()));
   }
 
   async function restoreSession(): Promise<void> {
@@ -129,28 +152,24 @@ export async function openAccountStore(
   });
 
   const actions: AccountActions = {
-    signUp: (request) => publicApi.signUp(addLanguage(request)).then(acceptAuthResult),
-    signIn: (request) => publicApi.signIn(request).then(acceptAuthResult),
+    signUp: (request) => authenticateUser(() => publicApi.signUp(addLanguage(request))),
+    signIn: (request) => authenticateUser(() => publicApi.signIn(request)),
     requestMagicLink: (request) => publicApi.requestMagicLink(addLanguage(request)),
     verifyCode: (request) =>
-      createApi(credentials?.token).verifyCode(addLanguage(request)).then(acceptAuthResult),
+      authenticateUser(() => createApi(credentials?.token).verifyCode(addLanguage(request))),
     requestPasswordReset: (request) => publicApi.requestPasswordReset(addLanguage(request)),
     confirmPasswordReset: (request) =>
-      publicApi.confirmPasswordReset(request).then(acceptAuthResult),
-    signOut() {
-      // Signing out works offline too: the token then leaves the phone without being revoked.
-      createApi(credentials?.token)
-        .revokeToken()
-        .catch(() => undefined);
-      return stopSession(null);
-    },
-    async deleteAccount() {
-      if (!credentials) return;
-      const { userId, token } = credentials;
-      await createApi(token).deleteUser();
-      await stopSession('accountDeleted');
-      await removeAllUserData(database, userId);
-    },
+      authenticateUser(() => publicApi.confirmPasswordReset(request)),
+    signOut: () =>
+      enqueueTransition(async () => {
+        if (credentials) revokeToken(credentials.token);
+        await stopSession(null);
+      }),
+    deleteAccount: () =>
+      enqueueTransition(async () => {
+        await createApi(credentials?.token).deleteUser();
+        await stopSession('accountDeleted');
+      }),
     dismissNotice: () => store.setState({ notice: null }),
   };
 

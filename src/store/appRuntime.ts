@@ -40,13 +40,20 @@ function linkPreferences(
     }
   }
 
-  applyLanguage();
-  adoptDiagnosticsChoice();
-  profileStore.subscribe(adoptDiagnosticsChoice);
-  return preferencesStore.subscribe(({ language, diagnosticsEnabled }, previous) => {
+  function sendDiagnosticsChoice(): void {
+    const { diagnosticsEnabled } = preferencesStore.getState();
     if (diagnosticsEnabled !== profileStore.getState().user.diagnosticsOptIn) {
       changeProfile({ diagnosticsOptIn: diagnosticsEnabled });
     }
+  }
+
+  applyLanguage();
+  // Signing in never undoes an opt-out, whether it is the account's or the phone's.
+  if (preferencesStore.getState().diagnosticsEnabled) adoptDiagnosticsChoice();
+  else sendDiagnosticsChoice();
+  profileStore.subscribe(adoptDiagnosticsChoice);
+  return preferencesStore.subscribe(({ language }, previous) => {
+    sendDiagnosticsChoice();
     if (language !== previous.language) applyLanguage();
   });
 }

@@ -1,4 +1,4 @@
-import { createTestServer } from '../../dev/testing/testDevice';
+import { createTestServer, TEST_LOGIN } from '../../dev/testing/testDevice';
 import {
   restartOffline,
   runBackgroundTasks,
@@ -43,6 +43,17 @@ it('adopts a diagnostics opt-out made on another phone', async () => {
   server.account.user = { ...server.account.user, diagnosticsOptIn: false };
 
   phone.device.enterForeground();
+  await runBackgroundTasks();
+
+  expect(phone.preferencesStore.getState().diagnosticsEnabled).toBe(false);
+});
+
+it('keeps a diagnostics opt-out that was not sent before a sign-out', async () => {
+  const phone = await startSyncedPhone(createTestServer());
+  phone.preferencesStore.getState().updatePreferences({ diagnosticsEnabled: false });
+  await phone.accountActions.signOut();
+
+  await phone.accountActions.signIn(TEST_LOGIN);
   await runBackgroundTasks();
 
   expect(phone.preferencesStore.getState().diagnosticsEnabled).toBe(false);

@@ -4,8 +4,8 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { StoredAccount } from '../db/accountRepository';
 import { createContentRepository } from '../db/contentRepository';
 import type { LocalDatabase } from '../db/localDatabase';
-import { createHttpClient } from '../services/api/httpClient';
 import { createContentApi } from '../services/api/contentApi';
+import { createHttpClient } from '../services/api/httpClient';
 import type { AppServices } from '../services/appServices';
 import { createContentLoader } from '../services/contentLoader';
 import type { ContentLoader } from '../services/contentLoader';
@@ -55,7 +55,7 @@ interface LearnerSessionOptions {
   database: LocalDatabase;
   account: StoredAccount;
   getToken: () => string;
-  onUnauthorized: () => void;
+  onUnauthorized: (refusedToken: string) => void;
 }
 
 /** Loads the learner's data from the phone and starts syncing it in the background. */

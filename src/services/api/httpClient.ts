@@ -6,6 +6,7 @@ import { ApiError } from '../../domain/apiError';
 import type { AppServices } from '../appServices';
 
 const REQUEST_TIMEOUT_MS = 10_000;
+const BEARER_PREFIX = 'Bearer ';
 const SURROGATE_PAIR_OR_UNSTORABLE = /([\uD800-\uDBFF][\uDC00-\uDFFF])|[\0\uD800-\uDFFF]/g;
 
 const errorBodySchema = z.object({
@@ -18,8 +19,8 @@ interface HttpClientOptions {
   getToken?: () => string | undefined;
   /** Aborts every request of this client, present and future. */
   signal?: AbortSignal;
-  /** Called on a 401, unless the token was replaced while the request was in flight. */
-  onUnauthorized?: () => void;
+  /** Called on a 401 with the request's token, which may have been replaced since. */
+  onUnauthorized?: (refusedToken: string) => void;
   onReachability?: (isReachable: boolean) => void;
 }
 
@@ -50,13 +51,9 @@ export function createHttpClient(
     signal,
   });
 
-  function getAuthorization(): string | undefined {
-    const token = getToken?.();
-    return token && `Bearer ${token}`;
-  }
-
   client.interceptors.request.use((config) => {
-    config.headers.Authorization = getAuthorization();
+    const token = getToken?.();
+    if (token) config.headers.Authorization = BEARER_PREFIX + token;
     if (config.data) {
       config.headers.setContentType('application/json');
       config.data = JSON.stringify(config.data, removeUnstorableCharacters);
@@ -72,8 +69,10 @@ export function createHttpClient(
     (error: unknown) => {
       if (isCancel(error) || !isAxiosError(error)) throw error;
       onReachability?.(error.response !== undefined);
-      const usedCurrentToken = error.config?.headers.Authorization === getAuthorization();
-      if (error.response?.status === 401 && usedCurrentToken) onUnauthorized?.();
+      const authorization = error.config?.headers.Authorization;
+      if (error.response?.status === 401 && typeof authorization === 'string') {
+        onUnauthorized?.(authorization.slice(BEARER_PREFIX.length));
+      }
       throw createApiError(error.response);
     },
   );
