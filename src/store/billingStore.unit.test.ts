@@ -76,6 +76,13 @@ describe('a purchase', () => {
     expect(await listPurchaseStates(phone)).toHaveLength(1);
   });
 
+  test('is not blocked by an older purchase whose receipt is invalid', async () => {
+    const { phone, storeClient } = await startPhone();
+    await storeClient.requestPurchase('retired_product', '');
+
+    expect(await purchaseYearlyPlan(phone)).toBe('purchased');
+  });
+
   test.each([
     [503, 'store_unavailable', 'unconfirmed'],
     [409, 'purchase_pending', 'pending'],

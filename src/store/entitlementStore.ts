@@ -29,7 +29,8 @@ export async function openEntitlementStore(
     async function applyEntitlements(entitlements: readonly Entitlement[]): Promise<void> {
       const hadPremium = get().hasPremium;
       set({ entitlements, hasPremium: hasAccessNow(entitlements) });
-      await writeEntitlements(database, userId, entitlements);
+      // If storage is full, the next sync writes the entitlements again.
+      await writeEntitlements(database, userId, entitlements).catch(() => undefined);
       if (get().hasPremium !== hadPremium) await refetchContent();
     }
 

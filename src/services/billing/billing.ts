@@ -59,7 +59,12 @@ export function createBilling(options: BillingOptions): Billing {
   async function claimStorePurchases(): Promise<'restored' | 'pending' | 'nothingToRestore'> {
     const purchases = await storeClient.listPurchases();
     const paidPurchases = purchases.filter(({ state }) => state !== 'pending');
-    for (const purchase of paidPurchases) await submitPurchase(purchase);
+    for (const purchase of paidPurchases) {
+      await submitPurchase(purchase).catch((error: unknown) => {
+        // StoreKit lists an unfinished purchase forever, so an invalid one must not block the rest.
+        if (!hasErrorCode(error, 'invalid_receipt')) throw error;
+      });
+    }
     if (findActiveEntitlement(await getEntitlements())) return 'restored';
     return paidPurchases.length < purchases.length ? 'pending' : 'nothingToRestore';
   }

@@ -1,5 +1,6 @@
 import type * as CrashlyticsModule from '@react-native-firebase/crashlytics';
 
+import { createSerialQueue } from '../../domain/serialQueue';
 import type { CrashReporter } from './crashReporter';
 import { redactError } from './redactError';
 
@@ -33,19 +34,19 @@ async function setCollectionEnabled(sdk: CrashlyticsSdk, isEnabled: boolean): Pr
 export function createCrashlyticsReporter(
   loadingSdk: Promise<CrashlyticsSdk> | null,
 ): CrashReporter {
-  let lastOperation: Promise<unknown> = Promise.resolve();
+  const enqueueOperation = createSerialQueue();
 
   /** Runs operations in order. Their failures are dropped, so that none can affect the app. */
-  function enqueueOperation(operation: Operation): void {
-    lastOperation = lastOperation.then(() => loadingSdk?.then(operation)).catch(() => undefined);
+  function runOperation(operation: Operation): void {
+    enqueueOperation(async () => loadingSdk?.then(operation)).catch(() => undefined);
   }
 
-  enqueueOperation(startCrashlytics);
+  runOperation(startCrashlytics);
   return {
     setCollectionEnabled: (isEnabled) =>
-      enqueueOperation((sdk) => setCollectionEnabled(sdk, isEnabled)),
+      runOperation((sdk) => setCollectionEnabled(sdk, isEnabled)),
     recordError: (error) =>
-      enqueueOperation((sdk) => {
+      runOperation((sdk) => {
         const crashlytics = sdk.getCrashlytics();
         if (crashlytics.isCrashlyticsCollectionEnabled) {
           sdk.recordError(crashlytics, redactError(error));
