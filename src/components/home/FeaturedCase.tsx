@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { findLatestAttemptInProgress, findSuggestedCase } from '../../domain/progress/featuredCase';
+import { findLatestAttemptInProgress } from '../../domain/cases/attempt';
+import { findSuggestedCase } from '../../domain/progress/featuredCase';
 import type { CaseAttempt, CaseSummary } from '../../schemas/api';
 import { PendingRecordsView } from '../PendingRecordsView';
 import { ContinueCard } from './ContinueCard';
@@ -30,7 +31,7 @@ export function FeaturedCase({ cases, attempts, hasHistory }: Props): ReactEleme
         label={t(`home.${stage}.label`)}
         title={title}
         description={`${patientSummary} · ${t(`common.specialties.${specialty}`)}`}
-        actionLabel={t(`home.${stage}.action`)}
+        actionLabel={t(suggestedCase.locked ? 'common.actions.unlock' : `home.${stage}.action`)}
         targetCase={suggestedCase}
       />
     );

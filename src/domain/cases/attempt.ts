@@ -7,6 +7,7 @@ import type {
   Confidence,
   Hypothesis,
 } from '../../schemas/api';
+import { compareTimestamps } from '../timestamps';
 import { filterChosen, getManagementOptions, getAttemptState } from './flow';
 import { MAX_DIFFERENTIAL_COUNT, getQuestionLimit, sanitizeQuestion } from './limits';
 import { getTotalScore, scoreSteps } from './scoring';
@@ -50,14 +51,20 @@ export function createAttempt(clinicalCase: CaseDetail, id: string, now: Date): 
   };
 }
 
+export function findLatestAttemptInProgress(
+  attempts: readonly CaseAttempt[],
+): CaseAttempt | undefined {
+  return attempts
+    .filter(({ status }) => status === 'in_progress')
+    .sort((first, second) => compareTimestamps(second.updatedAt, first.updatedAt))[0];
+}
+
 /** Until a sync settles two attempts from two phones, the most recently updated one counts. */
 export function findAttemptInProgress(
   attempts: readonly CaseAttempt[],
   caseId: string,
 ): CaseAttempt | undefined {
-  return attempts
-    .filter((attempt) => attempt.caseId === caseId && attempt.status === 'in_progress')
-    .sort((first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt))[0];
+  return findLatestAttemptInProgress(attempts.filter((attempt) => attempt.caseId === caseId));
 }
 
 function appendAction(

@@ -1,14 +1,5 @@
 import type { CaseAttempt, CaseSummary } from '../../schemas/api';
 import { buildCaseEntries } from '../caseLibrary';
-import { compareTimestamps } from '../timestamps';
-
-export function findLatestAttemptInProgress(
-  attempts: readonly CaseAttempt[],
-): CaseAttempt | undefined {
-  return attempts
-    .filter(({ status }) => status === 'in_progress')
-    .sort((first, second) => compareTimestamps(second.updatedAt, first.updatedAt))[0];
-}
 
 /** Returns the first unplayed case in the library's order: open before locked, easiest first. */
 export function findSuggestedCase(
