@@ -29,6 +29,11 @@ export function createContentRepository(
   const getImageKey = (imageId: string): string => `${contentPrefix}images/${imageId}`;
   let failedWriteCount = 0;
 
+  /** A value that storage cannot read counts as missing, so that it is downloaded again. */
+  function readContent<Value>(key: string): Promise<Value | undefined> {
+    return database.readValue<Value>(key).catch(() => undefined);
+  }
+
   async function writeContent(values: Record<string, unknown>): Promise<void> {
     try {
       await database.writeValues(values);
@@ -41,9 +46,7 @@ export function createContentRepository(
     async readPages(kind, language) {
       const pages: ContentPage[] = [];
       while (pages.at(-1)?.next !== null) {
-        const page = await database.readValue<ContentPage>(
-          getPageKey(kind, language, pages.length),
-        );
+        const page = await readContent<ContentPage>(getPageKey(kind, language, pages.length));
         if (!page) return undefined;
         pages.push(page);
       }
@@ -53,10 +56,9 @@ export function createContentRepository(
       writeContent(
         Object.fromEntries(pages.map((page, index) => [getPageKey(kind, language, index), page])),
       ),
-    readCaseCopies: async (caseId) =>
-      (await database.readValue<CaseDetail[]>(getCaseKey(caseId))) ?? [],
+    readCaseCopies: async (caseId) => (await readContent<CaseDetail[]>(getCaseKey(caseId))) ?? [],
     writeCaseCopies: (caseId, copies) => writeContent({ [getCaseKey(caseId)]: copies }),
-    readImage: (imageId) => database.readValue<string>(getImageKey(imageId)),
+    readImage: (imageId) => readContent<string>(getImageKey(imageId)),
     writeImage: (imageId, dataUri) => writeContent({ [getImageKey(imageId)]: dataUri }),
     getFailedWriteCount: () => failedWriteCount,
   };

@@ -4,6 +4,7 @@ import type {
   CaseSummary,
   HistoryTopic,
   Language,
+  LockedCase,
   LockedQuestion,
   LockedSheet,
   LockedVignette,
@@ -57,6 +58,21 @@ export function selectCaseCopy(
   const inLanguage = latestFirst.filter((copy) => copy.language === query.language);
   if (query.version === undefined) return inLanguage[0] ?? latestFirst[0];
   return inLanguage.find((copy) => copy.version === query.version);
+}
+
+/** Copies of one case differ by version or language. The least recently fetched is dropped. */
+const MAX_CASE_COPY_COUNT = 6;
+
+/** Returns the copies to retain after the server answered with `fetched`. */
+export function mergeCaseCopies(
+  copies: readonly CaseDetail[],
+  fetched: CaseDetail | LockedCase,
+): CaseDetail[] {
+  if (fetched.locked) return [];
+  const otherCopies = copies.filter(
+    (copy) => copy.version !== fetched.version || copy.language !== fetched.language,
+  );
+  return [fetched, ...otherCopies].slice(0, MAX_CASE_COPY_COUNT);
 }
 
 export function listCaseImages(clinicalCase: CaseDetail): CaseImage[] {

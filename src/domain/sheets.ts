@@ -15,7 +15,7 @@ export const sheetSectionNames = [
 
 export type SheetSectionName = (typeof sheetSectionNames)[number];
 export type SheetItem = Sheet | LockedSheet;
-export type SheetIndex = MiniSearch<SheetItem>;
+export type SheetIndex = MiniSearch<Pick<SheetItem, 'id' | 'title'>>;
 
 const TITLE_BOOST = 5;
 
@@ -27,7 +27,7 @@ function getMaxEditDistance(term: string): number {
 
 /** Indexes titles and unlocked text, yielding to the event loop after each sheet. */
 export async function buildSheetIndex(sheets: readonly SheetItem[]): Promise<SheetIndex> {
-  const index = new MiniSearch<SheetItem>({
+  const index: SheetIndex = new MiniSearch({
     fields: ['title', ...sheetSectionNames],
     processTerm: normalizeText,
     searchOptions: {
@@ -37,7 +37,11 @@ export async function buildSheetIndex(sheets: readonly SheetItem[]): Promise<She
       boost: { title: TITLE_BOOST },
     },
   });
-  await index.addAllAsync(sheets, { chunkSize: 1 });
+  // A sheet that the phone has locked itself still holds its cached text.
+  const documents = sheets.map((sheet) =>
+    sheet.locked ? { id: sheet.id, title: sheet.title } : sheet,
+  );
+  await index.addAllAsync(documents, { chunkSize: 1 });
   return index;
 }
 

@@ -5,7 +5,7 @@ const sheets = [
   buildSheet({ id: 'angina', title: 'Angor', keyPoints: "Douleur à l'effort, sans œdème. SCA." }),
   buildSheet({ id: 'headache', title: 'Céphalée' }),
   buildSheet({ id: 'oedema', title: 'Œdème' }),
-  { id: 'locked', title: 'Méningite', locked: true },
+  { id: 'locked', title: 'Méningite', redFlags: 'Purpura', locked: true },
 ];
 
 async function searchIds(query) {
@@ -33,4 +33,8 @@ it('requires every term', async () => {
 
 it('does not match a different abbreviation', async () => {
   expect(await searchIds('SPA')).toEqual([]);
+});
+
+it('does not match the cached text of a locked sheet', async () => {
+  expect(await searchIds('purpura')).toEqual([]);
 });

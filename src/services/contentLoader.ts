@@ -1,11 +1,8 @@
 import type { ContentRepository } from '../db/contentRepository';
-import { listCaseImages } from '../domain/content';
+import { listCaseImages, mergeCaseCopies } from '../domain/content';
 import type { CaseQuery, ContentItem, ContentKind, ContentPage } from '../domain/content';
 import type { CaseDetail, Language, LockedCase } from '../schemas/api';
 import type { ContentApi } from './api/contentApi';
-
-/** Copies of one case differ by version or language. The least recently fetched is dropped. */
-const MAX_CASE_COPY_COUNT = 6;
 
 export interface ContentList {
   items: readonly ContentItem[];
@@ -31,25 +28,24 @@ function joinPages(pages: readonly ContentPage[]): ContentList {
   };
 }
 
-/** Returns the copies to retain after the server answered with `fetched`. */
-export function mergeCaseCopies(
-  copies: readonly CaseDetail[],
-  fetched: CaseDetail | LockedCase,
-): CaseDetail[] {
-  if (fetched.locked) return [];
-  const otherCopies = copies.filter(
-    (copy) => copy.version !== fetched.version || copy.language !== fetched.language,
-  );
-  return [fetched, ...otherCopies].slice(0, MAX_CASE_COPY_COUNT);
-}
-
 export function createContentLoader(api: ContentApi, repository: ContentRepository): ContentLoader {
-  async function loadImage(clinicalCase: CaseDetail, imageId: string): Promise<string> {
+  const imageLoadsById = new Map<string, Promise<string>>();
+
+  async function readOrDownloadImage(clinicalCase: CaseDetail, imageId: string): Promise<string> {
     const cachedUri = await repository.readImage(imageId);
     if (cachedUri) return cachedUri;
     const dataUri = await api.fetchImage(clinicalCase, imageId);
     await repository.writeImage(imageId, dataUri);
     return dataUri;
+  }
+
+  /** Concurrent calls share one download, so that retries cannot saturate a slow connection. */
+  function loadImage(clinicalCase: CaseDetail, imageId: string): Promise<string> {
+    const imageLoad =
+      imageLoadsById.get(imageId) ??
+      readOrDownloadImage(clinicalCase, imageId).finally(() => imageLoadsById.delete(imageId));
+    imageLoadsById.set(imageId, imageLoad);
+    return imageLoad;
   }
 
   return {
@@ -77,7 +73,7 @@ export function createContentLoader(api: ContentApi, repository: ContentReposito
     },
     loadImage,
     async downloadMissingImages(clinicalCase) {
-      await Promise.all(listCaseImages(clinicalCase).map(({ id }) => loadImage(clinicalCase, id)));
+      for (const { id } of listCaseImages(clinicalCase)) await loadImage(clinicalCase, id);
     },
   };
 }

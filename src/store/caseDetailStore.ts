@@ -3,10 +3,9 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import { getLoadFailure, hasErrorCode } from '../domain/apiError';
 import type { LoadFailure } from '../domain/apiError';
-import { selectCaseCopy } from '../domain/content';
+import { mergeCaseCopies, selectCaseCopy } from '../domain/content';
 import type { CaseQuery } from '../domain/content';
 import type { CaseDetail } from '../schemas/api';
-import { mergeCaseCopies } from '../services/contentLoader';
 import type { ContentLoader } from '../services/contentLoader';
 import type { SessionContext } from './sessionContext';
 
@@ -70,9 +69,9 @@ export function createCaseDetailStore(
 
     async function openCase(query: CaseQuery): Promise<void> {
       setFailure(query, undefined);
-      if (!get().copiesByCaseId[query.caseId]) {
-        setCopies(query.caseId, await loader.readCaseCopies(query.caseId));
-      }
+      // The offline download adds copies to storage only; full storage leaves them in memory only.
+      const storedCopies = await loader.readCaseCopies(query.caseId);
+      setCopies(query.caseId, getCopies(query.caseId).reduceRight(mergeCaseCopies, storedCopies));
       await revalidateCase(query).catch(requestSync);
     }
 

@@ -74,9 +74,22 @@ describe('a list', () => {
     expect(getSheets(phone)).toEqual([]);
   });
 
-  it('is unlocked by the time a new entitlement is applied', async () => {
+  it('is downloaded when its cached copy cannot be read', async () => {
+    const phone = await startSyncedPhone(createServer());
+    phone.device.storage.multiGet = () => Promise.reject(new Error('Row too big.'));
+
+    await phone.session.contentListStore.getState().openList('sheets', 'fr');
+
+    expect(getSheets(phone, 'fr')).toEqual([sheet]);
+  });
+
+  it.each([
+    ['free', Infinity],
+    ['full', 0],
+  ])('is unlocked by the time an entitlement is applied, with %s storage', async (_, capacity) => {
     const server = createTestServer({ library: { sheets: [{ ...sheet, premium: true }] } });
     const phone = await startSyncedPhone(server);
+    phone.device.storage.capacity = capacity;
     grantPremium(server.account);
 
     await phone.session.entitlementStore.getState().applyEntitlements(server.account.entitlements);
@@ -132,6 +145,25 @@ describe('an opened case', () => {
   });
 });
 
+describe('an image', () => {
+  it('is downloaded once for concurrent loads', async () => {
+    const { session, network } = await startSyncedPhone(createServer());
+
+    await Promise.all([1, 2].map(() => session.loadImage(clinicalCase, image.id)));
+
+    expect(network.requestLog.filter((line) => line.includes('/images/'))).toHaveLength(1);
+  });
+
+  it('is requested again after a failure', async () => {
+    const { session, network } = await startSyncedPhone(createServer());
+    network.setOnline(false);
+    await session.loadImage(clinicalCase, image.id).catch(() => undefined);
+    network.setOnline(true);
+
+    expect(await session.loadImage(clinicalCase, image.id)).toBe('data:image/png;base64,AQID');
+  });
+});
+
 describe('downloading everything', () => {
   it('makes a case readable that was never opened', async () => {
     const phone = await startSyncedPhone(createServer());
@@ -141,6 +173,20 @@ describe('downloading everything', () => {
     await openCase(restartedPhone);
 
     expect(getCaseCopies(restartedPhone)).toEqual([clinicalCase]);
+  });
+
+  it('makes a case readable that was locked when it was last opened', async () => {
+    const server = createServer();
+    server.library.cases = [{ ...clinicalCase, premium: true }];
+    const phone = await startSyncedPhone(server);
+    await openCase(phone);
+    grantPremium(server.account);
+    await phone.session.offlineDownloadStore.getState().downloadLibrary('en', []);
+    phone.network.setOnline(false);
+
+    await openCase(phone);
+
+    expect(getCaseCopies(phone)).toEqual(server.library.cases);
   });
 
   it('fails when storage is full', async () => {

@@ -4,9 +4,13 @@ import type { StoreApi } from 'zustand/vanilla';
 import { getLoadFailure } from '../domain/apiError';
 import type { LoadFailure } from '../domain/apiError';
 import type { ContentKind } from '../domain/content';
+import { createSerialQueue } from '../domain/serialQueue';
+import type { EnqueueOperation } from '../domain/serialQueue';
 import type { Language } from '../schemas/api';
 import type { ContentList, ContentLoader } from '../services/contentLoader';
 import type { SessionContext } from './sessionContext';
+
+type ListKey = `${ContentKind}/${Language}`;
 
 interface ListState {
   kind: ContentKind;
@@ -16,7 +20,7 @@ interface ListState {
 }
 
 export interface ContentListState {
-  lists: Partial<Record<`${ContentKind}/${Language}`, ListState>>;
+  lists: Partial<Record<ListKey, ListState>>;
   /** On the first call for a list, shows the cached copy and then revalidates it. */
   openList: (kind: ContentKind, language: Language) => Promise<void>;
   refreshList: (kind: ContentKind, language: Language) => Promise<void>;
@@ -28,7 +32,8 @@ export function createContentListStore(
   { createTask }: SessionContext,
   loader: ContentLoader,
 ): StoreApi<ContentListState> {
-  const lastDownloadByKey = new Map<string, Promise<unknown>>();
+  // Downloads of one list run in order, so that a slow response cannot replace a newer one.
+  const downloadQueues: Partial<Record<ListKey, EnqueueOperation>> = {};
 
   return createStore<ContentListState>((set, get) => {
     function updateList(kind: ContentKind, language: Language, changes: Partial<ListState>): void {
@@ -46,14 +51,10 @@ export function createContentListStore(
     }
 
     async function revalidateList(kind: ContentKind, language: Language): Promise<void> {
-      // Downloads of one list run in order, so that a slow response cannot replace a newer one.
-      const key = `${kind}/${language}`;
-      const download = Promise.allSettled([lastDownloadByKey.get(key)]).then(() =>
-        loader.downloadList(kind, language),
-      );
-      lastDownloadByKey.set(key, download);
+      const enqueueDownload = (downloadQueues[`${kind}/${language}`] ??= createSerialQueue());
       try {
-        updateList(kind, language, { list: await download, failure: undefined });
+        const list = await enqueueDownload(() => loader.downloadList(kind, language));
+        updateList(kind, language, { list, failure: undefined });
       } catch (error) {
         updateList(kind, language, { failure: getLoadFailure(error) });
         throw error;
