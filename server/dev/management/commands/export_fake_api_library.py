@@ -3,7 +3,6 @@ from pathlib import Path
 from tempfile import TemporaryDirectory
 from typing import Any
 
-from django.conf import settings
 from django.core.management import call_command
 from django.core.management.base import BaseCommand
 from django.db import connection
@@ -12,9 +11,10 @@ from rest_framework.test import APIClient
 
 from accounts.models import User
 from common.choices import Language, Specialty
+from config.environment import BASE_DIR
 from dev.logins import ACCOUNTS_PATH, create_test_logins
 
-OUTPUT_PATH = settings.BASE_DIR.parent / "dev" / "fakeApi" / "library.generated.json"
+OUTPUT_PATH = BASE_DIR.parent / "dev" / "fakeApi" / "library.generated.json"
 # One specialty keeps the file small. This one has a free and a premium case, and no image.
 SPECIALTY = Specialty.NEUROLOGY
 # Replaces the time of the import, so that the output depends on the library alone.
@@ -47,7 +47,7 @@ def fetch_library(client: APIClient, language: str) -> dict[str, Any]:
 
 
 def export_libraries(output_path: Path) -> None:
-    call_command("import_content", str(settings.BASE_DIR / "seed_content"), "--publish")
+    call_command("import_content", str(BASE_DIR / "seed_content"), "--publish")
     create_test_logins()
     premium_email = json.loads(ACCOUNTS_PATH.read_bytes())["premium"]["email"]
     client = APIClient()
