@@ -39,6 +39,17 @@ class RevokingPasswordChangeForm(unfold_forms.AdminPasswordChangeForm):
         return user
 
 
+class AccountChangeForm(unfold_forms.UserChangeForm):
+    def clean_is_staff(self) -> bool:
+        is_staff: bool = self.cleaned_data["is_staff"]
+        if is_staff and not self.instance.email_confirmed:
+            raise ValidationError(
+                "This address is not confirmed, so anyone may have chosen the password."
+                " Its owner must first confirm it in the app."
+            )
+        return is_staff
+
+
 admin.site.login_form = ThrottledLoginForm
 admin.site.unregister(Group)
 
@@ -50,12 +61,13 @@ class GroupAdmin(auth_admin.GroupAdmin, ModelAdmin):
 
 @admin.register(User)
 class UserAdmin(auth_admin.UserAdmin[Any], ModelAdmin):
-    form = unfold_forms.UserChangeForm
+    form = AccountChangeForm
     add_form = unfold_forms.UserCreationForm
     change_password_form = RevokingPasswordChangeForm
     list_display = ["email", "display_name", "level", "is_staff", "created_at"]
     search_fields = ["email", "display_name"]
     ordering = ["email"]
+    readonly_fields = ["email_confirmed"]
     fieldsets = [
         (None, {"fields": ["email", "email_confirmed", "password"]}),
         ("Profile", {"fields": ["display_name", "level", "language"]}),
@@ -64,6 +76,9 @@ class UserAdmin(auth_admin.UserAdmin[Any], ModelAdmin):
     add_fieldsets = [(None, {"fields": ["email", "password1", "password2", "is_staff", "groups"]})]
 
     def save_model(self, request: HttpRequest, obj: User, form: Any, change: bool) -> None:
+        if not change:
+            # Otherwise the first magic link would remove the password that was set here.
+            obj.email_confirmed = True
         super().save_model(request, obj, form, change)
         if not obj.is_active:
             revoke_all_tokens(obj)

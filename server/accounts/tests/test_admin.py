@@ -1,7 +1,8 @@
 import pytest
 
 from accounts.models import User
-from accounts.tests.api import NEW_PASSWORD
+from accounts.tests.api import EMAIL, NEW_PASSWORD, log_in, request_magic_link, verify_code
+from accounts.tests.factories import UserFactory
 
 PASSWORD_FIELDS = {"password1": NEW_PASSWORD, "password2": NEW_PASSWORD}
 
@@ -25,3 +26,22 @@ def test_password_change_revokes_the_users_tokens(admin_client, user, user_clien
     admin_client.post(f"/admin/accounts/user/{user.pk}/password/", PASSWORD_FIELDS)
 
     assert user_client.get("/me").status_code == 401
+
+
+@pytest.mark.parametrize("email_confirmed", [True, False])
+def test_only_a_confirmed_address_can_become_staff(admin_client, email_confirmed):
+    user = UserFactory(email=EMAIL, email_confirmed=email_confirmed)
+    form = {"email": EMAIL, "level": "doctor", "language": "en", "is_staff": "on"}
+
+    admin_client.post(f"/admin/accounts/user/{user.pk}/change/", form)
+
+    assert User.objects.get(email=EMAIL).is_staff is email_confirmed
+
+
+def test_added_editor_keeps_the_password_after_a_magic_link(smtp_inbox, admin_client):
+    admin_client.post("/admin/accounts/user/add/", {"email": EMAIL, **PASSWORD_FIELDS})
+    request_magic_link()
+
+    verify_code(smtp_inbox.receive_mail().code)
+
+    assert log_in(password=NEW_PASSWORD).status_code == 200
