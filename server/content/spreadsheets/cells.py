@@ -1,5 +1,6 @@
 """Parses cells as editors type them. Each parser raises `ValidationError` for the editor."""
 
+import calendar
 import re
 import unicodedata
 from contextlib import suppress
@@ -17,6 +18,10 @@ TRUE_WORDS = {"yes", "y", "true", "oui", "o", "vrai", "1", "x"}
 FALSE_WORDS = {"no", "n", "false", "non", "faux", "0", ""}
 DATE_FORMATS = ("%Y %m %d", "%d %m %Y", "%m %d %Y", "%d %m %y", "%m %d %y")
 NAMED_MONTH_FORMATS = ("%d %b %Y", "%d %B %Y", "%b %d %Y", "%B %d %Y", "%d %b %y")
+FRENCH_MONTH_PREFIXES = (
+    *("janv", "fev", "mars", "avr", "mai", "juin"),
+    *("juil", "aou", "sept", "oct", "nov", "dec"),
+)
 FRENCH_SPECIALTIES = {
     Specialty.CARDIOLOGY: "Cardiologie",
     Specialty.RESPIRATORY: "Pneumologie",
@@ -35,7 +40,7 @@ def fold_name(name: str) -> str:
 
 
 SPECIALTIES_BY_NAME = {
-    fold_name(str(name)): specialty.value
+    fold_name(name): specialty.value
     for specialty in Specialty
     for name in (specialty.value, specialty.label, FRENCH_SPECIALTIES[specialty])
 }
@@ -85,7 +90,7 @@ def parse_date(cell: Cell) -> date | None:
     if not text:
         return None
     without_time = re.sub(r"[ T]\d\d?:\d\d.*", "", text)
-    words = " ".join(re.findall(r"\w+", without_time))
+    words = " ".join(map(_translate_month, re.findall(r"\w+", without_time)))
     readings = set()
     for date_format in (*DATE_FORMATS, *NAMED_MONTH_FORMATS):
         with suppress(ValueError):
@@ -94,3 +99,11 @@ def parse_date(cell: Cell) -> date | None:
         cause = "could be day/month or month/day" if readings else "is not a date"
         raise ValidationError(f"“{text}” {cause}. Write year-month-day, such as 2026-03-31.")
     return readings.pop()
+
+
+def _translate_month(word: str) -> str:
+    """Return the name that `strptime` knows if `word` is a French month, or else `word`."""
+    for month_number, prefix in enumerate(FRENCH_MONTH_PREFIXES, start=1):
+        if fold_name(word).startswith(prefix):
+            return calendar.month_abbr[month_number]
+    return word

@@ -55,7 +55,7 @@ def read_candidate_tables(content: bytes) -> dict[str, Rows]:
     if is_zipfile(BytesIO(content)):
         return _read_workbook(content)
     match = charset_normalizer.from_bytes(
-        content, cp_isolation=["utf_8", "utf_16", "cp1252"], threshold=0.9
+        content, cp_isolation=["utf_8", "utf_16", _choose_legacy_encoding(content)], threshold=0.9
     ).best()
     if match is None or "\0" in str(match):
         raise SpreadsheetError("The file is not readable. Save it as XLSX or as CSV UTF-8.")
@@ -96,6 +96,15 @@ def write_xlsx(header: list[str], rows: Iterable[list[str]]) -> bytes:
     buffer = BytesIO()
     workbook.save(buffer)
     return buffer.getvalue()
+
+
+def _choose_legacy_encoding(content: bytes) -> str:
+    """Excel saves a plain CSV file in its platform's code page. Either can decode the other."""
+
+    def count_french_characters(encoding: str) -> int:
+        return sum(map(content.count, "àçéèê’".encode(encoding)))
+
+    return max("cp1252", "mac_roman", key=count_french_characters)
 
 
 def _read_csv_rows(text: str, delimiter: str) -> Rows:

@@ -36,6 +36,11 @@ def test_unambiguous_date_is_read_in_any_usual_spelling(text):
     assert cells.parse_date(text) == date(2026, 3, 31)
 
 
+@pytest.mark.parametrize("text", ["3 février 2026", "03-févr.-26", "3 FEV 2026"])
+def test_month_is_read_in_french(text):
+    assert cells.parse_date(text) == date(2026, 2, 3)
+
+
 def test_ambiguous_date_is_refused_naming_the_cause():
     with pytest.raises(ValidationError, match="day/month or month/day"):
         cells.parse_date("01/02/2026")

@@ -48,6 +48,7 @@ SAVED_FILES = {
     "utf-8": CLEAN_FILE.encode(),
     "byte order mark": CLEAN_FILE.encode("utf-8-sig"),
     "windows-1252": CLEAN_FILE.replace("\n", "\r\n").encode("cp1252"),
+    "mac os roman": CLEAN_FILE.replace("\n", "\r").encode("mac_roman"),
     "utf-16 with tabs": CLEAN_FILE.replace(";", "\t").encode("utf-16"),
     "commas": CLEAN_FILE.replace("38,5", '"38,5"').replace(";", ",").encode(),
     "title rows": f"Questions de cardiologie;;\n\n{CLEAN_FILE}".encode(),
