@@ -6,6 +6,7 @@ from django.utils import timezone
 from django.utils.module_loading import import_string
 
 from accounts.models import User
+from accounts.services import lock_user
 from billing.errors import InvalidReceiptError
 from billing.models import Entitlement, EntitlementStatus
 from billing.purchases import PREMIUM_PRODUCT_IDS, VerifiedPurchase
@@ -37,6 +38,8 @@ def redeem_receipt(user: User, *, store: str, receipt: str) -> None:
     """Record the purchase for `user`, and take it from any other account that holds it."""
     purchase = verify_receipt(store, receipt)
     with transaction.atomic():
+        # Account deletion also locks the user before the entitlement.
+        lock_user(user.pk)
         entitlement, _ = Entitlement.objects.select_for_update().get_or_create(
             store=store,
             purchase_id=purchase.purchase_id,

@@ -1,5 +1,4 @@
 from django.db import models
-from django.utils.translation import gettext_lazy as _
 
 
 class Language(models.TextChoices):
@@ -8,11 +7,11 @@ class Language(models.TextChoices):
 
 
 class Specialty(models.TextChoices):
-    CARDIOLOGY = "cardiology", _("Cardiology")
-    RESPIRATORY = "respiratory", _("Respiratory")
-    DIGESTIVE = "digestive", _("Digestive")
-    NEUROLOGY = "neurology", _("Neurology")
-    INFECTIOUS_DISEASES = "infectious_diseases", _("Infectious diseases")
-    RENAL_ENDOCRINE = "renal_endocrine", _("Renal and endocrine")
-    OBSTETRICS_GYNAECOLOGY = "obstetrics_gynaecology", _("Obstetrics and gynaecology")
-    PAEDIATRICS = "paediatrics", _("Paediatrics")
+    CARDIOLOGY = "cardiology", "Cardiology"
+    RESPIRATORY = "respiratory", "Respiratory"
+    DIGESTIVE = "digestive", "Digestive"
+    NEUROLOGY = "neurology", "Neurology"
+    INFECTIOUS_DISEASES = "infectious_diseases", "Infectious diseases"
+    RENAL_ENDOCRINE = "renal_endocrine", "Renal and endocrine"
+    OBSTETRICS_GYNAECOLOGY = "obstetrics_gynaecology", "Obstetrics and gynaecology"
+    PAEDIATRICS = "paediatrics", "Paediatrics"

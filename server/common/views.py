@@ -1,12 +1,9 @@
 from django.db import connection
-from django.http import HttpRequest, JsonResponse
 from drf_spectacular.utils import extend_schema, inline_serializer
-from rest_framework import exceptions, serializers
+from rest_framework import serializers
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
-
-from common.errors import build_error_body
 
 
 class PublicView(APIView):
@@ -21,19 +18,3 @@ class HealthView(PublicView):
         with connection.cursor() as cursor:
             cursor.execute("SELECT 1")
         return Response({"status": "ok"})
-
-
-def render_error(error: exceptions.APIException) -> JsonResponse:
-    return JsonResponse(build_error_body(error), status=error.status_code)
-
-
-def handle_bad_request(request: HttpRequest, exception: Exception) -> JsonResponse:
-    return render_error(exceptions.ParseError())
-
-
-def handle_not_found(request: HttpRequest, exception: Exception) -> JsonResponse:
-    return render_error(exceptions.NotFound())
-
-
-def handle_server_error(request: HttpRequest) -> JsonResponse:
-    return render_error(exceptions.APIException(code="server_error"))

@@ -15,7 +15,7 @@ from realtime.routing import websocket_urlpatterns  # noqa: E402 (needs the load
 
 application = ProtocolTypeRouter(
     {
-        "http": ThreadPoolHandler(thread_count=settings.DATABASE_POOL_SIZE),
+        "http": ThreadPoolHandler(settings.REQUEST_THREAD_COUNTS),
         "websocket": URLRouter(websocket_urlpatterns),
     }
 )

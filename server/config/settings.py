@@ -4,6 +4,7 @@ from datetime import timedelta
 from pathlib import Path
 
 import django_stubs_ext
+from celery.schedules import crontab
 from django.core.exceptions import ImproperlyConfigured
 
 from config.admin_theme import ADMIN_THEME
@@ -36,6 +37,17 @@ SESSION_COOKIE_SECURE = True
 CSRF_COOKIE_SECURE = True
 
 ROOT_URLCONF = "config.urls"
+# Deleting the 10,000 rows of a mistaken import posts one field for each.
+DATA_UPLOAD_MAX_NUMBER_FIELDS = 10_100
+
+# Request threads by path prefix; the first match applies. Slow paths have their own threads, so
+# that imports, password hashing and waiting for a store cannot hold up sync.
+REQUEST_THREAD_COUNTS = {
+    ("/admin/",): 2,
+    ("/auth/login", "/auth/signup", "/auth/reset/confirm"): 2,
+    ("/entitlements/receipt",): 2,
+    ("",): env.int("REQUEST_THREAD_COUNT", default=8),
+}
 
 INSTALLED_APPS = [
     "unfold",
@@ -61,6 +73,7 @@ INSTALLED_APPS = [
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
     "whitenoise.middleware.WhiteNoiseMiddleware",
+    "common.middleware.forbid_caching",
     "django.contrib.sessions.middleware.SessionMiddleware",
     "django.middleware.common.CommonMiddleware",
     "django.middleware.csrf.CsrfViewMiddleware",
@@ -83,16 +96,15 @@ TEMPLATES = [
     },
 ]
 
-CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
+CHANNEL_LAYERS = {"default": {"BACKEND": "realtime.layers.PeriodicCleanupChannelLayer"}}
 
 # Database and files
 
 DATABASE_URL = env.str("DATABASE_URL")
-DATABASE_POOL_SIZE = env.int("DATABASE_POOL_SIZE", default=8)
 DATABASES = {"default": {**env.db_url_config(DATABASE_URL), "CONN_HEALTH_CHECKS": True}}
 DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     "min_size": 1,
-    "max_size": DATABASE_POOL_SIZE,
+    "max_size": sum(REQUEST_THREAD_COUNTS.values()),
     "timeout": 8,
 }
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
@@ -108,7 +120,7 @@ STORAGES = {
 # Accounts
 
 AUTH_USER_MODEL = "accounts.User"
-PASSWORD_HASHERS = ["django.contrib.auth.hashers.Argon2PasswordHasher"]
+PASSWORD_HASHERS = ["accounts.hashers.Argon2PasswordHasher"]
 AUTH_PASSWORD_VALIDATORS = [
     {"NAME": "django.contrib.auth.password_validation.MinimumLengthValidator"},
     {"NAME": "django.contrib.auth.password_validation.CommonPasswordValidator"},
@@ -222,7 +234,7 @@ CELERY_BEAT_SCHEDULE = {
         "accounts.tasks.send_pending_code_mails": timedelta(seconds=30),
         "accounts.tasks.delete_expired_rows": timedelta(minutes=15),
         "billing.tasks.refresh_due_entitlements": timedelta(minutes=1),
-        "content.tasks.delete_unused_case_versions": timedelta(days=1),
+        "content.tasks.delete_unused_case_versions": crontab(hour=3, minute=0),
         "common.tasks.delete_consumed_messages": timedelta(hours=1),
     }.items()
 }

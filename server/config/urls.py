@@ -14,6 +14,7 @@ urlpatterns = [
     path("admin/", admin.site.urls),
 ]
 
-handler400 = "common.views.handle_bad_request"
-handler404 = "common.views.handle_not_found"
-handler500 = "common.views.handle_server_error"
+handler400 = "common.error_views.handle_bad_request"
+handler403 = "common.error_views.handle_permission_denied"
+handler404 = "common.error_views.handle_not_found"
+handler500 = "common.error_views.handle_server_error"

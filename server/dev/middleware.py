@@ -1,10 +1,9 @@
-from collections.abc import Callable
 from ipaddress import ip_address
 
 from django.http import Http404, HttpRequest, HttpResponse
 from django.http.request import split_domain_port
 
-Handler = Callable[[HttpRequest], HttpResponse]
+from common.middleware import Handler
 
 LOOPBACK_HOSTS = {"localhost", "127.0.0.1", "[::1]", "testserver"}
 

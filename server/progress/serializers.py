@@ -5,7 +5,7 @@ from rest_framework import serializers
 
 from common.choices import Language, Specialty
 from common.serializers import CamelCaseSerializer, TimestampField, format_timestamp
-from content.models import Vignette
+from content.models import Question, Vignette
 from progress.fields import (
     JsonListField,
     JsonObjectSerializer,
@@ -26,10 +26,8 @@ MAX_DIFFERENTIAL_COUNT = 5
 MAX_HYPOTHESIS_COUNT = 10
 MAX_CASE_VERSION = 2**31 - 1
 MAX_VIGNETTE_COUNT = 10
-VIGNETTE_CHOICE_COUNT = 4
 FLASH_TIMEOUT_MS = 60_000
 MAX_QUIZ_QUESTION_COUNT = 40
-MAX_QUIZ_OPTION_COUNT = 6
 
 
 def create_slug_field(**options: Any) -> serializers.CharField:
@@ -102,7 +100,7 @@ class PracticeRecordSerializer(RecordSerializer):
 class FlashAnswerSerializer(JsonObjectSerializer):
     vignette_id = JsonUUIDField()
     chosen_index = serializers.IntegerField(
-        min_value=0, max_value=VIGNETTE_CHOICE_COUNT - 1, allow_null=True, default=None
+        min_value=0, max_value=Vignette.MAX_OPTION_COUNT - 1, allow_null=True, default=None
     )
     correct = serializers.BooleanField()
     ms = serializers.IntegerField(min_value=0, max_value=FLASH_TIMEOUT_MS)
@@ -146,8 +144,8 @@ class QuizAttemptSerializer(PracticeRecordSerializer):
     question_ids = JsonListField(child=JsonUUIDField(), max_length=MAX_QUIZ_QUESTION_COUNT)
     answers = JsonListField(
         child=JsonListField(
-            child=serializers.IntegerField(min_value=0, max_value=MAX_QUIZ_OPTION_COUNT - 1),
-            max_length=MAX_QUIZ_OPTION_COUNT,
+            child=serializers.IntegerField(min_value=0, max_value=Question.MAX_OPTION_COUNT - 1),
+            max_length=Question.MAX_OPTION_COUNT,
         ),
         max_length=MAX_QUIZ_QUESTION_COUNT,
     )

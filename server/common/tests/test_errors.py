@@ -3,8 +3,8 @@ import logging
 
 import pytest
 
+from common.error_views import handle_server_error
 from common.logging import RedactingFormatter
-from common.views import handle_server_error
 
 
 def post_raw_body(client, body, content_type="application/json"):
@@ -42,6 +42,13 @@ def test_other_content_type_is_refused(anonymous_client):
 
 def test_unknown_path_gets_the_error_body(anonymous_client):
     assert anonymous_client.get("/attempts/not-a-uuid").json()["code"] == "not_found"
+
+
+def test_browser_gets_an_error_page(client):
+    response = client.get("/missing", headers={"Accept": "text/html,*/*;q=0.8"})
+
+    assert response.status_code == 404
+    assert "<h1>This page does not exist</h1>" in response.text
 
 
 def test_unknown_method_gets_the_error_body(user_client):

@@ -98,3 +98,8 @@ def test_put_to_another_users_id_creates_a_separate_record(user_client, path, bu
     response = create_api_client(UserFactory()).put(path, build_record(minute=1))
 
     assert response.json()["updatedAt"] == build_timestamp(1)
+
+
+@pytest.mark.parametrize(("method", "path"), ROUTES)
+def test_response_stays_out_of_the_phones_http_cache(user_client, method, path):
+    assert send_request(user_client, method, path)["Cache-Control"] == "no-store"

@@ -88,6 +88,15 @@ def test_deleting_published_items_notifies_phones(editor_client, content_notific
     assert (Question.objects.count(), len(content_notifications)) == (0, 1)
 
 
+def test_more_than_1000_items_can_be_deleted_together(editor_client):
+    questions = Question.objects.bulk_create(QuestionFactory.build_batch(1001))
+    ids = [question.pk for question in questions]
+
+    editor_client.post(LIST_URL, {"action": "delete_selected", "_selected_action": ids, "post": 1})
+
+    assert not Question.objects.exists()
+
+
 @pytest.mark.parametrize("published", [True, False])
 def test_bulk_action_sets_the_published_flag(editor_client, published):
     action = "publish_selected" if published else "unpublish_selected"

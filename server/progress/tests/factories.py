@@ -4,7 +4,7 @@ import factory
 from django.utils import timezone
 
 from accounts.tests.factories import UserFactory
-from progress.models import AttemptStatus, CaseAttempt, FlashSession, QuizAttempt
+from progress.models import AttemptStatus, CaseAttempt, QuizAttempt
 
 
 class ExerciseFactory(factory.django.DjangoModelFactory):
@@ -24,11 +24,6 @@ class CaseAttemptFactory(ExerciseFactory):
     language = "en"
     status = AttemptStatus.IN_PROGRESS
     current_node_id = "history"
-
-
-class FlashSessionFactory(ExerciseFactory):
-    class Meta:
-        model = FlashSession
 
 
 class QuizAttemptFactory(ExerciseFactory):

@@ -1,28 +1,14 @@
-{% load static %}<!doctype html>
-<html lang="{{ language }}">
-  <head>
-    <meta charset="utf-8">
-    <meta name="viewport" content="width=device-width, initial-scale=1">
-    <meta name="robots" content="noindex">
-    <title>{{ title }}</title>
-    <link rel="stylesheet" href="{% static 'accounts/page.css' %}">
-    <script defer src="{% static 'accounts/code_link.js' %}"></script>
-  </head>
-  <body data-purpose="{{ purpose }}">
-    <main>
-      <svg class="logo" viewBox="0 0 64 64" aria-hidden="true">
-        <path d="M13 35h8l5-16 8 27 5-15 3 4h5" />
-        <circle cx="49" cy="35" r="2" />
-      </svg>
-      <h1>{{ title }}</h1>
-      <p id="fallback">{{ fallback }}</p>
-      <section id="actions" hidden>
-        <p>{{ introduction }}</p>
-        <a id="app-link" class="button">{{ action }}</a>
-        <p>{{ code_label }}</p>
-        <code id="code"></code>
-        <small>{{ validity }}</small>
-      </section>
-    </main>
-  </body>
-</html>
+{% extends "common/page.html" %}
+{% load static %}
+
+{% block content %}
+  <p id="fallback">{{ fallback }}</p>
+  <section id="actions" data-purpose="{{ purpose }}" hidden>
+    <p>{{ introduction }}</p>
+    <a id="app-link" class="button">{{ action }}</a>
+    <p>{{ code_label }}</p>
+    <code id="code"></code>
+    <small>{{ validity }}</small>
+  </section>
+  <script src="{% static 'accounts/code_link.js' %}"></script>
+{% endblock %}

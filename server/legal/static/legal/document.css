@@ -1,4 +1,4 @@
-/* Extends accounts/page.css from one short message to a document. */
+/* Extends common/page.css from one short message to a document. */
 
 body {
   place-items: start center;

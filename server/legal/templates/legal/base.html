@@ -4,7 +4,7 @@
     <meta charset="utf-8">
     <meta name="viewport" content="width=device-width, initial-scale=1">
     <title>{{ title }} · Ausculta</title>
-    <link rel="stylesheet" href="{% static 'accounts/page.css' %}">
+    <link rel="stylesheet" href="{% static 'common/page.css' %}">
     <link rel="stylesheet" href="{% static 'legal/document.css' %}">
   </head>
   <body>

@@ -1,0 +1,3 @@
+{% extends "common/page.html" %}
+
+{% block content %}<p>{{ advice }}</p>{% endblock %}
