@@ -7,7 +7,7 @@ from django.db import transaction
 from django.db.models import QuerySet
 from django.utils import timezone
 
-from content.models import Publishable
+from content.models import Publishable, Question, Sheet, Vignette
 from content.publication.item_checks import find_item_problems
 from content.publication.problems import PublicationError
 from content.services.topics import find_withdrawal_problems
@@ -71,6 +71,10 @@ def save_item(item: Publishable, *, was_published: bool) -> None:
 def delete_items(items: QuerySet[ItemT]) -> None:
     if items.filter(published=True).exists():
         notify_all_users("content")
+    if issubclass(items.model, Sheet):
+        # `SET_NULL` alone would leave the link in the cached pages of these items.
+        for model in (Question, Vignette):
+            model.objects.filter(related_sheet__in=items).update(updated_at=timezone.now())
     items.delete()
 
 
