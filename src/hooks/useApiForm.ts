@@ -1,9 +1,10 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import {
   useForm,
   type DefaultValues,
+  type FieldErrors,
   type FieldValues,
   type Path,
+  type Resolver,
   type UseFormReturn,
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -39,7 +40,7 @@ export function useApiForm<Input extends FieldValues, Output extends FieldValues
     Input,
     unknown,
     Output
-  >({ resolver: standardSchemaResolver(schema), defaultValues });
+  >({ resolver: createResolver(schema), defaultValues });
   const { isSubmitting, errors } = formState;
 
   async function submitValues(values: Output): Promise<void> {
@@ -65,6 +66,21 @@ export function useApiForm<Input extends FieldValues, Output extends FieldValues
     isSubmitting,
     errorMessage: errors.root?.message,
     submitForm,
+  };
+}
+
+/** Replaces @hookform/resolvers, which makes Metro bundle a second copy of react-hook-form. */
+function createResolver<Input extends FieldValues, Output>(
+  schema: z.ZodType<Output, z.ZodTypeDef, Input>,
+): Resolver<Input, unknown, Output> {
+  return (values) => {
+    const result = schema.safeParse(values);
+    if (result.success) return { values: result.data, errors: {} };
+    const errors = result.error.issues.map(({ path, code, message }) => [
+      path[0],
+      { type: code, message },
+    ]);
+    return { values: {}, errors: Object.fromEntries(errors) as FieldErrors<Input> };
   };
 }
 
