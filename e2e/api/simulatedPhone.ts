@@ -36,6 +36,9 @@ export class SimulatedPhone {
   completions: { id: string; time: string }[] = [];
   deletedIds: string[] = [];
   deletedFinishTimes: (string | null)[] = [];
+  writtenNotes: string[] = [];
+  /** The texts that were on screen when the learner wrote another. */
+  replacedNotes: string[] = [];
   private learner: Learner;
   private storage = new MemoryStorage();
   private network = new TestNetwork(fetch);
@@ -89,10 +92,11 @@ export class SimulatedPhone {
   }
 
   writeNote(itemIndex: number) {
-    this.saveRecord('notes', {
-      ...this.getNote(itemIndex),
-      note: `Written at ${this.readClock()}`,
-    });
+    const note = this.getNote(itemIndex);
+    const text = `Written at ${this.readClock()}`;
+    this.replacedNotes.push(note.note);
+    this.writtenNotes.push(text);
+    this.saveRecord('notes', { ...note, note: text });
   }
 
   toggleBookmark(itemIndex: number) {
@@ -107,7 +111,10 @@ export class SimulatedPhone {
       const fault = remainingFaults.shift();
       if (fault === 'lostRequest') throw new Error('Lost request.');
       if (fault === 'serverError') return new Response(null, { status: 503 });
-      if (fault === 'editInFlight') this.advanceExercise('attempts', 0);
+      if (fault === 'editInFlight') {
+        this.advanceExercise('attempts', 0);
+        this.writeNote(0);
+      }
       const response = await forward();
       if (fault === 'lostResponse') throw new Error('Lost response.');
       return response;

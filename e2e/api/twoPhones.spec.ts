@@ -1,7 +1,8 @@
 import { expect, test } from '@playwright/test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { RECORD_KINDS } from '../../src/domain/sync/recordEntry';
+import type { SheetNote } from '../../src/schemas/api';
 import { apiUrl } from '../support/environment';
 import { signUpLearner } from '../support/learners';
 import { EXERCISE_KINDS, FAULTS, SimulatedPhone } from './simulatedPhone';
@@ -71,6 +72,28 @@ function runStep(phone: SimulatedPhone, nextStep: Step) {
   }
 }
 
+function expectNoLostCompletion(phones: SimulatedPhone[]) {
+  const deletedIds = phones.flatMap((phone) => phone.deletedIds);
+  const deletedFinishTimes = phones.flatMap((phone) => phone.deletedFinishTimes);
+  const expectedFinishTimes = phones
+    .flatMap((phone) => phone.completions)
+    .filter(({ id, time }) => !deletedIds.includes(id) && !deletedFinishTimes.includes(time))
+    .map(({ time }) => time);
+  expect(phones[0]!.listFinishTimes()).toEqual(expect.arrayContaining(expectedFinishTimes));
+}
+
+function expectNoLostNote(phones: SimulatedPhone[], storedNotes: SheetNote[]) {
+  const replacedTexts = phones.flatMap((phone) => phone.replacedNotes);
+  const expectedTexts = phones
+    .flatMap((phone) => phone.writtenNotes)
+    .filter((text) => !replacedTexts.includes(text));
+  const storedTexts = storedNotes.flatMap(({ note, conflictingNote }) => [
+    note,
+    ...(conflictingNote?.split('\n\n') ?? []),
+  ]);
+  expect(storedTexts).toEqual(expect.arrayContaining(expectedTexts));
+}
+
 async function checkSchedule(schedule: Step[]) {
   const learner = await signUpLearner(apiUrl);
   const phones = [new SimulatedPhone(learner, 0), new SimulatedPhone(learner, 1)];
@@ -87,16 +110,11 @@ async function checkSchedule(schedule: Step[]) {
       );
     }
   }
-  const deletedIds = phones.flatMap((phone) => phone.deletedIds);
-  const deletedFinishTimes = phones.flatMap((phone) => phone.deletedFinishTimes);
-  const expectedFinishTimes = phones
-    .flatMap((phone) => phone.completions)
-    .filter(({ id, time }) => !deletedIds.includes(id) && !deletedFinishTimes.includes(time))
-    .map(({ time }) => time);
-  expect(phones[0]!.listFinishTimes()).toEqual(expect.arrayContaining(expectedFinishTimes));
+  expectNoLostCompletion(phones);
+  expectNoLostNote(phones, server.notes);
 }
 
-test('two phones and the server end equal, and lose no finished work, whatever the faults', async () => {
+test('two phones and the server end equal, and lose no result or note, whatever the faults', async () => {
   test.setTimeout(SCHEDULE_COUNT * 20_000);
   const schedules = fc.array(step, { minLength: 20, maxLength: 50 });
 
