@@ -4,7 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 import type { QueueStatus, RecordState } from '../store/recordStore';
 import { useLearnerSession } from './useAppRuntime';
 
-export interface SyncStatus extends QueueStatus, Pick<RecordState, 'isSyncing' | 'hasHistory'> {
+export interface SyncStatus extends QueueStatus, Pick<RecordState, 'isSyncing'> {
   isOnline: boolean;
   /** Syncs everything, and sends the rejected changes again. */
   syncNow: () => void;
@@ -15,9 +15,8 @@ export function useSyncStatus(): SyncStatus {
   const { isOnline } = useStore(connectivityStore);
   const recordStatus = useStore(
     recordStore,
-    useShallow(({ isSyncing, hasHistory, pendingCount, rejectedCount, hasStorageFailure }) => ({
+    useShallow(({ isSyncing, pendingCount, rejectedCount, hasStorageFailure }) => ({
       isSyncing,
-      hasHistory,
       pendingCount,
       rejectedCount,
       hasStorageFailure,
