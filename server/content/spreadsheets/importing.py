@@ -56,9 +56,10 @@ def plan_import(model: type[ChoiceItem], file: "File[bytes]") -> ImportPlan:
 
 @transaction.atomic
 def import_spreadsheet(model: type[ChoiceItem], file: "File[bytes]") -> ImportPlan:
-    # Two submissions of one file would otherwise both find its rows new.
+    # Holds back other writers. A second submission of the file would also find its rows new, and
+    # an edit made while the plan is computed would be overwritten. The ORM has no table lock.
     with connection.cursor() as cursor:
-        cursor.execute("SELECT pg_advisory_xact_lock(hashtext(%s))", [model._meta.db_table])
+        cursor.execute(f"LOCK TABLE {model._meta.db_table} IN SHARE ROW EXCLUSIVE MODE")
     plan = plan_import(model, file)
     if not plan.errors:
         save_items(model, [change.item for change in plan.changes])

@@ -2,9 +2,11 @@ from datetime import date
 from io import BytesIO
 
 import openpyxl
+import psycopg
 import pytest
 from django.core.files.base import ContentFile
 
+from common.database import get_connection_string
 from content.models import Question, Vignette
 from content.spreadsheets.exporting import COMMA_CSV, SEMICOLON_CSV, XLSX, export_items
 from content.spreadsheets.files import SpreadsheetError
@@ -90,6 +92,16 @@ def test_second_import_of_a_file_without_references_creates_no_duplicate():
     plan = import_lines(HEADER, ROW)
 
     assert (plan.counts, Question.objects.count()) == ({"unchanged": 1}, 1)
+
+
+def test_edit_waits_for_an_uncommitted_import():
+    import_lines(HEADER, ROW)
+
+    with (
+        psycopg.connect(get_connection_string(), options="-c lock_timeout=1") as other_connection,
+        pytest.raises(psycopg.errors.LockNotAvailable),
+    ):
+        other_connection.execute("UPDATE content_question SET published = false")
 
 
 def test_rows_that_share_only_their_stem_are_separate_items():
