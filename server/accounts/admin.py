@@ -4,11 +4,12 @@ from django.contrib import admin
 from django.contrib.auth import admin as auth_admin
 from django.contrib.auth.models import Group
 from django.core.exceptions import ValidationError
-from django.db.models import QuerySet
+from django.db.models import ManyToManyField, QuerySet
 from django.http import HttpRequest
 from rest_framework.exceptions import Throttled
 from unfold import forms as unfold_forms
 from unfold.admin import ModelAdmin
+from unfold.widgets import UnfoldAdminCheckboxSelectMultipleWidget
 
 from accounts.models import User, UserManager
 from accounts.services import delete_account
@@ -68,6 +69,8 @@ class UserAdmin(auth_admin.UserAdmin[Any], ModelAdmin):
     search_fields = ["email", "display_name"]
     ordering = ["email"]
     readonly_fields = ["email_confirmed"]
+    filter_horizontal = []
+    formfield_overrides = {ManyToManyField: {"widget": UnfoldAdminCheckboxSelectMultipleWidget}}
     fieldsets = [
         (None, {"fields": ["email", "email_confirmed", "password"]}),
         ("Profile", {"fields": ["display_name", "level", "language"]}),

@@ -1,6 +1,7 @@
 from typing import Any
 
 from django.contrib import admin
+from django.db.models import Q, QuerySet
 from django.http import HttpRequest
 
 from content.admin.base import build_fieldset, build_search_fields, pair_translations
@@ -29,6 +30,20 @@ class HistoryTopicAdmin(UnversionedAdmin):
             " A change reaches learners when that case is published again.",
         ),
     )
+
+    def get_search_results(
+        self, request: HttpRequest, queryset: QuerySet[HistoryTopic], search_term: str
+    ) -> tuple[QuerySet[HistoryTopic], bool]:
+        """List matching labels first, since a topic's keywords can mention other topics."""
+        topics, may_have_duplicates = super().get_search_results(request, queryset, search_term)
+        if search_term:
+            is_label_match = Q(label_en__folded__contains=search_term) | Q(
+                label_fr__folded__contains=search_term
+            )
+            topics = topics.alias(is_label_match=is_label_match).order_by(
+                "-is_label_match", *topics.query.order_by, "label_en"
+            )
+        return topics, may_have_duplicates
 
     def get_readonly_fields(self, request: HttpRequest, obj: Any = None) -> tuple[str, ...]:
         return ("id",) if obj else ()

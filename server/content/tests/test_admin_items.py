@@ -131,6 +131,16 @@ def test_search_ignores_accents_ligatures_and_apostrophe_style(editor_client, qu
     assert list(editor_client.get(LIST_URL, {"q": query}).context["cl"].result_list) == [question]
 
 
+def test_topic_picker_offers_a_matching_label_before_a_matching_keyword(editor_client):
+    factories.TopicFactory(label_en="Family history", label_fr="Famille", keywords_fr=["tabac"])
+    factories.TopicFactory(label_en="Smoking", label_fr="Tabac")
+    field = {"app_label": "content", "model_name": "caseoption", "field_name": "topic"}
+
+    response = editor_client.get("/admin/autocomplete/", {**field, "term": "tabac"})
+
+    assert [topic["text"] for topic in response.json()["results"]] == ["Smoking", "Family history"]
+
+
 def test_topic_in_use_cannot_be_unpublished_from_its_form(editor_client):
     url = get_change_url(publish_case_with_default_topic())
 

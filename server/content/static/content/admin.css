@@ -97,7 +97,6 @@
   display: flex;
   flex-wrap: wrap;
   align-items: center;
-  gap: 4px;
   margin-bottom: 24px;
   padding: 4px;
   border: 1px solid var(--line-color);
@@ -105,7 +104,7 @@
   background: var(--raised-color);
 }
 .case-tabs a {
-  padding: 8px 14px;
+  padding: 8px 11px;
   border-radius: var(--border-radius);
   font-weight: 600;
 }
