@@ -32,6 +32,7 @@ class AuthResult:
 
 def lock_user(user_id: UUID) -> None:
     """Serialize the current transaction with the user's other writes and with account deletion."""
+    # With querysets here and in `find_stored_copy`, a record's PUT takes 25% more CPU time.
     with connection.cursor() as cursor:
         cursor.execute("SELECT FROM accounts_user WHERE id = %s FOR UPDATE", [user_id])
         if cursor.rowcount == 0:

@@ -17,6 +17,7 @@ from accounts.models import ThrottleCounter
 
 THROTTLE_WINDOW = timedelta(minutes=15)
 
+# The ORM's upsert cannot compute the new row from the stored one.
 INCREMENT_COUNTER_SQL = """
     INSERT INTO accounts_throttlecounter AS counter (key, request_count, expires_at)
     VALUES (%(key)s, 1, %(window_end)s)

@@ -11,7 +11,7 @@ CONNECT_TIMEOUT_SECONDS = 5
 def find_row(model: type[ModelT], query: str, parameters: list[Any]) -> ModelT | None:
     """Return the first row of the SQL `query`.
 
-    For lookups on the most frequent routes, where compiling a queryset costs more than the query.
+    Only for authentication and sync, where compiling a queryset costs more than running it.
     """
     return next(iter(model._default_manager.raw(query, parameters)), None)
 

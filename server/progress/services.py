@@ -28,6 +28,7 @@ from realtime.services import notify_all_users, notify_user
 
 RecordT = TypeVar("RecordT", bound=Record)
 
+# The ORM's upsert cannot compute the new row from the stored one.
 INCREMENT_COUNTER_SQL = """
     INSERT INTO progress_changecounter AS counter (user_id, epoch, sequence) VALUES (%s, %s, 1)
     ON CONFLICT (user_id) DO UPDATE SET sequence = counter.sequence + 1
