@@ -211,7 +211,7 @@ LOGGING = {
     },
     "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "redacting"}},
     "root": {"handlers": ["console"], "level": "WARNING"},
-    # The access log already lists 4xx responses.
+    # The proxy's access log already lists 4xx responses.
     "loggers": {"django.request": {"level": "ERROR"}},
 }
 
