@@ -10,6 +10,16 @@ from config.environment import BASE_DIR
 ACCOUNTS_PATH = BASE_DIR.parent / "dev" / "accounts.json"
 
 
+def grant_premium(user: User) -> None:
+    Entitlement.objects.create(
+        user=user,
+        product_id="premium_yearly",
+        status=EntitlementStatus.ACTIVE,
+        store=Store.APPLE,
+        purchase_id=str(user.pk),
+    )
+
+
 @transaction.atomic
 def create_test_logins() -> None:
     """Create the accounts of dev/accounts.json that are missing."""
@@ -27,9 +37,4 @@ def create_test_logins() -> None:
         if role == "editor":
             user.groups.add(Group.objects.get(name="Editors"))
         if role == "premium":
-            Entitlement.objects.create(
-                user=user,
-                product_id="premium_yearly",
-                status=EntitlementStatus.ACTIVE,
-                store=Store.APPLE,
-            )
+            grant_premium(user)
