@@ -131,12 +131,12 @@ export const frenchRules: LanguageRules = {
     courir: 'courir courez',
     couper: 'coupe coupee coupez couper',
   },
-  invariantWords: `agit ains apparentes assez attente boite bossez bouchees bouffi cannes compagnie
-    cran cuite devez entrain envie etranger face fils foie fois foule frottis fumees gens gouter
-    grandit grossesses immobilier jaunisse jeter jeun laitiers manie mari mars masser medecine mere
-    metier mince mois moitie morale motif motifs ouie ouvrier palais pays penis pilules pilulier
-    pipe plait poule puree purees rapporte rapports rats regler reglisse rhum rots savon sortir
-    tante tantes tempes tournis toux vesicules voler`,
+  invariantWords: `abces agit ains apparentes assez attente boite bossez bouchees bouffi cannes
+    compagnie cran cuite devez entrain envie etranger face fils foie fois foule frottis fumees gens
+    gouter grandit grossesses immobilier jaunisse jeter jeun laitiers manie mari mars masser
+    medecine mere metier mince mois moitie morale motif motifs ouie ouvrier palais pays penis
+    pilules pilulier pipe plait poule puree purees rapporte rapports rats regler reglisse rhum rots
+    savon sortir tante tantes tempes tournis toux vesicules voler`,
   stopWords: `le la les l un une des de du d au aux a votre vos ton ta tes son sa ses leur leurs ce cet
     cette ces c vous tu il elle ils elles t te se s ne n y lui et ou mais avez as ont avoir aviez
     avait avais estceque euh alors donc svp madame monsieur actuellement plutot`,
