@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useStore } from 'zustand';
 
 import { applyCommand, createAttempt, findAttemptInProgress } from '../domain/cases/attempt';
 import type { AttemptCommand } from '../domain/cases/attempt';
@@ -6,11 +7,12 @@ import { getAttemptState, getNode } from '../domain/cases/flow';
 import type { AttemptState } from '../domain/cases/flow';
 import type { CaseNode } from '../schemas/api';
 import { EMPTY_DRAFT } from '../store/caseDraftStore';
+import { useLearnerSession } from './useAppRuntime';
 import { useAppServices } from './useAppServices';
 import { useCaseDetail } from './useCaseDetail';
 import { useCaseDraftActions } from './useCaseDraft';
 import { usePreferences } from './usePreferences';
-import { useRecord, useRecordActions, useRecords } from './useRecords';
+import { useRecord, useRecordActions } from './useRecords';
 
 export interface CasePlayer extends AttemptState {
   status: 'playing';
@@ -36,11 +38,14 @@ export function useCasePlayer(caseId: string): CasePlayer | UnavailablePlayer {
   const { getRecord, getRecords, saveRecord } = useRecordActions();
   const { updateDraft } = useCaseDraftActions(caseId);
   const preferences = usePreferences();
-  const attempts = useRecords('attempts');
+  const { recordStore } = useLearnerSession();
 
   // The player stays on one attempt, so that it can tell when that attempt ends.
   const [openAttemptId, setOpenAttemptId] = useState<string>();
-  const attemptId = openAttemptId ?? findAttemptInProgress(attempts, caseId)?.id;
+  const attemptId = useStore(
+    recordStore,
+    () => openAttemptId ?? findAttemptInProgress(getRecords('attempts'), caseId)?.id,
+  );
   if (attemptId !== openAttemptId) setOpenAttemptId(attemptId);
 
   const attempt = useRecord('attempts', attemptId);
