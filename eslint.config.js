@@ -25,6 +25,13 @@ const importZones = [
   },
 ];
 
+const bareTextRestriction = {
+  selector:
+    'JSXElement[openingElement.name.name!=/(Text|Label)$/] > ' +
+    ':matches(JSXText[value=/\\S/], [expression.type=/Literal$/], [expression.callee.name="t"])',
+  message: 'A string outside a text component renders in the preview, and fails on a phone.',
+};
+
 module.exports = defineConfig([
   globalIgnores(['server', '**/dist', '**/.expo', 'android', 'ios', '**/*.generated.ts']),
   expoConfig,
@@ -44,6 +51,7 @@ module.exports = defineConfig([
       '@typescript-eslint/explicit-module-boundary-types': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: importZones }],
+      'no-restricted-syntax': ['error', bareTextRestriction],
     },
   },
   {

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { typography, type ColorName, type TextVariant } from '../constants/theme';
+import { fontScaleLimits, type ColorName, type TextVariant, typography } from '../constants/theme';
 import { useTheme } from '../hooks/useTheme';
+
+const titleVariants: TextVariant[] = ['hero', 'display', 'title'];
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -23,6 +25,7 @@ export function AppText({
   const { colors } = useTheme();
   return (
     <Text
+      maxFontSizeMultiplier={fontScaleLimits[titleVariants.includes(variant) ? 'title' : 'content']}
       {...textProps}
       style={[
         typography[variant],

@@ -1,14 +1,17 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, View } from 'react-native';
-import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Pressable, ScrollView, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { centeredColumn, durationsMs, radii, sizes, spacing } from '../constants/theme';
 import { createThemedStyles } from '../hooks/useTheme';
+import { AppModal } from './AppModal';
 import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { Row } from './Row';
 
 const SLIDE_DISTANCE = 80;
 
@@ -18,40 +21,44 @@ interface Props {
   onClose: () => void;
   /** Fixed under the scrolling content. */
   footer?: ReactNode;
+  /** Pass false when the footer already has a button that closes the sheet. */
+  hasCloseButton?: boolean;
   children: ReactNode;
 }
 
 /** A modal panel that closes on a backdrop tap, a downward drag or the Android back button. */
 export function BottomSheet({ visible, ...panelProps }: Props): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
 
   return (
-    <Modal
-      visible={visible}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={panelProps.onClose}
-    >
-      <GestureHandlerRootView style={styles.backdrop}>
-        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-          <Pressable
-            role="button"
-            aria-label={t('common.actions.dismiss')}
-            onPress={() => panelProps.onClose()}
-            style={[styles.fill, { minHeight: insets.top + sizes.touchTarget }]}
-          />
-          <SlidingPanel {...panelProps} />
-        </KeyboardAvoidingView>
-      </GestureHandlerRootView>
-    </Modal>
+    <AppModal visible={visible} onClose={panelProps.onClose} style={styles.backdrop}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.fill}
+      >
+        <Pressable
+          aria-hidden
+          accessible={false}
+          tabIndex={-1}
+          onPress={() => panelProps.onClose()}
+          style={[styles.fill, { minHeight: insets.top + sizes.touchTarget }]}
+        />
+        <SlidingPanel {...panelProps} />
+      </KeyboardAvoidingView>
+    </AppModal>
   );
 }
 
-function SlidingPanel({ title, onClose, footer, children }: Omit<Props, 'visible'>): ReactElement {
+function SlidingPanel({
+  title,
+  onClose,
+  footer,
+  hasCloseButton = true,
+  children,
+}: Omit<Props, 'visible'>): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const offset = useSharedValue(SLIDE_DISTANCE);
@@ -68,16 +75,20 @@ function SlidingPanel({ title, onClose, footer, children }: Omit<Props, 'visible
     });
 
   return (
-    <Animated.View
-      onAccessibilityEscape={onClose}
-      style={[styles.panel, { paddingBottom: insets.bottom }, slideStyle]}
-    >
+    <Animated.View style={[styles.panel, { paddingBottom: insets.bottom }, slideStyle]}>
       <GestureDetector gesture={dragGesture}>
         <View collapsable={false} style={styles.header}>
           <View style={styles.handle} />
-          <AppText role="heading" variant="title">
-            {title}
-          </AppText>
+          <Row>
+            <AppText role="heading" variant="title" style={styles.fill}>
+              {title}
+            </AppText>
+            {hasCloseButton && (
+              <View style={styles.closeButton}>
+                <IconButton icon="close" label={t('common.actions.dismiss')} onPress={onClose} />
+              </View>
+            )}
+          </Row>
         </View>
       </GestureDetector>
       <ScrollView
@@ -110,5 +121,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.round,
     backgroundColor: colors.controlBorder,
   },
+  closeButton: { marginTop: -spacing.sm, marginBottom: -spacing.xs },
   section: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 }));

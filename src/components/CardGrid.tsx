@@ -1,10 +1,8 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../constants/theme';
-
-// Below this window width, in points divided by the font scale, two columns clip their labels.
-const MIN_TWO_COLUMN_WIDTH = 300;
+import { useScaledWindow } from '../hooks/useScaledWindow';
 
 interface Props {
   children: ReactNode;
@@ -12,8 +10,7 @@ interface Props {
 
 /** Lays its children out in two equal columns, or in one under a large font. */
 export function CardGrid({ children }: Props): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const flexBasis = width / fontScale < MIN_TWO_COLUMN_WIDTH ? '100%' : '40%';
+  const flexBasis = useScaledWindow().isNarrow ? '100%' : '40%';
 
   return (
     <View style={styles.grid}>

@@ -3,15 +3,14 @@ import { View } from 'react-native';
 
 import type { TonedIcon } from '../constants/icons';
 import { radii, sizes, spacing } from '../constants/theme';
+import { useScaledWindow } from '../hooks/useScaledWindow';
 import { createThemedStyles, useTheme } from '../hooks/useTheme';
 import { AppText } from './AppText';
+import { ChoiceMarker } from './ChoiceMarker';
 import { playHaptic } from './haptics';
-import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 export type ChoiceVerdict = 'correct' | 'wrong' | 'missed' | 'dimmed';
-
-const MARKER_SIZE = 28;
 
 const highlights: Record<ChoiceVerdict | 'checked' | 'unchecked', TonedIcon | null> = {
   checked: { icon: 'checkmark', tone: 'brand' },
@@ -50,6 +49,7 @@ export function ChoiceRow({
 }: Props): ReactElement {
   const styles = useStyles();
   const { colors, tones } = useTheme();
+  const { isNarrow } = useScaledWindow();
   const highlight = highlights[verdict ?? (checked ? 'checked' : 'unchecked')];
   const markerIcon = verdict || !letter ? highlight?.icon : undefined;
 
@@ -58,6 +58,16 @@ export function ChoiceRow({
     onPress?.();
   }
 
+  const accessories = (
+    <>
+      {!!trailingLabel && (
+        <AppText variant="captionStrong" color={highlight?.tone ?? 'textMuted'}>
+          {trailingLabel}
+        </AppText>
+      )}
+      {trailing}
+    </>
+  );
   return (
     <Touchable
       role={role}
@@ -72,27 +82,12 @@ export function ChoiceRow({
         },
       ]}
     >
-      <View
-        aria-hidden
-        style={[
-          styles.marker,
-          role === 'radio' && styles.roundMarker,
-          !letter && !highlight && styles.emptyMarker,
-          highlight && { backgroundColor: colors[highlight.tone] },
-        ]}
-      >
-        {markerIcon ? (
-          <Icon name={markerIcon} size={18} color="background" />
-        ) : (
-          <AppText
-            variant="badge"
-            color={highlight ? 'background' : 'textSecondary'}
-            maxFontSizeMultiplier={1.4}
-          >
-            {letter}
-          </AppText>
-        )}
-      </View>
+      <ChoiceMarker
+        round={role === 'radio'}
+        tone={highlight?.tone}
+        icon={markerIcon}
+        text={letter}
+      />
       <View style={styles.texts}>
         <AppText color={verdict === 'dimmed' ? 'textMuted' : 'text'}>{label}</AppText>
         {!!description && (
@@ -100,17 +95,9 @@ export function ChoiceRow({
             {description}
           </AppText>
         )}
+        {isNarrow && accessories}
       </View>
-      {!!trailingLabel && (
-        <AppText
-          variant="captionStrong"
-          color={highlight?.tone ?? 'textMuted'}
-          style={styles.trailingLabel}
-        >
-          {trailingLabel}
-        </AppText>
-      )}
-      {trailing}
+      {!isNarrow && accessories}
     </Touchable>
   );
 }
@@ -127,20 +114,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.card,
     borderWidth: 1,
   },
-  marker: {
-    width: MARKER_SIZE,
-    height: MARKER_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.small,
-    backgroundColor: colors.surfaceRaised,
-  },
-  roundMarker: { borderRadius: radii.round },
-  emptyMarker: {
-    borderWidth: 1.5,
-    borderColor: colors.controlBorder,
-    backgroundColor: colors.surface,
-  },
-  texts: { flex: 1 },
-  trailingLabel: { maxWidth: '30%', textAlign: 'right' },
+  texts: { flex: 1, alignItems: 'flex-start' },
 }));

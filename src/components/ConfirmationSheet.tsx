@@ -40,6 +40,7 @@ export function ConfirmationSheet({
       visible={visible}
       title={title}
       onClose={onCancel}
+      hasCloseButton={false}
       footer={
         <>
           <Button

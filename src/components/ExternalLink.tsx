@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { sizes } from '../constants/theme';
 import { useExternalLink, type ExternalPage } from '../hooks/useExternalLink';
+import { AlertText } from './AlertText';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
@@ -19,11 +20,7 @@ export function ExternalLink({ page, label }: Props): ReactElement {
       <AppText variant="captionStrong" color="textSecondary" style={styles.label}>
         {label}
       </AppText>
-      {!!errorMessage && (
-        <AppText role="alert" variant="caption" color="danger">
-          {errorMessage}
-        </AppText>
-      )}
+      {!!errorMessage && <AlertText>{errorMessage}</AlertText>}
     </Touchable>
   );
 }

@@ -2,7 +2,7 @@ import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import type { IconName } from '../constants/icons';
-import { radii, sizes, spacing, typography } from '../constants/theme';
+import { fontScaleLimits, radii, sizes, spacing, typography } from '../constants/theme';
 import { createThemedStyles, useTheme } from '../hooks/useTheme';
 import { Icon } from './Icon';
 
@@ -43,6 +43,7 @@ export function InputBox({
         placeholderTextColor={colors.textMuted}
         selectionColor={colors.brandFill}
         keyboardAppearance={scheme}
+        maxFontSizeMultiplier={fontScaleLimits.content}
         {...inputProps}
         onFocus={(event) => {
           setIsFocused(true);

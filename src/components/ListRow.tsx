@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { TonedIcon } from '../constants/icons';
 import { spacing } from '../constants/theme';
+import { useScaledWindow } from '../hooks/useScaledWindow';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { Icon } from './Icon';
@@ -27,9 +28,14 @@ export function ListRow({
   children,
   onPress,
 }: Props): ReactElement {
+  const { isNarrow } = useScaledWindow();
   return (
     <Card onPress={onPress} style={styles.row}>
-      <IconTile icon={icon} tone={tone} />
+      {!isNarrow && (
+        <View style={!onPress && styles.topAligned}>
+          <IconTile icon={icon} tone={tone} />
+        </View>
+      )}
       <View style={styles.texts}>
         <AppText variant="bodyStrong">{title}</AppText>
         {!!subtitle && (
@@ -46,5 +52,6 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
+  topAligned: { alignSelf: 'flex-start' },
   texts: { flex: 1, gap: spacing.xxs },
 });

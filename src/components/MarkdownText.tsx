@@ -2,13 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import type { TextStyle } from 'react-native';
 import Markdown, { MarkdownIt, type RenderRules } from 'react-native-markdown-display';
 
-import {
-  fontFamilies,
-  spacing,
-  typography,
-  type ColorName,
-  type Palette,
-} from '../constants/theme';
+import { fontFamilies, spacing, typography, type Palette } from '../constants/theme';
 import { useTheme } from '../hooks/useTheme';
 import { MarkdownListItem } from './MarkdownListItem';
 
@@ -37,12 +31,11 @@ const rules: RenderRules = {
 
 interface Props {
   children: string;
-  color?: ColorName;
 }
 
-export function MarkdownText({ children, color = 'textSecondary' }: Props): ReactElement {
+export function MarkdownText({ children }: Props): ReactElement {
   const { colors } = useTheme();
-  const style = useMemo(() => createMarkdownStyles(colors, color), [colors, color]);
+  const style = useMemo(() => createMarkdownStyles(colors), [colors]);
   return (
     <Markdown markdownit={parser} rules={rules} style={style}>
       {children}
@@ -50,10 +43,10 @@ export function MarkdownText({ children, color = 'textSecondary' }: Props): Reac
   );
 }
 
-function createMarkdownStyles(colors: Palette, color: ColorName): Record<string, TextStyle> {
+function createMarkdownStyles(colors: Palette): Record<string, TextStyle> {
   const heading = { ...typography.bodyStrong, color: colors.text };
   return {
-    body: { ...typography.body, color: colors[color], gap: spacing.sm },
+    body: { ...typography.body, color: colors.textSecondary, gap: spacing.sm },
     paragraph: { marginTop: 0, marginBottom: 0 },
     strong: { fontFamily: fontFamilies.semiBold, fontWeight: 'normal', color: colors.text },
     bullet_list: { gap: spacing.sm },

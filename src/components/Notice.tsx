@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,6 +7,7 @@ import { radii, spacing, type Tone } from '../constants/theme';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useTheme } from '../hooks/useTheme';
 import { AppText } from './AppText';
+import { Button } from './Button';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
@@ -26,12 +27,11 @@ interface Props {
   message?: string;
   icon?: IconName;
   onDismiss?: () => void;
-  /** Rendered under the message, for example a text button. */
-  children?: ReactNode;
+  action?: { label: string; onPress: () => void };
 }
 
 /** An inline banner. Screen readers announce the `danger` and `success` tones. */
-export function Notice({ tone, title, message, icon, onDismiss, children }: Props): ReactElement {
+export function Notice({ tone, title, message, icon, onDismiss, action }: Props): ReactElement {
   const { t } = useTranslation();
   const { tones } = useTheme();
   const isOutcome = tone === 'danger' || tone === 'success';
@@ -45,7 +45,7 @@ export function Notice({ tone, title, message, icon, onDismiss, children }: Prop
           {!!title && <AppText variant="captionStrong" color={tone}>{`${title} `}</AppText>}
           {message}
         </AppText>
-        {children}
+        {action && <Button variant="text" {...action} style={styles.action} />}
       </View>
       {onDismiss && (
         <View style={styles.dismiss}>
@@ -64,5 +64,6 @@ export function Notice({ tone, title, message, icon, onDismiss, children }: Prop
 const styles = StyleSheet.create({
   notice: { alignItems: 'flex-start', padding: spacing.md, borderRadius: radii.control },
   body: { flex: 1, alignItems: 'flex-start' },
+  action: { marginTop: -spacing.xs, marginBottom: -spacing.sm },
   dismiss: { margin: -spacing.md, marginLeft: 0 },
 });

@@ -2,7 +2,6 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSyncStatus } from '../hooks/useSyncStatus';
-import { Button } from './Button';
 import { Notice } from './Notice';
 import { Skeleton } from './Skeleton';
 
@@ -25,8 +24,11 @@ export function PendingRecordsView({ rowCount }: Props): ReactElement {
 
   if (isOnline && !hasTimedOut) return <Skeleton rowCount={rowCount} />;
   return (
-    <Notice tone="info" icon="cloud-download" message={t('progress.pending')}>
-      <Button variant="text" label={t('progress.fetchNow')} onPress={syncNow} />
-    </Notice>
+    <Notice
+      tone="info"
+      icon="cloud-download"
+      message={t('progress.pending')}
+      action={{ label: t('progress.fetchNow'), onPress: syncNow }}
+    />
   );
 }

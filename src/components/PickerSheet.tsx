@@ -6,7 +6,6 @@ import { ChoiceRow } from './ChoiceRow';
 export interface PickerOption<Value> {
   value: Value;
   label: string;
-  description?: string;
 }
 
 interface Props<Value> {
@@ -32,7 +31,7 @@ export function PickerSheet<Value extends string | number | null>({
           key={String(option.value)}
           role="radio"
           label={option.label}
-          description={option.description}
+
           checked={option.value === value}
           onPress={() => {
             sheetProps.onClose();

@@ -5,6 +5,7 @@ import { Linking, StyleSheet, View } from 'react-native';
 import { spacing } from '../constants/theme';
 import { useAppServices } from '../hooks/useAppServices';
 import { useFormatters } from '../hooks/useFormatters';
+import { AlertText } from './AlertText';
 import { AppText } from './AppText';
 import { Button } from './Button';
 
@@ -51,9 +52,9 @@ export function ProvenanceFooter({ item, title }: Props): ReactElement {
         onPress={openReportMail}
       />
       {hasMailFailed && (
-        <AppText selectable role="alert" variant="caption" color="warning">
+        <AlertText selectable color="warning">
           {t('common.provenance.mailUnavailable', { email: supportEmail, id: item.id })}
-        </AppText>
+        </AlertText>
       )}
     </View>
   );

@@ -37,7 +37,7 @@ export function SegmentedControl<Value extends string | number>({
             }}
             style={[styles.segment, isSelected && styles.selected]}
           >
-            <AppText variant="bodyStrong" color={isSelected ? 'text' : 'textMuted'} centered>
+            <AppText variant="bodyStrong" color={isSelected ? 'brand' : 'textMuted'} centered>
               {option.label}
             </AppText>
           </Touchable>
@@ -63,5 +63,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.card - spacing.xs,
     borderColor: colors.surface,
   },
-  selected: { borderColor: colors.border, backgroundColor: colors.surfaceRaised },
+  selected: { borderColor: colors.brand, backgroundColor: colors.brandTint },
 }));

@@ -40,5 +40,5 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
   },
   texts: { maxWidth: 320, gap: spacing.sm },
-  action: { paddingHorizontal: spacing.xl },
+  action: { minWidth: 160, paddingHorizontal: spacing.xl },
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../constants/theme';
-import { useAnnouncement } from '../hooks/useAnnouncement';
+import { AlertText } from './AlertText';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -26,7 +26,6 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const { t } = useTranslation();
   const [isRevealed, setIsRevealed] = useState(false);
-  useAnnouncement(error);
 
   return (
     <View style={styles.field}>
@@ -52,9 +51,7 @@ export function TextField({
       {!!error && (
         <Row>
           <Icon name="alert-circle" size={16} color="danger" />
-          <AppText role="alert" variant="caption" color="danger" style={styles.error}>
-            {error}
-          </AppText>
+          <AlertText style={styles.error}>{error}</AlertText>
         </Row>
       )}
       {!error && !!hint && (

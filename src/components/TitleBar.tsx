@@ -2,13 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { sizes } from '../constants/theme';
+import { fontScaleLimits, sizes } from '../constants/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
-
-// The bar does not scroll, so its text scales less than the content's.
-const MAX_FONT_SCALE = 1.4;
 
 interface Props {
   title?: string;
@@ -44,13 +41,17 @@ export function TitleBar({
           <AppText
             role="heading"
             variant={compact ? 'heading' : 'display'}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={fontScaleLimits.fixedArea}
           >
             {title}
           </AppText>
         )}
         {!!subtitle && (
-          <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            maxFontSizeMultiplier={fontScaleLimits.fixedArea}
+          >
             {subtitle}
           </AppText>
         )}

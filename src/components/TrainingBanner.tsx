@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { spacing, typography } from '../constants/theme';
+import { fontScaleLimits, spacing, typography } from '../constants/theme';
 import { createThemedStyles } from '../hooks/useTheme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -13,7 +13,12 @@ export function TrainingBanner(): ReactElement {
   return (
     <Row gap="xs" style={styles.banner}>
       <Icon name="information-circle" size={14} color="info" />
-      <AppText variant="caption" color="info" maxFontSizeMultiplier={1.2} style={styles.text}>
+      <AppText
+        variant="caption"
+        color="info"
+        maxFontSizeMultiplier={fontScaleLimits.fixedArea}
+        style={styles.text}
+      >
         {t('common.trainingOnly')}
       </AppText>
     </Row>

@@ -115,6 +115,15 @@ export const typography = {
 
 export type TextVariant = keyof typeof typography;
 
+/** How far the system's font size setting may enlarge a text. */
+export const fontScaleLimits = {
+  content: 2,
+  /** Beyond this, one long word of a title is wider than a phone. */
+  title: 1.5,
+  /** In a bar that does not scroll, or inside a shape of fixed size. */
+  fixedArea: 1.3,
+} as const;
+
 export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 
 export const radii = {

@@ -1,5 +1,6 @@
-import { useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import { useScaledWindow } from './useScaledWindow';
 
 const MIN_REGULAR_HEIGHT = 700;
 
@@ -11,8 +12,7 @@ interface PlayerLayout {
 }
 
 export function usePlayerLayout(): PlayerLayout {
-  const { height, fontScale } = useWindowDimensions();
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
-  const isShort = height / fontScale < MIN_REGULAR_HEIGHT;
+  const isShort = useScaledWindow().height < MIN_REGULAR_HEIGHT;
   return { isShort, isMinimal: isShort && isKeyboardVisible };
 }

@@ -8,7 +8,14 @@ import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
 import { moduleIcons } from '../constants/icons';
-import { brandShadow, centeredColumn, radii, sizes, spacing } from '../constants/theme';
+import {
+  brandShadow,
+  centeredColumn,
+  fontScaleLimits,
+  radii,
+  sizes,
+  spacing,
+} from '../constants/theme';
 import { createThemedStyles } from '../hooks/useTheme';
 import type { TabParams } from './types';
 
@@ -57,7 +64,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               ) : (
                 <Icon name={isSelected ? icon : `${icon}-outline`} size={ICON_SIZE} color={color} />
               )}
-              <AppText variant="small" color={color} maxFontSizeMultiplier={1.3}>
+              <AppText
+                variant="small"
+                color={color}
+                maxFontSizeMultiplier={fontScaleLimits.fixedArea}
+              >
                 {label}
               </AppText>
             </Touchable>

@@ -12,29 +12,29 @@ export interface MailCodeParams {
   code?: string;
 }
 
-export interface PracticeParams {
+interface PracticeParams {
   mode: PracticeMode;
   runId: string;
   /** The results of a review offer the items that are still due. */
   isReview?: boolean;
 }
 
-export type HomeStackParams = {
+type HomeStackParams = {
   Home: undefined;
   Progress: undefined;
   Settings: undefined;
 };
 
-export type CasesStackParams = { CaseLibrary: undefined };
+type CasesStackParams = { CaseLibrary: undefined };
 
-export type FlashStackParams = { FlashStart: undefined };
+type FlashStackParams = { FlashStart: undefined };
 
-export type SheetsStackParams = {
+type SheetsStackParams = {
   SheetList: undefined;
   SheetDetail: { sheetId: string };
 };
 
-export type QuizStackParams = { QuizStart: undefined };
+type QuizStackParams = { QuizStart: undefined };
 
 export type TabParams = {
   HomeTab: NavigatorScreenParams<HomeStackParams> | undefined;

@@ -18,13 +18,13 @@ import {
   type CaseEntry,
 } from '../domain/caseLibrary';
 import { useContentList } from '../hooks/useContentList';
-import { useRecords } from '../hooks/useRecords';
+import { useFocusedRecords } from '../hooks/useFocusedRecords';
 import type { ScreenProps } from '../navigation/types';
 
 export function CaseLibraryScreen({ navigation }: ScreenProps<'CaseLibrary'>): ReactElement {
   const { t } = useTranslation();
   const { items, status, isRefreshing, refresh } = useContentList('cases');
-  const attempts = useRecords('attempts');
+  const attempts = useFocusedRecords('attempts');
   const entries = useMemo(() => buildCaseEntries(items, attempts), [items, attempts]);
   const [filters, setFilters] = useState(emptyCaseFilters);
   const [finishedEntry, setFinishedEntry] = useState<CaseEntry | null>(null);
@@ -47,7 +47,7 @@ export function CaseLibraryScreen({ navigation }: ScreenProps<'CaseLibrary'>): R
           {...moduleIcons.cases}
           title={t('caseLibrary.empty.title')}
           message={t('caseLibrary.empty.message')}
-          action={{ label: t('common.actions.retry'), onPress: refresh }}
+          action={{ label: t('common.actions.refresh'), onPress: refresh }}
         />
       );
     }
@@ -81,6 +81,7 @@ export function CaseLibraryScreen({ navigation }: ScreenProps<'CaseLibrary'>): R
     >
       <CardList
         data={filterCaseEntries(entries, filters)}
+        scrollResetKey={filters}
         keyExtractor={(entry) => entry.summary.id}
         renderItem={({ item }) => <CaseRow entry={item} onPress={() => openCase(item)} />}
         ListEmptyComponent={renderEmptyState()}

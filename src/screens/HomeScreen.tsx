@@ -18,8 +18,8 @@ import type { ScreenProps } from '../navigation/types';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const { t } = useTranslation();
-  const { cases, attempts, flash, quiz, bookmarkCount, hasHistory, isRefreshing, refresh } =
-    useStudyOverview();
+  const overview = useStudyOverview();
+  const { cases, attempts, flash, quiz, hasHistory, isRefreshing, refresh } = overview;
   const weakSpecialty = useMemo(() => findWeakSpecialty(quiz.answers), [quiz.answers]);
 
   return (
@@ -38,12 +38,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
       {hasHistory && <DailyCounters flash={flash} quiz={quiz} />}
       {weakSpecialty && <WeakSpecialtyRow quiz={quiz} accuracy={weakSpecialty} />}
       <Section title={t('home.train')}>
-        <ModuleTiles
-          cases={cases}
-          attempts={attempts}
-          quizAnswers={quiz.answers}
-          bookmarkCount={bookmarkCount}
-        />
+        <ModuleTiles overview={overview} />
       </Section>
       <UnconfirmedEmailRow />
     </Screen>

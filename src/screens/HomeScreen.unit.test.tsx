@@ -12,6 +12,7 @@ import {
   buildQuizAttempt,
 } from '../../dev/testing/practiceBuilders';
 import { renderAppWithClock } from '../../dev/testing/practiceInteractions';
+import { renderApp } from '../../dev/testing/renderApp';
 import { TEST_LOGIN } from '../../dev/testing/testDevice';
 
 const clinicalCase = buildCaseDetail();
@@ -171,4 +172,10 @@ it('asks for the mailed code while the address is unconfirmed', async () => {
   await pressControl('Confirm your e-mail');
 
   expect(await screen.findByText(/learner@example.org/)).toBeOnTheScreen();
+});
+
+it('greets the learner by name', async () => {
+  await renderApp({ user: { displayName: 'Inès' } });
+
+  expect(await screen.findByRole('heading', { name: /^Good \w+, Inès$/ })).toBeOnTheScreen();
 });

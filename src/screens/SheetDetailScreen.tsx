@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ContentStatusView } from '../components/ContentStatusView';
 import { LockedView } from '../components/LockedView';
 import { Screen } from '../components/Screen';
+import { BookmarkButton } from '../components/sheets/BookmarkButton';
 import { NoteEditor } from '../components/sheets/NoteEditor';
 import { SheetReader } from '../components/sheets/SheetReader';
 import { SheetTitle } from '../components/sheets/SheetTitle';
@@ -18,7 +19,9 @@ export function SheetDetailScreen({ navigation, route }: ScreenProps<'SheetDetai
   const { items, status, refresh } = useContentList('sheets');
   const { sheetId } = route.params;
   const sheet = items.find(({ id }) => id === sheetId);
-  const header = <TitleBar onBack={navigation.goBack} />;
+  const header = (
+    <TitleBar onBack={navigation.goBack} actions={sheet && <BookmarkButton sheetId={sheetId} />} />
+  );
 
   if (status !== 'ready') {
     return (

@@ -16,13 +16,13 @@ import { TitleBar } from '../components/TitleBar';
 import { moduleIcons } from '../constants/icons';
 import { spacing } from '../constants/theme';
 import { useContentList } from '../hooks/useContentList';
-import { useRecords } from '../hooks/useRecords';
+import { useFocusedRecords } from '../hooks/useFocusedRecords';
 import { useSheetSearch } from '../hooks/useSheetSearch';
 
 export function SheetListScreen(): ReactElement {
   const { t } = useTranslation();
   const { items, status, isRefreshing, refresh } = useContentList('sheets');
-  const notes = useRecords('notes');
+  const notes = useFocusedRecords('notes');
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<SheetFilter>('all');
   const { results, isRanked, isIndexing } = useSheetSearch(items, query);
@@ -46,7 +46,7 @@ export function SheetListScreen(): ReactElement {
           {...moduleIcons.sheets}
           title={t('sheets.states.empty.title')}
           message={t('sheets.states.empty.message')}
-          action={{ label: t('common.actions.retry'), onPress: refresh }}
+          action={{ label: t('common.actions.refresh'), onPress: refresh }}
         />
       );
     }
@@ -76,6 +76,7 @@ export function SheetListScreen(): ReactElement {
     >
       <CardList
         data={sheets}
+        scrollResetKey={`${filter}/${query}`}
         renderItem={({ item, index }) => (
           <View style={styles.item}>
             {!isRanked && item.specialty !== sheets[index - 1]?.specialty && (

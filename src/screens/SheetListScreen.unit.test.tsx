@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
 
 import { fillField, pressControl } from '../../dev/testing/interactions';
 import { renderApp } from '../../dev/testing/renderApp';
-import { buildSheet } from '../../dev/testing/sheetBuilders';
+import { buildSheet, buildSheetNote } from '../../dev/testing/sheetBuilders';
 
 const migraineSheet = buildSheet({ id: 'migraine', title: 'Migraine', specialty: 'neurology' });
 
@@ -79,4 +80,28 @@ it('opens the paywall for a locked sheet', async () => {
   await pressControl(/Pulmonary embolism/);
 
   expect(await screen.findByText('Read every sheet')).toBeOnTheScreen();
+});
+
+it('lets the bookmark of a locked sheet be removed', async () => {
+  await renderSheetList({
+    library: { sheets: [buildSheet({ premium: true })] },
+    records: { notes: [buildSheetNote({ bookmarked: true })] },
+  });
+  await pressControl('Bookmarked', 'radio');
+  await pressControl(/Pulmonary embolism/);
+
+  await pressControl('Remove the bookmark');
+  await pressControl('Back');
+
+  expect(await screen.findByText('No bookmarks yet')).toBeOnTheScreen();
+});
+
+it('returns to the top of the list for a new search', async () => {
+  await renderSheetList();
+  await findTitles();
+  const scrollToOffset = jest.spyOn(FlatList.prototype, 'scrollToOffset');
+
+  await fillField('Search sheets', 'migraine');
+
+  expect(scrollToOffset).toHaveBeenCalledWith({ offset: 0, animated: false });
 });

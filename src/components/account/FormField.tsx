@@ -20,7 +20,7 @@ const inputPropsByKind = {
   },
   newPassword: { icon: 'lock-closed-outline', secureTextEntry: true, autoComplete: 'new-password' },
   code: { icon: 'key-outline', autoCapitalize: 'characters', autoComplete: 'one-time-code' },
-  displayName: { icon: 'person-outline', autoCapitalize: 'words', autoComplete: 'name' },
+  displayName: { icon: 'person-outline', autoCapitalize: 'words', autoComplete: 'given-name' },
 } satisfies Record<string, Partial<TextFieldProps>>;
 
 interface Props<Input extends FieldValues, Output> {

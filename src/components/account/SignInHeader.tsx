@@ -4,36 +4,48 @@ import { Image, StyleSheet, View } from 'react-native';
 
 import { brandShadow, radii, spacing } from '../../constants/theme';
 import { usePreferences } from '../../hooks/usePreferences';
+import { useScaledWindow } from '../../hooks/useScaledWindow';
 import { languageNames } from '../../i18n';
 import { AppText } from '../AppText';
 import { Chip } from '../Chip';
 import { Row } from '../Row';
 
+// In a shorter window, the header shrinks so that the form and the sign-up link stay in view.
+const MIN_FULL_HEADER_HEIGHT = 700;
+
 export function SignInHeader(): ReactElement {
   const { t } = useTranslation();
   const { language, updatePreferences } = usePreferences();
   const otherLanguage = language === 'en' ? 'fr' : 'en';
+  const isCompact = useScaledWindow().height < MIN_FULL_HEADER_HEIGHT;
 
+  const appName = (
+    <AppText role="heading" variant="hero">
+      {t('common.appName')}
+    </AppText>
+  );
   return (
-    <View style={styles.header}>
-      <Row spaceBetween style={styles.logoRow}>
-        <View style={styles.logoShadow}>
-          <Image
-            aria-hidden
-            source={require('../../../assets/splash-icon.png')}
-            style={styles.logo}
-          />
-        </View>
+    <View style={isCompact ? styles.compactHeader : styles.header}>
+      <Row wrap spaceBetween style={!isCompact && styles.logoRow}>
+        {isCompact ? (
+          appName
+        ) : (
+          <View style={styles.logoShadow}>
+            <Image
+              aria-hidden
+              source={require('../../../assets/splash-icon.png')}
+              style={styles.logo}
+            />
+          </View>
+        )}
         <Chip
           icon="language"
           label={languageNames[otherLanguage]}
           onPress={() => updatePreferences({ language: otherLanguage })}
         />
       </Row>
-      <AppText role="heading" variant="hero">
-        {t('common.appName')}
-      </AppText>
-      <AppText variant="lead" color="textSecondary">
+      {!isCompact && appName}
+      <AppText variant={isCompact ? 'body' : 'lead'} color="textSecondary">
         {t('account.signIn.tagline')}
       </AppText>
     </View>
@@ -42,6 +54,7 @@ export function SignInHeader(): ReactElement {
 
 const styles = StyleSheet.create({
   header: { gap: spacing.xs, paddingTop: spacing.xxl, paddingBottom: spacing.lg },
+  compactHeader: { gap: spacing.xs, paddingTop: spacing.lg },
   logoRow: { marginBottom: spacing.lg },
   logoShadow: { borderRadius: radii.prominent, boxShadow: brandShadow },
   logo: { width: 64, height: 64 },

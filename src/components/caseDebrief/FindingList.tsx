@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '../../constants/theme';
 import type { Finding } from '../../domain/cases/evidence';
+import { useScaledWindow } from '../../hooks/useScaledWindow';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
 import { Icon } from '../Icon';
@@ -14,6 +16,7 @@ interface Props {
 
 export function FindingList({ findings }: Props): ReactElement[] {
   const { t } = useTranslation();
+  const { isNarrow } = useScaledWindow();
   return findings.map(({ direction, text, status }, index) => (
     <Row key={index} accessible style={styles.row}>
       <Icon
@@ -21,18 +24,22 @@ export function FindingList({ findings }: Props): ReactElement[] {
         color={direction === 'for' ? 'success' : 'danger'}
         label={t(`debrief.evidence.directions.${direction}`)}
       />
-      <AppText style={styles.text}>{text}</AppText>
-      {status !== 'obtained' && (
-        <Badge
-          tone={status === 'missed' ? 'warning' : 'info'}
-          label={t(`debrief.evidence.${status}`)}
-        />
-      )}
+      <View style={[styles.texts, !isNarrow && styles.sideBySide]}>
+        <AppText style={styles.text}>{text}</AppText>
+        {status !== 'obtained' && (
+          <Badge
+            tone={status === 'missed' ? 'warning' : 'info'}
+            label={t(`debrief.evidence.${status}`)}
+          />
+        )}
+      </View>
     </Row>
   ));
 }
 
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start' },
-  text: { flex: 1 },
+  texts: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
+  sideBySide: { flexDirection: 'row', justifyContent: 'space-between' },
+  text: { flexShrink: 1 },
 });

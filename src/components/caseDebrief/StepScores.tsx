@@ -1,6 +1,6 @@
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { getScoreTone, spacing } from '../../constants/theme';
 import { MAIN_STEPS, type MainStep } from '../../domain/cases/flow';
@@ -10,15 +10,19 @@ import {
   sumStepScores,
   type Penalties,
 } from '../../domain/cases/scoring';
+import { useScaledWindow } from '../../hooks/useScaledWindow';
 import type { ScoreByStep } from '../../schemas/api';
 import { AppText } from '../AppText';
 import { ProgressBar } from '../ProgressBar';
 import { Row } from '../Row';
 
+const NAME_WIDTH = 104;
+const POINTS_WIDTH = 48;
+
 interface Props {
   scoreByStep: ScoreByStep;
   /** Undefined while the case is unavailable. */
-  penalties: Penalties | undefined;
+  penalties?: Penalties;
 }
 
 function formatPoints(points: number): string {
@@ -66,6 +70,8 @@ function StepScoreRow({ step, score }: { step: MainStep; score: number }): React
   const { t } = useTranslation();
   const label = t(`player.steps.${step}`);
   const max = MAX_STEP_SCORES[step];
+  const { isNarrow } = useScaledWindow();
+  const { fontScale } = useWindowDimensions();
   return (
     <Row
       accessible
@@ -73,7 +79,11 @@ function StepScoreRow({ step, score }: { step: MainStep; score: number }): React
       aria-label={t('debrief.score.spoken', { label, score, max })}
       style={styles.step}
     >
-      <AppText variant="caption" color="textSecondary" style={styles.stepName}>
+      <AppText
+        variant="caption"
+        color="textSecondary"
+        style={{ minWidth: isNarrow ? '100%' : NAME_WIDTH * fontScale }}
+      >
         {label}
       </AppText>
       <ProgressBar
@@ -82,7 +92,11 @@ function StepScoreRow({ step, score }: { step: MainStep; score: number }): React
         tone={getScoreTone(score / max)}
         style={styles.bar}
       />
-      <AppText tabular variant="captionStrong" style={styles.points}>
+      <AppText
+        tabular
+        variant="captionStrong"
+        style={[styles.points, { minWidth: POINTS_WIDTH * fontScale }]}
+      >
         {formatPoints(score)}
         <AppText variant="captionStrong" color="textMuted">{`/${max}`}</AppText>
       </AppText>
@@ -116,9 +130,9 @@ function PenaltyRow({ label, points, indented }: PenaltyRowProps): ReactElement 
 
 const styles = StyleSheet.create({
   step: { marginTop: spacing.xs },
-  stepName: { minWidth: 100 },
+
   bar: { flexGrow: 1, minWidth: spacing.xxl },
-  points: { minWidth: 48, textAlign: 'right' },
+  points: { textAlign: 'right' },
   includedPenalty: { marginTop: -spacing.xs, paddingLeft: spacing.md },
   penaltyName: { flexShrink: 1 },
 });

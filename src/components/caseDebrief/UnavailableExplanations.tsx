@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { CaseDetailResult } from '../../hooks/useCaseDetail';
-import { Button } from '../Button';
 import { Notice } from '../Notice';
 import { Skeleton } from '../Skeleton';
 
@@ -24,20 +23,24 @@ export function UnavailableExplanations({ status, onRetry }: Props): ReactElemen
       return <Notice tone="info" message={t('debrief.states.missing')} />;
     case 'locked':
       return (
-        <Notice tone="warning" icon="lock-closed" message={t('debrief.states.locked')}>
-          <Button
-            variant="text"
-            label={t('common.actions.unlock')}
-            onPress={() => navigation.navigate('Paywall')}
-          />
-        </Notice>
+        <Notice
+          tone="warning"
+          icon="lock-closed"
+          message={t('debrief.states.locked')}
+          action={{
+            label: t('common.actions.unlock'),
+            onPress: () => navigation.navigate('Paywall'),
+          }}
+        />
       );
     case 'offline':
     case 'error':
       return (
-        <Notice tone="warning" message={t(`debrief.states.${status}`)}>
-          <Button variant="text" label={t('debrief.states.reload')} onPress={onRetry} />
-        </Notice>
+        <Notice
+          tone="warning"
+          message={t(`debrief.states.${status}`)}
+          action={{ label: t('debrief.states.reload'), onPress: onRetry }}
+        />
       );
   }
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { specialtyIcons } from '../../constants/specialties';
-import { getScoreTone } from '../../constants/theme';
+import { fontScaleLimits, getScoreTone } from '../../constants/theme';
 import type { CaseEntry } from '../../domain/caseLibrary';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
@@ -31,7 +31,7 @@ export function CaseRow({ entry, onPress }: Props): ReactElement {
         locked ? (
           <LockIcon />
         ) : (
-          status === 'done' && <ScoreRing score={completedAttempt?.totalScore ?? 0} />
+          status === 'done' && <LatestScore score={completedAttempt?.totalScore ?? 0} />
         )
       }
       onPress={onPress}
@@ -49,7 +49,7 @@ export function CaseRow({ entry, onPress }: Props): ReactElement {
   );
 }
 
-function ScoreRing({ score }: { score: number }): ReactElement {
+function LatestScore({ score }: { score: number }): ReactElement {
   const { t } = useTranslation();
   const ratio = score / 100;
   return (
@@ -58,7 +58,7 @@ function ScoreRing({ score }: { score: number }): ReactElement {
       tone={getScoreTone(ratio)}
       label={t('caseLibrary.score', { score })}
     >
-      <AppText variant="badge" tabular maxFontSizeMultiplier={1.3}>
+      <AppText variant="badge" tabular maxFontSizeMultiplier={fontScaleLimits.fixedArea}>
         {score}
       </AppText>
     </ProgressRing>

@@ -6,6 +6,7 @@ import type { CaseAttempt } from '../../schemas/api';
 import { AppText } from '../AppText';
 import { BottomSheet } from '../BottomSheet';
 import { Button } from '../Button';
+import { StepScores } from '../caseDebrief/StepScores';
 
 interface Props {
   title: string;
@@ -47,6 +48,7 @@ export function FinishedCaseSheet({ title, attempt, onClose }: Props): ReactElem
       <AppText color="textSecondary">
         {t('caseLibrary.finished.message', { score: attempt.totalScore })}
       </AppText>
+      <StepScores scoreByStep={attempt.scoreByStep} />
     </BottomSheet>
   );
 }

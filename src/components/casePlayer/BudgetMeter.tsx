@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { fontScaleLimits } from '../../constants/theme';
 import { getInvestigationCost } from '../../domain/cases/scoring';
 import type { CaseDetail } from '../../schemas/api';
 import { AppText } from '../AppText';
@@ -22,7 +23,12 @@ export function BudgetMeter({ clinicalCase, optionIds }: Props): ReactElement {
   const color = isOverBudget ? 'danger' : 'textSecondary';
   return (
     <Row gap="md">
-      <AppText variant="caption" color={color} style={styles.label}>
+      <AppText
+        variant="caption"
+        color={color}
+        maxFontSizeMultiplier={fontScaleLimits.fixedArea}
+        style={styles.label}
+      >
         {label}
       </AppText>
       <ProgressBar
@@ -31,7 +37,12 @@ export function BudgetMeter({ clinicalCase, optionIds }: Props): ReactElement {
         tone={isOverBudget ? 'danger' : 'brand'}
         style={styles.bar}
       />
-      <AppText tabular variant="captionStrong" color={color}>
+      <AppText
+        tabular
+        variant="captionStrong"
+        color={color}
+        maxFontSizeMultiplier={fontScaleLimits.fixedArea}
+      >
         {t('player.investigation.budgetUsed', { cost, budget })}
       </AppText>
     </Row>

@@ -6,7 +6,6 @@ import { spacing } from '../../constants/theme';
 import type { ChatExchange } from '../../hooks/useHistoryChat';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
-import { Notice } from '../Notice';
 import { Row } from '../Row';
 import { ChatBubble } from './ChatBubble';
 import { TypingIndicator } from './TypingIndicator';
@@ -54,9 +53,6 @@ function PatientAnswer({ exchange }: Props): ReactElement {
             {t('player.history.noMatch')}
           </AppText>
         </Row>
-      )}
-      {exchange.needsPhrasingHelp && (
-        <Notice tone="info" icon="bulb-outline" message={t('player.history.help')} />
       )}
     </>
   );

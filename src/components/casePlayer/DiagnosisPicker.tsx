@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { createDiagnosisSearch } from '../../domain/cases/diagnosisSearch';
 import type { CaseDetail } from '../../schemas/api';
-import { AppText } from '../AppText';
+import { AlertText } from '../AlertText';
 import { ChoiceRow } from '../ChoiceRow';
 import { SearchField } from '../SearchField';
 
@@ -52,9 +52,9 @@ export function DiagnosisPicker({
         );
       })}
       {diagnoses.length === 0 && (
-        <AppText role="alert" color="textSecondary" centered style={styles.noResult}>
+        <AlertText color="textSecondary" centered style={styles.noResult} variant="body">
           {t('player.diagnosis.noResult')}
-        </AppText>
+        </AlertText>
       )}
     </View>
   );

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { parseFinding } from '../../domain/cases/findingText';
+import { useScaledWindow } from '../../hooks/useScaledWindow';
 import type { CaseDetail, CaseOption } from '../../schemas/api';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
@@ -18,10 +19,11 @@ interface Props {
 /** The result of one examination or investigation. */
 export function FindingCard({ clinicalCase, option }: Props): ReactElement {
   const { t } = useTranslation();
+  const { isNarrow } = useScaledWindow();
   const { label, costWeight, image, reply } = option;
   return (
     <Card>
-      <Row>
+      <Row wrap={isNarrow} spaceBetween>
         <AppText role="heading" variant="bodyStrong" style={styles.label}>
           {label}
         </AppText>
@@ -52,6 +54,6 @@ export function FindingCard({ clinicalCase, option }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  label: { flex: 1 },
+  label: { flexShrink: 1 },
   lines: { gap: spacing.xs },
 });

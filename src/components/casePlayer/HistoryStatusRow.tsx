@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { spacing } from '../../constants/theme';
+import { fontScaleLimits, spacing } from '../../constants/theme';
 import { useCaseDraftActions } from '../../hooks/useCaseDraft';
 import type { CasePlayer } from '../../hooks/useCasePlayer';
 import { AppText } from '../AppText';
@@ -32,7 +32,7 @@ export function HistoryStatusRow({ player }: Props): ReactElement {
         <AppText
           variant="caption"
           color="textSecondary"
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={fontScaleLimits.fixedArea}
           style={styles.item}
         >
           {t('player.history.topicCount', { count: player.chosenIds.size })}

@@ -8,7 +8,6 @@ import type { CasePlayer } from '../../hooks/useCasePlayer';
 import { useHistoryChat, type ChatExchange } from '../../hooks/useHistoryChat';
 import { usePlayerLayout } from '../../hooks/usePlayerLayout';
 import { AppText } from '../AppText';
-import { Button } from '../Button';
 import { Notice } from '../Notice';
 import { ChatBubble } from './ChatBubble';
 import { ChatExchangeView } from './ChatExchangeView';
@@ -57,11 +56,16 @@ export function HistoryStep({ player }: Props): ReactElement {
   );
 
   const topicsFailure = (
-    <Notice tone="warning" message={t('player.history.topicsFailed')}>
-      <Button variant="text" label={t('common.actions.retry')} onPress={chat.retryTopics} />
-    </Notice>
+    <Notice
+      tone="warning"
+      message={t('player.history.topicsFailed')}
+      action={{ label: t('common.actions.retry'), onPress: chat.retryTopics }}
+    />
   );
 
+  const phrasingHelp = lastAnswer?.needsPhrasingHelp ? (
+    <Notice tone="info" icon="bulb-outline" message={t('player.history.help')} />
+  ) : null;
   const footer = (
     <>
       {!isMinimal && <HistoryStatusRow player={player} />}
@@ -86,7 +90,7 @@ export function HistoryStep({ player }: Props): ReactElement {
         data={[...chat.exchanges].reverse()}
         keyExtractor={({ index }) => String(index)}
         renderItem={({ item }) => <ChatExchangeView exchange={item} />}
-        ListHeaderComponent={chat.haveTopicsFailed ? topicsFailure : null}
+        ListHeaderComponent={chat.haveTopicsFailed ? topicsFailure : phrasingHelp}
         ListFooterComponent={opening}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"

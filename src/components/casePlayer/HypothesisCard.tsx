@@ -41,7 +41,7 @@ export function HypothesisCard({ player, step }: Props): ReactElement {
         onClose={() => setIsPicking(false)}
         footer={
           <Button
-            variant="text"
+            variant="secondary"
             label={t('player.hypothesis.skip')}
             onPress={() => setHypothesis(null)}
           />

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, Modal, useWindowDimensions, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Image, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { fitContainer, ResumableZoom } from 'react-native-zoom-toolkit';
 
 import { spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../hooks/useTheme';
 import type { CaseImage } from '../../schemas/api';
+import { AppModal } from '../AppModal';
 import { TitleBar } from '../TitleBar';
 
 const MAX_SCALE = 4;
@@ -28,33 +28,33 @@ export function ImageViewer({ title, image, uri, onClose }: Props): ReactElement
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const size = fitContainer(image.width / image.height, {
-    width,
+    width: width - insets.left - insets.right,
     height: height * MAX_HEIGHT_RATIO,
   });
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={onClose}
+    <AppModal
+      visible
+      onClose={onClose}
+      style={[
+        styles.viewer,
+        { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
     >
-      <GestureHandlerRootView style={[styles.viewer, { paddingTop: insets.top }]}>
-        <View style={styles.header}>
-          <TitleBar compact title={title} subtitle={t('player.image.zoomHint')} onClose={onClose} />
-        </View>
-        <View style={styles.canvas}>
-          <ResumableZoom extendGestures maxScale={MAX_SCALE}>
-            <Image
-              accessible
-              aria-label={image.altText}
-              source={{ uri }}
-              resizeMethod="scale"
-              style={size}
-            />
-          </ResumableZoom>
-        </View>
-      </GestureHandlerRootView>
-    </Modal>
+      <View style={styles.header}>
+        <TitleBar compact title={title} subtitle={t('player.image.zoomHint')} onClose={onClose} />
+      </View>
+      <View style={styles.canvas}>
+        <ResumableZoom extendGestures maxScale={MAX_SCALE}>
+          <Image
+            accessible
+            aria-label={image.altText}
+            source={{ uri }}
+            resizeMethod="scale"
+            style={size}
+          />
+        </ResumableZoom>
+      </View>
+    </AppModal>
   );
 }
 

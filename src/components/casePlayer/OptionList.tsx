@@ -4,9 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import type { OptionSelection } from '../../hooks/useOptionSelection';
+import { getOptionLetter } from '../ChoiceMarker';
 import { ChoiceRow } from '../ChoiceRow';
-
-const LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 
 interface Props {
   selection: OptionSelection;
@@ -23,7 +22,7 @@ export function OptionList({ selection, showsCost, showsLetters }: Props): React
           key={id}
           role={selection.isSingle ? 'radio' : 'checkbox'}
           label={label}
-          letter={showsLetters ? LETTERS[index] : undefined}
+          letter={showsLetters ? getOptionLetter(index) : undefined}
           trailingLabel={showsCost ? t('player.investigation.cost', { cost: costWeight }) : ''}
           checked={selection.selectedIds.includes(id)}
           onPress={() => selection.toggleOption(id)}

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { findDiagnosis } from '../../domain/cases/evidence';
 import { filterChosen, getNode, type AttemptState, type MainStep } from '../../domain/cases/flow';
 import { sortByLabel } from '../../domain/cases/optionOrder';
+import { getTranscript } from '../../domain/cases/transcript';
 import type { CaseOption } from '../../schemas/api';
 import { AppText } from '../AppText';
 import { Notice } from '../Notice';
@@ -23,6 +24,9 @@ export function PatientRecord({ state }: Props): ReactElement {
   const { clinicalCase, attempt, chosenIds, events } = state;
   const finalDiagnosis = findDiagnosis(clinicalCase, attempt.finalDiagnosisId);
 
+  const transcript = getTranscript(clinicalCase, attempt.actions);
+  const historyReplies = [...new Set(transcript.flatMap(({ replies }) => replies))];
+
   function getChosenOptions(step: MainStep): CaseOption[] {
     const chosenOptions = filterChosen(getNode(clinicalCase, step).options, chosenIds);
     return sortByLabel(chosenOptions, clinicalCase.language);
@@ -36,7 +40,7 @@ export function PatientRecord({ state }: Props): ReactElement {
       </Section>
       {chosenIds.size === 0 && <Notice tone="info" message={t('player.record.empty')} />}
       <Section title={t('player.steps.history')}>
-        {getChosenOptions('history').map(({ id, label, reply }) => (
+        {historyReplies.map(({ id, label, reply }) => (
           <RecordEntry key={id} label={label} text={reply} />
         ))}
       </Section>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { CasePlayer } from '../../hooks/useCasePlayer';
 import { usePlayerLayout } from '../../hooks/usePlayerLayout';
@@ -33,11 +33,6 @@ export function PlayerFrame({ player, ...screenProps }: Props): ReactElement {
   const [openSheet, setOpenSheet] = useState<'record' | 'restart' | null>(null);
   const { title, patientSummary } = player.clinicalCase;
 
-  function showSheet(sheet: typeof openSheet): void {
-    Keyboard.dismiss();
-    setOpenSheet(sheet);
-  }
-
   const header = (
     <>
       <TitleBar
@@ -49,13 +44,13 @@ export function PlayerFrame({ player, ...screenProps }: Props): ReactElement {
           <IconButton
             icon="clipboard-outline"
             label={t('player.record.title')}
-            onPress={() => showSheet('record')}
+            onPress={() => setOpenSheet('record')}
           />
         }
       />
       <StepProgress
         step={player.step}
-        onRestart={player.attempt.actions.length > 0 ? () => showSheet('restart') : undefined}
+        onRestart={player.attempt.actions.length > 0 ? () => setOpenSheet('restart') : undefined}
       />
       {hasStorageFailure && <SaveFailureNotices />}
     </>

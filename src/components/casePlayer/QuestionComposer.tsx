@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { MAX_QUESTION_LENGTH } from '../../domain/cases/limits';
 import { useCaseDraftActions, useCaseDraftField } from '../../hooks/useCaseDraft';
-import { AppText } from '../AppText';
+import { AlertText } from '../AlertText';
 import { IconButton } from '../IconButton';
 import { InputBox } from '../InputBox';
 import { Row } from '../Row';
@@ -21,9 +21,9 @@ export function QuestionComposer({ caseId, onSend }: Props): ReactElement {
   return (
     <>
       {questionText.length >= MAX_QUESTION_LENGTH && (
-        <AppText role="alert" variant="caption" color="warning">
+        <AlertText color="warning">
           {t('player.history.lengthLimit', { limit: MAX_QUESTION_LENGTH })}
-        </AppText>
+        </AlertText>
       )}
       <Row>
         <View style={styles.input}>

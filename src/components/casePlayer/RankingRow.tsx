@@ -6,11 +6,11 @@ import { brandShadow, radii, sizes, spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
+import { ChoiceMarker } from '../ChoiceMarker';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
+import { Row } from '../Row';
 import { Touchable } from '../Touchable';
-
-const RANK_SIZE = 28;
 
 interface Props {
   label: string;
@@ -35,19 +35,13 @@ export function RankingRow({ label, rank, isFinal, isDragging, ...handlers }: Pr
         onPress={handlers.onSelect}
         style={styles.choice}
       >
-        <View style={[styles.rank, isFinal && styles.finalRank]}>
-          <AppText
-            variant="badge"
-            color={isFinal ? 'background' : 'textSecondary'}
-            maxFontSizeMultiplier={1.4}
-          >
-            {rank}
+        <ChoiceMarker round tone={isFinal ? 'brand' : undefined} text={String(rank)} />
+        <Row wrap spaceBetween style={styles.texts}>
+          <AppText variant={isFinal ? 'bodyStrong' : 'body'} style={styles.label}>
+            {label}
           </AppText>
-        </View>
-        <AppText variant={isFinal ? 'bodyStrong' : 'body'} style={styles.label}>
-          {label}
-        </AppText>
-        {isFinal && <Badge tone="solid" label={t('player.diagnosis.final')} />}
+          {isFinal && <Badge tone="solid" label={t('player.diagnosis.final')} />}
+        </Row>
       </Touchable>
       {!isFinal && (
         <IconButton
@@ -89,16 +83,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: spacing.md,
     paddingLeft: spacing.md,
   },
-  rank: {
-    width: RANK_SIZE,
-    height: RANK_SIZE,
-    borderRadius: radii.round,
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: colors.surfaceRaised,
-  },
-  finalRank: { backgroundColor: colors.brand },
-  label: { flex: 1 },
+  texts: { flex: 1 },
+  label: { flexShrink: 1 },
   // The list disables its cells on press-in, and the handle must still receive the end of a tap.
   handle: {
     pointerEvents: 'auto',

@@ -1,9 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { buildCaseWithOptions } from '../../../dev/testing/caseBuilders';
 import {
+  askQuestion,
   expectStoredAttempts,
   pressGuardedControl,
+  renderPlayer,
   renderPlayerAt,
 } from '../../../dev/testing/caseInteractions';
 import { fillField, pressControl } from '../../../dev/testing/interactions';
@@ -121,6 +124,16 @@ describe('diagnosis', () => {
     expect(screen.getByText(/No diagnosis in this case matches/)).toBeOnTheScreen();
   });
 
+  it('announces a search without results to a screen reader', async () => {
+    await renderPlayerAt('diagnosis');
+
+    await fillField('Search diagnoses', 'gout');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      expect.stringContaining('No diagnosis in this case matches'),
+    );
+  });
+
   it('disables the other diagnoses once five are picked', async () => {
     await renderPlayerAt('diagnosis');
 
@@ -206,4 +219,17 @@ it('collects what was found, and nothing else, in the patient record', async () 
 
   expect(screen.getAllByText(/Lima|Clear lungs|Sinus rhythm/)).toHaveLength(3);
   expect(screen.queryByText(/on the stairs|Tender calf|filling defects/)).toBeNull();
+});
+
+it('keeps the order of the history in the patient record', async () => {
+  await renderPlayer();
+  await askQuestion('Do you smoke?');
+  await askQuestion('When did it start?');
+  await screen.findByText(/on the stairs/);
+  await pressControl('Go to examination');
+
+  await pressControl('Patient record');
+
+  const [firstReply] = screen.getAllByText(/About ten a day|on the stairs/);
+  expect(firstReply).toHaveTextContent('About ten a day.');
 });

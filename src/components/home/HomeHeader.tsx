@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
+import { fontScaleLimits } from '../../constants/theme';
+import { useAccount } from '../../hooks/useAccount';
 import { useCurrentHour } from '../../hooks/useCurrentHour';
 import { useFormatters } from '../../hooks/useFormatters';
 import { AppText } from '../AppText';
@@ -26,6 +28,8 @@ export function HomeHeader({ onOpenProgress, onOpenSettings }: Props): ReactElem
   const { formatWeekdayDate } = useFormatters();
   const { width } = useWindowDimensions();
   const currentHour = useCurrentHour();
+  const displayName = useAccount().user?.displayName;
+  const greeting = t(`home.greetings.${getDayPeriod(currentHour.getHours())}`);
   return (
     <TitleBar
       actions={
@@ -39,15 +43,20 @@ export function HomeHeader({ onOpenProgress, onOpenSettings }: Props): ReactElem
         </>
       }
     >
-      <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
+      <AppText
+        variant="caption"
+        color="textSecondary"
+        maxFontSizeMultiplier={fontScaleLimits.fixedArea}
+      >
         {formatWeekdayDate(currentHour)}
       </AppText>
       <AppText
         role="heading"
-        variant={width < MIN_DISPLAY_TITLE_WIDTH ? 'title' : 'display'}
-        maxFontSizeMultiplier={1.4}
+        variant={displayName || width < MIN_DISPLAY_TITLE_WIDTH ? 'title' : 'display'}
+        numberOfLines={2}
+        maxFontSizeMultiplier={fontScaleLimits.fixedArea}
       >
-        {t(`home.greetings.${getDayPeriod(currentHour.getHours())}`)}
+        {displayName ? `${greeting}, ${displayName}` : greeting}
       </AppText>
     </TitleBar>
   );

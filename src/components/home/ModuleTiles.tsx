@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { moduleIcons } from '../../constants/icons';
 import { spacing } from '../../constants/theme';
-import { FLASH_TIMEOUT_SECONDS, type PracticeAnswer } from '../../domain/practice/run';
+import { FLASH_TIMEOUT_SECONDS } from '../../domain/practice/run';
 import { getAccuracy } from '../../domain/progress/answerStatistics';
 import { countCompletedCases } from '../../domain/progress/featuredCase';
 import { useFormatters } from '../../hooks/useFormatters';
-import type { CaseAttempt, CaseSummary } from '../../schemas/api';
+import type { StudyOverview } from '../../hooks/useStudyOverview';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { CardGrid } from '../CardGrid';
@@ -23,20 +23,18 @@ const tiles = [
 ] as const;
 
 interface Props {
-  cases: readonly CaseSummary[];
-  attempts: readonly CaseAttempt[];
-  quizAnswers: readonly PracticeAnswer[];
-  bookmarkCount: number;
+  overview: StudyOverview;
 }
 
-export function ModuleTiles({ cases, attempts, quizAnswers, bookmarkCount }: Props): ReactElement {
+export function ModuleTiles({ overview }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatPercent } = useFormatters();
   const navigation = useNavigation();
 
+  const { cases, attempts, quiz, bookmarkCount, hasHistory } = overview;
   const captions = {
     cases:
-      cases.length > 0
+      hasHistory && cases.length > 0
         ? t('home.tiles.casesDone', {
             count: countCompletedCases(cases, attempts),
             total: cases.length,
@@ -48,8 +46,8 @@ export function ModuleTiles({ cases, attempts, quizAnswers, bookmarkCount }: Pro
         ? t('home.tiles.bookmarked', { count: bookmarkCount })
         : t('home.tiles.sheetsHint'),
     quiz:
-      quizAnswers.length > 0
-        ? t('practice.percentCorrect', { percent: formatPercent(getAccuracy(quizAnswers).ratio) })
+      quiz.answers.length > 0
+        ? t('practice.percentCorrect', { percent: formatPercent(getAccuracy(quiz.answers).ratio) })
         : t('home.tiles.quizHint'),
   };
 

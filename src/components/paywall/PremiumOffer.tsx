@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import type { Paywall } from '../../hooks/usePaywall';
+import { useScaledWindow } from '../../hooks/useScaledWindow';
 import { useSubscription } from '../../hooks/useSubscription';
 import type { LockedItem } from '../../navigation/types';
 import { AppText } from '../AppText';
@@ -29,8 +30,7 @@ interface Props {
 export function PremiumOffer({ paywall, lockedItem, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const { store } = useSubscription();
-  const { height, fontScale } = useWindowDimensions();
-  const areBenefitsFirst = height / fontScale >= MIN_HEIGHT_FOR_BENEFITS_FIRST;
+  const areBenefitsFirst = useScaledWindow().height >= MIN_HEIGHT_FOR_BENEFITS_FIRST;
   const { runningAction, isOnline } = paywall;
   const outcome = paywall.outcome ?? (isOnline ? null : 'offline');
 
@@ -101,5 +101,5 @@ function PurchaseButton({ paywall }: Pick<Props, 'paywall'>): ReactElement {
 
 const styles = StyleSheet.create({
   // The links' touch targets already include the footer's vertical spacing.
-  links: { justifyContent: 'center', marginVertical: -spacing.sm },
+  links: { justifyContent: 'center', rowGap: 0, marginVertical: -spacing.sm },
 });

@@ -63,5 +63,5 @@ export function ProductList({ paywall }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   list: { gap: spacing.sm },
-  price: { maxWidth: '45%', alignItems: 'flex-end' },
+  price: { alignItems: 'flex-end' },
 });

@@ -10,6 +10,7 @@ import type { ItemBank } from '../../domain/practice/items';
 import { getMeanDurationSeconds } from '../../domain/practice/run';
 import type { PracticeAnswer, PracticeRun } from '../../domain/practice/run';
 import { KINDS_BY_MODE } from '../../domain/practice/runRecords';
+import { useScaledWindow } from '../../hooks/useScaledWindow';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
@@ -40,6 +41,7 @@ interface Props {
 export function AnsweredItemCard({ run, answer, bank, isExpanded, onToggle }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isNarrow } = useScaledWindow();
   const item = bank.itemsById.get(answer.itemId);
   const isFlash = run.mode === 'flash';
   const verdict = getStoredVerdict(answer);
@@ -67,11 +69,16 @@ export function AnsweredItemCard({ run, answer, bank, isExpanded, onToggle }: Pr
   return (
     <Card style={styles.card}>
       <Touchable aria-expanded={isExpanded} onPress={onToggle} style={styles.header}>
-        <IconTile {...verdictIcons[verdict]} />
+        {!isNarrow && <IconTile {...verdictIcons[verdict]} />}
         <View style={styles.titles}>
           <AppText variant="bodyStrong">
             {isFlash ? getSolutionText(item) : t('practice.quiz.questionNumber', { number })}
           </AppText>
+          {!isFlash && !isExpanded && (
+            <AppText variant="caption" numberOfLines={2}>
+              {item.stem}
+            </AppText>
+          )}
           <AppText variant="caption" color="textSecondary">
             {caption}
           </AppText>

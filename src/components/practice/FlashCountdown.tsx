@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { fontScaleLimits } from '../../constants/theme';
 import { FLASH_TIMEOUT_SECONDS, getRemainingSeconds } from '../../domain/practice/run';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useClockValue } from '../../hooks/useClockValue';
@@ -52,7 +53,7 @@ export function FlashCountdown({ shownAtMs, stoppedAfterMs, onTimeout }: Props):
         tabular
         variant="button"
         color={isUrgent ? 'danger' : 'text'}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={fontScaleLimits.fixedArea}
       >
         {remainingSeconds}
       </AppText>

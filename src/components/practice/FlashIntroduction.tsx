@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { moduleIcons } from '../../constants/icons';
 import { spacing } from '../../constants/theme';
@@ -12,12 +12,16 @@ import { Icon } from '../Icon';
 import { ProgressRing } from '../ProgressRing';
 import { Row } from '../Row';
 
+// The card fills the free height of a phone, but not that of a tablet.
+const MAX_CARD_HEIGHT = 480;
+
 export function FlashIntroduction(): ReactElement {
   const { t } = useTranslation();
   const { icon, tone } = moduleIcons.flash;
+  const { fontScale } = useWindowDimensions();
   const timeLimit = t('practice.secondsEach', { seconds: FLASH_TIMEOUT_SECONDS });
   return (
-    <Card prominent style={styles.card}>
+    <Card prominent style={[styles.card, { maxHeight: MAX_CARD_HEIGHT * fontScale }]}>
       <View aria-hidden>
         <ProgressRing progress={0.75} tone={tone} label={timeLimit} size={96} strokeWidth={8}>
           <Icon name={icon} size={40} color={tone} />

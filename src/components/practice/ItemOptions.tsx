@@ -6,9 +6,8 @@ import { spacing } from '../../constants/theme';
 import { getOptionOutcome, getShuffledOptions } from '../../domain/practice/feedback';
 import type { OptionOutcome } from '../../domain/practice/feedback';
 import type { PracticeItem } from '../../domain/practice/items';
+import { getOptionLetter } from '../ChoiceMarker';
 import { ChoiceRow, type ChoiceVerdict } from '../ChoiceRow';
-
-const OPTION_LETTERS = 'ABCDEF';
 
 const verdictsByOutcome: Record<OptionOutcome, ChoiceVerdict> = {
   correct: 'correct',
@@ -38,7 +37,7 @@ export function ItemOptions({ item, runId, chosenIndexes, onSelect }: Props): Re
             key={authoredIndex}
             role={item.multi ? 'checkbox' : 'radio'}
             label={label}
-            letter={OPTION_LETTERS[displayIndex]}
+            letter={getOptionLetter(displayIndex)}
             checked={chosenIndexes.includes(authoredIndex)}
             verdict={outcome && verdictsByOutcome[outcome]}
             trailingLabel={

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { typography } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { PracticePlayer } from '../../hooks/usePracticePlayer';
+import { useScaledWindow } from '../../hooks/useScaledWindow';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
 import { Card } from '../Card';
@@ -21,7 +22,7 @@ interface Props {
 export function ItemStem({ player }: Props): ReactElement {
   const { t } = useTranslation();
   const { run, item, itemNumber, itemCount } = player;
-  const hasLargeType = useWindowDimensions().height >= MIN_LARGE_TYPE_HEIGHT;
+  const hasLargeType = useScaledWindow().height >= MIN_LARGE_TYPE_HEIGHT;
   const position = t(`practice.${run.mode}.position`, { number: itemNumber, total: itemCount });
   useAnnouncement(`${position}. ${item.stem}`);
 

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { fontScaleLimits } from '../../constants/theme';
 import type { PracticePlayer } from '../../hooks/usePracticePlayer';
 import { AppText } from '../AppText';
 import { ProgressBar } from '../ProgressBar';
@@ -21,7 +22,12 @@ export function RunHeader({ player }: Props): ReactElement {
 
   if (run.mode === 'quiz') {
     const counter = (
-      <AppText tabular variant="captionStrong" color="textSecondary" maxFontSizeMultiplier={1.4}>
+      <AppText
+        tabular
+        variant="captionStrong"
+        color="textSecondary"
+        maxFontSizeMultiplier={fontScaleLimits.fixedArea}
+      >
         {t('practice.fraction', { value: itemNumber, total: itemCount })}
       </AppText>
     );

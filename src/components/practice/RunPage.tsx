@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../../constants/theme';
 import type { PracticePlayer } from '../../hooks/usePracticePlayer';
@@ -17,8 +18,9 @@ import { ItemStem } from './ItemStem';
 import { RunHeader } from './RunHeader';
 import { VerdictCard } from './VerdictCard';
 
-/** The part of the window that the header, the footer and the start of the verdict need. */
-const RESERVED_WINDOW_HEIGHT = 360;
+const HEADER_AND_FOOTER_HEIGHT = 160;
+/** The verdict's largest share of the scroll view. The last options keep the rest. */
+const MAX_VERDICT_HEIGHT_RATIO = 0.55;
 
 interface Props {
   player: PracticePlayer;
@@ -30,6 +32,7 @@ export function RunPage({ player }: Props): ReactElement {
   const { run, item, answer, selectedIndexes, submitAnswer } = player;
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const windowHeight = useWindowDimensions().height;
+  const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const isFlash = run.mode === 'flash';
   const isLastItem = player.itemNumber === player.itemCount;
@@ -39,7 +42,9 @@ export function RunPage({ player }: Props): ReactElement {
   }, [item.id]);
 
   function scrollToVerdict({ nativeEvent }: LayoutChangeEvent): void {
-    const offset = nativeEvent.layout.y + RESERVED_WINDOW_HEIGHT - windowHeight;
+    const visibleHeight = windowHeight - insets.top - insets.bottom - HEADER_AND_FOOTER_HEIGHT;
+    const { y, height } = nativeEvent.layout;
+    const offset = y + Math.min(height, visibleHeight * MAX_VERDICT_HEIGHT_RATIO) - visibleHeight;
     if (offset > 0) scrollRef.current?.scrollTo({ y: offset, animated: !isMotionReduced });
   }
 
@@ -84,14 +89,18 @@ export function RunPage({ player }: Props): ReactElement {
         </Reveal>
       </DoubleTapGuard>
       {answer && (
-        <View onLayout={scrollToVerdict}>
+        <>
+          <View onLayout={scrollToVerdict}>
+            <DoubleTapGuard>
+              <Reveal>
+                <VerdictCard item={item} answer={answer} />
+              </Reveal>
+            </DoubleTapGuard>
+          </View>
           <DoubleTapGuard>
-            <Reveal style={styles.block}>
-              <VerdictCard item={item} answer={answer} />
-              <ProvenanceFooter item={item} title={item.stem} />
-            </Reveal>
+            <ProvenanceFooter item={item} title={item.stem} />
           </DoubleTapGuard>
-        </View>
+        </>
       )}
     </Screen>
   );

@@ -2,15 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { getScoreTone, spacing } from '../../constants/theme';
+import { spacing } from '../../constants/theme';
 import { getMeanDurationSeconds, type PracticeRun } from '../../domain/practice/run';
 import { getAccuracy } from '../../domain/progress/answerStatistics';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatters } from '../../hooks/useFormatters';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
 import { Card } from '../Card';
-import { ProgressRing } from '../ProgressRing';
+import { ScoreRing } from '../ScoreRing';
 
 // Under a large font, the texts wrap below the ring.
 const MIN_TEXT_WIDTH = 130;
@@ -25,24 +24,10 @@ export function RunScoreCard({ run }: Props): ReactElement {
   const { formatPercent } = useFormatters();
   const { correctCount, answerCount, ratio } = getAccuracy(run.answers);
   const spokenScore = t('practice.results.score', { count: correctCount, total: answerCount });
-  useAnnouncement(spokenScore);
 
   return (
     <Card prominent style={styles.card}>
-      <ProgressRing
-        label={spokenScore}
-        progress={ratio}
-        tone={getScoreTone(ratio)}
-        size={104}
-        strokeWidth={9}
-      >
-        <AppText tabular variant="hero" allowFontScaling={false}>
-          {correctCount}
-        </AppText>
-        <AppText variant="badge" color="textMuted" maxFontSizeMultiplier={1.3}>
-          {t('debrief.score.outOf', { max: answerCount })}
-        </AppText>
-      </ProgressRing>
+      <ScoreRing score={correctCount} maxScore={answerCount} label={spokenScore} />
       <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
         <AppText role="heading" variant="title">
           {t('practice.percentCorrect', { percent: formatPercent(ratio) })}

@@ -9,6 +9,7 @@ import { filterBySpecialty } from '../../domain/practice/items';
 import { getAccuracy } from '../../domain/progress/answerStatistics';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { PracticeModule } from '../../hooks/usePracticeModule';
+import { useScaledWindow } from '../../hooks/useScaledWindow';
 import type { Specialty } from '../../schemas/api';
 import { ChoiceRow } from '../ChoiceRow';
 import { IconTile } from '../IconTile';
@@ -30,6 +31,7 @@ export function SpecialtyChoices({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatPercent } = useFormatters();
+  const { isNarrow } = useScaledWindow();
   const choices = useMemo(
     () =>
       [null, ...specialties].map((specialty) => ({
@@ -61,7 +63,9 @@ export function SpecialtyChoices({
             }
             description={details.join(' · ')}
             checked={specialty === value}
-            trailing={openCount === 0 ? <LockIcon /> : <IconTile {...tonedIcon} size={36} />}
+            trailing={
+              openCount === 0 ? <LockIcon /> : !isNarrow && <IconTile {...tonedIcon} size={36} />
+            }
             onPress={() => onChange(specialty)}
           />
         );

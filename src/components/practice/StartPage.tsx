@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { moduleIcons } from '../../constants/icons';
+import { fontScaleLimits } from '../../constants/theme';
 import { filterBySpecialty } from '../../domain/practice/items';
 import { findResumableRun } from '../../domain/practice/run';
 import { KINDS_BY_MODE } from '../../domain/practice/runRecords';
@@ -54,7 +55,7 @@ export function StartPage({
             {...moduleIcons[mode]}
             title={t(`practice.${mode}.emptyTitle`)}
             message={t('practice.emptyMessage')}
-            action={{ label: t('common.actions.retry'), onPress: refresh }}
+            action={{ label: t('common.actions.refresh'), onPress: refresh }}
           />
         ) : (
           <ContentStatusView status={status} onRetry={refresh} />
@@ -74,7 +75,12 @@ export function StartPage({
   const footer = (
     <>
       {openCount < requestedCount && (
-        <AppText variant="captionStrong" color="warning" centered>
+        <AppText
+          variant="captionStrong"
+          color="warning"
+          centered
+          maxFontSizeMultiplier={fontScaleLimits.fixedArea}
+        >
           {openCount === 0
             ? t(`practice.${mode}.noneAvailable`)
             : t(`practice.${mode}.fewerAvailable`, { count: openCount })}

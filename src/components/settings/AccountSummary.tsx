@@ -7,6 +7,7 @@ import { useSyncStatus } from '../../hooks/useSyncStatus';
 import type { User } from '../../schemas/api';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
+import { IconButton } from '../IconButton';
 import { ListRow } from '../ListRow';
 import { Row } from '../Row';
 
@@ -15,9 +16,23 @@ interface Props {
 }
 
 export function AccountSummary({ user }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { syncNow } = useSyncStatus();
   const { icon, tone, label } = useSyncSummary();
   return (
-    <ListRow icon="person" tone="brand" title={user.email}>
+    <ListRow
+      icon="person"
+      tone="brand"
+      title={user.email}
+      trailing={
+        <IconButton
+          variant="plain"
+          icon="sync-outline"
+          label={t('settings.sync.now')}
+          onPress={syncNow}
+        />
+      }
+    >
       <Row gap="xs">
         <Icon name={icon} size={16} color={tone} />
         <AppText variant="caption" color="textSecondary" style={styles.label}>

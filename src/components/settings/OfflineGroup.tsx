@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useOfflineDownload } from '../../hooks/useOfflineDownload';
-import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { Icon } from '../Icon';
 import { ProgressBar } from '../ProgressBar';
 import { SettingsGroup } from './SettingsGroup';
@@ -10,7 +9,6 @@ import { SettingsRow } from './SettingsRow';
 
 export function OfflineGroup(): ReactElement {
   const { t } = useTranslation();
-  const { isSyncing, syncNow } = useSyncStatus();
   const { status, completedCount, totalCount, startDownload } = useOfflineDownload();
   const statusMessage = t(`settings.download.${status}`, { completedCount, totalCount });
   const hasFailed = status === 'offline' || status === 'error';
@@ -30,12 +28,6 @@ export function OfflineGroup(): ReactElement {
           <ProgressBar progress={completedCount / Math.max(totalCount, 1)} label={statusMessage} />
         )}
       </SettingsRow>
-      <SettingsRow
-        icon="sync-outline"
-        label={t('settings.sync.now')}
-        loading={isSyncing}
-        onPress={syncNow}
-      />
     </SettingsGroup>
   );
 }

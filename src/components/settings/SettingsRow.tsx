@@ -3,7 +3,9 @@ import { ActivityIndicator, View } from 'react-native';
 
 import type { IconName } from '../../constants/icons';
 import { sizes, spacing, type Tone } from '../../constants/theme';
+import { useScaledWindow } from '../../hooks/useScaledWindow';
 import { createThemedStyles, useTheme } from '../../hooks/useTheme';
+import { AlertText } from '../AlertText';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Row } from '../Row';
@@ -38,9 +40,15 @@ export function SettingsRow({
 }: SettingsRowProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const { isNarrow } = useScaledWindow();
   const accessory =
     trailing ?? (onPress && <Icon name="chevron-forward" size={16} color="textMuted" />);
 
+  const valueText = !!value && (
+    <AppText variant="caption" color="textMuted" style={!isNarrow && styles.value}>
+      {value}
+    </AppText>
+  );
   const row = (
     <Row gap="md" style={styles.row}>
       <Icon name={icon} color={tone ?? 'textSecondary'} />
@@ -49,23 +57,16 @@ export function SettingsRow({
           <AppText variant="bodyStrong" color={tone}>
             {label}
           </AppText>
+          {isNarrow && valueText}
           {!!description && (
             <AppText variant="caption" color="textMuted">
               {description}
             </AppText>
           )}
-          {!!error && (
-            <AppText role="alert" variant="caption" color="danger">
-              {error}
-            </AppText>
-          )}
+          {!!error && <AlertText>{error}</AlertText>}
           {children}
         </View>
-        {!!value && (
-          <AppText variant="caption" color="textMuted" style={styles.value}>
-            {value}
-          </AppText>
-        )}
+        {!isNarrow && valueText}
         {loading ? <ActivityIndicator color={colors.brand} /> : accessory}
       </Row>
     </Row>

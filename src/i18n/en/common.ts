@@ -18,6 +18,7 @@ export const common = {
     dismiss: 'Dismiss',
     done: 'Done',
     hidePassword: 'Hide password',
+    refresh: 'Check again',
     retry: 'Retry',
     showPassword: 'Show password',
     unlock: 'See Premium',
@@ -49,7 +50,8 @@ export const common = {
   states: {
     offline: {
       title: 'Not on this phone yet',
-      message: 'Connect once to download it. After that it works offline.',
+      message:
+        'Connect once to download it. In Settings, you can download everything ahead of time.',
     },
     error: {
       title: 'That didn’t load',

@@ -21,6 +21,7 @@ export const common: Translation<typeof english> = {
     dismiss: 'Masquer',
     done: 'Terminé',
     hidePassword: 'Masquer le mot de passe',
+    refresh: 'Actualiser',
     retry: 'Réessayer',
     showPassword: 'Afficher le mot de passe',
     unlock: 'Découvrir Premium',
@@ -52,7 +53,8 @@ export const common: Translation<typeof english> = {
   states: {
     offline: {
       title: 'Pas encore sur ce téléphone',
-      message: 'Une connexion suffit pour télécharger ce contenu. Il restera lisible hors ligne.',
+      message:
+        'Une connexion suffit pour l’obtenir. Dans les réglages, vous pouvez tout télécharger à l’avance.',
     },
     error: {
       title: 'Le chargement a échoué',
