@@ -20,8 +20,7 @@ export function createLogin() {
   return { email: `${crypto.randomUUID()}@example.org`, password: 'correct horse battery' };
 }
 
-export async function signUpLearner(apiUrl: string) {
-  const login = createLogin();
+export async function signUpLearner(apiUrl: string, login = createLogin()) {
   const { token, user } = await createApi(apiUrl).signUp(login);
   return { ...login, token, user, api: createApi(apiUrl, token) };
 }
