@@ -8,7 +8,7 @@ import { Card } from './Card';
 import { Row } from './Row';
 
 // With less of the window's width for each card, a label would wrap.
-const MIN_COLUMN_WIDTH = 88;
+const MIN_COLUMN_WIDTH = 90;
 
 interface Props {
   figures: readonly { label: string; value: string; color: ColorName }[];
@@ -44,8 +44,7 @@ const styles = StyleSheet.create({
   card: {
     flexGrow: 1,
     gap: 0,
-    paddingHorizontal: 0,
-    paddingVertical: spacing.xs,
+    padding: spacing.xxs,
     minHeight: 68,
     justifyContent: 'center',
   },
