@@ -1,11 +1,21 @@
-from typing import NamedTuple
+"""Reads for `/changes`, in SQL.
 
+Phones pull after every change, and compiling querysets would double the CPU time of a small pull.
+PostgreSQL also writes each row's JSON: through models and serializers, a full page costs the
+process five times as much.
+"""
+
+from typing import Any, NamedTuple
+
+import orjson
 from django.db import connection
-from rest_framework import status
+from rest_framework import serializers, status
 
 from accounts.models import User
 from common.database import find_row
 from common.errors import ApiError
+from common.serializers import TimestampField
+from progress.cursors import Cursor
 from progress.models import (
     CaseAttempt,
     ChangeCounter,
@@ -15,27 +25,50 @@ from progress.models import (
     QuizAttempt,
     SheetNote,
 )
+from progress.serializers import (
+    CaseAttemptSerializer,
+    DeletionSerializer,
+    FlashSessionSerializer,
+    QuizAttemptSerializer,
+    SheetNoteSerializer,
+)
 from progress.services import create_counter
 
 CHANGE_PAGE_SIZE = 100
 
-MODELS_BY_PAGE_FIELD: dict[str, type[ChangeRow]] = {
-    "attempts": CaseAttempt,
-    "flash_sessions": FlashSession,
-    "quiz_attempts": QuizAttempt,
-    "notes": SheetNote,
-    "deletions": Deletion,
+SOURCES_BY_PAGE_FIELD: dict[str, tuple[type[ChangeRow], serializers.Serializer[Any]]] = {
+    "attempts": (CaseAttempt, CaseAttemptSerializer()),
+    "flashSessions": (FlashSession, FlashSessionSerializer()),
+    "quizAttempts": (QuizAttempt, QuizAttemptSerializer()),
+    "notes": (SheetNote, SheetNoteSerializer()),
+    "deletions": (Deletion, DeletionSerializer()),
 }
 
-# Phones pull after every change. Compiling these as querysets would double a pull's CPU time.
+
+def build_value_sql(field: serializers.Field[Any, Any, Any, Any]) -> str:
+    if isinstance(field, TimestampField):
+        return f"""to_char({field.source} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')"""
+    return str(field.source)
+
+
+def build_json_sql(serializer: serializers.Serializer[Any]) -> str:
+    """Return the SQL for the JSON text of `serializer.to_representation(row)`."""
+    arguments = ", ".join(
+        f"'{name}', {build_value_sql(field)}"
+        for name, field in serializer.fields.items()
+        if not field.write_only
+    )
+    return f"json_build_object({arguments})::text"
+
+
 COUNTER_SQL = "SELECT * FROM progress_changecounter WHERE user_id = %s"
 ORDER_CLAUSES = f"ORDER BY sequence LIMIT {CHANGE_PAGE_SIZE}"
-PAGE_CLAUSES = (
-    f"WHERE user_id = %(user_id)s AND sequence > %(start)s AND sequence <= %(end)s {ORDER_CLAUSES}"
-)
 ALL_TABLES_SQL = " UNION ALL ".join(
-    f"(SELECT sequence, '{field}' FROM {model._meta.db_table} {PAGE_CLAUSES})"
-    for field, model in MODELS_BY_PAGE_FIELD.items()
+    f"""(
+        SELECT sequence, '{page_field}', {build_json_sql(serializer)} FROM {model._meta.db_table}
+        WHERE user_id = %(user_id)s AND sequence > %(start)s AND sequence <= %(end)s {ORDER_CLAUSES}
+    )"""
+    for page_field, (model, serializer) in SOURCES_BY_PAGE_FIELD.items()
 )
 CHANGE_LIST_SQL = f"{ALL_TABLES_SQL} {ORDER_CLAUSES}"
 
@@ -46,12 +79,10 @@ class CursorExpiredError(ApiError):
     default_detail = "The cursor predates a database restore. Resend all records and omit cursor."
 
 
-class Cursor(NamedTuple):
-    epoch: int
+class Change(NamedTuple):
     sequence: int
-
-    def __str__(self) -> str:
-        return f"{self.epoch}.{self.sequence}"
+    page_field: str
+    json_text: str
 
 
 def get_counter(user: User) -> ChangeCounter:
@@ -59,24 +90,19 @@ def get_counter(user: User) -> ChangeCounter:
     return counter or create_counter(user)
 
 
-def list_changes(user: User, start: int, end: int) -> list[tuple[int, str]]:
-    """Return the sequence number and page field of each change in the first page of the range."""
+def list_changes(user: User, start: int, end: int) -> list[Change]:
+    """Return the first page of the changes with a sequence number after `start`, up to `end`."""
     if start == end:
         return []
     with connection.cursor() as cursor:
         cursor.execute(CHANGE_LIST_SQL, {"user_id": user.pk, "start": start, "end": end})
-        return list(cursor.fetchall())
-
-
-def list_rows(model: type[ChangeRow], user: User, start: int, end: int) -> list[ChangeRow]:
-    query = f"SELECT * FROM {model._meta.db_table} {PAGE_CLAUSES}"
-    return list(model._default_manager.raw(query, {"user_id": user.pk, "start": start, "end": end}))
+        return [Change(*row) for row in cursor.fetchall()]
 
 
 def get_change_page(user: User, cursor: Cursor | None) -> dict[str, object]:
-    """Return the rows changed after `cursor`.
+    """Return the rows changed after `cursor`, in the representation of `ChangePageSerializer`.
 
-    The counter is read first. A row that changes during the later queries gets a higher sequence
+    The counter is read first. A row that changes before the second query gets a higher sequence
     number than the returned cursor, so the next pull reports it.
     """
     counter = get_counter(user)
@@ -85,10 +111,8 @@ def get_change_page(user: User, cursor: Cursor | None) -> dict[str, object]:
         raise CursorExpiredError
 
     changes = list_changes(user, start, counter.sequence)
-    end = changes[-1][0] if len(changes) == CHANGE_PAGE_SIZE else counter.sequence
-    changed_fields = {field for _sequence, field in changes}
-    rows_by_field = {
-        field: list_rows(model, user, start, end) if field in changed_fields else []
-        for field, model in MODELS_BY_PAGE_FIELD.items()
-    }
-    return {**rows_by_field, "cursor": Cursor(epoch, end), "has_more": end < counter.sequence}
+    end = changes[-1].sequence if len(changes) == CHANGE_PAGE_SIZE else counter.sequence
+    rows_by_field: dict[str, list[orjson.Fragment]] = {name: [] for name in SOURCES_BY_PAGE_FIELD}
+    for change in changes:
+        rows_by_field[change.page_field].append(orjson.Fragment(change.json_text))
+    return {**rows_by_field, "cursor": str(Cursor(epoch, end)), "hasMore": end < counter.sequence}

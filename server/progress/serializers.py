@@ -6,6 +6,7 @@ from rest_framework import serializers
 from common.choices import Language, Specialty
 from common.serializers import CamelCaseSerializer, TimestampField, format_timestamp
 from content.models import Question, Vignette
+from progress.cursors import Cursor
 from progress.fields import (
     JsonListField,
     JsonObjectSerializer,
@@ -15,7 +16,6 @@ from progress.fields import (
 )
 from progress.merging import MAX_CONFLICTING_NOTE_LENGTH
 from progress.models import AttemptStatus, Confidence, HypothesisStep, RecordKind
-from progress.selectors import Cursor
 
 MAX_ACTION_COUNT = 500
 MAX_QUESTION_LENGTH = 300

@@ -79,11 +79,9 @@ class SheetNoteView(RecordView):
 
 class ChangeListView(APIView):
     query_serializer = ChangeQuerySerializer()
-    page_serializer = ChangePageSerializer()
 
     @extend_schema(parameters=[ChangeQuerySerializer], responses=ChangePageSerializer)
     def get(self, request: AuthenticatedRequest) -> Response:
         """Lists the records and deletions after the cursor. An expired cursor gives 409."""
         cursor = self.query_serializer.run_validation(request.query_params).get("cursor")
-        page = selectors.get_change_page(request.user, cursor)
-        return Response(self.page_serializer.to_representation(page))
+        return Response(selectors.get_change_page(request.user, cursor))

@@ -38,6 +38,22 @@ def test_first_pull_holds_every_record(user_client):
     assert page["notes"] == [{"id": RECORD_ID, "conflictingNote": None, **build_note()}]
 
 
+@pytest.mark.parametrize(
+    "values",
+    [
+        {"note": 'Œdème 🫀 "quoted" \\ %s\n\t\x01\u2028'},
+        {"updatedAt": "2027-01-09T23:30:00.123999-05:00"},
+        {"updatedAt": "0999-01-01T00:00:00Z"},
+    ],
+)
+def test_pulled_record_equals_the_put_response(user_client, values):
+    stored_note = user_client.put(f"/notes/{RECORD_ID}", build_note() | values).json()
+
+    page = pull_page(user_client)
+
+    assert page["notes"] == [stored_note]
+
+
 def test_pull_holds_only_changes_after_the_cursor(user_client):
     put_one_record_of_each_kind(user_client)
     cursor = pull_page(user_client)["cursor"]
@@ -115,9 +131,9 @@ def test_pull_without_changes_takes_two_queries(user_client, django_assert_num_q
 
 
 @pytest.mark.parametrize("note_count", [1, 120])
-def test_pull_query_count_is_bounded(user_client, django_assert_max_num_queries, note_count):
+def test_pull_with_changes_takes_three_queries(user_client, django_assert_num_queries, note_count):
     put_one_record_of_each_kind(user_client)
     put_notes(user_client, note_count)
 
-    with django_assert_max_num_queries(8):
+    with django_assert_num_queries(3):
         pull_page(user_client)
