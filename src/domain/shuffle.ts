@@ -16,3 +16,14 @@ export function shuffleItems<Item>(items: readonly Item[], seed: string): Item[]
     .sort((first, second) => first.sortKey - second.sortKey)
     .map(({ item }) => item);
 }
+
+/** Returns up to `count` distinct members of `items`, without the cost of shuffling them all. */
+export function sampleItems<Item>(items: readonly Item[], count: number, seed: string): Item[] {
+  const remainingItems = [...items];
+  const sample: Item[] = [];
+  while (sample.length < count && remainingItems.length > 0) {
+    const index = hashText(`${sample.length}:${seed}`) % remainingItems.length;
+    sample.push(...remainingItems.splice(index, 1));
+  }
+  return sample;
+}

@@ -1,8 +1,15 @@
-import { shuffleItems } from '../shuffle';
+import { sampleItems } from '../shuffle';
 import { compareTimestamps } from '../timestamps';
-import { buildAnswerHistory } from './answerHistory';
 import type { PracticeItem } from './items';
 import type { PracticeAnswer } from './run';
+
+function getLastAnswerTimes(answers: readonly PracticeAnswer[]): Map<string, string> {
+  const timesByItemId = new Map<string, string>();
+  for (const { itemId, answeredAt } of answers) {
+    if (answeredAt > (timesByItemId.get(itemId) ?? '')) timesByItemId.set(itemId, answeredAt);
+  }
+  return timesByItemId;
+}
 
 /** Draws up to `count` distinct ids: unseen items in the order of `seed`, then the oldest seen. */
 export function drawItemIds(
@@ -11,12 +18,17 @@ export function drawItemIds(
   count: number,
   seed: string,
 ): string[] {
-  const history = buildAnswerHistory(answers);
-  return shuffleItems(items, seed)
-    .map(({ id }) => ({ id, lastAnsweredAt: history.get(id)?.at(-1)?.answeredAt ?? '' }))
-    .sort((first, second) => compareTimestamps(first.lastAnsweredAt, second.lastAnsweredAt))
-    .slice(0, count)
+  const lastAnswerTimes = getLastAnswerTimes(answers);
+  const unseenIds = items.map(({ id }) => id).filter((id) => !lastAnswerTimes.has(id));
+  const drawnIds = sampleItems(unseenIds, count, seed);
+  if (drawnIds.length === count) return drawnIds;
+
+  const seenIds = items
+    .map(({ id }) => ({ id, answeredAt: lastAnswerTimes.get(id) ?? '' }))
+    .filter(({ answeredAt }) => answeredAt !== '')
+    .sort((first, second) => compareTimestamps(first.answeredAt, second.answeredAt))
     .map(({ id }) => id);
+  return [...drawnIds, ...seenIds].slice(0, count);
 }
 
 export function countUnseenItems(
