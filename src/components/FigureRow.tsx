@@ -8,7 +8,7 @@ import { Card } from './Card';
 import { Row } from './Row';
 
 // With less of the window's width for each card, a label would wrap.
-const MIN_COLUMN_WIDTH = 90;
+const MIN_COLUMN_WIDTH = 92;
 
 interface Props {
   figures: readonly { label: string; value: string; color: ColorName }[];

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { TonedIcon } from '../constants/icons';
 import { spacing } from '../constants/theme';
+import { useScaledWindow } from '../hooks/useScaledWindow';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { IconTile } from './IconTile';
@@ -15,9 +16,10 @@ interface Props extends TonedIcon {
 
 /** A centred explanation with the next action, for a screen that has nothing else to show. */
 export function StateView({ icon, tone, title, message, action }: Props): ReactElement {
+  const { isShort } = useScaledWindow();
   return (
-    <View style={styles.state}>
-      <IconTile icon={icon} tone={tone} size={88} />
+    <View style={[styles.state, isShort && styles.compact]}>
+      <IconTile icon={icon} tone={tone} size={isShort ? 56 : 88} />
       <View style={styles.texts}>
         <AppText role="heading" variant="title" centered>
           {title}
@@ -39,6 +41,7 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     padding: spacing.lg,
   },
+  compact: { gap: spacing.md, padding: 0 },
   texts: { maxWidth: 320, gap: spacing.sm },
   action: { minWidth: 160, paddingHorizontal: spacing.xl },
 });

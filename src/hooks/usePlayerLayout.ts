@@ -2,8 +2,6 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useScaledWindow } from './useScaledWindow';
 
-const MIN_REGULAR_HEIGHT = 700;
-
 interface PlayerLayout {
   /** The window is short for its font size, so the vital signs scroll with the chat. */
   isShort: boolean;
@@ -13,6 +11,6 @@ interface PlayerLayout {
 
 export function usePlayerLayout(): PlayerLayout {
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
-  const isShort = useScaledWindow().height < MIN_REGULAR_HEIGHT;
+  const { isShort } = useScaledWindow();
   return { isShort, isMinimal: isShort && isKeyboardVisible };
 }

@@ -10,14 +10,11 @@ import { AppText } from '../AppText';
 import { Chip } from '../Chip';
 import { Row } from '../Row';
 
-// In a shorter window, the header shrinks so that the form and the sign-up link stay in view.
-const MIN_FULL_HEADER_HEIGHT = 700;
-
 export function SignInHeader(): ReactElement {
   const { t } = useTranslation();
   const { language, updatePreferences } = usePreferences();
   const otherLanguage = language === 'en' ? 'fr' : 'en';
-  const isCompact = useScaledWindow().height < MIN_FULL_HEADER_HEIGHT;
+  const isCompact = useScaledWindow().isShort;
 
   const appName = (
     <AppText role="heading" variant="hero">

@@ -11,9 +11,6 @@ import { Badge } from '../Badge';
 import { Card } from '../Card';
 import { Row } from '../Row';
 
-// In a shorter window, a vignette in large type pushes its choices out of view.
-const MIN_LARGE_TYPE_HEIGHT = 700;
-
 interface Props {
   player: PracticePlayer;
 }
@@ -22,7 +19,7 @@ interface Props {
 export function ItemStem({ player }: Props): ReactElement {
   const { t } = useTranslation();
   const { run, item, itemNumber, itemCount } = player;
-  const hasLargeType = useScaledWindow().height >= MIN_LARGE_TYPE_HEIGHT;
+  const hasLargeType = !useScaledWindow().isShort;
   const position = t(`practice.${run.mode}.position`, { number: itemNumber, total: itemCount });
   useAnnouncement(`${position}. ${item.stem}`);
 
