@@ -519,11 +519,11 @@ exam:
       reply:
         en: |-
           Warm hands and feet, strong pulses
-          Capillary refill: 1.5 s (normal < 3)
+          Capillary refill: 1.5 s (normal < 3)
           Quiet breathing, normal heart and lung sounds
         fr: |-
           Extrémités chaudes, pouls bien frappés
-          Temps de recoloration : 1,5 s (N < 3)
+          Temps de recoloration : 1,5 s (N < 3)
           Respiration calme, auscultation normale
       useful: true
       explanation:
@@ -688,8 +688,8 @@ investigation:
       reply:
         en: |-
           Haemoglobin: 11.9 g/dL (normal 10.5–13.5)
-          White cells: 9.8 × 10⁹/L (normal 6–17)
-          Platelets: 320 × 10⁹/L (normal 150–450)
+          White cells: 9.8 × 10⁹/L (normal 6–17)
+          Platelets: 320 × 10⁹/L (normal 150–450)
         fr: |-
           Hémoglobine : 11,9 g/dL (N 10,5–13,5)
           Leucocytes : 9,8 G/L (N 6–17)
@@ -705,8 +705,8 @@ investigation:
         en: C-reactive protein
         fr: CRP
       reply:
-        en: "CRP: 4 mg/L (normal < 5)"
-        fr: "CRP : 4 mg/L (N < 5)"
+        en: "CRP: 4 mg/L (normal < 5)"
+        fr: "CRP : 4 mg/L (N < 5)"
       cost: 1
       explanation:
         en: It separates viral from bacterial diarrhoea poorly, and would not alter the treatment of a baby who looks well.
@@ -753,10 +753,10 @@ investigation:
         fr: ECBU par sondage
       reply:
         en: |-
-          White cells: < 10/mm³ (normal < 10)
+          White cells: < 10/mm³ (normal < 10)
           No bacteria
         fr: |-
-          Leucocytes : < 10/mm³ (N < 10)
+          Leucocytes : < 10/mm³ (N < 10)
           Pas de germe
       cost: 2
       explanation:
@@ -782,12 +782,12 @@ investigation:
       reply:
         en: |-
           Clear fluid
-          White cells: 1/mm³ (normal < 5)
-          Protein: 0.2 g/L (normal < 0.45)
+          White cells: 1/mm³ (normal < 5)
+          Protein: 0.2 g/L (normal < 0.45)
         fr: |-
           Liquide clair
-          Leucocytes : 1/mm³ (N < 5)
-          Protéinorachie : 0,2 g/L (N < 0,45)
+          Leucocytes : 1/mm³ (N < 5)
+          Protéinorachie : 0,2 g/L (N < 0,45)
       cost: 5
       harmful: true
       explanation:

@@ -525,12 +525,12 @@ exam:
       reply:
         en: |-
           **Pale, slightly dry mouth**
-          Warm hands, capillary refill 2 s (normal < 3)
+          Warm hands, capillary refill 2 s (normal < 3)
           Normal heart and lung sounds
           Weight: 8.8 kg (9 kg last week)
         fr: |-
           **Pâleur, bouche un peu sèche**
-          Mains chaudes, recoloration en 2 s (N < 3)
+          Mains chaudes, recoloration en 2 s (N < 3)
           Auscultation cardiopulmonaire normale
           Poids : 8,8 kg (9 kg il y a une semaine)
       useful: true
@@ -718,12 +718,12 @@ investigation:
       reply:
         en: |-
           Clear fluid
-          White cells: 2/mm³ (normal < 5)
-          Protein: 0.22 g/L (normal < 0.45)
+          White cells: 2/mm³ (normal < 5)
+          Protein: 0.22 g/L (normal < 0.45)
         fr: |-
           Liquide clair
-          Leucocytes : 2/mm³ (N < 5)
-          Protéinorachie : 0,22 g/L (N < 0,45)
+          Leucocytes : 2/mm³ (N < 5)
+          Protéinorachie : 0,22 g/L (N < 0,45)
       cost: 5
       harmful: true
       explanation:
@@ -741,13 +741,13 @@ investigation:
           Potassium: 4.0 mmol/L (normal 3.5–5.5)
           Creatinine: 27 µmol/L (normal 15–35)
           pH: 7.39 (normal 7.32–7.42)
-          Lactate: 1.7 mmol/L (normal < 2)
+          Lactate: 1.7 mmol/L (normal < 2)
         fr: |-
           Sodium : 136 mmol/L (N 135–145)
           Potassium : 4,0 mmol/L (N 3,5–5,5)
           Créatinine : 27 µmol/L (N 15–35)
           pH : 7,39 (N 7,32–7,42)
-          Lactate : 1,7 mmol/L (N < 2)
+          Lactate : 1,7 mmol/L (N < 2)
       cost: 1
       useful: true
       explanation:
@@ -809,8 +809,8 @@ investigation:
         en: Cow’s milk specific IgE
         fr: IgE spécifiques du lait de vache
       reply:
-        en: "Specific IgE: < 0.1 kU/L (normal < 0.35)"
-        fr: "IgE spécifiques : < 0,1 kU/L (N < 0,35)"
+        en: "Specific IgE: < 0.1 kU/L (normal < 0.35)"
+        fr: "IgE spécifiques : < 0,1 kU/L (N < 0,35)"
       cost: 2
       explanation:
         en: He has tolerated formula for months, and allergy does not cause regular bouts of pain while fasting.
@@ -822,15 +822,15 @@ investigation:
       reply:
         en: |-
           Haemoglobin: 11.6 g/dL (normal 10.5–13.5)
-          White cells: 13.4 × 10⁹/L (normal 6–17)
-          Platelets: 360 × 10⁹/L (normal 150–450)
-          CRP: 4 mg/L (normal < 5)
+          White cells: 13.4 × 10⁹/L (normal 6–17)
+          Platelets: 360 × 10⁹/L (normal 150–450)
+          CRP: 4 mg/L (normal < 5)
           Group O, RhD-positive
         fr: |-
           Hémoglobine : 11,6 g/dL (N 10,5–13,5)
           Leucocytes : 13,4 G/L (N 6–17)
           Plaquettes : 360 G/L (N 150–450)
-          CRP : 4 mg/L (N < 5)
+          CRP : 4 mg/L (N < 5)
           Groupe O, RhD positif
       cost: 1
       useful: true
@@ -856,11 +856,11 @@ investigation:
         fr: Lipase et bilan hépatique
       reply:
         en: |-
-          Lipase: 18 U/L (normal < 60)
-          ALT: 22 U/L (normal < 45)
+          Lipase: 18 U/L (normal < 60)
+          ALT: 22 U/L (normal < 45)
         fr: |-
-          Lipase : 18 UI/L (N < 60)
-          ALAT : 22 UI/L (N < 45)
+          Lipase : 18 UI/L (N < 60)
+          ALAT : 22 UI/L (N < 45)
       cost: 1
       explanation:
         en: Pancreatic and biliary disease are very rare at this age, and he is not jaundiced.

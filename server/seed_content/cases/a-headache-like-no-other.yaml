@@ -605,7 +605,7 @@ investigation:
       reply:
         en: |-
           Haemoglobin: 13.8 g/dL (normal 12–16)
-          Platelets: 268 × 10⁹/L (normal 150–400)
+          Platelets: 268 × 10⁹/L (normal 150–400)
           INR: 1.0 (normal 0.8–1.2)
           Group A positive
         fr: |-
@@ -623,8 +623,8 @@ investigation:
         en: Erythrocyte sedimentation rate
         fr: Vitesse de sédimentation
       reply:
-        en: 'ESR: 12 mm/h (normal < 20)'
-        fr: 'VS : 12 mm/h (normale < 20)'
+        en: 'ESR: 12 mm/h (normal < 20)'
+        fr: 'VS : 12 mm/h (normale < 20)'
       cost: 1
       explanation:
         en: Neither her age nor the onset fits giant cell arteritis.
@@ -675,11 +675,11 @@ investigation:
         en: |-
           Sinus rhythm, 74/min
           **Inverted T waves in V2–V5**
-          QTc: **478 ms ↑** (normal < 460)
+          QTc: **478 ms ↑** (normal < 460)
         fr: |-
           Rythme sinusal à 74/min
           **Ondes T négatives de V2 à V5**
-          QTc : **478 ms ↑** (normale < 460)
+          QTc : **478 ms ↑** (normale < 460)
       useful: true
       cost: 1
       explanation:
@@ -690,8 +690,8 @@ investigation:
         en: D-dimer
         fr: D-dimères
       reply:
-        en: 'D-dimer: **840 µg/L ↑** (normal < 500)'
-        fr: 'D-dimères : **840 µg/L ↑** (normale < 500)'
+        en: 'D-dimer: **840 µg/L ↑** (normal < 500)'
+        fr: 'D-dimères : **840 µg/L ↑** (normale < 500)'
       cost: 1
       explanation:
         en: Bleeding raises it too. The result could only push you towards a dangerous anticoagulant.
@@ -701,8 +701,8 @@ investigation:
         en: Troponin
         fr: Troponine
       reply:
-        en: 'Troponin T: **26 ng/L ↑** (normal < 14)'
-        fr: 'Troponine T : **26 ng/L ↑** (normale < 14)'
+        en: 'Troponin T: **26 ng/L ↑** (normal < 14)'
+        fr: 'Troponine T : **26 ng/L ↑** (normale < 14)'
       useful: true
       cost: 1
       explanation:
@@ -715,11 +715,11 @@ investigation:
       reply:
         en: |-
           **Evenly bloodstained fluid in all three tubes**
-          Opening pressure: **31 cmH₂O ↑** (normal < 25)
+          Opening pressure: **31 cmH₂O ↑** (normal < 25)
           No organisms
         fr: |-
           **Liquide uniformément sanglant dans les trois tubes**
-          Pression d’ouverture : **31 cmH₂O ↑** (normale < 25)
+          Pression d’ouverture : **31 cmH₂O ↑** (normale < 25)
           Pas de germe
       harmful: true
       cost: 5

@@ -596,10 +596,10 @@ investigation:
       reply:
         en: |-
           Glucose: **27.5 mmol/L ↑** (normal 3.9–7.8)
-          Ketones: **6.4 mmol/L ↑** (normal < 0.6)
+          Ketones: **6.4 mmol/L ↑** (normal < 0.6)
         fr: |-
           Glycémie : **27,5 mmol/L ↑**, soit 4,95 g/L (normale 3,9–7,8 mmol/L)
-          Cétonémie : **6,4 mmol/L ↑** (normale < 0,6)
+          Cétonémie : **6,4 mmol/L ↑** (normale < 0,6)
       useful: true
       cost: 1
       explanation:
@@ -636,12 +636,12 @@ investigation:
           pH: **7.08 ↓** (normal 7.32–7.42)
           Bicarbonate: **6 mmol/L ↓** (normal 22–28)
           PCO₂: **21 mmHg ↓** (normal 41–51)
-          Lactate: 1.8 mmol/L (normal < 2)
+          Lactate: 1.8 mmol/L (normal < 2)
         fr: |-
           pH : **7,08 ↓** (normale 7,32–7,42)
           Bicarbonates : **6 mmol/L ↓** (normale 22–28)
           PCO₂ : **21 mmHg ↓** (normale 41–51)
-          Lactate : 1,8 mmol/L (normale < 2)
+          Lactate : 1,8 mmol/L (normale < 2)
       useful: true
       cost: 1
       explanation:
@@ -706,13 +706,13 @@ investigation:
         fr: Hémogramme et CRP
       reply:
         en: |-
-          White cells: **15.8 × 10⁹/L ↑** (normal 4–10)
+          White cells: **15.8 × 10⁹/L ↑** (normal 4–10)
           Haemoglobin: 15.6 g/dL (normal 12–16)
-          CRP: 4 mg/L (normal < 5)
+          CRP: 4 mg/L (normal < 5)
         fr: |-
           Leucocytes : **15,8 G/L ↑** (normale 4–10)
           Hémoglobine : 15,6 g/dL (normale 12–16)
-          CRP : 4 mg/L (normale < 5)
+          CRP : 4 mg/L (normale < 5)
       useful: true
       cost: 1
       explanation:
@@ -723,8 +723,8 @@ investigation:
         en: D-dimer
         fr: D-dimères
       reply:
-        en: 'D-dimer: 420 µg/L (normal < 500)'
-        fr: 'D-dimères : 420 µg/L (normale < 500)'
+        en: 'D-dimer: 420 µg/L (normal < 500)'
+        fr: 'D-dimères : 420 µg/L (normale < 500)'
       cost: 1
       explanation:
         en: Her breathing is deep rather than laboured, with a saturation of 99%. The acidosis explains it.
@@ -734,8 +734,8 @@ investigation:
         en: Pregnancy test
         fr: Test de grossesse
       reply:
-        en: 'hCG: < 2 IU/L (normal < 5)'
-        fr: 'hCG : < 2 UI/L (normale < 5)'
+        en: 'hCG: < 2 IU/L (normal < 5)'
+        fr: 'hCG : < 2 UI/L (normale < 5)'
       useful: true
       cost: 1
       explanation:

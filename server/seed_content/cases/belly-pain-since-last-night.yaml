@@ -551,8 +551,8 @@ investigation:
         en: Lipase
         fr: Lipasémie
       reply:
-        en: 'Lipase: 28 U/L (normal < 60)'
-        fr: 'Lipase : 28 U/L (normale < 60)'
+        en: 'Lipase: 28 U/L (normal < 60)'
+        fr: 'Lipase : 28 U/L (normale < 60)'
       cost: 1
       explanation:
         en: It is for upper abdominal or unexplained diffuse pain. His is sharply localised to the right iliac fossa.
@@ -563,13 +563,13 @@ investigation:
         fr: Échographie abdominale, puis scanner si besoin
       reply:
         en: |-
-          **Non-compressible appendix, 11 mm wide** (normal ≤ 6)
+          **Non-compressible appendix, 11 mm wide** (normal ≤ 6)
           **Appendicolith and inflamed surrounding fat**
           No collection or free fluid
           Normal terminal ileum, lymph nodes and right kidney
           No CT needed
         fr: |-
-          **Appendice incompressible de 11 mm** (normale ≤ 6)
+          **Appendice incompressible de 11 mm** (normale ≤ 6)
           **Stercolithe et infiltration de la graisse voisine**
           Ni collection ni épanchement
           Dernière anse iléale, ganglions et rein droit normaux
@@ -584,8 +584,8 @@ investigation:
         en: C-reactive protein
         fr: CRP
       reply:
-        en: 'CRP: **42 mg/L ↑** (normal < 5)'
-        fr: 'CRP : **42 mg/L ↑** (normale < 5)'
+        en: 'CRP: **42 mg/L ↑** (normal < 5)'
+        fr: 'CRP : **42 mg/L ↑** (normale < 5)'
       useful: true
       cost: 1
       explanation:
@@ -638,8 +638,8 @@ investigation:
         en: Procalcitonin
         fr: Procalcitonine
       reply:
-        en: 'Procalcitonin: 0.12 µg/L (normal < 0.5)'
-        fr: 'Procalcitonine : 0,12 µg/L (normale < 0,5)'
+        en: 'Procalcitonin: 0.12 µg/L (normal < 0.5)'
+        fr: 'Procalcitonine : 0,12 µg/L (normale < 0,5)'
       cost: 1
       explanation:
         en: It is often normal in uncomplicated appendicitis and adds nothing to the CRP.
@@ -668,10 +668,10 @@ investigation:
         fr: Hémogramme
       reply:
         en: |-
-          White cells: **14.2 × 10⁹/L ↑** (normal 4–10)
-          Neutrophils: **11.6 × 10⁹/L ↑** (normal 1.5–7)
+          White cells: **14.2 × 10⁹/L ↑** (normal 4–10)
+          Neutrophils: **11.6 × 10⁹/L ↑** (normal 1.5–7)
           Haemoglobin: 15.1 g/dL (normal 13–17)
-          Platelets: 276 × 10⁹/L (normal 150–400)
+          Platelets: 276 × 10⁹/L (normal 150–400)
         fr: |-
           Leucocytes : **14,2 G/L ↑** (normale 4–10)
           Neutrophiles : **11,6 G/L ↑** (normale 1,5–7)

@@ -536,10 +536,10 @@ exam:
       reply:
         en: |-
           Warm hands, no mottling
-          Capillary refill: 2 s (normal < 3)
+          Capillary refill: 2 s (normal < 3)
         fr: |-
           Extrémités chaudes, pas de marbrures
-          Temps de recoloration : 2 s (normale < 3)
+          Temps de recoloration : 2 s (normale < 3)
       useful: true
       explanation:
         en: "She is congested but well perfused: she needs a diuretic, not an inotrope."
@@ -649,8 +649,8 @@ investigation:
         en: NT-proBNP
         fr: NT-proBNP
       reply:
-        en: "NT-proBNP: **6,840 ng/L ↑** (unlikely < 300; likely > 1,800 over age 75)"
-        fr: "NT-proBNP : **6 840 ng/L ↑** (exclusion < 300 ; évocateur > 1 800 après 75 ans)"
+        en: "NT-proBNP: **6,840 ng/L ↑** (unlikely < 300; likely > 1,800 over age 75)"
+        fr: "NT-proBNP : **6 840 ng/L ↑** (exclusion < 300 ; évocateur > 1 800 après 75 ans)"
       useful: true
       cost: 1
       explanation:
@@ -661,8 +661,8 @@ investigation:
         en: D-dimer
         fr: D-dimères
       reply:
-        en: "D-dimer: **910 µg/L ↑** (normal < 760 at her age)"
-        fr: "D-dimères : **910 µg/L ↑** (normale < 760 à son âge)"
+        en: "D-dimer: **910 µg/L ↑** (normal < 760 at her age)"
+        fr: "D-dimères : **910 µg/L ↑** (normale < 760 à son âge)"
       cost: 1
       explanation:
         en: Congestion explains everything. Heart failure and atrial fibrillation raise the D-dimer, so the result only misleads.
@@ -673,10 +673,10 @@ investigation:
         fr: Troponine ultrasensible
       reply:
         en: |-
-          Troponin T: **24 ng/L ↑** (normal < 14)
+          Troponin T: **24 ng/L ↑** (normal < 14)
           Two hours later: **25 ng/L ↑**
         fr: |-
-          Troponine T : **24 ng/L ↑** (normale < 14)
+          Troponine T : **24 ng/L ↑** (normale < 14)
           Deux heures plus tard : **25 ng/L ↑**
       useful: true
       cost: 1
@@ -690,15 +690,15 @@ investigation:
       reply:
         en: |-
           Haemoglobin: 13.1 g/dL (normal 12–16)
-          White cells: 8.2 × 10⁹/L (normal 4–10)
-          CRP: 4 mg/L (normal < 5)
+          White cells: 8.2 × 10⁹/L (normal 4–10)
+          CRP: 4 mg/L (normal < 5)
           Sodium: 136 mmol/L (normal 135–145)
           Potassium: 4.3 mmol/L (normal 3.5–5.0)
           Creatinine: **98 µmol/L ↑** (normal 45–90)
         fr: |-
           Hémoglobine : 13,1 g/dL (normale 12–16)
           Leucocytes : 8,2 G/L (normale 4–10)
-          CRP : 4 mg/L (normale < 5)
+          CRP : 4 mg/L (normale < 5)
           Natrémie : 136 mmol/L (normale 135–145)
           Kaliémie : 4,3 mmol/L (normale 3,5–5,0)
           Créatinine : **98 µmol/L ↑** (normale 45–90)
@@ -783,16 +783,16 @@ investigation:
       reply:
         en: |-
           On air, pH: 7.43 (normal 7.35–7.45)
-          PaO₂: **53 mmHg ↓**, or 7.1 kPa (normal > 75 mmHg)
+          PaO₂: **53 mmHg ↓**, or 7.1 kPa (normal > 75 mmHg)
           PaCO₂: 39 mmHg, or 5.2 kPa (normal 35–45 mmHg)
           Bicarbonate: 25 mmol/L (normal 22–26)
-          Lactate: 1.6 mmol/L (normal < 2)
+          Lactate: 1.6 mmol/L (normal < 2)
         fr: |-
           En air ambiant, pH : 7,43 (normale 7,35–7,45)
-          PaO₂ : **53 mmHg ↓** (normale > 75)
+          PaO₂ : **53 mmHg ↓** (normale > 75)
           PaCO₂ : 39 mmHg (normale 35–45)
           Bicarbonates : 25 mmol/L (normale 22–26)
-          Lactates : 1,6 mmol/L (normale < 2)
+          Lactates : 1,6 mmol/L (normale < 2)
       useful: true
       cost: 1
       explanation:
@@ -816,12 +816,12 @@ investigation:
         fr: Échographie cardiaque et pulmonaire
       reply:
         en: |-
-          Ejection fraction: **35% ↓** (normal ≥ 50), global hypokinesia
+          Ejection fraction: **35% ↓** (normal ≥ 50), global hypokinesia
           **Dilated left atrium, high filling pressures**
           **Diffuse B-lines in both lungs**
           No severe valve disease, effusion or right ventricular dilatation
         fr: |-
-          FEVG : **35 % ↓** (normale ≥ 50), hypokinésie globale
+          FEVG : **35 % ↓** (normale ≥ 50), hypokinésie globale
           **Oreillette gauche dilatée, pressions de remplissage élevées**
           **Lignes B diffuses et bilatérales**
           Ni valvulopathie sévère, ni épanchement péricardique, ni dilatation du ventricule droit

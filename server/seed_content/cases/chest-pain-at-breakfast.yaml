@@ -413,11 +413,11 @@ exam:
         en: |-
           **Pale and clammy**
           No mottling, fully alert
-          Capillary refill: 2 s (normal < 3)
+          Capillary refill: 2 s (normal < 3)
         fr: |-
           **Pâleur et sueurs**
           Pas de marbrures, vigilance normale
-          Temps de recoloration : 2 s (normale < 3)
+          Temps de recoloration : 2 s (normale < 3)
       useful: true
       explanation:
         en: "He is not yet in shock, but has little reserve: anything that lowers his preload could tip him over."
@@ -576,8 +576,8 @@ investigation:
         en: D-dimer
         fr: D-dimères
       reply:
-        en: "D-dimer: 410 µg/L (normal < 580 at his age)"
-        fr: "D-dimères : 410 µg/L (normale < 580 à son âge)"
+        en: "D-dimer: 410 µg/L (normal < 580 at his age)"
+        fr: "D-dimères : 410 µg/L (normale < 580 à son âge)"
       cost: 1
       explanation:
         en: He has no dyspnoea, hypoxaemia or risk factor for venous thrombosis, and the ECG already explains the pain.
@@ -616,8 +616,8 @@ investigation:
         en: Wait for a second troponin at 3 hours
         fr: Attendre une seconde troponine à 3 heures
       reply:
-        en: "Troponin T: **1,240 ng/L ↑** (normal < 14)"
-        fr: "Troponine T : **1 240 ng/L ↑** (normale < 14)"
+        en: "Troponin T: **1,240 ng/L ↑** (normal < 14)"
+        fr: "Troponine T : **1 240 ng/L ↑** (normale < 14)"
       harmful: true
       cost: 1
       explanation:
@@ -661,8 +661,8 @@ investigation:
         en: Lipase
         fr: Lipasémie
       reply:
-        en: "Lipase: 32 U/L (normal < 60)"
-        fr: "Lipase : 32 UI/L (normale < 60)"
+        en: "Lipase: 32 U/L (normal < 60)"
+        fr: "Lipase : 32 UI/L (normale < 60)"
       cost: 1
       explanation:
         en: Pancreatitis does not radiate to the jaw and arms, and would make the epigastrium tender.
@@ -672,8 +672,8 @@ investigation:
         en: High-sensitivity troponin
         fr: Troponine ultrasensible
       reply:
-        en: "Troponin T: 12 ng/L (normal < 14)"
-        fr: "Troponine T : 12 ng/L (normale < 14)"
+        en: "Troponin T: 12 ng/L (normal < 14)"
+        fr: "Troponine T : 12 ng/L (normale < 14)"
       useful: true
       cost: 1
       explanation:
@@ -726,7 +726,7 @@ investigation:
       reply:
         en: |-
           Haemoglobin: 15.1 g/dL (normal 13–17)
-          Platelets: 240 × 10⁹/L (normal 150–400)
+          Platelets: 240 × 10⁹/L (normal 150–400)
           Potassium: 4.2 mmol/L (normal 3.5–5.0)
           Creatinine: 88 µmol/L (normal 60–110)
           Normal prothrombin time and aPTT

@@ -393,8 +393,8 @@ exam:
         en: Pulsus paradoxus
         fr: Recherche d’un pouls paradoxal
       reply:
-        en: "Inspiratory fall in systolic pressure: 4 mmHg (normal ≤ 10)"
-        fr: "Baisse inspiratoire de la PAS : 4 mmHg (normale ≤ 10)"
+        en: "Inspiratory fall in systolic pressure: 4 mmHg (normal ≤ 10)"
+        fr: "Baisse inspiratoire de la PAS : 4 mmHg (normale ≤ 10)"
       useful: true
       explanation:
         en: A fall of more than 10 mmHg would mean that an effusion is compressing the heart.
@@ -554,13 +554,13 @@ investigation:
         fr: Échocardiographie
       reply:
         en: |-
-          **Pericardial effusion of 6 mm** (small: < 10)
+          **Pericardial effusion of 6 mm** (small: < 10)
           No chamber collapse
-          Ejection fraction: 62% (normal ≥ 50), normal wall motion
+          Ejection fraction: 62% (normal ≥ 50), normal wall motion
         fr: |-
-          **Épanchement péricardique de 6 mm** (minime : < 10)
+          **Épanchement péricardique de 6 mm** (minime : < 10)
           Pas de compression des cavités
-          FEVG : 62 % (normale ≥ 50), cinétique normale
+          FEVG : 62 % (normale ≥ 50), cinétique normale
       useful: true
       cost: 2
       explanation:
@@ -618,11 +618,11 @@ investigation:
         fr: NFS et CRP
       reply:
         en: |-
-          CRP: **48 mg/L ↑** (normal < 5)
-          White cells: 9.6 × 10⁹/L (normal 4–10)
+          CRP: **48 mg/L ↑** (normal < 5)
+          White cells: 9.6 × 10⁹/L (normal 4–10)
           Haemoglobin: 14.8 g/dL (normal 13–17)
         fr: |-
-          CRP : **48 mg/L ↑** (normale < 5)
+          CRP : **48 mg/L ↑** (normale < 5)
           Leucocytes : 9,6 G/L (normale 4–10)
           Hémoglobine : 14,8 g/dL (normale 13–17)
       useful: true
@@ -659,8 +659,8 @@ investigation:
         en: High-sensitivity troponin
         fr: Troponine ultrasensible
       reply:
-        en: "Troponin T: 6 ng/L (normal < 14)"
-        fr: "Troponine T : 6 ng/L (normale < 14)"
+        en: "Troponin T: 6 ng/L (normal < 14)"
+        fr: "Troponine T : 6 ng/L (normale < 14)"
       useful: true
       cost: 1
       explanation:
@@ -696,8 +696,8 @@ investigation:
         en: D-dimer
         fr: D-dimères
       reply:
-        en: "D-dimer: **640 µg/L ↑** (normal < 500)"
-        fr: "D-dimères : **640 µg/L ↑** (normale < 500)"
+        en: "D-dimer: **640 µg/L ↑** (normal < 500)"
+        fr: "D-dimères : **640 µg/L ↑** (normale < 500)"
       cost: 1
       explanation:
         en: Embolism was already excluded clinically. Inflammation raises the D-dimer, and this false positive invites a needless scan.

@@ -634,10 +634,10 @@ investigation:
         fr: Scanner thoraco-abdomino-pelvien
       reply:
         en: |-
-          **Spleen 14 cm** (normal < 13)
+          **Spleen 14 cm** (normal < 13)
           No focus of infection
         fr: |-
-          **Rate de 14 cm** (normale < 13)
+          **Rate de 14 cm** (normale < 13)
           Pas de foyer infectieux
       cost: 4
       explanation:
@@ -655,15 +655,15 @@ investigation:
           Potassium: 3.7 mmol/L (normal 3.5–5.0)
           Creatinine: 98 µmol/L (normal 60–110)
           Glucose: 5.6 mmol/L (normal 3.9–7.8)
-          Bilirubin: **28 µmol/L ↑** (normal < 21)
-          ALT: **58 U/L ↑** (normal < 45)
+          Bilirubin: **28 µmol/L ↑** (normal < 21)
+          ALT: **58 U/L ↑** (normal < 45)
         fr: |-
           Sodium : 136 mmol/L (normale 135–145)
           Potassium : 3,7 mmol/L (normale 3,5–5,0)
           Créatinine : 98 µmol/L (normale 60–110)
           Glycémie : 5,6 mmol/L (normale 3,9–7,8)
-          Bilirubine : **28 µmol/L ↑** (normale < 21)
-          ALAT : **58 U/L ↑** (normale < 45)
+          Bilirubine : **28 µmol/L ↑** (normale < 21)
+          ALAT : **58 U/L ↑** (normale < 45)
       useful: true
       cost: 1
       explanation:
@@ -675,15 +675,15 @@ investigation:
         fr: Hémogramme et CRP
       reply:
         en: |-
-          Platelets: **78 × 10⁹/L ↓** (normal 150–400)
+          Platelets: **78 × 10⁹/L ↓** (normal 150–400)
           Haemoglobin: 13.2 g/dL (normal 13–17)
-          White cells: 4.6 × 10⁹/L (normal 4–10), no eosinophilia
-          CRP: **112 mg/L ↑** (normal < 5)
+          White cells: 4.6 × 10⁹/L (normal 4–10), no eosinophilia
+          CRP: **112 mg/L ↑** (normal < 5)
         fr: |-
           Plaquettes : **78 G/L ↓** (normale 150–400)
           Hémoglobine : 13,2 g/dL (normale 13–17)
           Leucocytes : 4,6 G/L (normale 4–10), sans éosinophilie
-          CRP : **112 mg/L ↑** (normale < 5)
+          CRP : **112 mg/L ↑** (normale < 5)
       useful: true
       cost: 1
       explanation:
@@ -694,8 +694,8 @@ investigation:
         en: Antinuclear antibodies
         fr: Anticorps antinucléaires
       reply:
-        en: Titre < 1:80 (normal < 1:160)
-        fr: Titre < 1/80 (normale < 1/160)
+        en: Titre < 1:80 (normal < 1:160)
+        fr: Titre < 1/80 (normale < 1/160)
       cost: 2
       explanation:
         en: They belong to the work-up of a prolonged fever, not of three days of rigors.
@@ -737,11 +737,11 @@ investigation:
         en: |-
           pH: 7.41 (normal 7.32–7.42)
           Bicarbonate: 26 mmol/L (normal 22–28)
-          Lactate: 1.4 mmol/L (normal < 2)
+          Lactate: 1.4 mmol/L (normal < 2)
         fr: |-
           pH : 7,41 (normale 7,32–7,42)
           Bicarbonates : 26 mmol/L (normale 22–28)
-          Lactate : 1,4 mmol/L (normale < 2)
+          Lactate : 1,4 mmol/L (normale < 2)
       useful: true
       cost: 1
       explanation:
@@ -781,12 +781,12 @@ investigation:
       reply:
         en: |-
           Clear fluid
-          White cells: 2/mm³ (normal < 5)
-          Protein: 0.32 g/L (normal < 0.45)
+          White cells: 2/mm³ (normal < 5)
+          Protein: 0.32 g/L (normal < 0.45)
         fr: |-
           Liquide clair
-          Leucocytes : 2/mm³ (normale < 5)
-          Protéinorachie : 0,32 g/L (normale < 0,45)
+          Leucocytes : 2/mm³ (normale < 5)
+          Protéinorachie : 0,32 g/L (normale < 0,45)
       harmful: true
       cost: 5
       explanation:
@@ -801,10 +801,10 @@ investigation:
       reply:
         en: |-
           Sinus rhythm, 104/min
-          QTc: 410 ms (normal < 450)
+          QTc: 410 ms (normal < 450)
         fr: |-
           Rythme sinusal à 104/min
-          QTc : 410 ms (normale < 450)
+          QTc : 410 ms (normale < 450)
       useful: true
       cost: 1
       explanation:

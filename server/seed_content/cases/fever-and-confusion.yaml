@@ -736,8 +736,8 @@ investigation:
         en: D-dimer
         fr: D-dimères
       reply:
-        en: 'D-dimer: **2,900 µg/L ↑** (age-adjusted normal < 790)'
-        fr: 'D-dimères : **2 900 µg/L ↑** (normale ajustée à l’âge < 790)'
+        en: 'D-dimer: **2,900 µg/L ↑** (age-adjusted normal < 790)'
+        fr: 'D-dimères : **2 900 µg/L ↑** (normale ajustée à l’âge < 790)'
       cost: 1
       explanation:
         en: Sepsis nearly always raises it. The result invites a needless contrast scan.
@@ -790,16 +790,16 @@ investigation:
         fr: Hémogramme, CRP et hémostase
       reply:
         en: |-
-          White cells: **19.6 × 10⁹/L ↑** (normal 4–10)
+          White cells: **19.6 × 10⁹/L ↑** (normal 4–10)
           Haemoglobin: 12.6 g/dL (normal 12–16)
-          Platelets: **118 × 10⁹/L ↓** (normal 150–400)
-          CRP: **246 mg/L ↑** (normal < 5)
+          Platelets: **118 × 10⁹/L ↓** (normal 150–400)
+          CRP: **246 mg/L ↑** (normal < 5)
           INR: 1.2 (normal 0.8–1.2)
         fr: |-
           Leucocytes : **19,6 G/L ↑** (normale 4–10)
           Hémoglobine : 12,6 g/dL (normale 12–16)
           Plaquettes : **118 G/L ↓** (normale 150–400)
-          CRP : **246 mg/L ↑** (normale < 5)
+          CRP : **246 mg/L ↑** (normale < 5)
           INR : 1,2 (normale 0,8–1,2)
       useful: true
       cost: 1
@@ -812,12 +812,12 @@ investigation:
         fr: Gaz du sang avec lactate
       reply:
         en: |-
-          Lactate: **3.4 mmol/L ↑** (normal < 2)
+          Lactate: **3.4 mmol/L ↑** (normal < 2)
           Arterial pH: **7.33 ↓** (normal 7.35–7.45)
           Bicarbonate: **16 mmol/L ↓** (normal 22–26)
           PaCO₂: **31 mmHg ↓** (normal 35–45)
         fr: |-
-          Lactate : **3,4 mmol/L ↑** (normale < 2)
+          Lactate : **3,4 mmol/L ↑** (normale < 2)
           pH artériel : **7,33 ↓** (normale 7,35–7,45)
           Bicarbonates : **16 mmol/L ↓** (normale 22–26)
           PaCO₂ : **31 mmHg ↓** (normale 35–45)
@@ -836,15 +836,15 @@ investigation:
           Sodium: 137 mmol/L (normal 135–145)
           Potassium: 4.9 mmol/L (normal 3.5–5.0)
           Glucose: **12.4 mmol/L ↑** (normal 3.9–7.8)
-          Bilirubin: 14 µmol/L (normal < 21)
-          ALT: 30 U/L (normal < 35)
+          Bilirubin: 14 µmol/L (normal < 21)
+          ALT: 30 U/L (normal < 35)
         fr: |-
           Créatinine : **212 µmol/L ↑** (normale 45–90)
           Sodium : 137 mmol/L (normale 135–145)
           Potassium : 4,9 mmol/L (normale 3,5–5,0)
           Glycémie : **12,4 mmol/L ↑** (normale 3,9–7,8)
-          Bilirubine : 14 µmol/L (normale < 21)
-          ALAT : 30 U/L (normale < 35)
+          Bilirubine : 14 µmol/L (normale < 21)
+          ALAT : 30 U/L (normale < 35)
       useful: true
       cost: 1
       explanation:
@@ -888,12 +888,12 @@ investigation:
       reply:
         en: |-
           Clear fluid
-          White cells: 2/mm³ (normal < 5)
-          Protein: 0.40 g/L (normal < 0.45)
+          White cells: 2/mm³ (normal < 5)
+          Protein: 0.40 g/L (normal < 0.45)
         fr: |-
           Liquide clair
-          Leucocytes : 2/mm³ (normale < 5)
-          Protéinorachie : 0,40 g/L (normale < 0,45)
+          Leucocytes : 2/mm³ (normale < 5)
+          Protéinorachie : 0,40 g/L (normale < 0,45)
       harmful: true
       cost: 5
       explanation:

@@ -610,8 +610,8 @@ investigation:
         en: D-dimer
         fr: D-dimères
       reply:
-        en: 'D-dimer: 310 µg/L (normal < 500)'
-        fr: 'D-dimères : 310 µg/L (normale < 500)'
+        en: 'D-dimer: 310 µg/L (normal < 500)'
+        fr: 'D-dimères : 310 µg/L (normale < 500)'
       cost: 1
       explanation:
         en: Tempting because of the pill, but a normal value cannot exclude cerebral venous thrombosis. Real suspicion calls for venous imaging.
@@ -635,8 +635,8 @@ investigation:
       reply:
         en: |-
           Haemoglobin: 13.4 g/dL (normal 12–16)
-          White cells: 6.8 × 10⁹/L (normal 4–10)
-          Platelets: 254 × 10⁹/L (normal 150–400)
+          White cells: 6.8 × 10⁹/L (normal 4–10)
+          Platelets: 254 × 10⁹/L (normal 150–400)
         fr: |-
           Hémoglobine : 13,4 g/dL (normale 12–16)
           Leucocytes : 6,8 G/L (normale 4–10)
@@ -696,11 +696,11 @@ investigation:
         fr: CRP et VS
       reply:
         en: |-
-          CRP: 2 mg/L (normal < 5)
-          ESR: 8 mm/h (normal < 20)
+          CRP: 2 mg/L (normal < 5)
+          ESR: 8 mm/h (normal < 20)
         fr: |-
-          CRP : 2 mg/L (normale < 5)
-          VS : 8 mm/h (normale < 20)
+          CRP : 2 mg/L (normale < 5)
+          VS : 8 mm/h (normale < 20)
       cost: 1
       explanation:
         en: They matter in a febrile headache or a new one after 50. She is 26 and afebrile.
@@ -754,13 +754,13 @@ investigation:
         fr: Ponction lombaire
       reply:
         en: |-
-          Clear fluid, opening pressure 15 cmH₂O (normal < 25)
-          White cells: 1/mm³ (normal < 5)
-          Protein: 0.28 g/L (normal < 0.45)
+          Clear fluid, opening pressure 15 cmH₂O (normal < 25)
+          White cells: 1/mm³ (normal < 5)
+          Protein: 0.28 g/L (normal < 0.45)
         fr: |-
-          Liquide clair, pression d’ouverture 15 cmH₂O (normale < 25)
-          Leucocytes : 1/mm³ (normale < 5)
-          Protéinorachie : 0,28 g/L (normale < 0,45)
+          Liquide clair, pression d’ouverture 15 cmH₂O (normale < 25)
+          Leucocytes : 1/mm³ (normale < 5)
+          Protéinorachie : 0,28 g/L (normale < 0,45)
       harmful: true
       cost: 5
       explanation:

@@ -453,11 +453,11 @@ exam:
       reply:
         en: |-
           Warm hands, no mottling
-          Capillary refill: 2 s (normal < 3)
+          Capillary refill: 2 s (normal < 3)
           Fully alert
         fr: |-
           Extrémités chaudes, pas de marbrures
-          Temps de recoloration : 2 s (normale < 3)
+          Temps de recoloration : 2 s (normale < 3)
           Vigilance normale
       useful: true
       explanation:
@@ -606,11 +606,11 @@ investigation:
       reply:
         en: |-
           **Clots in both main pulmonary arteries and the right lower lobe branches**
-          Right-to-left ventricle ratio: **1.3 ↑** (normal < 1.0)
+          Right-to-left ventricle ratio: **1.3 ↑** (normal < 1.0)
           Normal aorta, no pneumothorax
         fr: |-
           **Thrombus des deux artères pulmonaires et des branches lobaires inférieures droites**
-          Rapport VD/VG : **1,3 ↑** (normale < 1,0)
+          Rapport VD/VG : **1,3 ↑** (normale < 1,0)
           Aorte normale, pas de pneumothorax
       useful: true
       cost: 4
@@ -633,8 +633,8 @@ investigation:
         en: Pregnancy test
         fr: Test de grossesse
       reply:
-        en: "Serum hCG: < 2 IU/L (normal < 5)"
-        fr: "hCG plasmatiques : < 2 UI/L (normale < 5)"
+        en: "Serum hCG: < 2 IU/L (normal < 5)"
+        fr: "hCG plasmatiques : < 2 UI/L (normale < 5)"
       useful: true
       cost: 1
       explanation:
@@ -686,11 +686,11 @@ investigation:
       reply:
         en: |-
           **Dilated, hypokinetic right ventricle with a flattened septum**
-          TAPSE: **14 mm ↓** (normal ≥ 17)
+          TAPSE: **14 mm ↓** (normal ≥ 17)
           Normal left ventricle, no effusion
         fr: |-
           **Ventricule droit dilaté et hypokinétique, septum paradoxal**
-          TAPSE : **14 mm ↓** (normale ≥ 17)
+          TAPSE : **14 mm ↓** (normale ≥ 17)
           Ventricule gauche normal, péricarde sec
       useful: true
       cost: 2
@@ -745,8 +745,8 @@ investigation:
       reply:
         en: |-
           Haemoglobin: 13.4 g/dL (normal 12–16)
-          White cells: 9.4 × 10⁹/L (normal 4–10)
-          Platelets: 265 × 10⁹/L (normal 150–400)
+          White cells: 9.4 × 10⁹/L (normal 4–10)
+          Platelets: 265 × 10⁹/L (normal 150–400)
           Creatinine: 68 µmol/L (normal 45–90)
           Normal prothrombin time and aPTT
         fr: |-
@@ -765,8 +765,8 @@ investigation:
         en: High-sensitivity troponin
         fr: Troponine ultrasensible
       reply:
-        en: "Troponin T: **58 ng/L ↑** (normal < 14)"
-        fr: "Troponine T : **58 ng/L ↑** (normale < 14)"
+        en: "Troponin T: **58 ng/L ↑** (normal < 14)"
+        fr: "Troponine T : **58 ng/L ↑** (normale < 14)"
       useful: true
       cost: 1
       explanation:
@@ -777,8 +777,8 @@ investigation:
         en: D-dimer
         fr: D-dimères
       reply:
-        en: "D-dimer: **4,850 µg/L ↑** (normal < 500)"
-        fr: "D-dimères : **4 850 µg/L ↑** (normale < 500)"
+        en: "D-dimer: **4,850 µg/L ↑** (normal < 500)"
+        fr: "D-dimères : **4 850 µg/L ↑** (normale < 500)"
       cost: 1
       explanation:
         en: With a high clinical probability, even a normal result would not spare her the CT. Waiting for it only loses time.

@@ -600,8 +600,8 @@ investigation:
         en: Thyroglobulin
         fr: Thyroglobuline
       reply:
-        en: "Thyroglobulin: **120 µg/L ↑** (normal < 55)"
-        fr: "Thyroglobuline : **120 µg/L ↑** (normale < 55)"
+        en: "Thyroglobulin: **120 µg/L ↑** (normal < 55)"
+        fr: "Thyroglobuline : **120 µg/L ↑** (normale < 55)"
       cost: 1
       explanation:
         en: It rises in nearly every thyroid disease. It helps only when hidden hormone intake is suspected, which her goitre argues against.
@@ -612,11 +612,11 @@ investigation:
         fr: Bilan hépatique
       reply:
         en: |-
-          ALT: 32 U/L (normal < 35)
-          Bilirubin: 10 µmol/L (normal < 20)
+          ALT: 32 U/L (normal < 35)
+          Bilirubin: 10 µmol/L (normal < 20)
         fr: |-
-          ALAT : 32 UI/L (normale < 35)
-          Bilirubine : 10 µmol/L (normale < 20)
+          ALAT : 32 UI/L (normale < 35)
+          Bilirubine : 10 µmol/L (normale < 20)
       useful: true
       cost: 1
       explanation:
@@ -640,12 +640,12 @@ investigation:
       reply:
         en: |-
           Haemoglobin: 12.6 g/dL (normal 12–16)
-          Neutrophils: 2.8 × 10⁹/L (normal 1.5–7.0)
-          CRP: 2 mg/L (normal < 5)
+          Neutrophils: 2.8 × 10⁹/L (normal 1.5–7.0)
+          CRP: 2 mg/L (normal < 5)
         fr: |-
           Hémoglobine : 12,6 g/dL (normale 12–16)
           Polynucléaires neutrophiles : 2,8 G/L (normale 1,5–7,0)
-          CRP : 2 mg/L (normale < 5)
+          CRP : 2 mg/L (normale < 5)
       useful: true
       cost: 1
       explanation:
@@ -673,11 +673,11 @@ investigation:
         fr: Métanéphrines plasmatiques
       reply:
         en: |-
-          Normetanephrine: 0.4 nmol/L (normal < 0.7)
-          Metanephrine: 0.2 nmol/L (normal < 0.4)
+          Normetanephrine: 0.4 nmol/L (normal < 0.7)
+          Metanephrine: 0.2 nmol/L (normal < 0.4)
         fr: |-
-          Normétanéphrine : 0,4 nmol/L (normale < 0,7)
-          Métanéphrine : 0,2 nmol/L (normale < 0,4)
+          Normétanéphrine : 0,4 nmol/L (normale < 0,7)
+          Métanéphrine : 0,2 nmol/L (normale < 0,4)
       cost: 2
       explanation:
         en: Her symptoms are constant, with no headache or hypertension. Look for the common cause first.
@@ -687,8 +687,8 @@ investigation:
         en: TSH receptor antibodies
         fr: Anticorps anti-récepteur de la TSH
       reply:
-        en: "Antibodies: **14 IU/L ↑** (normal < 1.8)"
-        fr: "Anticorps : **14 UI/L ↑** (normale < 1,8)"
+        en: "Antibodies: **14 IU/L ↑** (normal < 1.8)"
+        fr: "Anticorps : **14 UI/L ↑** (normale < 1,8)"
       useful: true
       cost: 2
       explanation:
@@ -700,11 +700,11 @@ investigation:
         fr: Marqueurs tumoraux
       reply:
         en: |-
-          CEA: 3 µg/L (normal < 5)
-          CA 125: 18 kU/L (normal < 35)
+          CEA: 3 µg/L (normal < 5)
+          CA 125: 18 kU/L (normal < 35)
         fr: |-
-          ACE : 3 µg/L (normale < 5)
-          CA 125 : 18 kU/L (normale < 35)
+          ACE : 3 µg/L (normale < 5)
+          CA 125 : 18 kU/L (normale < 35)
       cost: 2
       explanation:
         en: They neither detect nor exclude cancer in someone who is losing weight.
@@ -726,10 +726,10 @@ investigation:
         fr: TSH, puis T4 libre si elle est anormale
       reply:
         en: |-
-          TSH: **< 0.01 mU/L ↓** (normal 0.4–4.0)
+          TSH: **< 0.01 mU/L ↓** (normal 0.4–4.0)
           Free T4: **54 pmol/L ↑** (normal 10–22)
         fr: |-
-          TSH : **< 0,01 mUI/L ↓** (normale 0,4–4,0)
+          TSH : **< 0,01 mUI/L ↓** (normale 0,4–4,0)
           T4 libre : **54 pmol/L ↑** (normale 10–22)
       useful: true
       cost: 1
@@ -753,8 +753,8 @@ investigation:
         en: Pregnancy test
         fr: Test de grossesse
       reply:
-        en: "Serum hCG: < 2 IU/L (normal < 5)"
-        fr: "hCG plasmatiques : < 2 UI/L (normale < 5)"
+        en: "Serum hCG: < 2 IU/L (normal < 5)"
+        fr: "hCG plasmatiques : < 2 UI/L (normale < 5)"
       useful: true
       cost: 1
       explanation:
@@ -1357,7 +1357,7 @@ events:
           en: Stop carbimazole and send her straight to hospital
           fr: Arrêter le carbimazole et l’adresser aussitôt aux urgences
         reply:
-          en: Neutrophils are 0.2 × 10⁹/L. She recovers in ten days on intravenous antibiotics.
+          en: Neutrophils are 0.2 × 10⁹/L. She recovers in ten days on intravenous antibiotics.
           fr: Les neutrophiles sont à 0,2 G/L. Elle guérit en dix jours sous antibiotiques intraveineux.
         useful: true
         explanation:

@@ -589,8 +589,8 @@ investigation:
         en: D-dimer
         fr: D-dimères
       reply:
-        en: "D-dimer: **820 µg/L ↑** (normal < 740 at his age)"
-        fr: "D-dimères : **820 µg/L ↑** (normale < 740 à son âge)"
+        en: "D-dimer: **820 µg/L ↑** (normal < 740 at his age)"
+        fr: "D-dimères : **820 µg/L ↑** (normale < 740 à son âge)"
       cost: 1
       explanation:
         en: He breathes fast to compensate for acidosis, with a normal saturation. Renal failure raises the D-dimer anyway.
@@ -637,12 +637,12 @@ investigation:
         en: |-
           **Bradycardia, 48/min**
           **Flattened P waves, PR 260 ms** (normal 120–200)
-          **QRS 160 ms** (normal < 120)
+          **QRS 160 ms** (normal < 120)
           **Tall, peaked T waves**
         fr: |-
           **Bradycardie à 48/min**
           **Ondes P aplaties, PR à 260 ms** (normale 120–200)
-          **QRS à 160 ms** (normale < 120)
+          **QRS à 160 ms** (normale < 120)
           **Ondes T amples et pointues**
       useful: true
       cost: 1
@@ -674,14 +674,14 @@ investigation:
       reply:
         en: |-
           Haemoglobin: 15.8 g/dL (normal 13–17)
-          Platelets: 280 × 10⁹/L (normal 150–400)
-          CRP: **12 mg/L ↑** (normal < 5)
-          Creatine kinase: 140 U/L (normal < 190)
+          Platelets: 280 × 10⁹/L (normal 150–400)
+          CRP: **12 mg/L ↑** (normal < 5)
+          Creatine kinase: 140 U/L (normal < 190)
         fr: |-
           Hémoglobine : 15,8 g/dL (normale 13–17)
           Plaquettes : 280 G/L (normale 150–400)
-          CRP : **12 mg/L ↑** (normale < 5)
-          CPK : 140 UI/L (normale < 190)
+          CRP : **12 mg/L ↑** (normale < 5)
+          CPK : 140 UI/L (normale < 190)
       useful: true
       cost: 1
       explanation:
@@ -708,12 +708,12 @@ investigation:
       reply:
         en: |-
           No blood, leucocytes or nitrites; trace of protein
-          Sodium: **16 mmol/L** (< 20 indicates sodium retention)
-          Fractional urea excretion: **22%** (< 35% indicates hypoperfusion)
+          Sodium: **16 mmol/L** (< 20 indicates sodium retention)
+          Fractional urea excretion: **22%** (< 35% indicates hypoperfusion)
         fr: |-
           Ni sang, ni leucocytes, ni nitrites ; traces de protéines
-          Natriurèse : **16 mmol/L** (< 20 : rétention sodée)
-          Fraction d’excrétion de l’urée : **22 %** (< 35 % : hypoperfusion)
+          Natriurèse : **16 mmol/L** (< 20 : rétention sodée)
+          Fraction d’excrétion de l’urée : **22 %** (< 35 % : hypoperfusion)
       useful: true
       cost: 1
       explanation:
@@ -725,11 +725,11 @@ investigation:
         fr: Ponction lombaire
       reply:
         en: |-
-          Protein: 0.40 g/L (normal < 0.45)
-          White cells: 1/mm³ (normal < 5)
+          Protein: 0.40 g/L (normal < 0.45)
+          White cells: 1/mm³ (normal < 5)
         fr: |-
-          Protéinorachie : 0,40 g/L (normale < 0,45)
-          Leucocytes : 1/mm³ (normale < 5)
+          Protéinorachie : 0,40 g/L (normale < 0,45)
+          Leucocytes : 1/mm³ (normale < 5)
       cost: 3
       explanation:
         en: Guillain–Barré syndrome is considered only once the potassium is known, and the fluid is often normal in its first week.
@@ -743,10 +743,10 @@ investigation:
       reply:
         en: |-
           Glucose: 6.4 mmol/L (normal 4.0–7.8)
-          Ketones: 0.5 mmol/L (normal < 0.6)
+          Ketones: 0.5 mmol/L (normal < 0.6)
         fr: |-
           Glycémie : 1,15 g/L, soit 6,4 mmol/L (normale 0,70–1,40 g/L)
-          Cétonémie : 0,5 mmol/L (normale < 0,6)
+          Cétonémie : 0,5 mmol/L (normale < 0,6)
       useful: true
       cost: 1
       explanation:
@@ -762,13 +762,13 @@ investigation:
           pH: **7.24 ↓** (normal 7.32–7.42)
           Bicarbonate: **14 mmol/L ↓** (normal 22–28)
           PCO₂: **34 mmHg ↓** (normal 41–51)
-          Lactate: 1.9 mmol/L (normal < 2)
+          Lactate: 1.9 mmol/L (normal < 2)
         fr: |-
           Potassium : **7,8 mmol/L ↑** (normale 3,5–5,0)
           pH : **7,24 ↓** (normale 7,32–7,42)
           Bicarbonates : **14 mmol/L ↓** (normale 22–28)
           PCO₂ : **34 mmHg ↓** (normale 41–51)
-          Lactates : 1,9 mmol/L (normale < 2)
+          Lactates : 1,9 mmol/L (normale < 2)
       useful: true
       cost: 1
       explanation:

@@ -3,8 +3,8 @@
     en: Chest pain
     fr: Douleur thoracique
   default_reply:
-    en: There’s been no pain or tightness in the chest.
-    fr: Il n’y a pas eu de douleur ni de serrement dans la poitrine.
+    en: "Nothing in the chest: no pain, no tightness."
+    fr: "Rien dans la poitrine : ça ne fait pas mal et ça ne serre pas."
   keywords:
     en:
       - chest|breastbone|sternum|ribs|retrosternal|thoracic @pain|tight|tightness|pressure|heavy|heaviness|squeezing|burning|weight|twinge -@detail
@@ -30,8 +30,8 @@
     en: Breathlessness
     fr: Essoufflement
   default_reply:
-    en: Breathing has been normal, with no shortness of breath.
-    fr: La respiration est normale, sans essoufflement.
+    en: Breathing’s been fine, never short of breath.
+    fr: Le souffle, ça va. Pas d’essoufflement.
   keywords:
     en:
       - '@breath'
@@ -62,8 +62,8 @@
     en: Breathlessness lying flat
     fr: Orthopnée
   default_reply:
-    en: Lying flat is no problem, and breathing is fine at night.
-    fr: La position allongée ne pose aucun problème, et la respiration est normale la nuit.
+    en: Lying flat’s no problem, and breathing’s fine at night.
+    fr: Aucune gêne pour respirer à plat, ni la nuit.
   keywords:
     en:
       - orthopnoea|pillows|pnd|paroxysmal-nocturnal|paroxysmal-nocturnal-dyspnoea|propped-up
@@ -87,8 +87,8 @@
     en: Cough
     fr: Toux
   default_reply:
-    en: There hasn’t been any cough.
-    fr: Il n’y a pas eu de toux.
+    en: There’s been no cough at all.
+    fr: Pas de toux du tout.
   keywords:
     en:
       - cough|tussis|whooping
@@ -104,7 +104,7 @@
     fr: Expectorations
   default_reply:
     en: There’s no phlegm coming up.
-    fr: Il n’y a pas de crachats.
+    fr: Pas de crachats, rien ne remonte.
   keywords:
     en:
       - sputum|phlegm|flem|expectorate|expectoration|catarrh
@@ -128,8 +128,8 @@
     en: Coughing up blood
     fr: Hémoptysie
   default_reply:
-    en: There’s been no coughing up of blood.
-    fr: Il n’y a pas eu de sang dans les crachats.
+    en: Never coughed up any blood.
+    fr: Jamais craché de sang.
   keywords:
     en:
       - haemoptysis
@@ -147,8 +147,8 @@
     en: Wheeze
     fr: Sifflements
   default_reply:
-    en: There’s no wheeze or noisy breathing.
-    fr: La respiration ne siffle pas et ne fait aucun bruit.
+    en: I haven’t heard any wheezing or noisy breathing.
+    fr: Je n’ai pas entendu de sifflement, ni de bruit en respirant.
   keywords:
     en:
       - wheeze|wheezy|wheeziness|stridor|grunting
@@ -164,8 +164,8 @@
     en: Palpitations
     fr: Palpitations
   default_reply:
-    en: There haven’t been any palpitations.
-    fr: Il n’y a pas eu de palpitations.
+    en: Nothing like a racing or thumping heart.
+    fr: Pas de palpitations, pas de cœur qui s’emballe.
   keywords:
     en:
       - palpitations|flutter|tachycardia|heartbeat|heart-beat|heart-rate|skipped-beats
@@ -182,8 +182,8 @@
     en: Fainting
     fr: Perte de connaissance
   default_reply:
-    en: There’s been no fainting or loss of consciousness.
-    fr: Il n’y a eu ni malaise ni perte de connaissance.
+    en: There’s been no fainting, and no blackouts.
+    fr: Pas de malaise, pas de perte de connaissance.
   keywords:
     en:
       - faint|syncope|presyncope|syncopal|pass-out|black-out|blackout|collapse|unconscious
@@ -199,8 +199,8 @@
     en: Leg swelling
     fr: Œdèmes des jambes
   default_reply:
-    en: There’s no swelling of the legs or ankles.
-    fr: Les jambes et les chevilles ne sont pas gonflées.
+    en: I haven’t noticed any swelling in the legs or ankles.
+    fr: Je n’ai pas remarqué de jambes ou de chevilles gonflées.
   keywords:
     en:
       - '@leg|ankle|foot @swelling|bigger|larger'
@@ -222,8 +222,8 @@
     en: Leg pain
     fr: Douleur des jambes
   default_reply:
-    en: There’s no pain in the legs or calves.
-    fr: Il n’y a pas de douleur dans les jambes ni dans les mollets.
+    en: The legs are fine, and the calves don’t hurt.
+    fr: Pas mal aux jambes, ni aux mollets.
   keywords:
     en:
       - '@leg @pain|cramp|heavy|heaviness'

@@ -3,8 +3,8 @@
     en: Abdominal pain
     fr: Douleur abdominale
   default_reply:
-    en: There hasn’t been any tummy pain.
-    fr: Il n’y a pas eu de mal de ventre.
+    en: There’s been no tummy ache.
+    fr: Pas mal au ventre.
   keywords:
     en:
       - '@abdomen @pain|cramp|colic|spasm -@detail'
@@ -26,8 +26,8 @@
     en: Nausea and vomiting
     fr: Nausées et vomissements
   default_reply:
-    en: There’s been no nausea or vomiting.
-    fr: Il n’y a eu ni nausées ni vomissements.
+    en: There’s been no feeling sick, and no being sick.
+    fr: Pas de nausées, pas de vomissements.
   keywords:
     en:
       - '@vomit|nausea|nauseous|nauseated|queasy|retch|gag|sick-to-your-stomach'
@@ -50,8 +50,8 @@
     en: Vomiting blood
     fr: Hématémèse
   default_reply:
-    en: There’s been no vomiting of blood.
-    fr: Il n’y a pas eu de vomissement de sang.
+    en: Never vomited any blood.
+    fr: Jamais vomi de sang.
   keywords:
     en:
       - haematemesis|coffee-grounds|ground-coffee
@@ -67,8 +67,8 @@
     en: Bowel habit
     fr: Transit
   default_reply:
-    en: The bowels have been normal, with no diarrhoea or constipation.
-    fr: Le transit est normal, sans diarrhée ni constipation.
+    en: "The bowels are the same as ever: no diarrhoea, no constipation."
+    fr: "Les selles, c’est comme d’habitude : ni diarrhée ni constipation."
   keywords:
     en:
       - '@stool|constipated|constipation|flatus|flatulence|fart|laxative|tenesmus|steatorrhoea'
@@ -90,8 +90,8 @@
     en: Blood in the stool
     fr: Sang dans les selles
   default_reply:
-    en: There’s been no blood in the stools, and they aren’t black.
-    fr: Il n’y a pas de sang dans les selles, et elles ne sont pas noires.
+    en: I haven’t seen any blood in the stools, and they aren’t black.
+    fr: Je n’ai pas vu de sang dans les selles, et elles ne sont pas noires.
   keywords:
     en:
       - melaena|haematochezia|tarry|haemorrhoids|piles|pr-bleeding
@@ -111,8 +111,8 @@
     en: Swallowing
     fr: Déglutition
   default_reply:
-    en: Swallowing is no problem.
-    fr: Il n’y a aucune difficulté à avaler.
+    en: Swallowing’s no problem.
+    fr: Aucun mal à avaler.
   keywords:
     en:
       - swallow|dysphagia|odynophagia|choke|down-the-wrong-way
@@ -129,8 +129,8 @@
     en: Heartburn
     fr: Reflux
   default_reply:
-    en: There’s been no heartburn or reflux.
-    fr: Il n’y a ni brûlures d’estomac ni remontées acides.
+    en: There’s been no heartburn, and no acid coming up.
+    fr: Pas de brûlures d’estomac, pas de remontées acides.
   keywords:
     en:
       - heartburn|heart-burn|reflux|gerd|gord|indigestion|dyspepsia|regurgitate|regurgitation
@@ -170,8 +170,8 @@
     en: Jaundice
     fr: Ictère
   default_reply:
-    en: There’s been no yellowing of the skin or eyes.
-    fr: La peau et les yeux n’ont pas jauni.
+    en: I haven’t noticed any yellow in the skin or eyes.
+    fr: Je n’ai pas remarqué de teint jaune, ni d’yeux jaunes.
   keywords:
     en:
       - jaundice|icterus|icteric

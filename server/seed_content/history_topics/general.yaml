@@ -4,7 +4,7 @@
     fr: Fièvre
   default_reply:
     en: There hasn’t been any fever.
-    fr: Il n’y a pas eu de fièvre.
+    fr: Pas de fièvre.
   keywords:
     en:
       - fever|feverish|febrile|pyrexia|temperature|temp|thermometer|burning-up|hot-and-cold
@@ -28,8 +28,8 @@
     en: Chills
     fr: Frissons
   default_reply:
-    en: There haven’t been any chills or shivers.
-    fr: Il n’y a pas eu de frissons.
+    en: There’s been no shivering, no chills.
+    fr: Pas de frissons.
   keywords:
     en:
       - chills|chilly|shiver|shivery|rigors|shaking-chills|teeth-chattering|goosebumps
@@ -45,8 +45,8 @@
     en: Sweating
     fr: Sueurs
   default_reply:
-    en: There hasn’t been any unusual sweating, day or night.
-    fr: Il n’y a pas eu de sueurs inhabituelles, ni le jour ni la nuit.
+    en: I haven’t noticed any unusual sweating, day or night.
+    fr: Pas plus de transpiration que d’habitude, ni le jour ni la nuit.
   keywords:
     en:
       - sweat|sweaty|night-sweats|cold-sweat|sweat-at-night|perspire|perspiration|clammy
@@ -66,8 +66,8 @@
     en: Tiredness
     fr: Fatigue
   default_reply:
-    en: There’s been no unusual tiredness.
-    fr: Il n’y a pas de fatigue inhabituelle.
+    en: Not any more tired than usual.
+    fr: Pas plus de fatigue que d’habitude.
   keywords:
     en:
       - tired|tiredness|fatigue|exhausted|exhaustion|energy|lethargic|lethargy|malaise
@@ -89,8 +89,8 @@
     en: Weight change
     fr: Variation de poids
   default_reply:
-    en: There’s been no change in weight.
-    fr: Le poids n’a pas changé.
+    en: The weight’s been steady.
+    fr: Le poids n’a pas bougé.
   keywords:
     en:
       - weight lose|gain|change|put-on|putting-on|drop|stable|steady|increase|decrease|fluctuate|gone-up|gone-down|same|up-or-down
@@ -126,8 +126,8 @@
     en: Appetite
     fr: Appétit
   default_reply:
-    en: Appetite has been the same as usual.
-    fr: L’appétit est le même que d’habitude.
+    en: Appetite’s the same as usual.
+    fr: L’appétit, c’est comme d’habitude.
   keywords:
     en:
       - appetite|hungry|hunger|anorexia|off-your-food|feel-like-eating|early-satiety
@@ -146,8 +146,8 @@
     en: Thirst and fluids
     fr: Soif et hydratation
   default_reply:
-    en: There’s no unusual thirst, and drinking is the same as ever.
-    fr: Il n’y a pas de soif particulière, ni de changement dans les quantités bues.
+    en: Not especially thirsty, and drinking the same as ever.
+    fr: Pas plus soif que d’habitude, et rien de changé côté boisson.
   keywords:
     en:
       - thirst|thirsty|polydipsia|dehydrated|dehydration|hydrated|hydration|parched
@@ -171,8 +171,8 @@
     en: Sleep
     fr: Sommeil
   default_reply:
-    en: Sleep has been the same as usual.
-    fr: Le sommeil est le même que d’habitude.
+    en: Sleep’s been the same as usual.
+    fr: Les nuits sont comme d’habitude.
   keywords:
     en:
       - sleep|asleep|insomnia|snore|sleepless|nightmares|awake|keep-you-up|kept-you-up|nap
@@ -193,8 +193,8 @@
     en: Lumps and glands
     fr: Ganglions et masses
   default_reply:
-    en: There are no lumps or swollen glands.
-    fr: Il n’y a ni boule ni ganglion gonflé.
+    en: I haven’t felt any lumps or swollen glands.
+    fr: Je n’ai senti ni boule ni ganglion.
   keywords:
     en:
       - lump|lumps-or-bumps|glands|lymph|nodes|lymphadenopathy|nodule|mass|goitre|goiter|bulge|hernia -breast|throat|body-mass|surgery|repair
@@ -212,8 +212,8 @@
     en: Skin
     fr: Peau
   default_reply:
-    en: There’s no rash, itching or other change in the skin.
-    fr: Il n’y a ni boutons, ni démangeaisons, ni autre changement de la peau.
+    en: "I haven’t noticed anything on the skin: no rash, no itching."
+    fr: "Je n’ai rien remarqué sur la peau : pas de boutons, et ça ne gratte pas."
   keywords:
     en:
       - rash|skin|hives|urticaria|eczema|psoriasis|blister|lesion|mole|pimples|acne
@@ -249,8 +249,8 @@
     en: Bleeding and bruising
     fr: Saignements et bleus
   default_reply:
-    en: There’s been no unusual bleeding or bruising.
-    fr: Il n’y a pas eu de saignement ni de bleus inhabituels.
+    en: I haven’t noticed any unusual bleeding or bruises.
+    fr: Je n’ai pas remarqué de saignement ni de bleus inhabituels.
   keywords:
     en:
       - bruise|bruising|nosebleed|nose-bleed|epistaxis|haemophilia|ecchymosis|haematoma

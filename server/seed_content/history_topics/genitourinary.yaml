@@ -3,8 +3,8 @@
     en: Urinary symptoms
     fr: Troubles urinaires
   default_reply:
-    en: Passing urine has been normal, with no burning.
-    fr: Les urines sont normales, sans brûlure ni gêne.
+    en: Passing water’s been normal, with no burning.
+    fr: Pour uriner, tout est normal, ça ne brûle pas.
   keywords:
     en:
       - '@urine|dysuria|nocturia|polyuria|oliguria|anuria|bladder|waterworks|uti|cystitis'
@@ -28,8 +28,8 @@
     en: Blood in the urine
     fr: Sang dans les urines
   default_reply:
-    en: There’s been no blood in the urine.
-    fr: Il n’y a pas de sang dans les urines.
+    en: I haven’t seen any blood in the urine.
+    fr: Je n’ai pas vu de sang dans les urines.
   keywords:
     en:
       - haematuria
@@ -44,8 +44,8 @@
     en: Incontinence
     fr: Incontinence
   default_reply:
-    en: There’s been no loss of bladder or bowel control.
-    fr: Il n’y a pas eu de fuites d’urine ni de selles.
+    en: There’ve been no leaks or accidents, bladder or bowels.
+    fr: Pas de fuites, ni d’urine ni de selles.
   keywords:
     en:
       - incontinence|incontinent|wet-yourself|soiled-yourself|wet-the-bed|bedwetting|enuresis
@@ -67,8 +67,8 @@
     en: Genital symptoms
     fr: Symptômes génitaux
   default_reply:
-    en: There’s no discharge, pain or itching down there.
-    fr: Il n’y a ni pertes, ni douleur, ni démangeaisons à ce niveau.
+    en: "Nothing wrong down there: no discharge, pain or itching."
+    fr: "Rien de ce côté-là : pas de pertes, pas de douleur, pas de démangeaisons."
   keywords:
     en:
       - '@genitals|erection|erectile|impotence|ejaculation|dyspareunia|thrush|yeast-infection'

@@ -38,8 +38,8 @@
     en: Vaginal bleeding
     fr: Saignements vaginaux
   default_reply:
-    en: There’s been no unusual vaginal bleeding.
-    fr: Il n’y a pas eu de saignement vaginal anormal.
+    en: I haven’t seen any unusual bleeding down below.
+    fr: Je n’ai pas vu de pertes de sang anormales.
   keywords:
     en:
       - metrorrhagia|intermenstrual|postcoital|post-coital|pv-bleeding|pv-loss|spotting
@@ -160,7 +160,7 @@
     fr: Dépistages
   default_reply:
     en: All the routine checks are up to date.
-    fr: Tous les dépistages habituels sont à jour.
+    fr: Les dépistages habituels sont à jour.
   keywords:
     en:
       - smear|pap|mammogram|mammography|colonoscopy|screening|screened|psa|fit-test|fobt
@@ -178,8 +178,8 @@
     en: Breasts
     fr: Seins
   default_reply:
-    en: There’s no lump, pain or discharge in the breasts.
-    fr: Il n’y a ni boule, ni douleur, ni écoulement au niveau des seins.
+    en: "Nothing wrong with the breasts: no lump, pain or discharge."
+    fr: "Rien aux seins : pas de boule, pas de douleur, pas d’écoulement."
   keywords:
     en:
       - breast|nipple|mastalgia|galactorrhoea|mastitis|boob -feed|fed|milk|bottle|cancer|formula

@@ -3,8 +3,8 @@
     en: Throat
     fr: Gorge
   default_reply:
-    en: The throat isn’t sore, and the voice is normal.
-    fr: La gorge ne fait pas mal et la voix est normale.
+    en: The throat isn’t sore, and the voice hasn’t changed.
+    fr: Pas mal à la gorge, et la voix n’a pas changé.
   keywords:
     en:
       - throat|hoarse|hoarseness|tonsils|tonsillitis|pharyngitis|laryngitis|strep|croaky|drool -removed|out
@@ -31,7 +31,7 @@
     fr: Nez et rhume
   default_reply:
     en: There’s been no cold, and no runny or blocked nose.
-    fr: Il n’y a pas eu de rhume, ni de nez bouché ou qui coule.
+    fr: Pas de rhume, pas de nez bouché ou qui coule.
   keywords:
     en:
       - nose|nasal|nostril|sneeze|sinus|sinusitis|congested|congestion|stuffy|sniffles|snotty
@@ -59,8 +59,8 @@
     en: Ears
     fr: Oreilles
   default_reply:
-    en: There’s no earache or change in hearing.
-    fr: Il n’y a ni mal d’oreille ni changement de l’audition.
+    en: The ears don’t hurt, and hearing’s the same as ever.
+    fr: Pas mal aux oreilles, et rien de changé pour entendre.
   keywords:
     en:
       - ear|earache|otitis|otalgia|tinnitus|deaf|deafness|ringing|buzzing|earwax
@@ -97,8 +97,8 @@
     en: Eyes and vision
     fr: Yeux et vision
   default_reply:
-    en: There’s no trouble with the eyes or with vision.
-    fr: Il n’y a aucun problème aux yeux ni à la vue.
+    en: The eyes are fine, and so is the eyesight.
+    fr: Les yeux et la vue, ça va.
   keywords:
     en:
       - vision|visual|eyesight|sight|blurry|blurred|blurriness|diplopia|seeing-double|blind
@@ -125,8 +125,8 @@
     en: Neck
     fr: Nuque
   default_reply:
-    en: The neck isn’t stiff or painful.
-    fr: La nuque n’est ni raide ni douloureuse.
+    en: The neck isn’t stiff or sore.
+    fr: Pas mal à la nuque, et elle n’est pas raide.
   keywords:
     en:
       - neck @pain|stiff|stiffness|rigid|rigidity|move|bend|turn|@trouble

@@ -3,8 +3,8 @@
     en: Medical history
     fr: Antécédents médicaux
   default_reply:
-    en: There’s never been any serious or long-term illness.
-    fr: Il n’y a jamais eu de maladie grave ni de maladie chronique.
+    en: Never had anything serious, and nothing long-term.
+    fr: Jamais rien eu de grave, et pas de maladie chronique.
   keywords:
     en:
       - medical|health|chronic|underlying|long-term|existing|ongoing|serious|major|significant|childhood @illness|@trouble|history|background|concerns -mental
@@ -81,8 +81,8 @@
     en: Operations
     fr: Antécédents chirurgicaux
   default_reply:
-    en: There have never been any operations.
-    fr: Il n’y a jamais eu d’opération.
+    en: Never had an operation.
+    fr: Jamais d’opération.
   keywords:
     en:
       - '@surgery|anaesthetic|anaesthesia|post-op|keyhole|put-under|put-to-sleep|epidural'
@@ -112,8 +112,8 @@
     en: Hospital stays
     fr: Hospitalisations
   default_reply:
-    en: There’s never been a stay in hospital for any illness.
-    fr: Il n’y a jamais eu d’hospitalisation pour une maladie.
+    en: Never been kept in hospital for an illness.
+    fr: Jamais de séjour à l’hôpital pour une maladie.
   keywords:
     en:
       - hospitalised|hospitalisation|admitted|admission|inpatient|intensive-care|icu
@@ -134,8 +134,8 @@
     en: Blood pressure
     fr: Hypertension
   default_reply:
-    en: Blood pressure has never been a problem.
-    fr: La tension n’a jamais posé de problème.
+    en: Blood pressure’s never been a problem.
+    fr: Jamais eu de problème de tension.
   keywords:
     en:
       - hypertension|hypertensive|blood-pressure|bp|htn|antihypertensive|pre-eclampsia
@@ -152,8 +152,8 @@
     en: Diabetes
     fr: Diabète
   default_reply:
-    en: Diabetes has never been diagnosed.
-    fr: Aucun diabète n’a jamais été diagnostiqué.
+    en: Nobody’s ever found any diabetes.
+    fr: On n’a jamais trouvé de diabète.
   keywords:
     en:
       - diabetes|diabetic|prediabetes|prediabetic|blood-sugar|sugar-levels|glucose
@@ -173,8 +173,8 @@
     en: Cholesterol
     fr: Cholestérol
   default_reply:
-    en: Cholesterol has never been a problem.
-    fr: Le cholestérol n’a jamais posé de problème.
+    en: Cholesterol’s never been a problem.
+    fr: Jamais eu de cholestérol.
   keywords:
     en:
       - cholesterol|lipids|triglycerides|hyperlipidaemia|dyslipidaemia|hypercholesterolaemia
@@ -190,8 +190,8 @@
     en: Heart and vessel disease
     fr: Antécédents cardiovasculaires
   default_reply:
-    en: There’s never been any heart trouble or stroke.
-    fr: Il n’y a jamais eu de problème cardiaque ni d’AVC.
+    en: Never had any heart trouble, or a stroke.
+    fr: Jamais eu de problème de cœur, ni d’AVC.
   keywords:
     en:
       - heart|cardiac|cardiovascular|coronary|vascular|artery|arterial|valve|circulation @illness|@trouble|history|failure|attack|defect|blocked|event|risk
@@ -219,8 +219,8 @@
     en: Lung disease
     fr: Antécédents respiratoires
   default_reply:
-    en: There’s never been any asthma or other lung disease.
-    fr: Il n’y a jamais eu d’asthme ni d’autre maladie des poumons.
+    en: Never had asthma, or any other lung trouble.
+    fr: Jamais eu d’asthme, ni rien aux poumons.
   keywords:
     en:
       - bronchitis|bronchiolitis|pneumonia|tuberculosis|tb -contact|exposed|@vaccine
@@ -245,8 +245,8 @@
     en: Clots and immobility
     fr: Risque thromboembolique
   default_reply:
-    en: There’s never been a blood clot, nor any recent spell of not moving about.
-    fr: Il n’y a jamais eu de phlébite ni d’embolie, et pas d’immobilisation récente.
+    en: Never had a blood clot, and not been laid up lately.
+    fr: Jamais de phlébite ni d’embolie, et pas de période sans bouger ces derniers temps.
   keywords:
     en:
       - dvt|thrombosis|embolism|embolus|pe|vte|phlebitis|thrombophilia|clotting-disorder
@@ -273,8 +273,8 @@
     en: Medicines
     fr: Traitements
   default_reply:
-    en: There are no regular medicines, prescribed or otherwise.
-    fr: Il n’y a aucun traitement habituel, avec ou sans ordonnance.
+    en: Nothing regular, on prescription or otherwise.
+    fr: Aucun traitement habituel, avec ou sans ordonnance.
   keywords:
     en:
       - '@medicine|over-the-counter|otc|supplements|vitamins|herbal|homeopathic|dose|dosage'
@@ -327,7 +327,7 @@
     fr: Observance
   default_reply:
     en: There’s no regular treatment to miss.
-    fr: Il n’y a pas de traitement régulier, donc pas d’oubli possible.
+    fr: Pas de traitement régulier, donc rien à oublier.
   keywords:
     en:
       - adherence|adherent|compliance|compliant|as-prescribed|as-directed|dosette|pill-box
@@ -346,8 +346,8 @@
     en: Blood thinners and NSAIDs
     fr: Anticoagulants et AINS
   default_reply:
-    en: There’s been no use of blood thinners, aspirin or anti-inflammatories.
-    fr: Il n’y a eu aucune prise d’anticoagulant, d’aspirine ou d’anti-inflammatoire.
+    en: "Nothing like that: no blood thinners, aspirin or anti-inflammatories."
+    fr: "Rien de tout ça : ni anticoagulant, ni aspirine, ni anti-inflammatoire."
   keywords:
     en:
       - '@nsaid|anticoagulant|anticoagulation|anticoagulated|blood-thinner|blood-thinning -allergic|allergy'
@@ -368,8 +368,8 @@
     en: Allergies
     fr: Allergies
   default_reply:
-    en: There are no known allergies.
-    fr: Il n’y a aucune allergie connue.
+    en: Not allergic to anything, as far as I know.
+    fr: Pas d’allergie, à ma connaissance.
   keywords:
     en:
       - '@allergy|anaphylaxis|anaphylactic|hay-fever|hayfever|epipen|nkda|atopy|penicillin'
@@ -417,8 +417,8 @@
     en: Family history
     fr: Antécédents familiaux
   default_reply:
-    en: There are no particular illnesses in the family.
-    fr: Il n’y a pas de maladie particulière dans la famille.
+    en: Nothing in particular runs in the family.
+    fr: Rien de particulier dans la famille.
   keywords:
     en:
       - '!@relative -@household|family-doctor|family-planning|family-name|are-you-the-mother|are-you-the-father|are-you-mum|hello|hi|notice-you|notice-that-you|get-along|relationship'

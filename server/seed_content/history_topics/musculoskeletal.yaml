@@ -3,8 +3,8 @@
     en: Back pain
     fr: Mal de dos
   default_reply:
-    en: There’s no pain in the back or sides.
-    fr: Il n’y a pas de douleur dans le dos ni sur les côtés.
+    en: The back’s fine, and nothing hurts in the sides.
+    fr: Pas mal au dos, ni sur les côtés.
   keywords:
     en:
       - back|flank|loin|spine|lumbar|kidney @pain -@detail|come-back|back-of-your-head|back-passage|go-back|get-back
@@ -25,8 +25,8 @@
     en: Joints
     fr: Articulations
   default_reply:
-    en: The joints aren’t painful, swollen or stiff.
-    fr: Les articulations ne sont ni douloureuses, ni gonflées, ni raides.
+    en: "The joints are fine: not sore, swollen or stiff."
+    fr: "Les articulations, ça va : ni douloureuses, ni gonflées, ni raides."
   keywords:
     en:
       - joint|arthritis|arthralgia|gout|osteoarthritis|range-of-motion|range-of-movement|morning-stiffness -smoke
@@ -51,8 +51,8 @@
     en: Muscle aches
     fr: Douleurs musculaires
   default_reply:
-    en: There are no muscle aches or cramps.
-    fr: Il n’y a ni courbatures ni crampes.
+    en: There’ve been no aching muscles or cramps.
+    fr: Pas de courbatures, pas de crampes.
   keywords:
     en:
       - myalgia|body-aches|ache-all-over|achy-all-over|sore-all-over|hurt-all-over

@@ -4,7 +4,7 @@
     fr: Maux de tête
   default_reply:
     en: There hasn’t been any headache.
-    fr: Il n’y a pas eu de maux de tête.
+    fr: Pas mal à la tête.
   keywords:
     en:
       - headache|migraine|cephalalgia -@detail
@@ -27,8 +27,8 @@
     en: Dizziness
     fr: Vertiges
   default_reply:
-    en: There hasn’t been any dizziness.
-    fr: Il n’y a pas eu de vertiges.
+    en: There’ve been no dizzy spells.
+    fr: Pas de vertiges, pas la tête qui tourne.
   keywords:
     en:
       - dizzy|dizziness|vertigo|lightheaded|light-headed|lightheadedness|light-headedness
@@ -45,8 +45,8 @@
     en: Weakness
     fr: Déficit moteur
   default_reply:
-    en: There’s no loss of strength in the arms, legs or face.
-    fr: Il n’y a aucune perte de force dans les bras, les jambes ou le visage.
+    en: I haven’t noticed any weakness in an arm, a leg or the face.
+    fr: Je n’ai pas remarqué de faiblesse d’un bras, d’une jambe ou du visage.
   keywords:
     en:
       - weakness|paralysis|paralysed|hemiparesis|hemiplegia|paresis|droop|droopy|strength
@@ -71,8 +71,8 @@
     en: Numbness and tingling
     fr: Troubles sensitifs
   default_reply:
-    en: There’s no numbness or tingling.
-    fr: Il n’y a ni engourdissement ni fourmillements.
+    en: Nothing’s gone numb, and there are no pins and needles.
+    fr: Pas de fourmis, rien d’engourdi.
   keywords:
     en:
       - numb|numbness|tingle|tingly|pins-and-needles|paraesthesia|prickling|saddle|sensory
@@ -93,8 +93,8 @@
     en: Speech
     fr: Parole
   default_reply:
-    en: There’s been no change in speech.
-    fr: Il n’y a aucun changement dans la façon de parler.
+    en: I haven’t noticed any change in speech.
+    fr: Je n’ai rien remarqué de changé dans la façon de parler.
   keywords:
     en:
       - speech|slur|aphasia|dysarthria|dysphasia|garbled
@@ -114,8 +114,8 @@
     en: Seizures and tremor
     fr: Convulsions et tremblements
   default_reply:
-    en: There have been no fits, shaking or abnormal movements.
-    fr: Il n’y a eu ni convulsions, ni tremblements, ni mouvements anormaux.
+    en: Nothing like a fit, and no shaking or odd movements.
+    fr: Pas de convulsions, pas de tremblements ni de mouvements bizarres.
   keywords:
     en:
       - seizure|convulsion|convulse|epilepsy|epileptic|tremor|tremble|twitch|jerk|jerky|shaky
@@ -140,8 +140,8 @@
     en: Confusion and memory
     fr: Confusion et mémoire
   default_reply:
-    en: There’s been no confusion, drowsiness or memory trouble.
-    fr: Il n’y a eu ni confusion, ni somnolence, ni trouble de la mémoire.
+    en: Not muddled or drowsy, and no trouble with memory.
+    fr: "Les idées sont claires : pas de somnolence, pas de trous de mémoire."
   keywords:
     en:
       - confused|confusion|memory|forgetful|forgetfulness|disoriented|disorientated
@@ -165,7 +165,7 @@
     fr: Lumière et bruit
   default_reply:
     en: Light and noise aren’t a bother.
-    fr: La lumière et le bruit ne sont pas gênants.
+    fr: Ni la lumière ni le bruit ne dérangent.
   keywords:
     en:
       - photophobia|phonophobia|photosensitivity|photosensitive|photophobic|dark-room
@@ -186,8 +186,8 @@
     en: Walking and balance
     fr: Marche et équilibre
   default_reply:
-    en: There’s no change in balance or in getting about.
-    fr: Il n’y a aucun changement dans l’équilibre ni dans les déplacements.
+    en: Balance and getting about are the same as ever.
+    fr: Rien de changé pour l’équilibre, ni pour se déplacer.
   keywords:
     en:
       - gait|unsteady|unsteadiness|coordination|clumsy|clumsiness|stumble|stagger|limp|wobbly

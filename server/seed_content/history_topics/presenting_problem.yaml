@@ -214,7 +214,7 @@
     fr: Épisodes antérieurs
   default_reply:
     en: Nothing like this has ever happened before.
-    fr: Ce n’était jamais arrivé auparavant.
+    fr: C’est la première fois que ça arrive.
   keywords:
     en:
       - before|previously|in-the-past|ever|never like-this|anything-like-it|happened|had-this|had-these|had-it|had-that|experienced-this|felt-this|this-way|same|similar|occurred -@start|anything-happen|what-happened|anyone
@@ -243,7 +243,7 @@
     fr: Douleur
   default_reply:
     en: Nothing hurts anywhere.
-    fr: Il n’y a aucune douleur, nulle part.
+    fr: Ça ne fait mal nulle part.
   keywords:
     en:
       - other-pain|other-aches|pain-anywhere|hurt-anywhere|pain-elsewhere|hurt-elsewhere -@medicine|killer|relief|spread|radiate|go|move|@bodyPart
@@ -458,8 +458,8 @@
     en: Treatment tried
     fr: Traitement essayé
   default_reply:
-    en: Nothing has been taken or tried for it.
-    fr: Rien n’a été pris ni essayé pour cela.
+    en: I haven’t tried anything for it.
+    fr: Je n’ai rien essayé pour ça.
   keywords:
     en:
       - take|took|taken|use|give|gave|given|tried|put|done|applied anything|what|@medicine +for-it|for-this|for-that|for-them|@pain|to-help|relieve|ease|for-the-fever|for-the-cough|for-the-headache|for-your-symptoms|on-it|so-far|treat -tests|doing|@doctor|pain-away|edge
@@ -548,8 +548,8 @@
     en: Injury
     fr: Traumatisme
   default_reply:
-    en: There hasn’t been any fall, blow or injury.
-    fr: Il n’y a eu ni chute, ni coup, ni blessure.
+    en: There hasn’t been a fall, a knock or any injury.
+    fr: Pas de chute, pas de coup, pas de blessure.
   keywords:
     en:
       - injury|injured|trauma|traumatic|crash|collision|whiplash|concussion|sprain|fracture
@@ -580,8 +580,8 @@
     en: Previous consultations
     fr: Consultations et examens
   default_reply:
-    en: Nobody has been consulted about this, and no tests have been done.
-    fr: Il n’y a eu ni consultation ni examen pour ce problème.
+    en: You’re the first doctor I’ve seen about it, and there’ve been no tests.
+    fr: C’est la première fois que je consulte pour ça, et il n’y a pas eu d’examen.
   keywords:
     en:
       - seen|saw|see|consulted|visited|been-to|went-to|spoken|spoke|talked|contacted|called|go-to @doctor|anyone-about|anyone-for|anyone-else-about|anyone-else-for -@illness|i-am|i-see

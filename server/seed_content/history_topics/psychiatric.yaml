@@ -3,7 +3,7 @@
     en: Mood
     fr: Moral
   default_reply:
-    en: Mood has been fine, the same as usual.
+    en: In good spirits, the same as usual.
     fr: Le moral est bon, comme d’habitude.
   keywords:
     en:
@@ -30,8 +30,8 @@
     en: Interest and pleasure
     fr: Intérêt et plaisir
   default_reply:
-    en: There’s been no loss of interest or enjoyment.
-    fr: Il n’y a pas de perte d’intérêt ni de plaisir.
+    en: Still enjoying all the usual things.
+    fr: Toujours les mêmes envies et les mêmes plaisirs.
   keywords:
     en:
       - anhedonia|enjoyment|motivation|motivated|unmotivated|apathy|look-forward|joy
@@ -52,8 +52,8 @@
     en: Anxiety and stress
     fr: Anxiété et stress
   default_reply:
-    en: There’s been no particular stress or anxiety.
-    fr: Il n’y a pas de stress ni d’anxiété en particulier.
+    en: Not particularly stressed or anxious.
+    fr: Pas de stress ni d’angoisse en particulier.
   keywords:
     en:
       - anxiety|anxious|stress|stressful|stressors|panic|panicky|panic-attack|nervous
@@ -80,8 +80,8 @@
     en: Suicidal thoughts
     fr: Idées suicidaires
   default_reply:
-    en: There have never been any thoughts of that kind.
-    fr: Il n’y a jamais eu d’idées de ce genre.
+    en: Never had any thoughts like that.
+    fr: Jamais eu d’idées de ce genre.
   keywords:
     en:
       - suicide|suicidal|kill-yourself|end-your-life|end-it-all|ending-it|ending-things
@@ -100,8 +100,8 @@
     en: Past self-harm
     fr: Gestes auto-agressifs
   default_reply:
-    en: There’s never been any self-harm or suicide attempt.
-    fr: Il n’y a jamais eu de tentative de suicide ni d’automutilation.
+    en: "Never anything like that: no self-harm, no suicide attempt."
+    fr: Jamais de tentative de suicide, ni de geste pour se faire du mal.
   keywords:
     en:
       - self-harm|selfharm|self-injury|overdose|harmed-yourself|cut-yourself|self-mutilation -thoughts|think|thinking|plans|bleed
@@ -121,8 +121,8 @@
     en: Hallucinations and delusions
     fr: Hallucinations et délire
   default_reply:
-    en: There’s been nothing like voices, visions or strange ideas.
-    fr: Il n’y a eu ni voix, ni visions, ni idées étranges.
+    en: Nothing like voices, visions or strange ideas.
+    fr: Pas de voix, pas de visions, pas d’idées bizarres.
   keywords:
     en:
       - hallucination|hallucinate|delusion|delusional|paranoid|paranoia|psychosis|psychotic
@@ -150,8 +150,8 @@
     en: Elevated mood
     fr: Exaltation de l’humeur
   default_reply:
-    en: There have been no spells of unusual energy or elation.
-    fr: Il n’y a pas eu de période d’excitation ou d’euphorie inhabituelle.
+    en: There’ve been no spells of being high or overexcited.
+    fr: Pas de période de surexcitation ni d’euphorie.
   keywords:
     en:
       - manic|mania|hypomania|hypomanic|euphoric|euphoria|elated|elation|grandiose|invincible
@@ -178,8 +178,8 @@
     en: Mental health history
     fr: Antécédents psychiatriques
   default_reply:
-    en: There’s never been any mental health problem or treatment.
-    fr: Il n’y a jamais eu de trouble ni de suivi psychologique.
+    en: Never had a mental health problem, or treatment for one.
+    fr: Jamais eu de souci psychologique, ni de suivi pour ça.
   keywords:
     en:
       - psychiatric|psychiatrist|psychiatry|psychologist|psychological|psychotherapy|psych
@@ -200,8 +200,8 @@
     en: Safety at home
     fr: Violences et sécurité
   default_reply:
-    en: Home is safe, and nobody has been violent.
-    fr: Il n’y a aucune violence, ni à la maison ni ailleurs.
+    en: Home is safe, and nobody’s been violent.
+    fr: Aucune violence, ni à la maison ni ailleurs.
   keywords:
     en:
       - abuse|abusive|violence|violent|assault|rape|mistreated|neglect|bullied|bullying -drug|substance|alcohol|muscle|cough|headache|@vomit

@@ -3,8 +3,8 @@
     en: Smoking
     fr: Tabac
   default_reply:
-    en: There’s never been any smoking or vaping.
-    fr: Il n’y a jamais eu de tabac ni de vapotage.
+    en: Never any cigarettes, and no vaping either.
+    fr: Jamais de tabac, et pas de vapoteuse non plus.
   keywords:
     en:
       - smoke|smoker|nonsmoker|cigarette|cigs|cigar|tobacco|nicotine|vape|e-cig|fags|roll-ups
@@ -28,8 +28,8 @@
     en: Alcohol
     fr: Alcool
   default_reply:
-    en: There’s never been any alcohol.
-    fr: Il n’y a jamais eu de consommation d’alcool.
+    en: Not a drop of alcohol, ever.
+    fr: Jamais une goutte d’alcool.
   keywords:
     en:
       - alcohol|alcoholic|alcoholism|beer|wine|liquor|booze|whisky|whiskey|vodka|gin|cider
@@ -57,8 +57,8 @@
     en: Recreational drugs
     fr: Drogues
   default_reply:
-    en: There’s never been any drug use.
-    fr: Il n’y a jamais eu de consommation de drogue.
+    en: Never touched drugs.
+    fr: Jamais touché à la drogue.
   keywords:
     en:
       - drugs|recreational|recreationally|illicit|illegal|cannabis|marijuana|weed|pot|hash
@@ -178,8 +178,8 @@
     en: Travel
     fr: Voyages
   default_reply:
-    en: There hasn’t been any recent travel.
-    fr: Il n’y a pas eu de voyage récent.
+    en: There’ve been no trips lately.
+    fr: Pas de voyage ces derniers temps.
   keywords:
     en:
       - '@travel -it-travel|pain-travel|that-travel|stairs|trip-over|fall'
@@ -206,8 +206,8 @@
     en: Sick contacts
     fr: Contage
   default_reply:
-    en: Nobody around has been ill.
-    fr: Personne n’a été malade dans l’entourage.
+    en: Nobody around us has been ill.
+    fr: Personne n’a été malade autour de nous.
   keywords:
     en:
       - anyone|people|others|the-kids|your-kids|@partner|friends|colleagues|coworkers|classmates|contacts|person|everyone|other-children|household|else sick|ill|unwell|poorly|same-symptoms|similar-symptoms|same-thing|similar-illness|contagious|bug|these-symptoms|anything-similar -@relative|anything-else
@@ -236,8 +236,8 @@
     en: Exposures
     fr: Expositions
   default_reply:
-    en: There’s been no contact with animals, insect bites, dust or chemicals.
-    fr: Il n’y a eu aucun contact avec des animaux, des insectes, des poussières ou des produits chimiques.
+    en: "Nothing I can think of: no animals, insect bites, dust or chemicals."
+    fr: "Je ne vois pas : ni animaux, ni piqûres d’insecte, ni poussières, ni produits chimiques."
   keywords:
     en:
       - pets|animals|cat|dog|birds|pigeons|livestock|farm|insect|mosquito|tick|bug-bites|stung -cat-scan
@@ -270,8 +270,8 @@
     en: Diet
     fr: Alimentation
   default_reply:
-    en: Meals are varied, with nothing special or left out.
-    fr: L’alimentation est variée, sans régime particulier.
+    en: A bit of everything, with no special diet.
+    fr: Un peu de tout, sans régime particulier.
   keywords:
     en:
       - diet|dietary|nutrition|vegetarian|vegan|caffeine|caffeinated|coffee|tea|soda|cola

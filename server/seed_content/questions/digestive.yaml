@@ -535,7 +535,7 @@
 
 - slug: digestive-fever-with-ascites
   stem:
-    en: A 61-year-old man with cirrhosis and ascites has a temperature of 38.2 °C and mild abdominal pain. His INR is 1.8 and platelets 70 × 10⁹/L. What is the key step?
+    en: A 61-year-old man with cirrhosis and ascites has a temperature of 38.2 °C and mild abdominal pain. His INR is 1.8 and platelets 70 × 10⁹/L. What is the key step?
     fr: Un homme de 61 ans, cirrhotique avec ascite, a 38,2 °C et de légères douleurs abdominales. L’INR est à 1,8 et les plaquettes à 70 G/L. Quel est le geste essentiel ?
   options:
     - en: Wait for the blood culture results

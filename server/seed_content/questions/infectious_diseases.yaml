@@ -27,7 +27,7 @@
     - en: Lactate of 6 mmol/L
       fr: Un lactate à 6 mmol/L
       correct: true
-    - en: Platelets of 60 × 10⁹/L without bleeding
+    - en: Platelets of 60 × 10⁹/L without bleeding
       fr: Des plaquettes à 60 G/L sans saignement
     - en: Glucose of 1.9 mmol/L
       fr: Une glycémie à 1,9 mmol/L
@@ -336,7 +336,7 @@
 
 - slug: infectious-diseases-fever-after-chemotherapy
   stem:
-    en: Ten days after chemotherapy for acute leukaemia, a 50-year-old man has a temperature of 38.6 °C and 0.1 × 10⁹/L neutrophils. His examination is normal. Blood cultures have been taken. What do you do?
+    en: Ten days after chemotherapy for acute leukaemia, a 50-year-old man has a temperature of 38.6 °C and 0.1 × 10⁹/L neutrophils. His examination is normal. Blood cultures have been taken. What do you do?
     fr: Dix jours après une chimiothérapie pour leucémie aiguë, un homme de 50 ans a 38,6 °C et 0,1 G/L de neutrophiles. L’examen est normal. Les hémocultures sont prélevées. Que faites-vous ?
   options:
     - en: Wait for the cultures, since there is no focus

@@ -145,7 +145,7 @@
 - slug: neurology-haemorrhage-on-warfarin
   premium: true
   stem:
-    en: A 79-year-old man on warfarin has had a deep intracerebral haemorrhage for 2 hours. His INR is 3.4, platelets 230 × 10⁹/L and blood pressure 192/104 mmHg. Which treatments are indicated?
+    en: A 79-year-old man on warfarin has had a deep intracerebral haemorrhage for 2 hours. His INR is 3.4, platelets 230 × 10⁹/L and blood pressure 192/104 mmHg. Which treatments are indicated?
     fr: Un homme de 79 ans sous warfarine a un hématome intracérébral profond depuis 2 heures. L’INR est à 3,4, les plaquettes à 230 G/L et la pression à 192/104 mmHg. Quels traitements sont indiqués ?
   options:
     - en: Prothrombin complex concentrate

@@ -94,7 +94,7 @@
     - en: Persistent epigastric pain
       fr: Une barre épigastrique persistante
       correct: true
-    - en: Platelets of 80 × 10⁹/L
+    - en: Platelets of 80 × 10⁹/L
       fr: Des plaquettes à 80 G/L
       correct: true
     - en: Pitting oedema of both ankles
@@ -539,7 +539,7 @@
       correct: true
     - en: Creatinine of 105 µmol/L
       fr: Une créatinine à 105 µmol/L
-    - en: Platelets of 60 × 10⁹/L
+    - en: Platelets of 60 × 10⁹/L
       fr: Des plaquettes à 60 G/L
   explanation:
     en: The placenta makes alkaline phosphatase, and clotting factors rise. Filtration increases by half, so a creatinine of 105 µmol/L means kidney injury. Transaminases do not rise in normal pregnancy, and platelets fall only slightly.

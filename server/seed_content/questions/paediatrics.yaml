@@ -560,7 +560,7 @@
 - slug: paediatrics-bone-pain-and-bruises
   premium: true
   stem:
-    en: A 4-year-old has been tired for three weeks and wakes with leg pain. She has bruises and a large spleen. Haemoglobin is 7.5 g/dL, platelets 38 × 10⁹/L and neutrophils 0.6 × 10⁹/L. What is the most likely diagnosis?
+    en: A 4-year-old has been tired for three weeks and wakes with leg pain. She has bruises and a large spleen. Haemoglobin is 7.5 g/dL, platelets 38 × 10⁹/L and neutrophils 0.6 × 10⁹/L. What is the most likely diagnosis?
     fr: Une enfant de 4 ans est fatiguée depuis trois semaines et réveillée par des douleurs des jambes. Elle a des ecchymoses et une grosse rate. Hémoglobine 7,5 g/dL, plaquettes 38 G/L, neutrophiles 0,6 G/L. Quel est le diagnostic le plus probable ?
   options:
     - en: Immune thrombocytopenia

@@ -13,8 +13,8 @@
     - en: The test should be repeated
       fr: Il faut refaire le dosage
   explanation:
-    en: After 50, the cut-off is age × 10, which is 720 µg/L for her. With a low probability, a result below it safely excludes embolism. Using 500 would send many older patients for a needless CT.
-    fr: Après 50 ans, le seuil est l’âge × 10, soit 720 µg/L pour elle. Avec une probabilité faible, un résultat inférieur exclut l’embolie. S’en tenir à 500 enverrait beaucoup de patients âgés au scanner pour rien.
+    en: After 50, the cut-off is age × 10, which is 720 µg/L for her. With a low probability, a result below it safely excludes embolism. Using 500 would send many older patients for a needless CT.
+    fr: Après 50 ans, le seuil est l’âge × 10, soit 720 µg/L pour elle. Avec une probabilité faible, un résultat inférieur exclut l’embolie. S’en tenir à 500 enverrait beaucoup de patients âgés au scanner pour rien.
   related_sheet: pulmonary-embolism
   source_citation: "Righini M et al. Age-adjusted D-dimer cutoff levels to rule out pulmonary embolism: the ADJUST-PE study. JAMA 2014;311:1117-1124 (abstract)."
 

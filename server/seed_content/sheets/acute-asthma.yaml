@@ -21,7 +21,7 @@ key_points:
   fr: |-
     - La gravité se juge sur la parole, la fréquence respiratoire, le pouls, la saturation et le **débit expiratoire de pointe (DEP)**, pas sur l’intensité des sibilants.
     - **Légère à modérée :** parle par phrases, saturation d’au moins 92 %, DEP supérieur à 50 % de la meilleure valeur ou de la théorique.
-    - **Sévère :** parle par mots, saturation inférieure à 92 %, DEP ≤ 50 %, fréquence respiratoire supérieure à 30/min ou pouls supérieur à 120/min (25 et 110 selon certaines recommandations).
+    - **Sévère :** parle par mots, saturation inférieure à 92 %, DEP ≤ 50 %, fréquence respiratoire supérieure à 30/min ou pouls supérieur à 120/min (25 et 110 selon certaines recommandations).
     - Facteurs de risque de décès : antécédent d’intubation, hospitalisation dans l’année, absence de corticoïde inhalé, surconsommation du traitement de secours, difficultés psychosociales et allergie alimentaire.
     - Radiographie seulement si l’on suspecte un pneumothorax ou une pneumonie, ou en cas de mauvaise réponse. Réserver les gaz du sang aux formes sévères qui ne s’améliorent pas.
 red_flags:

@@ -17,14 +17,14 @@ key_points:
     - The best clues are **orthopnoea**, waking breathless, rapid weight gain, distended neck veins and a third heart sound.
     - Congestion can cause wheeze: in an older patient, it is not always COPD.
     - Ask two questions: is the patient **congested**, and is the patient **poorly perfused**?
-    - **BNP < 100 ng/L** or **NT-proBNP < 300 ng/L** makes it unlikely. NT-proBNP supports it above 450 ng/L under 50 years, 900 from 50 to 75, and 1,800 over 75.
+    - **BNP < 100 ng/L** or **NT-proBNP < 300 ng/L** makes it unlikely. NT-proBNP supports it above 450 ng/L under 50 years, 900 from 50 to 75, and 1,800 over 75.
     - Peptides rise with atrial fibrillation and renal failure, and are lower in obesity.
     - Always find the **trigger**: coronary syndrome, arrhythmia, hypertension, valve disease, infection, embolism, anaemia, salt, NSAIDs or missed treatment.
   fr: |-
     - Les meilleurs indices sont l’**orthopnée**, la dyspnée paroxystique nocturne, la prise de poids rapide, la turgescence jugulaire et le galop.
     - La congestion peut faire siffler : chez le sujet âgé, des sibilants ne signent pas une BPCO.
     - Deux questions : le patient est-il **congestif** ? Est-il **en bas débit** ?
-    - Un **BNP < 100 ng/L** ou un **NT-proBNP < 300 ng/L** la rend improbable. Le NT-proBNP est évocateur au-delà de 450 ng/L avant 50 ans, de 900 entre 50 et 75 ans, de 1 800 après 75 ans.
+    - Un **BNP < 100 ng/L** ou un **NT-proBNP < 300 ng/L** la rend improbable. Le NT-proBNP est évocateur au-delà de 450 ng/L avant 50 ans, de 900 entre 50 et 75 ans, de 1 800 après 75 ans.
     - Les peptides augmentent avec la fibrillation atriale et l’insuffisance rénale, et sont abaissés par l’obésité.
     - Toujours chercher le **facteur déclenchant** : syndrome coronarien, arythmie, poussée hypertensive, valvulopathie, infection, embolie, anémie, écart de régime, AINS ou arrêt du traitement.
 red_flags:

@@ -43,7 +43,7 @@ key_points:
 red_flags:
   en: |-
     - Hypotension, hypoxaemia, oliguria or confusion: intensive care
-    - **SIRS lasting 48 hours**, meaning two of: temperature below 36 or above 38 °C, pulse above 90, respiratory rate above 20, white cells below 4 or above 12 × 10⁹/L
+    - **SIRS lasting 48 hours**, meaning two of: temperature below 36 or above 38 °C, pulse above 90, respiratory rate above 20, white cells below 4 or above 12 × 10⁹/L
     - Rising urea or haematocrit despite fluids
     - Fever with jaundice: **cholangitis**
     - Deterioration after the first week, or gas in a collection: infected necrosis

@@ -17,14 +17,14 @@ key_points:
     - It is paroxysmal if it stops within 7 days, persistent beyond that, and permanent once no further attempt to restore sinus rhythm is planned.
     - Look for a trigger: infection, alcohol, hyperthyroidism, hypokalaemia, pulmonary embolism, surgery.
     - First work-up: blood count, electrolytes, creatinine, liver tests, glucose, TSH and echocardiography.
-    - **CHA₂DS₂-VA:** heart failure 1, hypertension 1, age ≥ 75 years 2, diabetes 1, previous stroke or embolism 2, vascular disease 1, age 65–74 years 1.
+    - **CHA₂DS₂-VA:** heart failure 1, hypertension 1, age ≥ 75 years 2, diabetes 1, previous stroke or embolism 2, vascular disease 1, age 65–74 years 1.
     - The decision to anticoagulate is the same for paroxysmal and permanent forms. **Aspirin is no substitute.**
   fr: |-
     - Le diagnostic exige un ECG : **QRS irrégulièrement irréguliers, sans onde P**.
     - Elle est paroxystique si elle cesse en 7 jours au plus, persistante au-delà, permanente lorsqu’on renonce à rétablir le rythme sinusal.
     - Chercher un facteur déclenchant : infection, alcool, hyperthyroïdie, hypokaliémie, embolie pulmonaire, chirurgie.
     - Bilan initial : NFS, ionogramme, créatinine, bilan hépatique, glycémie, TSH et échocardiographie.
-    - **CHA₂DS₂-VA :** insuffisance cardiaque 1, HTA 1, âge ≥ 75 ans 2, diabète 1, antécédent d’AVC ou d’embolie 2, maladie vasculaire 1, âge de 65 à 74 ans 1.
+    - **CHA₂DS₂-VA :** insuffisance cardiaque 1, HTA 1, âge ≥ 75 ans 2, diabète 1, antécédent d’AVC ou d’embolie 2, maladie vasculaire 1, âge de 65 à 74 ans 1.
     - L’indication d’anticoagulation est la même dans les formes paroxystiques et permanentes. **L’aspirine ne la remplace pas.**
 red_flags:
   en: |-

@@ -17,24 +17,24 @@ key_points:
     - The diagnosis combines fever, cough or dyspnoea, focal crackles and **new consolidation** on X-ray or ultrasound.
     - In older people, confusion, a fall or a fast respiratory rate may be the only sign.
     - No clinical picture identifies the organism reliably. Diarrhoea, confusion and hyponatraemia should prompt a **Legionella urinary antigen** test.
-    - **CRB-65**, one point each: confusion, respiratory rate ≥ 30/min, systolic pressure < 90 or diastolic ≤ 60 mmHg, age ≥ 65. At 0, home treatment is usually possible; otherwise consider hospital assessment.
+    - **CRB-65**, one point each: confusion, respiratory rate ≥ 30/min, systolic pressure < 90 or diastolic ≤ 60 mmHg, age ≥ 65. At 0, home treatment is usually possible; otherwise consider hospital assessment.
     - Outpatients need no microbiology. In severe disease, take blood and sputum cultures, urinary antigens and a viral PCR.
   fr: |-
     - Le diagnostic associe fièvre, toux ou dyspnée, foyer de crépitants et **condensation récente** à la radiographie ou à l’échographie.
     - Chez le sujet âgé, une confusion, une chute ou une polypnée peut être le seul signe.
     - Aucun tableau clinique n’identifie le germe à coup sûr. Diarrhée, confusion et hyponatrémie doivent faire demander une **antigénurie légionelle**.
-    - **CRB-65**, un point par item : confusion, fréquence respiratoire ≥ 30/min, PAS < 90 ou PAD ≤ 60 mmHg, âge ≥ 65 ans. À 0, le traitement ambulatoire est en règle possible ; sinon, envisager une évaluation hospitalière.
+    - **CRB-65**, un point par item : confusion, fréquence respiratoire ≥ 30/min, PAS < 90 ou PAD ≤ 60 mmHg, âge ≥ 65 ans. À 0, le traitement ambulatoire est en règle possible ; sinon, envisager une évaluation hospitalière.
     - Pas de microbiologie en ambulatoire. Dans les formes graves : hémocultures, examen des crachats, antigénuries et PCR virale.
 red_flags:
   en: |-
     - Septic shock or a need for ventilation: intensive care.
-    - Saturation below 90%, respiratory rate ≥ 30/min, confusion, hypothermia or several lobes involved.
+    - Saturation below 90%, respiratory rate ≥ 30/min, confusion, hypothermia or several lobes involved.
     - Immunosuppression, asplenia, decompensated chronic disease or isolation at home.
     - A significant **pleural effusion**: sample it, and drain it if it is purulent, contains bacteria or has a pH below 7.2.
     - No improvement at 72 hours: empyema, abscess, an uncovered organism, tuberculosis, embolism or cancer.
   fr: |-
     - Choc septique ou besoin de ventilation : réanimation.
-    - Saturation inférieure à 90 %, fréquence respiratoire ≥ 30/min, confusion, hypothermie ou atteinte multilobaire.
+    - Saturation inférieure à 90 %, fréquence respiratoire ≥ 30/min, confusion, hypothermie ou atteinte multilobaire.
     - Immunodépression, asplénie, comorbidité décompensée ou isolement.
     - **Épanchement pleural** notable : le ponctionner, et le drainer s’il est purulent, s’il contient des germes ou si son pH est inférieur à 7,2.
     - Pas d’amélioration à 72 heures : pleurésie purulente, abcès, germe non couvert, tuberculose, embolie ou cancer.

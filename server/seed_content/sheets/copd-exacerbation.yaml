@@ -31,13 +31,13 @@ red_flags:
   en: |-
     - Drowsiness, confusion, asterixis or sweating: hypercapnia.
     - Paradoxical abdominal movement, an ineffective cough or inability to speak.
-    - **pH < 7.35 with PaCO₂ > 45 mmHg (6 kPa)**; below 7.25, non-invasive ventilation often fails.
+    - **pH < 7.35 with PaCO₂ > 45 mmHg (6 kPa)**; below 7.25, non-invasive ventilation often fails.
     - Hypotension, mottling, arrhythmia or new right heart failure.
     - Admit also for severe underlying disease, major comorbidity, failed treatment or isolation at home.
   fr: |-
     - Somnolence, confusion, astérixis ou sueurs : hypercapnie.
     - Respiration abdominale paradoxale, toux inefficace, impossibilité de parler.
-    - **pH < 7,35 avec PaCO₂ > 45 mmHg** ; en dessous de 7,25, l’échec de la ventilation non invasive est fréquent.
+    - **pH < 7,35 avec PaCO₂ > 45 mmHg** ; en dessous de 7,25, l’échec de la ventilation non invasive est fréquent.
     - Hypotension, marbrures, arythmie ou signes droits récents.
     - Hospitaliser aussi en cas de BPCO sévère, de comorbidité lourde, d’échec du traitement ou d’isolement.
 course_of_action:

@@ -15,28 +15,28 @@ pathophysiology:
 key_points:
   en: |-
     - Thirst, polyuria and weight loss, then **vomiting, abdominal pain** and deep, rapid breathing. It can mimic a surgical abdomen.
-    - Three criteria: glucose ≥ 11.1 mmol/L or known diabetes; **blood ketones ≥ 3 mmol/L**; **pH < 7.30** or bicarbonate < 18 mmol/L (15 in some protocols).
+    - Three criteria: glucose ≥ 11.1 mmol/L or known diabetes; **blood ketones ≥ 3 mmol/L**; **pH < 7.30** or bicarbonate < 18 mmol/L (15 in some protocols).
     - A venous gas is enough. The anion gap is raised.
     - Glucose can be nearly normal with an **SGLT2 inhibitor**, in pregnancy or after fasting.
     - Find the trigger: new diabetes, missed insulin or pump failure, infection, infarction, corticosteroids.
     - A high white cell count is usual and does not prove infection; fever does suggest it.
   fr: |-
     - Syndrome polyuropolydipsique et amaigrissement, puis **vomissements, douleurs abdominales** et dyspnée de Kussmaul. Le tableau peut être pseudochirurgical.
-    - Trois critères : glycémie ≥ 2 g/L (11,1 mmol/L) ou diabète connu ; **cétonémie ≥ 3 mmol/L** ; **pH < 7,30** ou bicarbonates < 18 mmol/L (15 dans certains protocoles).
+    - Trois critères : glycémie ≥ 2 g/L (11,1 mmol/L) ou diabète connu ; **cétonémie ≥ 3 mmol/L** ; **pH < 7,30** ou bicarbonates < 18 mmol/L (15 dans certains protocoles).
     - Un gaz veineux suffit. Le trou anionique est augmenté.
     - La glycémie peut être presque normale sous **inhibiteur de SGLT2**, pendant la grossesse ou après un jeûne.
     - Chercher la cause : diabète inaugural, arrêt de l’insuline ou panne de pompe, infection, infarctus, corticoïdes.
     - L’hyperleucocytose est habituelle et ne prouve pas l’infection ; la fièvre, elle, doit la faire chercher.
 red_flags:
   en: |-
-    - **pH < 7.0**, bicarbonate < 10 mmol/L or ketones > 6 mmol/L.
-    - **Potassium < 3.5 mmol/L** on arrival, or ECG changes.
+    - **pH < 7.0**, bicarbonate < 10 mmol/L or ketones > 6 mmol/L.
+    - **Potassium < 3.5 mmol/L** on arrival, or ECG changes.
     - Reduced consciousness, shock, oliguria or hypoxaemia.
     - Pregnancy, old age, or heart or kidney failure.
     - Headache or drowsiness during treatment: cerebral oedema, mainly in the young.
   fr: |-
-    - **pH < 7,0**, bicarbonates < 10 mmol/L ou cétonémie > 6 mmol/L.
-    - **Kaliémie < 3,5 mmol/L** à l’arrivée, ou anomalies ECG.
+    - **pH < 7,0**, bicarbonates < 10 mmol/L ou cétonémie > 6 mmol/L.
+    - **Kaliémie < 3,5 mmol/L** à l’arrivée, ou anomalies ECG.
     - Troubles de la conscience, choc, oligurie ou hypoxémie.
     - Grossesse, grand âge, insuffisance cardiaque ou rénale.
     - Céphalées ou somnolence en cours de traitement : œdème cérébral, surtout chez le sujet jeune.

@@ -14,29 +14,29 @@ pathophysiology:
     Vasoconstriction, fuite capillaire et microthromboses atteignent le rein, le foie et le cerveau, tandis que la croissance fœtale ralentit. Les médicaments traitent les conséquences ; seules **la naissance et la délivrance** suppriment la cause.
 key_points:
   en: |-
-    - **Classic definition:** blood pressure ≥ 140 and/or 90 mmHg after 20 weeks, with proteinuria ≥ 0.3 g/24 h or a protein/creatinine ratio ≥ 30 mg/mmol.
+    - **Classic definition:** blood pressure ≥ 140 and/or 90 mmHg after 20 weeks, with proteinuria ≥ 0.3 g/24 h or a protein/creatinine ratio ≥ 30 mg/mmol.
     - Hypertension with organ dysfunction needs the same urgency, even without proteinuria.
     - **Risk factors:** previous pre-eclampsia, chronic hypertension, kidney disease, diabetes, antiphospholipid syndrome, first or multiple pregnancy, obesity, age over 40, family history.
-    - **HELLP syndrome:** haemolysis (LDH > 600 IU/L, low haptoglobin, schistocytes), transaminases above twice normal, platelets < 100 × 10⁹/L.
+    - **HELLP syndrome:** haemolysis (LDH > 600 IU/L, low haptoglobin, schistocytes), transaminases above twice normal, platelets < 100 × 10⁹/L.
     - It can begin or worsen **after the birth**, mostly in the first week.
     - After a previous pre-eclampsia, **low-dose aspirin** started before 16 weeks lowers the risk.
   fr: |-
-    - **Définition classique :** pression artérielle ≥ 140 et/ou 90 mmHg après 20 SA, avec protéinurie ≥ 0,3 g/24 h ou rapport protéinurie/créatininurie ≥ 30 mg/mmol.
+    - **Définition classique :** pression artérielle ≥ 140 et/ou 90 mmHg après 20 SA, avec protéinurie ≥ 0,3 g/24 h ou rapport protéinurie/créatininurie ≥ 30 mg/mmol.
     - Une HTA avec atteinte d’organe relève de la même urgence, même sans protéinurie.
     - **Facteurs de risque :** antécédent de prééclampsie, HTA chronique, néphropathie, diabète, SAPL, nulliparité, grossesse multiple, obésité, âge supérieur à 40 ans, antécédent familial.
-    - **HELLP syndrome :** hémolyse (LDH > 600 UI/L, haptoglobine effondrée, schizocytes), transaminases à plus de 2 fois la normale, plaquettes < 100 G/L.
+    - **HELLP syndrome :** hémolyse (LDH > 600 UI/L, haptoglobine effondrée, schizocytes), transaminases à plus de 2 fois la normale, plaquettes < 100 G/L.
     - Elle peut débuter ou s’aggraver dans le **post-partum**, surtout la première semaine.
     - Après un antécédent de prééclampsie, l’**aspirine à faible dose** débutée avant 16 SA réduit le risque.
 red_flags:
   en: |-
-    - Blood pressure **≥ 160 and/or 110 mmHg**.
+    - Blood pressure **≥ 160 and/or 110 mmHg**.
     - Severe headache, visual disturbance, brisk reflexes or clonus: eclampsia may be imminent.
     - **Epigastric or right upper quadrant pain:** HELLP syndrome or liver haematoma.
     - Breathlessness (pulmonary oedema), oliguria or rising creatinine.
     - A hard, painful uterus or bleeding: placental abruption.
     - Reduced fetal movements or an abnormal fetal heart trace.
   fr: |-
-    - Pression artérielle **≥ 160 et/ou 110 mmHg**.
+    - Pression artérielle **≥ 160 et/ou 110 mmHg**.
     - Céphalées intenses, troubles visuels, réflexes vifs et polycinétiques : l’éclampsie menace.
     - **Barre épigastrique ou douleur de l’hypochondre droit :** HELLP syndrome ou hématome sous-capsulaire du foie.
     - Dyspnée (œdème pulmonaire), oligurie ou élévation de la créatinine.

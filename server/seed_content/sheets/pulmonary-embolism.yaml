@@ -16,26 +16,26 @@ key_points:
     - Think of it in any unexplained dyspnoea, pleuritic pain, haemoptysis or syncope, above all with **clear lungs and a normal X-ray**.
     - Risk factors: recent surgery, leg fracture, immobility, cancer, previous thrombosis, oestrogen, pregnancy and the postpartum period.
     - Estimate the **clinical probability** (Wells or revised Geneva score) before any test.
-    - D-dimer only rules out, and only when the probability is not high: below **500 µg/L**, or **age × 10** after 50.
-    - **Simplified PESI**, one point each: age over 80, cancer, chronic heart failure or lung disease, pulse ≥ 110/min, systolic pressure < 100 mmHg, saturation < 90%.
+    - D-dimer only rules out, and only when the probability is not high: below **500 µg/L**, or **age × 10** after 50.
+    - **Simplified PESI**, one point each: age over 80, cancer, chronic heart failure or lung disease, pulse ≥ 110/min, systolic pressure < 100 mmHg, saturation < 90%.
     - A normal ECG, blood gas or echocardiogram does not exclude it in a stable patient.
   fr: |-
     - Y penser devant toute dyspnée, douleur pleurale, hémoptysie ou syncope inexpliquée, surtout si **l’auscultation et la radiographie sont normales**.
     - Facteurs de risque : chirurgie récente, fracture du membre inférieur, immobilisation, cancer, antécédent thromboembolique, œstrogènes, grossesse et post-partum.
     - Évaluer la **probabilité clinique** (score de Wells ou de Genève révisé) avant tout examen.
-    - Les D-dimères ne servent qu’à exclure, et seulement si la probabilité n’est pas forte : seuil de **500 µg/L**, ou **âge × 10** après 50 ans.
-    - **PESI simplifié**, un point par item : âge > 80 ans, cancer, insuffisance cardiaque ou maladie respiratoire chronique, pouls ≥ 110/min, PAS < 100 mmHg, saturation < 90 %.
+    - Les D-dimères ne servent qu’à exclure, et seulement si la probabilité n’est pas forte : seuil de **500 µg/L**, ou **âge × 10** après 50 ans.
+    - **PESI simplifié**, un point par item : âge > 80 ans, cancer, insuffisance cardiaque ou maladie respiratoire chronique, pouls ≥ 110/min, PAS < 100 mmHg, saturation < 90 %.
     - Un ECG, des gaz du sang ou une échocardiographie normaux ne l’éliminent pas chez un patient stable.
 red_flags:
   en: |-
-    - **Systolic pressure < 90 mmHg**, or a fall of 40 mmHg or more, for over 15 minutes; shock; cardiac arrest: high-risk embolism.
+    - **Systolic pressure < 90 mmHg**, or a fall of 40 mmHg or more, for over 15 minutes; shock; cardiac arrest: high-risk embolism.
     - Syncope, distended neck veins, mottling or a rising lactate.
-    - Right-to-left ventricle ratio ≥ 1 **and** a raised troponin: intermediate-high risk.
+    - Right-to-left ventricle ratio ≥ 1 **and** a raised troponin: intermediate-high risk.
     - Large fluid loads, sedation and intubation can each precipitate collapse.
   fr: |-
-    - **PAS < 90 mmHg** ou chute d’au moins 40 mmHg pendant plus de 15 minutes, état de choc, arrêt cardiaque : embolie à haut risque.
+    - **PAS < 90 mmHg** ou chute d’au moins 40 mmHg pendant plus de 15 minutes, état de choc, arrêt cardiaque : embolie à haut risque.
     - Syncope, turgescence jugulaire, marbrures, ascension des lactates.
-    - Rapport VD/VG ≥ 1 **et** troponine élevée : risque intermédiaire élevé.
+    - Rapport VD/VG ≥ 1 **et** troponine élevée : risque intermédiaire élevé.
     - Un remplissage abondant, une sédation ou une intubation peuvent précipiter le collapsus.
 course_of_action:
   en: |-

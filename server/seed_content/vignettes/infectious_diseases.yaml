@@ -1,6 +1,6 @@
 - slug: infectious-diseases-fever-after-cameroon
   text:
-    en: Three weeks after returning from a visit to family in Cameroon, a 41-year-old woman develops fever, rigors, headache and loose stools. She took no preventive treatment. There is no rash. Platelets are 64 × 10⁹/L, white cells normal and bilirubin slightly raised.
+    en: Three weeks after returning from a visit to family in Cameroon, a 41-year-old woman develops fever, rigors, headache and loose stools. She took no preventive treatment. There is no rash. Platelets are 64 × 10⁹/L, white cells normal and bilirubin slightly raised.
     fr: Trois semaines après son retour d’un séjour familial au Cameroun, une femme de 41 ans a de la fièvre, des frissons, des céphalées et des selles molles. Elle n’a pris aucun traitement préventif. Il n’y a pas d’éruption. Les plaquettes sont à 64 G/L, les leucocytes normaux et la bilirubine un peu élevée.
   choices:
     - en: Dengue
@@ -157,7 +157,7 @@
 - slug: infectious-diseases-diarrhoea-after-antibiotics
   premium: true
   text:
-    en: Ten days after a hospital stay for pneumonia treated with co-amoxiclav, an 81-year-old woman on omeprazole has had eight watery stools a day for four days, with cramps and fever. She has not vomited and nobody around her is ill. White cells are 19 × 10⁹/L.
+    en: Ten days after a hospital stay for pneumonia treated with co-amoxiclav, an 81-year-old woman on omeprazole has had eight watery stools a day for four days, with cramps and fever. She has not vomited and nobody around her is ill. White cells are 19 × 10⁹/L.
     fr: Dix jours après une hospitalisation pour une pneumonie traitée par amoxicilline-acide clavulanique, une femme de 81 ans sous oméprazole a huit selles liquides par jour depuis quatre jours, avec douleurs et fièvre. Elle ne vomit pas et personne n’est malade autour d’elle. Les leucocytes sont à 19 G/L.
   choices:
     - en: Faecal impaction with overflow

@@ -117,7 +117,7 @@
 - slug: paediatrics-pale-after-diarrhoea
   premium: true
   text:
-    en: A week after bloody diarrhoea, a 3-year-old is pale and tired and has hardly passed urine, although she drinks. Her eyelids are puffy and she has gained weight. Haemoglobin is 7 g/dL and platelets are 45 × 10⁹/L.
+    en: A week after bloody diarrhoea, a 3-year-old is pale and tired and has hardly passed urine, although she drinks. Her eyelids are puffy and she has gained weight. Haemoglobin is 7 g/dL and platelets are 45 × 10⁹/L.
     fr: Une semaine après une diarrhée sanglante, une enfant de 3 ans est pâle, fatiguée, et n’urine presque plus alors qu’elle boit. Ses paupières sont gonflées et elle a pris du poids. L’hémoglobine est à 7 g/dL et les plaquettes à 45 G/L.
   choices:
     - en: Severe dehydration
