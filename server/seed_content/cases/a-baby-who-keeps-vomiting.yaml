@@ -476,10 +476,10 @@ exam:
         fr: Pesée, enfant nue
       reply:
         en: |-
-          Today: **8.85 kg ↓** (9.2 kg five days ago)
+          Today: **8.85 kg ↓** (9.2 kg five days ago)
           Loss: **3.8%**
         fr: |-
-          Ce jour : **8,85 kg ↓** (9,2 kg il y a cinq jours)
+          Ce jour : **8,85 kg ↓** (9,2 kg il y a cinq jours)
           Perte : **3,8 %**
       useful: true
       explanation:
@@ -621,17 +621,17 @@ investigation:
         fr: Ionogramme sanguin, urée et créatinine
       reply:
         en: |-
-          Sodium: 138 mmol/L (normal 135–145)
-          Potassium: 4.1 mmol/L (normal 3.5–5.5)
-          Bicarbonate: 21 mmol/L (normal 19–26)
-          Urea: 5.2 mmol/L (normal 1.8–6)
-          Creatinine: 26 µmol/L (normal 15–35)
+          Sodium: 138 mmol/L (normal 135–145)
+          Potassium: 4.1 mmol/L (normal 3.5–5.5)
+          Bicarbonate: 21 mmol/L (normal 19–26)
+          Urea: 5.2 mmol/L (normal 1.8–6)
+          Creatinine: 26 µmol/L (normal 15–35)
         fr: |-
-          Sodium : 138 mmol/L (N 135–145)
-          Potassium : 4,1 mmol/L (N 3,5–5,5)
-          Bicarbonates : 21 mmol/L (N 19–26)
-          Urée : 5,2 mmol/L (N 1,8–6)
-          Créatinine : 26 µmol/L (N 15–35)
+          Sodium : 138 mmol/L (N 135–145)
+          Potassium : 4,1 mmol/L (N 3,5–5,5)
+          Bicarbonates : 21 mmol/L (N 19–26)
+          Urée : 5,2 mmol/L (N 1,8–6)
+          Créatinine : 26 µmol/L (N 15–35)
       cost: 1
       explanation:
         en: They are for severe dehydration or intravenous treatment. With a 3.8% loss, the result would change nothing.
@@ -670,11 +670,11 @@ investigation:
         fr: Essai de boisson sous surveillance
       reply:
         en: |-
-          Rehydration solution: 220 mL in 2 hours, by small sips
+          Rehydration solution: 220 mL in 2 hours, by small sips
           Kept down
           One wet nappy
         fr: |-
-          SRO : 220 mL en 2 heures, par petites gorgées
+          SRO : 220 mL en 2 heures, par petites gorgées
           Bien gardé
           Une couche mouillée
       useful: true
@@ -687,11 +687,11 @@ investigation:
         fr: NFS
       reply:
         en: |-
-          Haemoglobin: 11.9 g/dL (normal 10.5–13.5)
-          White cells: 9.8 × 10⁹/L (normal 6–17)
-          Platelets: 320 × 10⁹/L (normal 150–450)
+          Haemoglobin: 11.9 g/dL (normal 10.5–13.5)
+          White cells: 9.8 × 10⁹/L (normal 6–17)
+          Platelets: 320 × 10⁹/L (normal 150–450)
         fr: |-
-          Hémoglobine : 11,9 g/dL (N 10,5–13,5)
+          Hémoglobine : 11,9 g/dL (N 10,5–13,5)
           Leucocytes : 9,8 G/L (N 6–17)
           Plaquettes : 320 G/L (N 150–450)
       cost: 1
@@ -705,8 +705,8 @@ investigation:
         en: C-reactive protein
         fr: CRP
       reply:
-        en: "CRP: 4 mg/L (normal < 5)"
-        fr: "CRP : 4 mg/L (N < 5)"
+        en: "CRP: 4 mg/L (normal < 5)"
+        fr: "CRP : 4 mg/L (N < 5)"
       cost: 1
       explanation:
         en: It separates viral from bacterial diarrhoea poorly, and would not alter the treatment of a baby who looks well.
@@ -740,8 +740,8 @@ investigation:
         en: Capillary blood glucose
         fr: Glycémie capillaire
       reply:
-        en: "Glucose: 4.4 mmol/L (normal 3.5–7.8)"
-        fr: "Glycémie : 4,4 mmol/L (N 3,5–7,8)"
+        en: "Glucose: 4.4 mmol/L (normal 3.5–7.8)"
+        fr: "Glycémie : 4,4 mmol/L (N 3,5–7,8)"
       cost: 1
       useful: true
       explanation:
@@ -783,11 +783,11 @@ investigation:
         en: |-
           Clear fluid
           White cells: 1/mm³ (normal < 5)
-          Protein: 0.2 g/L (normal < 0.45)
+          Protein: 0.2 g/L (normal < 0.45)
         fr: |-
           Liquide clair
           Leucocytes : 1/mm³ (N < 5)
-          Protéinorachie : 0,2 g/L (N < 0,45)
+          Protéinorachie : 0,2 g/L (N < 0,45)
       cost: 5
       harmful: true
       explanation:
@@ -1197,8 +1197,8 @@ management:
         fr: SRO par petites quantités répétées
       useful: true
       explanation:
-        en: Its glucose carries sodium and water across the gut wall. Start with 5 mL every 1 to 2 minutes, then offer it freely and after each stool.
-        fr: Son glucose entraîne le sodium et l’eau à travers la muqueuse. On commence par 5 mL toutes les 1 à 2 minutes, puis à volonté et après chaque selle.
+        en: Its glucose carries sodium and water across the gut wall. Start with 5 mL every 1 to 2 minutes, then offer it freely and after each stool.
+        fr: Son glucose entraîne le sodium et l’eau à travers la muqueuse. On commence par 5 mL toutes les 1 à 2 minutes, puis à volonté et après chaque selle.
     - id: cola
       label:
         en: Flat cola or plain water as her only drink
@@ -1328,8 +1328,8 @@ events:
           en: Wait ten minutes, then offer small sips
           fr: Attendre dix minutes, puis proposer de petites gorgées
         reply:
-          en: She takes 5 mL at a time on her father’s lap, and keeps it down.
-          fr: Elle prend 5 mL à la fois sur les genoux de son père, et les garde.
+          en: She takes 5 mL at a time on her father’s lap, and keeps it down.
+          fr: Elle prend 5 mL à la fois sur les genoux de son père, et les garde.
         useful: true
         explanation:
           en: An alert baby who wants to drink should go on drinking, more slowly.
@@ -1357,12 +1357,12 @@ events:
           en: Give a bolus of isotonic crystalloid
           fr: Faire un bolus de cristalloïde isotonique
         reply:
-          en: After 20 mL/kg her hands warm up and she looks around. She is admitted for rehydration.
-          fr: Après 20 mL/kg, ses mains se réchauffent et elle regarde autour d’elle. Elle est hospitalisée pour réhydratation.
+          en: After 20 mL/kg her hands warm up and she looks around. She is admitted for rehydration.
+          fr: Après 20 mL/kg, ses mains se réchauffent et elle regarde autour d’elle. Elle est hospitalisée pour réhydratation.
         useful: true
         explanation:
-          en: This is hypovolaemic shock. Give 10 to 20 mL/kg, into a vein or a bone, and reassess.
-          fr: "C’est un choc hypovolémique : 10 à 20 mL/kg par voie veineuse ou intraosseuse, puis réévaluation."
+          en: This is hypovolaemic shock. Give 10 to 20 mL/kg, into a vein or a bone, and reassess.
+          fr: "C’est un choc hypovolémique : 10 à 20 mL/kg par voie veineuse ou intraosseuse, puis réévaluation."
       - id: oral-only
         label:
           en: Try rehydration solution by spoon

@@ -527,12 +527,12 @@ exam:
           **Pale, slightly dry mouth**
           Warm hands, capillary refill 2 s (normal < 3)
           Normal heart and lung sounds
-          Weight: 8.8 kg (9 kg last week)
+          Weight: 8.8 kg (9 kg last week)
         fr: |-
           **Pâleur, bouche un peu sèche**
           Mains chaudes, recoloration en 2 s (N < 3)
           Auscultation cardiopulmonaire normale
-          Poids : 8,8 kg (9 kg il y a une semaine)
+          Poids : 8,8 kg (9 kg il y a une semaine)
       useful: true
       explanation:
         en: He is not in shock, which matters for the treatment. A 2% weight loss is far too small to explain his lethargy.
@@ -689,8 +689,8 @@ investigation:
         en: Capillary blood glucose
         fr: Glycémie capillaire
       reply:
-        en: "Glucose: 4.8 mmol/L (normal 3.5–7.8)"
-        fr: "Glycémie : 4,8 mmol/L (N 3,5–7,8)"
+        en: "Glucose: 4.8 mmol/L (normal 3.5–7.8)"
+        fr: "Glycémie : 4,8 mmol/L (N 3,5–7,8)"
       cost: 1
       useful: true
       explanation:
@@ -719,11 +719,11 @@ investigation:
         en: |-
           Clear fluid
           White cells: 2/mm³ (normal < 5)
-          Protein: 0.22 g/L (normal < 0.45)
+          Protein: 0.22 g/L (normal < 0.45)
         fr: |-
           Liquide clair
           Leucocytes : 2/mm³ (N < 5)
-          Protéinorachie : 0,22 g/L (N < 0,45)
+          Protéinorachie : 0,22 g/L (N < 0,45)
       cost: 5
       harmful: true
       explanation:
@@ -737,17 +737,17 @@ investigation:
         fr: Ionogramme, créatinine et gaz veineux
       reply:
         en: |-
-          Sodium: 136 mmol/L (normal 135–145)
-          Potassium: 4.0 mmol/L (normal 3.5–5.5)
-          Creatinine: 27 µmol/L (normal 15–35)
+          Sodium: 136 mmol/L (normal 135–145)
+          Potassium: 4.0 mmol/L (normal 3.5–5.5)
+          Creatinine: 27 µmol/L (normal 15–35)
           pH: 7.39 (normal 7.32–7.42)
-          Lactate: 1.7 mmol/L (normal < 2)
+          Lactate: 1.7 mmol/L (normal < 2)
         fr: |-
-          Sodium : 136 mmol/L (N 135–145)
-          Potassium : 4,0 mmol/L (N 3,5–5,5)
-          Créatinine : 27 µmol/L (N 15–35)
+          Sodium : 136 mmol/L (N 135–145)
+          Potassium : 4,0 mmol/L (N 3,5–5,5)
+          Créatinine : 27 µmol/L (N 15–35)
           pH : 7,39 (N 7,32–7,42)
-          Lactate : 1,7 mmol/L (N < 2)
+          Lactate : 1,7 mmol/L (N < 2)
       cost: 1
       useful: true
       explanation:
@@ -790,12 +790,12 @@ investigation:
         fr: Échographie abdominale
       reply:
         en: |-
-          **32 mm target-shaped mass under the liver**, layered in long section
+          **32 mm target-shaped mass under the liver**, layered in long section
           Doppler flow present in its wall
           No lead point or free fluid
           Mesenteric vessels normally placed
         fr: |-
-          **Image en cocarde sous-hépatique de 32 mm**, en sandwich en coupe longitudinale
+          **Image en cocarde sous-hépatique de 32 mm**, en sandwich en coupe longitudinale
           Paroi vascularisée au Doppler
           Ni lésion causale ni épanchement
           Vaisseaux mésentériques en place
@@ -821,16 +821,16 @@ investigation:
         fr: NFS, CRP et groupe sanguin
       reply:
         en: |-
-          Haemoglobin: 11.6 g/dL (normal 10.5–13.5)
-          White cells: 13.4 × 10⁹/L (normal 6–17)
-          Platelets: 360 × 10⁹/L (normal 150–450)
-          CRP: 4 mg/L (normal < 5)
+          Haemoglobin: 11.6 g/dL (normal 10.5–13.5)
+          White cells: 13.4 × 10⁹/L (normal 6–17)
+          Platelets: 360 × 10⁹/L (normal 150–450)
+          CRP: 4 mg/L (normal < 5)
           Group O, RhD-positive
         fr: |-
-          Hémoglobine : 11,6 g/dL (N 10,5–13,5)
+          Hémoglobine : 11,6 g/dL (N 10,5–13,5)
           Leucocytes : 13,4 G/L (N 6–17)
           Plaquettes : 360 G/L (N 150–450)
-          CRP : 4 mg/L (N < 5)
+          CRP : 4 mg/L (N < 5)
           Groupe O, RhD positif
       cost: 1
       useful: true
@@ -856,11 +856,11 @@ investigation:
         fr: Lipase et bilan hépatique
       reply:
         en: |-
-          Lipase: 18 U/L (normal < 60)
-          ALT: 22 U/L (normal < 45)
+          Lipase: 18 U/L (normal < 60)
+          ALT: 22 U/L (normal < 45)
         fr: |-
-          Lipase : 18 UI/L (N < 60)
-          ALAT : 22 UI/L (N < 45)
+          Lipase : 18 UI/L (N < 60)
+          ALAT : 22 UI/L (N < 45)
       cost: 1
       explanation:
         en: Pancreatic and biliary disease are very rare at this age, and he is not jaundiced.
@@ -1496,8 +1496,8 @@ events:
           en: Attempt an air enema straight away
           fr: Tenter tout de suite un lavement à l’air
         reply:
-          en: The radiologist refuses. After this delay he is resuscitated, and loses 30 cm of bowel at surgery.
-          fr: Le radiologue refuse. Après ce retard, il est réanimé puis opéré, avec une résection de 30 cm d’intestin.
+          en: The radiologist refuses. After this delay he is resuscitated, and loses 30 cm of bowel at surgery.
+          fr: Le radiologue refuse. Après ce retard, il est réanimé puis opéré, avec une résection de 30 cm d’intestin.
         harmful: true
         points: -5
         explanation:

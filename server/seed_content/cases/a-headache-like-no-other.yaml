@@ -317,8 +317,8 @@ history:
     - id: weight-height
       topic: weight_height
       reply:
-        en: I’m 1.65 m and 68 kg.
-        fr: Je fais 1,65 m et 68 kg.
+        en: I’m 1.65 m and 68 kg.
+        fr: Je fais 1,65 m et 68 kg.
     - id: past-medical-history
       topic: past_medical_history
       reply:
@@ -332,8 +332,8 @@ history:
     - id: medications
       topic: medications
       reply:
-        en: Amlodipine 5 mg for blood pressure, and sumatriptan for migraines, last taken a month ago. No blood thinners, antidepressants or nose sprays.
-        fr: De l’amlodipine 5 mg pour la tension, et du sumatriptan pour les migraines, la dernière fois il y a un mois. Pas d’anticoagulant, d’antidépresseur ni de spray pour le nez.
+        en: Amlodipine 5 mg for blood pressure, and sumatriptan for migraines, last taken a month ago. No blood thinners, antidepressants or nose sprays.
+        fr: De l’amlodipine 5 mg pour la tension, et du sumatriptan pour les migraines, la dernière fois il y a un mois. Pas d’anticoagulant, d’antidépresseur ni de spray pour le nez.
       key: true
       explanation:
         en: An anticoagulant would need urgent reversal, and a recent vasoconstrictor would suggest reversible vasoconstriction. The list also reveals her hypertension.
@@ -604,12 +604,12 @@ investigation:
         fr: Hémogramme, hémostase et groupe sanguin
       reply:
         en: |-
-          Haemoglobin: 13.8 g/dL (normal 12–16)
-          Platelets: 268 × 10⁹/L (normal 150–400)
+          Haemoglobin: 13.8 g/dL (normal 12–16)
+          Platelets: 268 × 10⁹/L (normal 150–400)
           INR: 1.0 (normal 0.8–1.2)
           Group A positive
         fr: |-
-          Hémoglobine : 13,8 g/dL (normale 12–16)
+          Hémoglobine : 13,8 g/dL (normale 12–16)
           Plaquettes : 268 G/L (normale 150–400)
           INR : 1,0 (normale 0,8–1,2)
           Groupe A positif
@@ -623,8 +623,8 @@ investigation:
         en: Erythrocyte sedimentation rate
         fr: Vitesse de sédimentation
       reply:
-        en: 'ESR: 12 mm/h (normal < 20)'
-        fr: 'VS : 12 mm/h (normale < 20)'
+        en: 'ESR: 12 mm/h (normal < 20)'
+        fr: 'VS : 12 mm/h (normale < 20)'
       cost: 1
       explanation:
         en: Neither her age nor the onset fits giant cell arteritis.
@@ -635,15 +635,15 @@ investigation:
         fr: Ionogramme, créatinine et glycémie
       reply:
         en: |-
-          Sodium: 138 mmol/L (normal 135–145)
-          Potassium: 3.7 mmol/L (normal 3.5–5.0)
-          Creatinine: 68 µmol/L (normal 45–90)
-          Glucose: 7.2 mmol/L (normal 3.9–7.8)
+          Sodium: 138 mmol/L (normal 135–145)
+          Potassium: 3.7 mmol/L (normal 3.5–5.0)
+          Creatinine: 68 µmol/L (normal 45–90)
+          Glucose: 7.2 mmol/L (normal 3.9–7.8)
         fr: |-
-          Sodium : 138 mmol/L (normale 135–145)
-          Potassium : 3,7 mmol/L (normale 3,5–5,0)
-          Créatinine : 68 µmol/L (normale 45–90)
-          Glycémie : 7,2 mmol/L (normale 3,9–7,8)
+          Sodium : 138 mmol/L (normale 135–145)
+          Potassium : 3,7 mmol/L (normale 3,5–5,0)
+          Créatinine : 68 µmol/L (normale 45–90)
+          Glycémie : 7,2 mmol/L (normale 3,9–7,8)
       useful: true
       cost: 1
       explanation:
@@ -655,11 +655,11 @@ investigation:
         fr: Angioscanner cérébral et cervical
       reply:
         en: |-
-          **7 mm aneurysm of the anterior communicating artery, with a narrow neck**
+          **7 mm aneurysm of the anterior communicating artery, with a narrow neck**
           No dissection or segmental narrowing
           Patent venous sinuses
         fr: |-
-          **Anévrisme de 7 mm de l’artère communicante antérieure, à collet étroit**
+          **Anévrisme de 7 mm de l’artère communicante antérieure, à collet étroit**
           Ni dissection ni rétrécissement segmentaire
           Sinus veineux perméables
       useful: true
@@ -675,11 +675,11 @@ investigation:
         en: |-
           Sinus rhythm, 74/min
           **Inverted T waves in V2–V5**
-          QTc: **478 ms ↑** (normal < 460)
+          QTc: **478 ms ↑** (normal < 460)
         fr: |-
           Rythme sinusal à 74/min
           **Ondes T négatives de V2 à V5**
-          QTc : **478 ms ↑** (normale < 460)
+          QTc : **478 ms ↑** (normale < 460)
       useful: true
       cost: 1
       explanation:
@@ -690,8 +690,8 @@ investigation:
         en: D-dimer
         fr: D-dimères
       reply:
-        en: 'D-dimer: **840 µg/L ↑** (normal < 500)'
-        fr: 'D-dimères : **840 µg/L ↑** (normale < 500)'
+        en: 'D-dimer: **840 µg/L ↑** (normal < 500)'
+        fr: 'D-dimères : **840 µg/L ↑** (normale < 500)'
       cost: 1
       explanation:
         en: Bleeding raises it too. The result could only push you towards a dangerous anticoagulant.
@@ -701,8 +701,8 @@ investigation:
         en: Troponin
         fr: Troponine
       reply:
-        en: 'Troponin T: **26 ng/L ↑** (normal < 14)'
-        fr: 'Troponine T : **26 ng/L ↑** (normale < 14)'
+        en: 'Troponin T: **26 ng/L ↑** (normal < 14)'
+        fr: 'Troponine T : **26 ng/L ↑** (normale < 14)'
       useful: true
       cost: 1
       explanation:
@@ -1203,8 +1203,8 @@ management:
       priority: 4
     - id: fluid-restriction
       label:
-        en: Restrict fluids to 750 mL a day
-        fr: Restreindre les apports à 750 mL par jour
+        en: Restrict fluids to 750 mL a day
+        fr: Restreindre les apports à 750 mL par jour
       harmful: true
       explanation:
         en: Hypovolaemia would increase her risk of delayed cerebral ischaemia.
@@ -1215,8 +1215,8 @@ management:
         fr: Débuter la nimodipine
       useful: true
       explanation:
-        en: At 60 mg every 4 hours for 21 days, it reduces delayed cerebral ischaemia and improves outcome.
-        fr: À raison de 60 mg toutes les 4 heures pendant 21 jours, elle réduit l’ischémie cérébrale retardée et améliore le pronostic.
+        en: At 60 mg every 4 hours for 21 days, it reduces delayed cerebral ischaemia and improves outcome.
+        fr: À raison de 60 mg toutes les 4 heures pendant 21 jours, elle réduit l’ischémie cérébrale retardée et améliore le pronostic.
     - id: neurological-checks
       label:
         en: Bed rest with hourly neurological checks
@@ -1246,8 +1246,8 @@ management:
         fr: Titrer un antihypertenseur intraveineux
       useful: true
       explanation:
-        en: If her systolic pressure stays above 180 mmHg despite analgesia, lower it gradually while avoiding hypotension.
-        fr: Si la systolique reste au-dessus de 180 mmHg malgré l’antalgie, il faut l’abaisser progressivement, sans hypotension.
+        en: If her systolic pressure stays above 180 mmHg despite analgesia, lower it gradually while avoiding hypotension.
+        fr: Si la systolique reste au-dessus de 180 mmHg malgré l’antalgie, il faut l’abaisser progressivement, sans hypotension.
     - id: neurovascular-team
       label:
         en: Call the neurosurgeon and neuroradiologist

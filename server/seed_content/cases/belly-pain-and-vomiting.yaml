@@ -22,8 +22,8 @@ vital_signs:
   oxygen_saturation: 99
   temperature: 36.6
 expert_summary:
-  en: A 19-year-old woman has vomiting and diffuse abdominal pain after three weeks of thirst, polyuria and weight loss. She is dehydrated and breathes deeply with clear lungs, which signals a metabolic acidosis, and her abdomen is soft. Two finger-prick tests and a blood gas show severe ketoacidosis revealing type 1 diabetes; the pain comes from the acidosis and needs imaging only if it outlasts it. Give saline first, then an insulin infusion once the potassium is known, and replace potassium although its level looks normal. A bicarbonate of 6 mmol/L with drowsiness calls for intensive care.
-  fr: Une femme de 19 ans présente des vomissements et des douleurs abdominales diffuses après trois semaines de syndrome polyuropolydipsique et d’amaigrissement. Elle est déshydratée, son ventre est souple, et sa respiration ample à auscultation normale trahit une acidose métabolique. La glycémie et la cétonémie capillaires, avec les gaz du sang, montrent une acidocétose sévère révélant un diabète de type 1 ; la douleur vient de l’acidose et ne justifie une imagerie que si elle persiste après sa correction. On réhydrate d’abord, puis on débute l’insuline intraveineuse une fois la kaliémie connue, en apportant du potassium bien que son taux paraisse normal. Des bicarbonates à 6 mmol/L et une somnolence imposent les soins critiques.
+  en: A 19-year-old woman has vomiting and diffuse abdominal pain after three weeks of thirst, polyuria and weight loss. She is dehydrated and breathes deeply with clear lungs, which signals a metabolic acidosis, and her abdomen is soft. Two finger-prick tests and a blood gas show severe ketoacidosis revealing type 1 diabetes; the pain comes from the acidosis and needs imaging only if it outlasts it. Give saline first, then an insulin infusion once the potassium is known, and replace potassium although its level looks normal. A bicarbonate of 6 mmol/L with drowsiness calls for intensive care.
+  fr: Une femme de 19 ans présente des vomissements et des douleurs abdominales diffuses après trois semaines de syndrome polyuropolydipsique et d’amaigrissement. Elle est déshydratée, son ventre est souple, et sa respiration ample à auscultation normale trahit une acidose métabolique. La glycémie et la cétonémie capillaires, avec les gaz du sang, montrent une acidocétose sévère révélant un diabète de type 1 ; la douleur vient de l’acidose et ne justifie une imagerie que si elle persiste après sa correction. On réhydrate d’abord, puis on débute l’insuline intraveineuse une fois la kaliémie connue, en apportant du potassium bien que son taux paraisse normal. Des bicarbonates à 6 mmol/L et une somnolence imposent les soins critiques.
 related_sheets:
   - diabetic-ketoacidosis
   - acute-appendicitis
@@ -384,8 +384,8 @@ history:
     - id: weight-height
       topic: weight_height
       reply:
-        en: I’m 1.68 m, and down to 52 kg.
-        fr: Je mesure 1,68 m, et je suis descendue à 52 kg.
+        en: I’m 1.68 m, and down to 52 kg.
+        fr: Je mesure 1,68 m, et je suis descendue à 52 kg.
     - id: alcohol
       topic: alcohol
       reply:
@@ -595,11 +595,11 @@ investigation:
         fr: Glycémie et cétonémie capillaires
       reply:
         en: |-
-          Glucose: **27.5 mmol/L ↑** (normal 3.9–7.8)
-          Ketones: **6.4 mmol/L ↑** (normal < 0.6)
+          Glucose: **27.5 mmol/L ↑** (normal 3.9–7.8)
+          Ketones: **6.4 mmol/L ↑** (normal < 0.6)
         fr: |-
-          Glycémie : **27,5 mmol/L ↑**, soit 4,95 g/L (normale 3,9–7,8 mmol/L)
-          Cétonémie : **6,4 mmol/L ↑** (normale < 0,6)
+          Glycémie : **27,5 mmol/L ↑**, soit 4,95 g/L (normale 3,9–7,8 mmol/L)
+          Cétonémie : **6,4 mmol/L ↑** (normale < 0,6)
       useful: true
       cost: 1
       explanation:
@@ -611,17 +611,17 @@ investigation:
         fr: Ionogramme et créatinine
       reply:
         en: |-
-          Sodium: **131 mmol/L ↓** (normal 135–145)
-          Potassium: 4.6 mmol/L (normal 3.5–5.0)
-          Chloride: 98 mmol/L (normal 98–107)
-          Anion gap: **27 mmol/L ↑** (normal 8–12)
-          Creatinine: **118 µmol/L ↑** (normal 45–90)
+          Sodium: **131 mmol/L ↓** (normal 135–145)
+          Potassium: 4.6 mmol/L (normal 3.5–5.0)
+          Chloride: 98 mmol/L (normal 98–107)
+          Anion gap: **27 mmol/L ↑** (normal 8–12)
+          Creatinine: **118 µmol/L ↑** (normal 45–90)
         fr: |-
-          Sodium : **131 mmol/L ↓** (normale 135–145)
-          Potassium : 4,6 mmol/L (normale 3,5–5,0)
-          Chlore : 98 mmol/L (normale 98–107)
-          Trou anionique : **27 mmol/L ↑** (normale 8–12)
-          Créatinine : **118 µmol/L ↑** (normale 45–90)
+          Sodium : **131 mmol/L ↓** (normale 135–145)
+          Potassium : 4,6 mmol/L (normale 3,5–5,0)
+          Chlore : 98 mmol/L (normale 98–107)
+          Trou anionique : **27 mmol/L ↑** (normale 8–12)
+          Créatinine : **118 µmol/L ↑** (normale 45–90)
       useful: true
       cost: 1
       explanation:
@@ -634,14 +634,14 @@ investigation:
       reply:
         en: |-
           pH: **7.08 ↓** (normal 7.32–7.42)
-          Bicarbonate: **6 mmol/L ↓** (normal 22–28)
-          PCO₂: **21 mmHg ↓** (normal 41–51)
-          Lactate: 1.8 mmol/L (normal < 2)
+          Bicarbonate: **6 mmol/L ↓** (normal 22–28)
+          PCO₂: **21 mmHg ↓** (normal 41–51)
+          Lactate: 1.8 mmol/L (normal < 2)
         fr: |-
           pH : **7,08 ↓** (normale 7,32–7,42)
-          Bicarbonates : **6 mmol/L ↓** (normale 22–28)
-          PCO₂ : **21 mmHg ↓** (normale 41–51)
-          Lactate : 1,8 mmol/L (normale < 2)
+          Bicarbonates : **6 mmol/L ↓** (normale 22–28)
+          PCO₂ : **21 mmHg ↓** (normale 41–51)
+          Lactate : 1,8 mmol/L (normale < 2)
       useful: true
       cost: 1
       explanation:
@@ -706,13 +706,13 @@ investigation:
         fr: Hémogramme et CRP
       reply:
         en: |-
-          White cells: **15.8 × 10⁹/L ↑** (normal 4–10)
-          Haemoglobin: 15.6 g/dL (normal 12–16)
-          CRP: 4 mg/L (normal < 5)
+          White cells: **15.8 × 10⁹/L ↑** (normal 4–10)
+          Haemoglobin: 15.6 g/dL (normal 12–16)
+          CRP: 4 mg/L (normal < 5)
         fr: |-
           Leucocytes : **15,8 G/L ↑** (normale 4–10)
-          Hémoglobine : 15,6 g/dL (normale 12–16)
-          CRP : 4 mg/L (normale < 5)
+          Hémoglobine : 15,6 g/dL (normale 12–16)
+          CRP : 4 mg/L (normale < 5)
       useful: true
       cost: 1
       explanation:
@@ -723,8 +723,8 @@ investigation:
         en: D-dimer
         fr: D-dimères
       reply:
-        en: 'D-dimer: 420 µg/L (normal < 500)'
-        fr: 'D-dimères : 420 µg/L (normale < 500)'
+        en: 'D-dimer: 420 µg/L (normal < 500)'
+        fr: 'D-dimères : 420 µg/L (normale < 500)'
       cost: 1
       explanation:
         en: Her breathing is deep rather than laboured, with a saturation of 99%. The acidosis explains it.
@@ -734,8 +734,8 @@ investigation:
         en: Pregnancy test
         fr: Test de grossesse
       reply:
-        en: 'hCG: < 2 IU/L (normal < 5)'
-        fr: 'hCG : < 2 UI/L (normale < 5)'
+        en: 'hCG: < 2 IU/L (normal < 5)'
+        fr: 'hCG : < 2 UI/L (normale < 5)'
       useful: true
       cost: 1
       explanation:
@@ -774,8 +774,8 @@ diagnosis:
       plausibility: high
       must_not_miss: true
       rationale:
-        en: Hyperglycaemia, ketones above 3 mmol/L and a metabolic acidosis, after weeks of thirst, polyuria and weight loss.
-        fr: Hyperglycémie, cétonémie supérieure à 3 mmol/L et acidose métabolique, après des semaines de syndrome cardinal.
+        en: Hyperglycaemia, ketones above 3 mmol/L and a metabolic acidosis, after weeks of thirst, polyuria and weight loss.
+        fr: Hyperglycémie, cétonémie supérieure à 3 mmol/L et acidose métabolique, après des semaines de syndrome cardinal.
       evidence:
         - option: thirst-fluid-intake
           direction: for
@@ -1119,8 +1119,8 @@ management:
         fr: Réanimation ou soins intensifs
       useful: true
       explanation:
-        en: A bicarbonate of 6 mmol/L, ketones above 6 mmol/L, drowsiness and kidney injury make this severe.
-        fr: Des bicarbonates à 6 mmol/L, une cétonémie supérieure à 6 mmol/L, la somnolence et l’insuffisance rénale en font une forme sévère.
+        en: A bicarbonate of 6 mmol/L, ketones above 6 mmol/L, drowsiness and kidney injury make this severe.
+        fr: Des bicarbonates à 6 mmol/L, une cétonémie supérieure à 6 mmol/L, la somnolence et l’insuffisance rénale en font une forme sévère.
     - disposition: referral
       label:
         en: Outpatient specialist referral
@@ -1161,7 +1161,7 @@ management:
     - id: insulin-bolus
       label:
         en: Inject 50 units of insulin intravenously
-        fr: Injecter 50 UI d’insuline en bolus intraveineux
+        fr: Injecter 50 UI d’insuline en bolus intraveineux
       harmful: true
       explanation:
         en: Ten hours’ dose at once would send her potassium and glucose plummeting.
@@ -1178,11 +1178,11 @@ management:
     - id: insulin-infusion
       label:
         en: Infuse insulin at 0.1 unit/kg/h
-        fr: Perfuser de l’insuline à 0,1 UI/kg/h
+        fr: Perfuser de l’insuline à 0,1 UI/kg/h
       useful: true
       explanation:
-        en: Only insulin stops ketone production. Her potassium of 4.6 mmol/L allows it to start now, at about 5 units an hour.
-        fr: Seule l’insuline arrête la cétogenèse. Sa kaliémie à 4,6 mmol/L permet de la débuter tout de suite, à environ 5 UI par heure.
+        en: Only insulin stops ketone production. Her potassium of 4.6 mmol/L allows it to start now, at about 5 units an hour.
+        fr: Seule l’insuline arrête la cétogenèse. Sa kaliémie à 4,6 mmol/L permet de la débuter tout de suite, à environ 5 UI par heure.
     - id: metformin
       label:
         en: Start metformin
@@ -1211,8 +1211,8 @@ management:
       priority: 3
     - id: saline
       label:
-        en: Infuse 1 L of isotonic saline over an hour
-        fr: Perfuser 1 L de sérum salé isotonique en une heure
+        en: Infuse 1 L of isotonic saline over an hour
+        fr: Perfuser 1 L de sérum salé isotonique en une heure
       useful: true
       explanation:
         en: 'Fluid comes first: it restores her circulation and kidney function. The rest of the deficit is replaced over 24 to 48 hours.'
@@ -1227,8 +1227,8 @@ management:
         fr: Seule l’hyperventilation maintient son pH au-dessus de 7.
     - id: add-glucose
       label:
-        en: Add 10% glucose once blood glucose is below 14 mmol/L
-        fr: Ajouter du glucosé à 10 % quand la glycémie passe sous 14 mmol/L
+        en: Add 10% glucose once blood glucose is below 14 mmol/L
+        fr: Ajouter du glucosé à 10 % quand la glycémie passe sous 14 mmol/L
       useful: true
       explanation:
         en: Glucose falls hours before the ketones clear. Infusing it lets the insulin continue safely.
@@ -1278,8 +1278,8 @@ events:
           fr: Contracter des vaisseaux vides aggrave l’hypoperfusion tissulaire.
       - id: fluid-bolus
         label:
-          en: Infuse 500 mL of saline over 15 minutes
-          fr: Passer 500 mL de sérum salé en 15 minutes
+          en: Infuse 500 mL of saline over 15 minutes
+          fr: Passer 500 mL de sérum salé en 15 minutes
         reply:
           en: After a second bolus her pressure is 102/62 and she is more alert.
           fr: Après un second remplissage, la pression remonte à 102/62 et elle est plus présente.
@@ -1295,8 +1295,8 @@ events:
       en: Her pulse turns irregular
       fr: Son pouls devient irrégulier
     prompt:
-      en: She can hardly lift her arms. The monitor shows ventricular ectopic beats, flat T waves and U waves. Her potassium is 2.5 mmol/L. What do you do?
-      fr: Elle peut à peine lever les bras. Le scope montre des extrasystoles ventriculaires, des ondes T plates et des ondes U. La kaliémie est à 2,5 mmol/L. Que faites-vous ?
+      en: She can hardly lift her arms. The monitor shows ventricular ectopic beats, flat T waves and U waves. Her potassium is 2.5 mmol/L. What do you do?
+      fr: Elle peut à peine lever les bras. Le scope montre des extrasystoles ventriculaires, des ondes T plates et des ondes U. La kaliémie est à 2,5 mmol/L. Que faites-vous ?
     vital_signs:
       heart_rate: 118
       systolic_pressure: 104
@@ -1334,8 +1334,8 @@ events:
           en: Withhold insulin and infuse potassium
           fr: Suspendre l’insuline et perfuser du potassium
         reply:
-          en: The ectopic beats settle under monitoring. Insulin resumes once her potassium is above 3.5 mmol/L.
-          fr: Les extrasystoles disparaissent sous scope. L’insuline est reprise une fois la kaliémie au-dessus de 3,5 mmol/L.
+          en: The ectopic beats settle under monitoring. Insulin resumes once her potassium is above 3.5 mmol/L.
+          fr: Les extrasystoles disparaissent sous scope. L’insuline est reprise une fois la kaliémie au-dessus de 3,5 mmol/L.
         useful: true
         explanation:
           en: Insulin and bicarbonate both push potassium into cells. At this level, arrhythmia is a greater danger than ketosis.
@@ -1348,8 +1348,8 @@ events:
       en: She barely responds
       fr: Elle répond à peine
     prompt:
-      en: Her treatment has lapsed, and she is rushed to the resuscitation room, mottled and very drowsy. Her pH is 7.01, glucose 33 mmol/L and potassium 5.2 mmol/L. What do you do?
-      fr: Son traitement n’a pas été poursuivi, et elle arrive au déchocage marbrée et très somnolente. Le pH est à 7,01, la glycémie à 33 mmol/L et la kaliémie à 5,2 mmol/L. Que faites-vous ?
+      en: Her treatment has lapsed, and she is rushed to the resuscitation room, mottled and very drowsy. Her pH is 7.01, glucose 33 mmol/L and potassium 5.2 mmol/L. What do you do?
+      fr: Son traitement n’a pas été poursuivi, et elle arrive au déchocage marbrée et très somnolente. Le pH est à 7,01, la glycémie à 33 mmol/L et la kaliémie à 5,2 mmol/L. Que faites-vous ?
     vital_signs:
       heart_rate: 140
       systolic_pressure: 78

@@ -328,8 +328,8 @@ history:
     - id: weight-height
       topic: weight_height
       reply:
-        en: I’m 1.80 m and 70 kg.
-        fr: Je fais 1,80 m pour 70 kg.
+        en: I’m 1.80 m and 70 kg.
+        fr: Je fais 1,80 m pour 70 kg.
     - id: fatigue
       topic: fatigue
       reply:
@@ -551,8 +551,8 @@ investigation:
         en: Lipase
         fr: Lipasémie
       reply:
-        en: 'Lipase: 28 U/L (normal < 60)'
-        fr: 'Lipase : 28 U/L (normale < 60)'
+        en: 'Lipase: 28 U/L (normal < 60)'
+        fr: 'Lipase : 28 U/L (normale < 60)'
       cost: 1
       explanation:
         en: It is for upper abdominal or unexplained diffuse pain. His is sharply localised to the right iliac fossa.
@@ -563,13 +563,13 @@ investigation:
         fr: Échographie abdominale, puis scanner si besoin
       reply:
         en: |-
-          **Non-compressible appendix, 11 mm wide** (normal ≤ 6)
+          **Non-compressible appendix, 11 mm wide** (normal ≤ 6)
           **Appendicolith and inflamed surrounding fat**
           No collection or free fluid
           Normal terminal ileum, lymph nodes and right kidney
           No CT needed
         fr: |-
-          **Appendice incompressible de 11 mm** (normale ≤ 6)
+          **Appendice incompressible de 11 mm** (normale ≤ 6)
           **Stercolithe et infiltration de la graisse voisine**
           Ni collection ni épanchement
           Dernière anse iléale, ganglions et rein droit normaux
@@ -584,8 +584,8 @@ investigation:
         en: C-reactive protein
         fr: CRP
       reply:
-        en: 'CRP: **42 mg/L ↑** (normal < 5)'
-        fr: 'CRP : **42 mg/L ↑** (normale < 5)'
+        en: 'CRP: **42 mg/L ↑** (normal < 5)'
+        fr: 'CRP : **42 mg/L ↑** (normale < 5)'
       useful: true
       cost: 1
       explanation:
@@ -608,15 +608,15 @@ investigation:
         fr: Ionogramme, créatinine et glycémie
       reply:
         en: |-
-          Sodium: 139 mmol/L (normal 135–145)
-          Potassium: 4.0 mmol/L (normal 3.5–5.0)
-          Creatinine: 82 µmol/L (normal 60–110)
-          Glucose: 5.4 mmol/L (normal 3.9–7.8)
+          Sodium: 139 mmol/L (normal 135–145)
+          Potassium: 4.0 mmol/L (normal 3.5–5.0)
+          Creatinine: 82 µmol/L (normal 60–110)
+          Glucose: 5.4 mmol/L (normal 3.9–7.8)
         fr: |-
-          Sodium : 139 mmol/L (normale 135–145)
-          Potassium : 4,0 mmol/L (normale 3,5–5,0)
-          Créatinine : 82 µmol/L (normale 60–110)
-          Glycémie : 5,4 mmol/L (normale 3,9–7,8)
+          Sodium : 139 mmol/L (normale 135–145)
+          Potassium : 4,0 mmol/L (normale 3,5–5,0)
+          Créatinine : 82 µmol/L (normale 60–110)
+          Glycémie : 5,4 mmol/L (normale 3,9–7,8)
       useful: true
       cost: 1
       explanation:
@@ -638,8 +638,8 @@ investigation:
         en: Procalcitonin
         fr: Procalcitonine
       reply:
-        en: 'Procalcitonin: 0.12 µg/L (normal < 0.5)'
-        fr: 'Procalcitonine : 0,12 µg/L (normale < 0,5)'
+        en: 'Procalcitonin: 0.12 µg/L (normal < 0.5)'
+        fr: 'Procalcitonine : 0,12 µg/L (normale < 0,5)'
       cost: 1
       explanation:
         en: It is often normal in uncomplicated appendicitis and adds nothing to the CRP.
@@ -668,14 +668,14 @@ investigation:
         fr: Hémogramme
       reply:
         en: |-
-          White cells: **14.2 × 10⁹/L ↑** (normal 4–10)
-          Neutrophils: **11.6 × 10⁹/L ↑** (normal 1.5–7)
-          Haemoglobin: 15.1 g/dL (normal 13–17)
-          Platelets: 276 × 10⁹/L (normal 150–400)
+          White cells: **14.2 × 10⁹/L ↑** (normal 4–10)
+          Neutrophils: **11.6 × 10⁹/L ↑** (normal 1.5–7)
+          Haemoglobin: 15.1 g/dL (normal 13–17)
+          Platelets: 276 × 10⁹/L (normal 150–400)
         fr: |-
           Leucocytes : **14,2 G/L ↑** (normale 4–10)
           Neutrophiles : **11,6 G/L ↑** (normale 1,5–7)
-          Hémoglobine : 15,1 g/dL (normale 13–17)
+          Hémoglobine : 15,1 g/dL (normale 13–17)
           Plaquettes : 276 G/L (normale 150–400)
       useful: true
       cost: 1
@@ -922,8 +922,8 @@ diagnosis:
         - option: ultrasound
           direction: for
           text:
-            en: Non-compressible 11 mm appendix
-            fr: Appendice incompressible de 11 mm
+            en: Non-compressible 11 mm appendix
+            fr: Appendice incompressible de 11 mm
     - id: diabetic-ketoacidosis
       label:
         en: Diabetic ketoacidosis

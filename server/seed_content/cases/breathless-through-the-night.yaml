@@ -23,8 +23,8 @@ vital_signs:
   temperature: 36.8
 cost_budget: 11
 expert_summary:
-  en: A 76-year-old with hypertension and COPD has a week of worsening dyspnoea and wheeze, which invites the label of an exacerbation. But her sputum has not changed, whereas orthopnoea, a 4 kg weight gain, distended neck veins and crackles all indicate congestion. This is acute heart failure, triggered by new, rapid atrial fibrillation and ten days of ibuprofen. She needs titrated oxygen, a loop diuretic, anticoagulation and rate control that spares a weak ventricle; more salbutamol, fluid or verapamil would make her worse.
-  fr: "Femme de 76 ans, hypertendue et atteinte de BPCO, dont la dyspnée sifflante s’aggrave depuis une semaine : l’étiquette d’exacerbation est tentante. Pourtant l’expectoration n’a pas changé, alors que l’orthopnée, la prise de 4 kg, la turgescence jugulaire et les crépitants signent la congestion. Il s’agit d’une insuffisance cardiaque aiguë, déclenchée par un passage en fibrillation atriale rapide et dix jours d’ibuprofène. Il faut une oxygénothérapie titrée, un diurétique de l’anse, une anticoagulation et un ralentisseur qui ménage le ventricule ; davantage de salbutamol, un remplissage ou du vérapamil l’aggraveraient."
+  en: A 76-year-old with hypertension and COPD has a week of worsening dyspnoea and wheeze, which invites the label of an exacerbation. But her sputum has not changed, whereas orthopnoea, a 4 kg weight gain, distended neck veins and crackles all indicate congestion. This is acute heart failure, triggered by new, rapid atrial fibrillation and ten days of ibuprofen. She needs titrated oxygen, a loop diuretic, anticoagulation and rate control that spares a weak ventricle; more salbutamol, fluid or verapamil would make her worse.
+  fr: "Femme de 76 ans, hypertendue et atteinte de BPCO, dont la dyspnée sifflante s’aggrave depuis une semaine : l’étiquette d’exacerbation est tentante. Pourtant l’expectoration n’a pas changé, alors que l’orthopnée, la prise de 4 kg, la turgescence jugulaire et les crépitants signent la congestion. Il s’agit d’une insuffisance cardiaque aiguë, déclenchée par un passage en fibrillation atriale rapide et dix jours d’ibuprofène. Il faut une oxygénothérapie titrée, un diurétique de l’anse, une anticoagulation et un ralentisseur qui ménage le ventricule ; davantage de salbutamol, un remplissage ou du vérapamil l’aggraveraient."
 related_sheets:
   - acute-heart-failure
   - atrial-fibrillation
@@ -649,8 +649,8 @@ investigation:
         en: NT-proBNP
         fr: NT-proBNP
       reply:
-        en: "NT-proBNP: **6,840 ng/L ↑** (unlikely < 300; likely > 1,800 over age 75)"
-        fr: "NT-proBNP : **6 840 ng/L ↑** (exclusion < 300 ; évocateur > 1 800 après 75 ans)"
+        en: "NT-proBNP: **6,840 ng/L ↑** (unlikely < 300; likely > 1,800 over age 75)"
+        fr: "NT-proBNP : **6 840 ng/L ↑** (exclusion < 300 ; évocateur > 1 800 après 75 ans)"
       useful: true
       cost: 1
       explanation:
@@ -661,8 +661,8 @@ investigation:
         en: D-dimer
         fr: D-dimères
       reply:
-        en: "D-dimer: **910 µg/L ↑** (normal < 760 at her age)"
-        fr: "D-dimères : **910 µg/L ↑** (normale < 760 à son âge)"
+        en: "D-dimer: **910 µg/L ↑** (normal < 760 at her age)"
+        fr: "D-dimères : **910 µg/L ↑** (normale < 760 à son âge)"
       cost: 1
       explanation:
         en: Congestion explains everything. Heart failure and atrial fibrillation raise the D-dimer, so the result only misleads.
@@ -673,11 +673,11 @@ investigation:
         fr: Troponine ultrasensible
       reply:
         en: |-
-          Troponin T: **24 ng/L ↑** (normal < 14)
-          Two hours later: **25 ng/L ↑**
+          Troponin T: **24 ng/L ↑** (normal < 14)
+          Two hours later: **25 ng/L ↑**
         fr: |-
-          Troponine T : **24 ng/L ↑** (normale < 14)
-          Deux heures plus tard : **25 ng/L ↑**
+          Troponine T : **24 ng/L ↑** (normale < 14)
+          Deux heures plus tard : **25 ng/L ↑**
       useful: true
       cost: 1
       explanation:
@@ -689,19 +689,19 @@ investigation:
         fr: NFS, CRP, ionogramme et créatinine
       reply:
         en: |-
-          Haemoglobin: 13.1 g/dL (normal 12–16)
-          White cells: 8.2 × 10⁹/L (normal 4–10)
-          CRP: 4 mg/L (normal < 5)
-          Sodium: 136 mmol/L (normal 135–145)
-          Potassium: 4.3 mmol/L (normal 3.5–5.0)
-          Creatinine: **98 µmol/L ↑** (normal 45–90)
+          Haemoglobin: 13.1 g/dL (normal 12–16)
+          White cells: 8.2 × 10⁹/L (normal 4–10)
+          CRP: 4 mg/L (normal < 5)
+          Sodium: 136 mmol/L (normal 135–145)
+          Potassium: 4.3 mmol/L (normal 3.5–5.0)
+          Creatinine: **98 µmol/L ↑** (normal 45–90)
         fr: |-
-          Hémoglobine : 13,1 g/dL (normale 12–16)
+          Hémoglobine : 13,1 g/dL (normale 12–16)
           Leucocytes : 8,2 G/L (normale 4–10)
-          CRP : 4 mg/L (normale < 5)
-          Natrémie : 136 mmol/L (normale 135–145)
-          Kaliémie : 4,3 mmol/L (normale 3,5–5,0)
-          Créatinine : **98 µmol/L ↑** (normale 45–90)
+          CRP : 4 mg/L (normale < 5)
+          Natrémie : 136 mmol/L (normale 135–145)
+          Kaliémie : 4,3 mmol/L (normale 3,5–5,0)
+          Créatinine : **98 µmol/L ↑** (normale 45–90)
       useful: true
       cost: 1
       explanation:
@@ -783,16 +783,16 @@ investigation:
       reply:
         en: |-
           On air, pH: 7.43 (normal 7.35–7.45)
-          PaO₂: **53 mmHg ↓**, or 7.1 kPa (normal > 75 mmHg)
-          PaCO₂: 39 mmHg, or 5.2 kPa (normal 35–45 mmHg)
-          Bicarbonate: 25 mmol/L (normal 22–26)
-          Lactate: 1.6 mmol/L (normal < 2)
+          PaO₂: **53 mmHg ↓**, or 7.1 kPa (normal > 75 mmHg)
+          PaCO₂: 39 mmHg, or 5.2 kPa (normal 35–45 mmHg)
+          Bicarbonate: 25 mmol/L (normal 22–26)
+          Lactate: 1.6 mmol/L (normal < 2)
         fr: |-
           En air ambiant, pH : 7,43 (normale 7,35–7,45)
-          PaO₂ : **53 mmHg ↓** (normale > 75)
-          PaCO₂ : 39 mmHg (normale 35–45)
-          Bicarbonates : 25 mmol/L (normale 22–26)
-          Lactates : 1,6 mmol/L (normale < 2)
+          PaO₂ : **53 mmHg ↓** (normale > 75)
+          PaCO₂ : 39 mmHg (normale 35–45)
+          Bicarbonates : 25 mmol/L (normale 22–26)
+          Lactates : 1,6 mmol/L (normale < 2)
       useful: true
       cost: 1
       explanation:
@@ -804,7 +804,7 @@ investigation:
         fr: TSH
       reply:
         en: "TSH: 1.8 mU/L (normal 0.4–4.0)"
-        fr: "TSH : 1,8 mUI/L (normale 0,4–4,0)"
+        fr: "TSH : 1,8 mUI/L (normale 0,4–4,0)"
       useful: true
       cost: 1
       explanation:
@@ -885,8 +885,8 @@ diagnosis:
         - option: natriuretic-peptide
           direction: for
           text:
-            en: NT-proBNP of 6,840 ng/L
-            fr: NT-proBNP à 6 840 ng/L
+            en: NT-proBNP of 6,840 ng/L
+            fr: NT-proBNP à 6 840 ng/L
         - option: chest-x-ray
           direction: for
           text:
@@ -1257,8 +1257,8 @@ management:
         fr: Elle ralentit le ventricule sans le déprimer. La kaliémie est normale ; la dose s’adapte à l’âge et à la fonction rénale.
     - id: furosemide
       label:
-        en: Intravenous furosemide 40 mg
-        fr: Furosémide 40 mg intraveineux
+        en: Intravenous furosemide 40 mg
+        fr: Furosémide 40 mg intraveineux
       useful: true
       explanation:
         en: She is carrying about four litres too much. Check her urine output within two hours and double the dose if it is poor.
@@ -1292,8 +1292,8 @@ management:
         fr: Dérivé nitré intraveineux
       useful: true
       explanation:
-        en: At 168 mmHg she has room for a vasodilator, which unloads the ventricle and eases dyspnoea quickly.
-        fr: Avec une PAS à 168 mmHg, elle peut recevoir un vasodilatateur, qui décharge le ventricule et soulage vite la dyspnée.
+        en: At 168 mmHg she has room for a vasodilator, which unloads the ventricle and eases dyspnoea quickly.
+        fr: Avec une PAS à 168 mmHg, elle peut recevoir un vasodilatateur, qui décharge le ventricule et soulage vite la dyspnée.
     - id: antibiotics
       label:
         en: Amoxicillin–clavulanate
@@ -1369,8 +1369,8 @@ events:
       en: She comes back drowsy
       fr: Elle revient somnolente
     prompt:
-      en: She was put on 15 L/min of oxygen for the trip to her test. She opens her eyes to voice and has asterixis. Her pH is now 7.26 and her PaCO₂ 64 mmHg (8.5 kPa). What do you do?
-      fr: Elle a été mise sous 15 L/min d’oxygène pour aller à son examen. Elle ouvre les yeux à l’appel et a un astérixis. Le pH est à 7,26 et la PaCO₂ à 64 mmHg. Que faites-vous ?
+      en: She was put on 15 L/min of oxygen for the trip to her test. She opens her eyes to voice and has asterixis. Her pH is now 7.26 and her PaCO₂ 64 mmHg (8.5 kPa). What do you do?
+      fr: Elle a été mise sous 15 L/min d’oxygène pour aller à son examen. Elle ouvre les yeux à l’appel et a un astérixis. Le pH est à 7,26 et la PaCO₂ à 64 mmHg. Que faites-vous ?
     vital_signs:
       heart_rate: 124
       systolic_pressure: 162
@@ -1473,8 +1473,8 @@ events:
       en: Slower, but much worse
       fr: Le cœur ralentit, elle s’aggrave
     prompt:
-      en: She is cold, mottled and confused, and her crackles have spread. Lactate is 4.6 mmol/L. What do you do?
-      fr: Elle est froide, marbrée, confuse, et les crépitants s’étendent. Les lactates sont à 4,6 mmol/L. Que faites-vous ?
+      en: She is cold, mottled and confused, and her crackles have spread. Lactate is 4.6 mmol/L. What do you do?
+      fr: Elle est froide, marbrée, confuse, et les crépitants s’étendent. Les lactates sont à 4,6 mmol/L. Que faites-vous ?
     vital_signs:
       heart_rate: 74
       systolic_pressure: 76

@@ -334,7 +334,7 @@ history:
         en: [viagra, sildenafil, tadalafil, cialis]
         fr: [viagra, sildénafil, tadalafil, cialis]
       reply:
-        en: I take metformin 1,000 mg twice a day and ramipril 5 mg. No blood thinner, and nothing for erections.
+        en: I take metformin 1,000 mg twice a day and ramipril 5 mg. No blood thinner, and nothing for erections.
         fr: Je prends de la metformine 1 000 matin et soir, et du ramipril 5. Rien pour fluidifier le sang, et rien pour l’érection.
       key: true
       explanation:
@@ -516,12 +516,12 @@ exam:
         fr: Pouls et pression artérielle aux deux bras
       reply:
         en: |-
-          Right arm: **98/62 mmHg**
-          Left arm: **96/60 mmHg**
+          Right arm: **98/62 mmHg**
+          Left arm: **96/60 mmHg**
           All pulses present and equal
         fr: |-
-          Bras droit : **98/62 mmHg**
-          Bras gauche : **96/60 mmHg**
+          Bras droit : **98/62 mmHg**
+          Bras gauche : **96/60 mmHg**
           Pouls tous perçus et symétriques
       useful: true
       explanation:
@@ -544,10 +544,10 @@ exam:
         fr: Recherche d’une hypotension orthostatique
       reply:
         en: |-
-          **74/48 mmHg on standing**
+          **74/48 mmHg on standing**
           He sways and has to lie down
         fr: |-
-          **74/48 mmHg au lever**
+          **74/48 mmHg au lever**
           Il vacille et doit se rallonger
       harmful: true
       explanation:
@@ -576,8 +576,8 @@ investigation:
         en: D-dimer
         fr: D-dimères
       reply:
-        en: "D-dimer: 410 µg/L (normal < 580 at his age)"
-        fr: "D-dimères : 410 µg/L (normale < 580 à son âge)"
+        en: "D-dimer: 410 µg/L (normal < 580 at his age)"
+        fr: "D-dimères : 410 µg/L (normale < 580 à son âge)"
       cost: 1
       explanation:
         en: He has no dyspnoea, hypoxaemia or risk factor for venous thrombosis, and the ECG already explains the pain.
@@ -604,8 +604,8 @@ investigation:
         en: Capillary glucose
         fr: Glycémie capillaire
       reply:
-        en: "Glucose: **10.4 mmol/L ↑** (normal 4.0–7.8)"
-        fr: "Glycémie : **1,87 g/L ↑**, soit 10,4 mmol/L (normale 0,70–1,40 g/L)"
+        en: "Glucose: **10.4 mmol/L ↑** (normal 4.0–7.8)"
+        fr: "Glycémie : **1,87 g/L ↑**, soit 10,4 mmol/L (normale 0,70–1,40 g/L)"
       useful: true
       cost: 1
       explanation:
@@ -616,8 +616,8 @@ investigation:
         en: Wait for a second troponin at 3 hours
         fr: Attendre une seconde troponine à 3 heures
       reply:
-        en: "Troponin T: **1,240 ng/L ↑** (normal < 14)"
-        fr: "Troponine T : **1 240 ng/L ↑** (normale < 14)"
+        en: "Troponin T: **1,240 ng/L ↑** (normal < 14)"
+        fr: "Troponine T : **1 240 ng/L ↑** (normale < 14)"
       harmful: true
       cost: 1
       explanation:
@@ -631,10 +631,10 @@ investigation:
         fr: Dérivations droites et postérieures
       reply:
         en: |-
-          **ST elevation of 2 mm in V3R and V4R**
+          **ST elevation of 2 mm in V3R and V4R**
           No elevation in V7–V9
         fr: |-
-          **Sus-décalage de 2 mm en V3R et V4R**
+          **Sus-décalage de 2 mm en V3R et V4R**
           Pas de sus-décalage de V7 à V9
       useful: true
       cost: 1
@@ -661,8 +661,8 @@ investigation:
         en: Lipase
         fr: Lipasémie
       reply:
-        en: "Lipase: 32 U/L (normal < 60)"
-        fr: "Lipase : 32 UI/L (normale < 60)"
+        en: "Lipase: 32 U/L (normal < 60)"
+        fr: "Lipase : 32 UI/L (normale < 60)"
       cost: 1
       explanation:
         en: Pancreatitis does not radiate to the jaw and arms, and would make the epigastrium tender.
@@ -672,8 +672,8 @@ investigation:
         en: High-sensitivity troponin
         fr: Troponine ultrasensible
       reply:
-        en: "Troponin T: 12 ng/L (normal < 14)"
-        fr: "Troponine T : 12 ng/L (normale < 14)"
+        en: "Troponin T: 12 ng/L (normal < 14)"
+        fr: "Troponine T : 12 ng/L (normale < 14)"
       useful: true
       cost: 1
       explanation:
@@ -700,15 +700,15 @@ investigation:
         fr: ECG 12 dérivations
       reply:
         en: |-
-          Sinus rhythm, 56/min, PR 190 ms
-          **ST elevation of 4 mm in III, 3 mm in aVF and 2.5 mm in II**
+          Sinus rhythm, 56/min, PR 190 ms
+          **ST elevation of 4 mm in III, 3 mm in aVF and 2.5 mm in II**
           **Reciprocal ST depression in I and aVL**
-          **ST elevation of 1 mm in V1**
+          **ST elevation of 1 mm in V1**
         fr: |-
-          Rythme sinusal à 56/min, PR à 190 ms
-          **Sus-décalage du ST de 4 mm en DIII, 3 mm en aVF et 2,5 mm en DII**
+          Rythme sinusal à 56/min, PR à 190 ms
+          **Sus-décalage du ST de 4 mm en DIII, 3 mm en aVF et 2,5 mm en DII**
           **Miroir en DI et aVL**
-          **Sus-décalage de 1 mm en V1**
+          **Sus-décalage de 1 mm en V1**
       useful: true
       cost: 1
       explanation:
@@ -725,16 +725,16 @@ investigation:
         fr: NFS, ionogramme et hémostase
       reply:
         en: |-
-          Haemoglobin: 15.1 g/dL (normal 13–17)
-          Platelets: 240 × 10⁹/L (normal 150–400)
-          Potassium: 4.2 mmol/L (normal 3.5–5.0)
-          Creatinine: 88 µmol/L (normal 60–110)
+          Haemoglobin: 15.1 g/dL (normal 13–17)
+          Platelets: 240 × 10⁹/L (normal 150–400)
+          Potassium: 4.2 mmol/L (normal 3.5–5.0)
+          Creatinine: 88 µmol/L (normal 60–110)
           Normal prothrombin time and aPTT
         fr: |-
-          Hémoglobine : 15,1 g/dL (normale 13–17)
+          Hémoglobine : 15,1 g/dL (normale 13–17)
           Plaquettes : 240 G/L (normale 150–400)
-          Kaliémie : 4,2 mmol/L (normale 3,5–5,0)
-          Créatinine : 88 µmol/L (normale 60–110)
+          Kaliémie : 4,2 mmol/L (normale 3,5–5,0)
+          Créatinine : 88 µmol/L (normale 60–110)
           TP et TCA normaux
       useful: true
       cost: 1
@@ -1127,8 +1127,8 @@ management:
         fr: Dose de charge d’aspirine
       useful: true
       explanation:
-        en: "He has no allergy or bleeding: give 150–300 mg by mouth or, since he is vomiting, up to 250 mg intravenously."
-        fr: Sans allergie ni saignement, il reçoit 150 à 300 mg per os ou, puisqu’il vomit, jusqu’à 250 mg par voie intraveineuse.
+        en: "He has no allergy or bleeding: give 150–300 mg by mouth or, since he is vomiting, up to 250 mg intravenously."
+        fr: Sans allergie ni saignement, il reçoit 150 à 300 mg per os ou, puisqu’il vomit, jusqu’à 250 mg par voie intraveineuse.
     - id: nitrate
       label:
         en: Sublingual glyceryl trinitrate
@@ -1156,7 +1156,7 @@ management:
       useful: true
       explanation:
         en: Primary angioplasty needs anticoagulation, usually 70–100 units/kg of unfractionated heparin.
-        fr: L’angioplastie primaire se fait sous anticoagulant, en règle 70 à 100 UI/kg d’héparine non fractionnée.
+        fr: L’angioplastie primaire se fait sous anticoagulant, en règle 70 à 100 UI/kg d’héparine non fractionnée.
     - id: monitoring
       label:
         en: Monitor and defibrillator at hand
@@ -1179,8 +1179,8 @@ management:
         fr: Bêtabloquant intraveineux
       harmful: true
       explanation:
-        en: With a pulse of 56 and a systolic pressure of 98 mmHg, it invites heart block and shock.
-        fr: Avec un pouls à 56 et une PAS à 98 mmHg, il expose au bloc atrioventriculaire et au choc.
+        en: With a pulse of 56 and a systolic pressure of 98 mmHg, it invites heart block and shock.
+        fr: Avec un pouls à 56 et une PAS à 98 mmHg, il expose au bloc atrioventriculaire et au choc.
       event: heart-block
       priority: 1
     - id: fibrinolysis
@@ -1237,16 +1237,16 @@ events:
           en: Keep him flat and give atropine
           fr: Le garder allongé et injecter de l’atropine
         reply:
-          en: His pulse rises to 62 and his pressure to 100/64 mmHg. The chest pain is still there.
-          fr: Le pouls remonte à 62 et la pression à 100/64 mmHg. La douleur thoracique est toujours là.
+          en: His pulse rises to 62 and his pressure to 100/64 mmHg. The chest pain is still there.
+          fr: Le pouls remonte à 62 et la pression à 100/64 mmHg. La douleur thoracique est toujours là.
         useful: true
         explanation:
-          en: "This bradycardia is vagal and poorly tolerated: 0.5 mg of intravenous atropine, repeated if needed, usually corrects it."
-          fr: "Cette bradycardie est vagale et mal tolérée : 0,5 mg d’atropine IV, à renouveler si besoin, la corrige en général."
+          en: "This bradycardia is vagal and poorly tolerated: 0.5 mg of intravenous atropine, repeated if needed, usually corrects it."
+          fr: "Cette bradycardie est vagale et mal tolérée : 0,5 mg d’atropine IV, à renouveler si besoin, la corrige en général."
       - id: adrenaline-bolus
         label:
-          en: Give 1 mg of intravenous adrenaline
-          fr: Injecter 1 mg d’adrénaline IV
+          en: Give 1 mg of intravenous adrenaline
+          fr: Injecter 1 mg d’adrénaline IV
         reply:
           en: His pressure soars, with runs of ventricular tachycardia, before it settles.
           fr: La pression s’envole, avec des salves de tachycardie ventriculaire, avant de redescendre.
@@ -1279,8 +1279,8 @@ events:
     options:
       - id: arrest-adrenaline
         label:
-          en: Adrenaline 1 mg intravenously
-          fr: Adrénaline 1 mg IV
+          en: Adrenaline 1 mg intravenously
+          fr: Adrénaline 1 mg IV
         reply:
           en: Nothing changes until a colleague delivers a shock. His pulse returns and he wakes up.
           fr: Rien ne change jusqu’à ce qu’un collègue délivre un choc. Le pouls revient et il se réveille.
@@ -1302,8 +1302,8 @@ events:
           fr: La survie chute à chaque minute sans défibrillation. Les voies aériennes peuvent attendre.
       - id: arrest-amiodarone
         label:
-          en: Amiodarone 300 mg intravenously
-          fr: Amiodarone 300 mg IV
+          en: Amiodarone 300 mg intravenously
+          fr: Amiodarone 300 mg IV
         reply:
           en: The fibrillation continues until he is shocked. His pulse returns and he wakes up.
           fr: La fibrillation persiste jusqu’au choc. Le pouls revient et il se réveille.
@@ -1354,11 +1354,11 @@ events:
           fr: Ces deux mesures vident un ventricule droit qui a besoin d’être rempli.
       - id: fluid-bolus
         label:
-          en: Raise his legs and give 250–500 mL of saline
-          fr: Surélever les jambes et passer 250 à 500 mL de NaCl
+          en: Raise his legs and give 250–500 mL of saline
+          fr: Surélever les jambes et passer 250 à 500 mL de NaCl
         reply:
-          en: His pressure climbs to 100/64 mmHg, and he leaves for angioplasty.
-          fr: La pression remonte à 100/64 mmHg, et il part en coronarographie.
+          en: His pressure climbs to 100/64 mmHg, and he leaves for angioplasty.
+          fr: La pression remonte à 100/64 mmHg, et il part en coronarographie.
         useful: true
         explanation:
           en: Restore preload in small boluses, listening to the lungs, and give no more of the drug. The lasting remedy is to open the artery.

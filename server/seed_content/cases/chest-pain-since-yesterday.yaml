@@ -23,8 +23,8 @@ vital_signs:
   temperature: 37.7
 cost_budget: 9
 expert_summary:
-  en: "A healthy 27-year-old has a day of sharp central chest pain, worse on inspiration and lying flat, ten days after a cold. A friction rub, widespread concave ST elevation with PR depression, and a small effusion establish acute pericarditis. The real decision is whether he needs a bed: he has no fever above 38 °C, large effusion, tamponade, troponin rise, immunosuppression, trauma or anticoagulant. He can go home on an anti-inflammatory drug and colchicine, off sport, with a review in a week."
-  fr: "Homme de 27 ans sans antécédent, présentant depuis la veille une douleur rétrosternale vive, majorée par l’inspiration et le décubitus, dix jours après une rhinopharyngite. Le frottement, le sus-décalage concave diffus avec sous-décalage du PQ et le petit épanchement affirment la péricardite aiguë. La vraie question est celle de l’hospitalisation : il n’a ni fièvre supérieure à 38 °C, ni épanchement abondant, ni tamponnade, ni élévation de la troponine, ni immunodépression, traumatisme ou anticoagulant. Il peut rentrer sous anti-inflammatoire et colchicine, avec arrêt du sport et consultation à une semaine."
+  en: "A healthy 27-year-old has a day of sharp central chest pain, worse on inspiration and lying flat, ten days after a cold. A friction rub, widespread concave ST elevation with PR depression, and a small effusion establish acute pericarditis. The real decision is whether he needs a bed: he has no fever above 38 °C, large effusion, tamponade, troponin rise, immunosuppression, trauma or anticoagulant. He can go home on an anti-inflammatory drug and colchicine, off sport, with a review in a week."
+  fr: "Homme de 27 ans sans antécédent, présentant depuis la veille une douleur rétrosternale vive, majorée par l’inspiration et le décubitus, dix jours après une rhinopharyngite. Le frottement, le sus-décalage concave diffus avec sous-décalage du PQ et le petit épanchement affirment la péricardite aiguë. La vraie question est celle de l’hospitalisation : il n’a ni fièvre supérieure à 38 °C, ni épanchement abondant, ni tamponnade, ni élévation de la troponine, ni immunodépression, traumatisme ou anticoagulant. Il peut rentrer sous anti-inflammatoire et colchicine, avec arrêt du sport et consultation à une semaine."
 source_citation: "European Society of Cardiology. Management of acute pericarditis: treatment and follow-up. E-Journal of Cardiology Practice, volume 15 (abstract)."
 related_sheets:
   - acute-pericarditis
@@ -245,8 +245,8 @@ history:
         fr: "Je me suis senti un peu chaud. J’ai pris ma température trois fois : 37,8 au maximum."
       key: true
       explanation:
-        en: A fever above 38 °C would raise the possibility of a bacterial cause and call for admission. His stays below that.
-        fr: Une fièvre supérieure à 38 °C ferait craindre une cause bactérienne et imposerait l’hospitalisation. Il reste en dessous.
+        en: A fever above 38 °C would raise the possibility of a bacterial cause and call for admission. His stays below that.
+        fr: Une fièvre supérieure à 38 °C ferait craindre une cause bactérienne et imposerait l’hospitalisation. Il reste en dessous.
     - id: fatigue
       topic: fatigue
       reply:
@@ -393,12 +393,12 @@ exam:
         en: Pulsus paradoxus
         fr: Recherche d’un pouls paradoxal
       reply:
-        en: "Inspiratory fall in systolic pressure: 4 mmHg (normal ≤ 10)"
-        fr: "Baisse inspiratoire de la PAS : 4 mmHg (normale ≤ 10)"
+        en: "Inspiratory fall in systolic pressure: 4 mmHg (normal ≤ 10)"
+        fr: "Baisse inspiratoire de la PAS : 4 mmHg (normale ≤ 10)"
       useful: true
       explanation:
-        en: A fall of more than 10 mmHg would mean that an effusion is compressing the heart.
-        fr: Une baisse de plus de 10 mmHg signifierait qu’un épanchement comprime le cœur.
+        en: A fall of more than 10 mmHg would mean that an effusion is compressing the heart.
+        fr: Une baisse de plus de 10 mmHg signifierait qu’un épanchement comprime le cœur.
     - id: chest-wall
       label:
         en: Chest wall palpation
@@ -445,12 +445,12 @@ exam:
         fr: Pouls et pression artérielle aux deux bras
       reply:
         en: |-
-          Right arm: 126/76 mmHg
-          Left arm: 124/74 mmHg
+          Right arm: 126/76 mmHg
+          Left arm: 124/74 mmHg
           All pulses present and equal
         fr: |-
-          Bras droit : 126/76 mmHg
-          Bras gauche : 124/74 mmHg
+          Bras droit : 126/76 mmHg
+          Bras gauche : 124/74 mmHg
           Pouls tous perçus et symétriques
       useful: true
       explanation:
@@ -554,11 +554,11 @@ investigation:
         fr: Échocardiographie
       reply:
         en: |-
-          **Pericardial effusion of 6 mm** (small: < 10)
+          **Pericardial effusion of 6 mm** (small: < 10)
           No chamber collapse
           Ejection fraction: 62% (normal ≥ 50), normal wall motion
         fr: |-
-          **Épanchement péricardique de 6 mm** (minime : < 10)
+          **Épanchement péricardique de 6 mm** (minime : < 10)
           Pas de compression des cavités
           FEVG : 62 % (normale ≥ 50), cinétique normale
       useful: true
@@ -572,13 +572,13 @@ investigation:
         fr: Ionogramme et créatinine
       reply:
         en: |-
-          Potassium: 4.1 mmol/L (normal 3.5–5.0)
-          Urea: 4.8 mmol/L (normal 2.5–7.5)
-          Creatinine: 79 µmol/L (normal 60–110)
+          Potassium: 4.1 mmol/L (normal 3.5–5.0)
+          Urea: 4.8 mmol/L (normal 2.5–7.5)
+          Creatinine: 79 µmol/L (normal 60–110)
         fr: |-
-          Kaliémie : 4,1 mmol/L (normale 3,5–5,0)
-          Urée : 4,8 mmol/L (normale 2,5–7,5)
-          Créatinine : 79 µmol/L (normale 60–110)
+          Kaliémie : 4,1 mmol/L (normale 3,5–5,0)
+          Urée : 4,8 mmol/L (normale 2,5–7,5)
+          Créatinine : 79 µmol/L (normale 60–110)
       useful: true
       cost: 1
       explanation:
@@ -594,8 +594,8 @@ investigation:
       harmful: true
       cost: 5
       explanation:
-        en: It is for tamponade or a suspected bacterial or malignant cause. With 6 mm of fluid, the needle is likely to hit the heart.
-        fr: Elle est réservée à la tamponnade et aux suspicions de cause bactérienne ou tumorale. Avec 6 mm de liquide, l’aiguille risque de blesser le cœur.
+        en: It is for tamponade or a suspected bacterial or malignant cause. With 6 mm of fluid, the needle is likely to hit the heart.
+        fr: Elle est réservée à la tamponnade et aux suspicions de cause bactérienne ou tumorale. Avec 6 mm de liquide, l’aiguille risque de blesser le cœur.
     - id: chest-x-ray
       label:
         en: Chest X-ray
@@ -618,13 +618,13 @@ investigation:
         fr: NFS et CRP
       reply:
         en: |-
-          CRP: **48 mg/L ↑** (normal < 5)
-          White cells: 9.6 × 10⁹/L (normal 4–10)
-          Haemoglobin: 14.8 g/dL (normal 13–17)
+          CRP: **48 mg/L ↑** (normal < 5)
+          White cells: 9.6 × 10⁹/L (normal 4–10)
+          Haemoglobin: 14.8 g/dL (normal 13–17)
         fr: |-
-          CRP : **48 mg/L ↑** (normale < 5)
+          CRP : **48 mg/L ↑** (normale < 5)
           Leucocytes : 9,6 G/L (normale 4–10)
-          Hémoglobine : 14,8 g/dL (normale 13–17)
+          Hémoglobine : 14,8 g/dL (normale 13–17)
       useful: true
       cost: 1
       explanation:
@@ -659,8 +659,8 @@ investigation:
         en: High-sensitivity troponin
         fr: Troponine ultrasensible
       reply:
-        en: "Troponin T: 6 ng/L (normal < 14)"
-        fr: "Troponine T : 6 ng/L (normale < 14)"
+        en: "Troponin T: 6 ng/L (normal < 14)"
+        fr: "Troponine T : 6 ng/L (normale < 14)"
       useful: true
       cost: 1
       explanation:
@@ -673,12 +673,12 @@ investigation:
       reply:
         en: |-
           Sinus rhythm, 92/min
-          **Concave ST elevation of 1–2 mm in I, II, aVF and V2–V6**
+          **Concave ST elevation of 1–2 mm in I, II, aVF and V2–V6**
           **PR depression**
           No reciprocal change outside aVR and V1, no Q waves
         fr: |-
           Rythme sinusal à 92/min
-          **Sus-décalage concave du ST de 1 à 2 mm en DI, DII, aVF et de V2 à V6**
+          **Sus-décalage concave du ST de 1 à 2 mm en DI, DII, aVF et de V2 à V6**
           **Sous-décalage du PQ**
           Pas de miroir en dehors d’aVR et de V1, pas d’onde Q
       useful: true
@@ -696,8 +696,8 @@ investigation:
         en: D-dimer
         fr: D-dimères
       reply:
-        en: "D-dimer: **640 µg/L ↑** (normal < 500)"
-        fr: "D-dimères : **640 µg/L ↑** (normale < 500)"
+        en: "D-dimer: **640 µg/L ↑** (normal < 500)"
+        fr: "D-dimères : **640 µg/L ↑** (normale < 500)"
       cost: 1
       explanation:
         en: Embolism was already excluded clinically. Inflammation raises the D-dimer, and this false positive invites a needless scan.
@@ -1074,8 +1074,8 @@ management:
         en: Admit to a medical ward
         fr: Hospitalisation en médecine
       explanation:
-        en: Admission is for fever above 38 °C, a subacute course, a large effusion, a raised troponin or a vulnerable patient. He has none of these.
-        fr: L’hospitalisation s’impose en cas de fièvre supérieure à 38 °C, d’évolution subaiguë, d’épanchement abondant, de troponine élevée ou de terrain à risque. Il n’a rien de tout cela.
+        en: Admission is for fever above 38 °C, a subacute course, a large effusion, a raised troponin or a vulnerable patient. He has none of these.
+        fr: L’hospitalisation s’impose en cas de fièvre supérieure à 38 °C, d’évolution subaiguë, d’épanchement abondant, de troponine élevée ou de terrain à risque. Il n’a rien de tout cela.
     - disposition: icu
       label:
         en: Admit to intensive care
@@ -1097,8 +1097,8 @@ management:
         fr: Transfert au bloc opératoire
       harmful: true
       explanation:
-        en: Surgical drainage of a 6 mm effusion carries every risk and no benefit.
-        fr: Drainer chirurgicalement un épanchement de 6 mm n’apporte que des risques.
+        en: Surgical drainage of a 6 mm effusion carries every risk and no benefit.
+        fr: Drainer chirurgicalement un épanchement de 6 mm n’apporte que des risques.
   options:
     - id: anticoagulation
       label:
@@ -1155,12 +1155,12 @@ management:
         fr: Colchicine pendant au moins trois mois
       useful: true
       explanation:
-        en: At 78 kg he takes 0.5 mg twice daily. It halves a recurrence risk of up to 30%.
-        fr: À 78 kg, la dose est de 0,5 mg deux fois par jour. Elle divise par deux un risque de récidive qui atteint 30 %.
+        en: At 78 kg he takes 0.5 mg twice daily. It halves a recurrence risk of up to 30%.
+        fr: À 78 kg, la dose est de 0,5 mg deux fois par jour. Elle divise par deux un risque de récidive qui atteint 30 %.
     - id: prednisone
       label:
-        en: Prednisone 1 mg/kg for ten days
-        fr: Prednisone 1 mg/kg pendant dix jours
+        en: Prednisone 1 mg/kg for ten days
+        fr: Prednisone 1 mg/kg pendant dix jours
       explanation:
         en: A short, high-dose course relieves quickly but favours recurrence. He has no contraindication to first-line treatment.
         fr: Une cure courte à forte dose soulage vite mais favorise les récidives. Rien ne contre-indique chez lui le traitement de première intention.
@@ -1178,8 +1178,8 @@ management:
       priority: 3
     - id: ibuprofen
       label:
-        en: Ibuprofen 600 mg three times daily
-        fr: Ibuprofène 600 mg trois fois par jour
+        en: Ibuprofen 600 mg three times daily
+        fr: Ibuprofène 600 mg trois fois par jour
       useful: true
       explanation:
         en: He needs a full anti-inflammatory dose for one to two weeks, tapered once the pain has gone and CRP is normal.
@@ -1256,8 +1256,8 @@ events:
     options:
       - id: adrenaline
         label:
-          en: Adrenaline 0.5 mg intramuscularly
-          fr: Adrénaline 0,5 mg par voie intramusculaire
+          en: Adrenaline 0.5 mg intramuscularly
+          fr: Adrénaline 0,5 mg par voie intramusculaire
         reply:
           en: With oxygen and fluid, he recovers in ten minutes. A period of observation passes without relapse.
           fr: Avec oxygène et remplissage, il récupère en dix minutes. La surveillance qui suit se passe sans récidive.
@@ -1267,8 +1267,8 @@ events:
           fr: Urticaire, bronchospasme et hypotension définissent une anaphylaxie. Aucun examen n’est anodin.
       - id: steroid-first
         label:
-          en: Methylprednisolone 120 mg intravenously
-          fr: Méthylprednisolone 120 mg par voie intraveineuse
+          en: Methylprednisolone 120 mg intravenously
+          fr: Méthylprednisolone 120 mg par voie intraveineuse
         reply:
           en: He keeps getting worse until a colleague gives adrenaline. He then recovers under observation.
           fr: Il s’aggrave jusqu’à ce qu’un collègue injecte de l’adrénaline. Il récupère ensuite sous surveillance.
@@ -1295,8 +1295,8 @@ events:
       en: He is breathless and grey
       fr: Il est gris et dyspnéique
     prompt:
-      en: He is brought to the resuscitation room with distended neck veins. The effusion now measures 22 mm and the right ventricle collapses in diastole. You stop all antithrombotics. What next?
-      fr: Il est amené au déchocage, jugulaires turgescentes. L’épanchement mesure maintenant 22 mm et le ventricule droit se collabe en diastole. Vous arrêtez tout antithrombotique. Et ensuite ?
+      en: He is brought to the resuscitation room with distended neck veins. The effusion now measures 22 mm and the right ventricle collapses in diastole. You stop all antithrombotics. What next?
+      fr: Il est amené au déchocage, jugulaires turgescentes. L’épanchement mesure maintenant 22 mm et le ventricule droit se collabe en diastole. Vous arrêtez tout antithrombotique. Et ensuite ?
     vital_signs:
       heart_rate: 132
       systolic_pressure: 78
@@ -1334,8 +1334,8 @@ events:
           en: Drain the pericardium now
           fr: Drainer le péricarde en urgence
         reply:
-          en: His pressure recovers as 300 mL of bloody fluid is removed. He is admitted to intensive care.
-          fr: La pression remonte dès l’évacuation de 300 mL de liquide sanglant. Il est admis en soins intensifs.
+          en: His pressure recovers as 300 mL of bloody fluid is removed. He is admitted to intensive care.
+          fr: La pression remonte dès l’évacuation de 300 mL de liquide sanglant. Il est admis en soins intensifs.
         useful: true
         explanation:
           en: Tamponade is mechanical. A small fluid bolus may buy minutes, but only drainage treats it.
@@ -1348,8 +1348,8 @@ events:
       en: The pain is back
       fr: La douleur est revenue
     prompt:
-      en: He felt so well on prednisone that he stopped everything when the course ended. Now the same pain has returned. CRP is 62 mg/L, troponin is normal and the effusion is still small. What do you prescribe?
-      fr: Il allait si bien sous prednisone qu’il a tout arrêté à la fin de la cure. La même douleur est revenue. La CRP est à 62 mg/L, la troponine est normale et l’épanchement reste minime. Que prescrivez-vous ?
+      en: He felt so well on prednisone that he stopped everything when the course ended. Now the same pain has returned. CRP is 62 mg/L, troponin is normal and the effusion is still small. What do you prescribe?
+      fr: Il allait si bien sous prednisone qu’il a tout arrêté à la fin de la cure. La même douleur est revenue. La CRP est à 62 mg/L, la troponine est normale et l’épanchement reste minime. Que prescrivez-vous ?
     vital_signs:
       heart_rate: 90
       systolic_pressure: 124

@@ -387,8 +387,8 @@ history:
     - id: weight-height
       topic: weight_height
       reply:
-        en: I’m 1.78 m and 76 kg.
-        fr: Je fais 1,78 m pour 76 kg.
+        en: I’m 1.78 m and 76 kg.
+        fr: Je fais 1,78 m pour 76 kg.
     - id: medications
       topic: medications
       reply:
@@ -551,8 +551,8 @@ exam:
         en: No goitre or tenderness
         fr: Pas de goitre ni de douleur
       explanation:
-        en: A temperature of 39.4 °C explains his pulse, and his neck does not hurt.
-        fr: Une fièvre à 39,4 °C suffit à expliquer son pouls, et il n’a pas de cervicalgie.
+        en: A temperature of 39.4 °C explains his pulse, and his neck does not hurt.
+        fr: Une fièvre à 39,4 °C suffit à expliquer son pouls, et il n’a pas de cervicalgie.
     - id: rectal-examination
       label:
         en: Digital rectal examination
@@ -634,10 +634,10 @@ investigation:
         fr: Scanner thoraco-abdomino-pelvien
       reply:
         en: |-
-          **Spleen 14 cm** (normal < 13)
+          **Spleen 14 cm** (normal < 13)
           No focus of infection
         fr: |-
-          **Rate de 14 cm** (normale < 13)
+          **Rate de 14 cm** (normale < 13)
           Pas de foyer infectieux
       cost: 4
       explanation:
@@ -651,39 +651,39 @@ investigation:
         fr: Ionogramme, créatinine, glycémie et bilan hépatique
       reply:
         en: |-
-          Sodium: 136 mmol/L (normal 135–145)
-          Potassium: 3.7 mmol/L (normal 3.5–5.0)
-          Creatinine: 98 µmol/L (normal 60–110)
-          Glucose: 5.6 mmol/L (normal 3.9–7.8)
-          Bilirubin: **28 µmol/L ↑** (normal < 21)
-          ALT: **58 U/L ↑** (normal < 45)
+          Sodium: 136 mmol/L (normal 135–145)
+          Potassium: 3.7 mmol/L (normal 3.5–5.0)
+          Creatinine: 98 µmol/L (normal 60–110)
+          Glucose: 5.6 mmol/L (normal 3.9–7.8)
+          Bilirubin: **28 µmol/L ↑** (normal < 21)
+          ALT: **58 U/L ↑** (normal < 45)
         fr: |-
-          Sodium : 136 mmol/L (normale 135–145)
-          Potassium : 3,7 mmol/L (normale 3,5–5,0)
-          Créatinine : 98 µmol/L (normale 60–110)
-          Glycémie : 5,6 mmol/L (normale 3,9–7,8)
-          Bilirubine : **28 µmol/L ↑** (normale < 21)
-          ALAT : **58 U/L ↑** (normale < 45)
+          Sodium : 136 mmol/L (normale 135–145)
+          Potassium : 3,7 mmol/L (normale 3,5–5,0)
+          Créatinine : 98 µmol/L (normale 60–110)
+          Glycémie : 5,6 mmol/L (normale 3,9–7,8)
+          Bilirubine : **28 µmol/L ↑** (normale < 21)
+          ALAT : **58 U/L ↑** (normale < 45)
       useful: true
       cost: 1
       explanation:
-        en: Kidney failure, hypoglycaemia and bilirubin above 50 µmol/L are criteria of severity. He has none.
-        fr: Insuffisance rénale, hypoglycémie et bilirubine au-dessus de 50 µmol/L sont des critères de gravité. Il n’en a aucun.
+        en: Kidney failure, hypoglycaemia and bilirubin above 50 µmol/L are criteria of severity. He has none.
+        fr: Insuffisance rénale, hypoglycémie et bilirubine au-dessus de 50 µmol/L sont des critères de gravité. Il n’en a aucun.
     - id: blood-count
       label:
         en: Full blood count and CRP
         fr: Hémogramme et CRP
       reply:
         en: |-
-          Platelets: **78 × 10⁹/L ↓** (normal 150–400)
-          Haemoglobin: 13.2 g/dL (normal 13–17)
-          White cells: 4.6 × 10⁹/L (normal 4–10), no eosinophilia
-          CRP: **112 mg/L ↑** (normal < 5)
+          Platelets: **78 × 10⁹/L ↓** (normal 150–400)
+          Haemoglobin: 13.2 g/dL (normal 13–17)
+          White cells: 4.6 × 10⁹/L (normal 4–10), no eosinophilia
+          CRP: **112 mg/L ↑** (normal < 5)
         fr: |-
           Plaquettes : **78 G/L ↓** (normale 150–400)
-          Hémoglobine : 13,2 g/dL (normale 13–17)
+          Hémoglobine : 13,2 g/dL (normale 13–17)
           Leucocytes : 4,6 G/L (normale 4–10), sans éosinophilie
-          CRP : **112 mg/L ↑** (normale < 5)
+          CRP : **112 mg/L ↑** (normale < 5)
       useful: true
       cost: 1
       explanation:
@@ -736,12 +736,12 @@ investigation:
       reply:
         en: |-
           pH: 7.41 (normal 7.32–7.42)
-          Bicarbonate: 26 mmol/L (normal 22–28)
-          Lactate: 1.4 mmol/L (normal < 2)
+          Bicarbonate: 26 mmol/L (normal 22–28)
+          Lactate: 1.4 mmol/L (normal < 2)
         fr: |-
           pH : 7,41 (normale 7,32–7,42)
-          Bicarbonates : 26 mmol/L (normale 22–28)
-          Lactate : 1,4 mmol/L (normale < 2)
+          Bicarbonates : 26 mmol/L (normale 22–28)
+          Lactate : 1,4 mmol/L (normale < 2)
       useful: true
       cost: 1
       explanation:
@@ -782,11 +782,11 @@ investigation:
         en: |-
           Clear fluid
           White cells: 2/mm³ (normal < 5)
-          Protein: 0.32 g/L (normal < 0.45)
+          Protein: 0.32 g/L (normal < 0.45)
         fr: |-
           Liquide clair
           Leucocytes : 2/mm³ (normale < 5)
-          Protéinorachie : 0,32 g/L (normale < 0,45)
+          Protéinorachie : 0,32 g/L (normale < 0,45)
       harmful: true
       cost: 5
       explanation:
@@ -801,10 +801,10 @@ investigation:
       reply:
         en: |-
           Sinus rhythm, 104/min
-          QTc: 410 ms (normal < 450)
+          QTc: 410 ms (normal < 450)
         fr: |-
           Rythme sinusal à 104/min
-          QTc : 410 ms (normale < 450)
+          QTc : 410 ms (normale < 450)
       useful: true
       cost: 1
       explanation:
@@ -1288,8 +1288,8 @@ management:
         fr: Il ne saigne pas, et les plaquettes remontent en quelques jours sous traitement.
     - id: rapid-fluid
       label:
-        en: Infuse 3 L of saline over two hours
-        fr: Perfuser 3 L de sérum salé en deux heures
+        en: Infuse 3 L of saline over two hours
+        fr: Perfuser 3 L de sérum salé en deux heures
       harmful: true
       explanation:
         en: He is not in shock, and rapid fluid loading in malaria can cause pulmonary oedema.
@@ -1349,8 +1349,8 @@ events:
     options:
       - id: large-bolus
         label:
-          en: Infuse 3 L of saline as fast as it will run
-          fr: Passer 3 L de sérum salé en débit libre
+          en: Infuse 3 L of saline as fast as it will run
+          fr: Passer 3 L de sérum salé en débit libre
         reply:
           en: He becomes short of breath during the third litre, and recovers once the infusion is stopped.
           fr: Il s’essouffle pendant le troisième litre et récupère à l’arrêt de la perfusion.
@@ -1361,11 +1361,11 @@ events:
           fr: Il n’est pas en choc. On remplit par petits volumes, en réévaluant à chaque fois.
       - id: glucose-and-fluid
         label:
-          en: Check his glucose and infuse 500 mL of saline
-          fr: Contrôler la glycémie et perfuser 500 mL de sérum salé
+          en: Check his glucose and infuse 500 mL of saline
+          fr: Contrôler la glycémie et perfuser 500 mL de sérum salé
         reply:
-          en: His glucose is 4.8 mmol/L, and he feels better after the fluid. The cause of his fever is still untreated.
-          fr: La glycémie est à 4,8 mmol/L, et il se sent mieux après la perfusion. La cause de la fièvre reste à traiter.
+          en: His glucose is 4.8 mmol/L, and he feels better after the fluid. The cause of his fever is still untreated.
+          fr: La glycémie est à 4,8 mmol/L, et il se sent mieux après la perfusion. La cause de la fièvre reste à traiter.
         useful: true
         explanation:
           en: Vomiting and fever have dehydrated him, and a fasting, sweating patient may be hypoglycaemic. Both are quick to check and correct.
@@ -1389,8 +1389,8 @@ events:
       en: He is confused and jaundiced
       fr: Il est confus et ictérique
     prompt:
-      en: The infection has not been brought under control. Brought to the resuscitation room, he is drowsy and does not recognise his partner. Parasitaemia is 9%, lactate 4.8 mmol/L and glucose 4.4 mmol/L. What do you do?
-      fr: L’infection n’a pas été contrôlée. Amené au déchocage, il est somnolent et ne reconnaît pas sa compagne. La parasitémie est à 9 %, le lactate à 4,8 mmol/L et la glycémie à 4,4 mmol/L. Que faites-vous ?
+      en: The infection has not been brought under control. Brought to the resuscitation room, he is drowsy and does not recognise his partner. Parasitaemia is 9%, lactate 4.8 mmol/L and glucose 4.4 mmol/L. What do you do?
+      fr: L’infection n’a pas été contrôlée. Amené au déchocage, il est somnolent et ne reconnaît pas sa compagne. La parasitémie est à 9 %, le lactate à 4,8 mmol/L et la glycémie à 4,4 mmol/L. Que faites-vous ?
     vital_signs:
       heart_rate: 126
       systolic_pressure: 98

@@ -328,8 +328,8 @@ history:
     - id: weight-height
       topic: weight_height
       reply:
-        en: About 70 kg, and 1.60 m.
-        fr: Environ 70 kg, pour 1,60 m.
+        en: About 70 kg, and 1.60 m.
+        fr: Environ 70 kg, pour 1,60 m.
     - id: speech-difficulty
       topic: speech_difficulty
       reply:
@@ -412,8 +412,8 @@ history:
         fr:
           - votre-mère|votre-maman @médicament
       reply:
-        en: Metformin 1,000 mg twice a day and ramipril 5 mg. Nothing for sleep. And she’s been taking ibuprofen for the pain.
-        fr: De la metformine 1 000 mg matin et soir, et du ramipril 5 mg. Rien pour dormir. Et elle a pris de l’ibuprofène pour la douleur.
+        en: Metformin 1,000 mg twice a day and ramipril 5 mg. Nothing for sleep. And she’s been taking ibuprofen for the pain.
+        fr: De la metformine 1 000 mg matin et soir, et du ramipril 5 mg. Rien pour dormir. Et elle a pris de l’ibuprofène pour la douleur.
       key: true
       explanation:
         en: Ramipril and ibuprofen worsen her kidney injury, and metformin then accumulates. All three must stop.
@@ -736,8 +736,8 @@ investigation:
         en: D-dimer
         fr: D-dimères
       reply:
-        en: 'D-dimer: **2,900 µg/L ↑** (age-adjusted normal < 790)'
-        fr: 'D-dimères : **2 900 µg/L ↑** (normale ajustée à l’âge < 790)'
+        en: 'D-dimer: **2,900 µg/L ↑** (age-adjusted normal < 790)'
+        fr: 'D-dimères : **2 900 µg/L ↑** (normale ajustée à l’âge < 790)'
       cost: 1
       explanation:
         en: Sepsis nearly always raises it. The result invites a needless contrast scan.
@@ -790,16 +790,16 @@ investigation:
         fr: Hémogramme, CRP et hémostase
       reply:
         en: |-
-          White cells: **19.6 × 10⁹/L ↑** (normal 4–10)
-          Haemoglobin: 12.6 g/dL (normal 12–16)
-          Platelets: **118 × 10⁹/L ↓** (normal 150–400)
-          CRP: **246 mg/L ↑** (normal < 5)
+          White cells: **19.6 × 10⁹/L ↑** (normal 4–10)
+          Haemoglobin: 12.6 g/dL (normal 12–16)
+          Platelets: **118 × 10⁹/L ↓** (normal 150–400)
+          CRP: **246 mg/L ↑** (normal < 5)
           INR: 1.2 (normal 0.8–1.2)
         fr: |-
           Leucocytes : **19,6 G/L ↑** (normale 4–10)
-          Hémoglobine : 12,6 g/dL (normale 12–16)
+          Hémoglobine : 12,6 g/dL (normale 12–16)
           Plaquettes : **118 G/L ↓** (normale 150–400)
-          CRP : **246 mg/L ↑** (normale < 5)
+          CRP : **246 mg/L ↑** (normale < 5)
           INR : 1,2 (normale 0,8–1,2)
       useful: true
       cost: 1
@@ -812,15 +812,15 @@ investigation:
         fr: Gaz du sang avec lactate
       reply:
         en: |-
-          Lactate: **3.4 mmol/L ↑** (normal < 2)
+          Lactate: **3.4 mmol/L ↑** (normal < 2)
           Arterial pH: **7.33 ↓** (normal 7.35–7.45)
-          Bicarbonate: **16 mmol/L ↓** (normal 22–26)
-          PaCO₂: **31 mmHg ↓** (normal 35–45)
+          Bicarbonate: **16 mmol/L ↓** (normal 22–26)
+          PaCO₂: **31 mmHg ↓** (normal 35–45)
         fr: |-
-          Lactate : **3,4 mmol/L ↑** (normale < 2)
+          Lactate : **3,4 mmol/L ↑** (normale < 2)
           pH artériel : **7,33 ↓** (normale 7,35–7,45)
-          Bicarbonates : **16 mmol/L ↓** (normale 22–26)
-          PaCO₂ : **31 mmHg ↓** (normale 35–45)
+          Bicarbonates : **16 mmol/L ↓** (normale 22–26)
+          PaCO₂ : **31 mmHg ↓** (normale 35–45)
       useful: true
       cost: 1
       explanation:
@@ -832,19 +832,19 @@ investigation:
         fr: Ionogramme, créatinine, glycémie et bilan hépatique
       reply:
         en: |-
-          Creatinine: **212 µmol/L ↑** (normal 45–90)
-          Sodium: 137 mmol/L (normal 135–145)
-          Potassium: 4.9 mmol/L (normal 3.5–5.0)
-          Glucose: **12.4 mmol/L ↑** (normal 3.9–7.8)
-          Bilirubin: 14 µmol/L (normal < 21)
-          ALT: 30 U/L (normal < 35)
+          Creatinine: **212 µmol/L ↑** (normal 45–90)
+          Sodium: 137 mmol/L (normal 135–145)
+          Potassium: 4.9 mmol/L (normal 3.5–5.0)
+          Glucose: **12.4 mmol/L ↑** (normal 3.9–7.8)
+          Bilirubin: 14 µmol/L (normal < 21)
+          ALT: 30 U/L (normal < 35)
         fr: |-
-          Créatinine : **212 µmol/L ↑** (normale 45–90)
-          Sodium : 137 mmol/L (normale 135–145)
-          Potassium : 4,9 mmol/L (normale 3,5–5,0)
-          Glycémie : **12,4 mmol/L ↑** (normale 3,9–7,8)
-          Bilirubine : 14 µmol/L (normale < 21)
-          ALAT : 30 U/L (normale < 35)
+          Créatinine : **212 µmol/L ↑** (normale 45–90)
+          Sodium : 137 mmol/L (normale 135–145)
+          Potassium : 4,9 mmol/L (normale 3,5–5,0)
+          Glycémie : **12,4 mmol/L ↑** (normale 3,9–7,8)
+          Bilirubine : 14 µmol/L (normale < 21)
+          ALAT : 30 U/L (normale < 35)
       useful: true
       cost: 1
       explanation:
@@ -857,10 +857,10 @@ investigation:
       reply:
         en: |-
           TSH: 1.1 mU/L (normal 0.4–4.0)
-          Vitamin B12: 240 pmol/L (normal 150–650)
+          Vitamin B12: 240 pmol/L (normal 150–650)
         fr: |-
-          TSH : 1,1 mUI/L (normale 0,4–4,0)
-          Vitamine B12 : 240 pmol/L (normale 150–650)
+          TSH : 1,1 mUI/L (normale 0,4–4,0)
+          Vitamine B12 : 240 pmol/L (normale 150–650)
       cost: 1
       explanation:
         en: They investigate slow cognitive decline, not a febrile delirium that began this morning.
@@ -889,11 +889,11 @@ investigation:
         en: |-
           Clear fluid
           White cells: 2/mm³ (normal < 5)
-          Protein: 0.40 g/L (normal < 0.45)
+          Protein: 0.40 g/L (normal < 0.45)
         fr: |-
           Liquide clair
           Leucocytes : 2/mm³ (normale < 5)
-          Protéinorachie : 0,40 g/L (normale < 0,45)
+          Protéinorachie : 0,40 g/L (normale < 0,45)
       harmful: true
       cost: 5
       explanation:
@@ -907,12 +907,12 @@ investigation:
         fr: Scanner abdominopelvien sans injection
       reply:
         en: |-
-          **9 mm stone in the upper right ureter**
+          **9 mm stone in the upper right ureter**
           **Dilated right renal pelvis and calyces, with perinephric stranding**
           No gas or abscess
           Normal bile ducts, colon and aorta
         fr: |-
-          **Calcul de 9 mm de l’uretère lombaire droit**
+          **Calcul de 9 mm de l’uretère lombaire droit**
           **Dilatation pyélocalicielle droite et infiltration périrénale**
           Ni gaz ni abcès
           Voies biliaires, côlon et aorte normaux
@@ -1115,8 +1115,8 @@ diagnosis:
           - coma hyperosmolaire
       plausibility: medium
       rationale:
-        en: A cause of confusion in a dehydrated patient with diabetes, but glucose would exceed 30 mmol/L.
-        fr: C’est une cause de confusion chez le diabétique déshydraté, mais la glycémie dépasserait 30 mmol/L.
+        en: A cause of confusion in a dehydrated patient with diabetes, but glucose would exceed 30 mmol/L.
+        fr: C’est une cause de confusion chez le diabétique déshydraté, mais la glycémie dépasserait 30 mmol/L.
       evidence:
         - option: diabetes-history
           direction: for
@@ -1126,8 +1126,8 @@ diagnosis:
         - option: chemistry
           direction: against
           text:
-            en: Glucose only 12.4 mmol/L
-            fr: Glycémie à 12,4 mmol/L seulement
+            en: Glucose only 12.4 mmol/L
+            fr: Glycémie à 12,4 mmol/L seulement
     - id: cystitis
       label:
         en: Acute cystitis
@@ -1216,8 +1216,8 @@ diagnosis:
         - option: abdominal-ct
           direction: for
           text:
-            en: Dilatation above a 9 mm stone
-            fr: Dilatation en amont d’un calcul de 9 mm
+            en: Dilatation above a 9 mm stone
+            fr: Dilatation en amont d’un calcul de 9 mm
     - id: metformin-acidosis
       label:
         en: Metformin-associated lactic acidosis
@@ -1327,12 +1327,12 @@ management:
   options:
     - id: crystalloid
       label:
-        en: Give crystalloid in 500 mL boluses
-        fr: Remplir par bolus de 500 mL de cristalloïde
+        en: Give crystalloid in 500 mL boluses
+        fr: Remplir par bolus de 500 mL de cristalloïde
       useful: true
       explanation:
-        en: She is mottled, with a raised lactate. Give up to about 2 L, reassessing each time, and add noradrenaline if mean pressure falls below 65 mmHg.
-        fr: Elle est marbrée et son lactate est élevé. On va jusqu’à environ 2 L en réévaluant à chaque bolus, avec de la noradrénaline si la pression moyenne passe sous 65 mmHg.
+        en: She is mottled, with a raised lactate. Give up to about 2 L, reassessing each time, and add noradrenaline if mean pressure falls below 65 mmHg.
+        fr: Elle est marbrée et son lactate est élevé. On va jusqu’à environ 2 L en réévaluant à chaque bolus, avec de la noradrénaline si la pression moyenne passe sous 65 mmHg.
     - id: stop-medicines
       label:
         en: Stop metformin, ramipril and ibuprofen
@@ -1355,8 +1355,8 @@ management:
         fr: Donner de la tamsulosine et attendre l’expulsion du calcul
       harmful: true
       explanation:
-        en: A 9 mm upper ureteric stone seldom passes, and an infected kidney cannot wait for it.
-        fr: Un calcul lombaire de 9 mm s’élimine rarement seul, et un rein infecté ne peut pas attendre.
+        en: A 9 mm upper ureteric stone seldom passes, and an infected kidney cannot wait for it.
+        fr: Un calcul lombaire de 9 mm s’élimine rarement seul, et un rein infecté ne peut pas attendre.
       event: shock-in-the-night
       priority: 4
     - id: critical-care-team
@@ -1456,8 +1456,8 @@ events:
           fr: C’est la tachycardie qui maintient son débit cardiaque.
       - id: lie-flat-and-fill
         label:
-          en: Lay her flat and give 500 mL of crystalloid
-          fr: L’allonger et passer 500 mL de cristalloïde
+          en: Lay her flat and give 500 mL of crystalloid
+          fr: L’allonger et passer 500 mL de cristalloïde
         reply:
           en: She opens her eyes, and her pressure returns to 96/56.
           fr: Elle rouvre les yeux, et sa pression remonte à 96/56.
@@ -1474,8 +1474,8 @@ events:
           fr: L’infirmière refuse de la déplacer avec une telle pression. Elle revient à elle une fois allongée et perfusée.
         points: -3
         explanation:
-          en: A systolic pressure of 76 mmHg explains the collapse, and is treated before any transfer.
-          fr: Une systolique à 76 mmHg explique le malaise et se traite avant tout déplacement.
+          en: A systolic pressure of 76 mmHg explains the collapse, and is treated before any transfer.
+          fr: Une systolique à 76 mmHg explique le malaise et se traite avant tout déplacement.
   - id: pressure-keeps-falling
     time_label:
       en: Ninety minutes later
@@ -1537,8 +1537,8 @@ events:
       en: She is in shock
       fr: Elle est en état de choc
     prompt:
-      en: The infection is not under control. Despite 2 L of crystalloid and broad-spectrum antibiotics given on the spot, she is mottled and anuric, with a lactate of 6.2 mmol/L. Her right kidney is still dilated. What do you do?
-      fr: L’infection n’est pas contrôlée. Malgré 2 L de cristalloïde et une antibiothérapie à large spectre administrés en urgence, elle est marbrée et anurique, avec un lactate à 6,2 mmol/L. Le rein droit est toujours dilaté. Que faites-vous ?
+      en: The infection is not under control. Despite 2 L of crystalloid and broad-spectrum antibiotics given on the spot, she is mottled and anuric, with a lactate of 6.2 mmol/L. Her right kidney is still dilated. What do you do?
+      fr: L’infection n’est pas contrôlée. Malgré 2 L de cristalloïde et une antibiothérapie à large spectre administrés en urgence, elle est marbrée et anurique, avec un lactate à 6,2 mmol/L. Le rein droit est toujours dilaté. Que faites-vous ?
     vital_signs:
       heart_rate: 134
       systolic_pressure: 74
@@ -1549,16 +1549,16 @@ events:
     options:
       - id: more-fluid
         label:
-          en: Give another 3 L of fluid and reassess
-          fr: Passer 3 L de plus et réévaluer
+          en: Give another 3 L of fluid and reassess
+          fr: Passer 3 L de plus et réévaluer
         reply:
           en: She develops pulmonary oedema and is intubated on the way to theatre.
           fr: Elle fait un œdème pulmonaire et doit être intubée avant le bloc.
         harmful: true
         points: -4
         explanation:
-          en: Shock that persists after 30 mL/kg needs a vasopressor. More fluid floods an anuric patient.
-          fr: Un choc qui persiste après 30 mL/kg demande un vasopresseur. Remplir davantage surcharge une patiente anurique.
+          en: Shock that persists after 30 mL/kg needs a vasopressor. More fluid floods an anuric patient.
+          fr: Un choc qui persiste après 30 mL/kg demande un vasopresseur. Remplir davantage surcharge une patiente anurique.
       - id: noradrenaline-and-drainage
         label:
           en: Start noradrenaline and drain the kidney now

@@ -342,8 +342,8 @@ history:
     - id: weight-height
       topic: weight_height
       reply:
-        en: I’m 1.67 m and weigh 59 kg.
-        fr: Je mesure 1,67 m pour 59 kg.
+        en: I’m 1.67 m and weigh 59 kg.
+        fr: Je mesure 1,67 m pour 59 kg.
     - id: medications
       topic: medications
       reply:
@@ -610,8 +610,8 @@ investigation:
         en: D-dimer
         fr: D-dimères
       reply:
-        en: 'D-dimer: 310 µg/L (normal < 500)'
-        fr: 'D-dimères : 310 µg/L (normale < 500)'
+        en: 'D-dimer: 310 µg/L (normal < 500)'
+        fr: 'D-dimères : 310 µg/L (normale < 500)'
       cost: 1
       explanation:
         en: Tempting because of the pill, but a normal value cannot exclude cerebral venous thrombosis. Real suspicion calls for venous imaging.
@@ -634,11 +634,11 @@ investigation:
         fr: Hémogramme
       reply:
         en: |-
-          Haemoglobin: 13.4 g/dL (normal 12–16)
-          White cells: 6.8 × 10⁹/L (normal 4–10)
-          Platelets: 254 × 10⁹/L (normal 150–400)
+          Haemoglobin: 13.4 g/dL (normal 12–16)
+          White cells: 6.8 × 10⁹/L (normal 4–10)
+          Platelets: 254 × 10⁹/L (normal 150–400)
         fr: |-
-          Hémoglobine : 13,4 g/dL (normale 12–16)
+          Hémoglobine : 13,4 g/dL (normale 12–16)
           Leucocytes : 6,8 G/L (normale 4–10)
           Plaquettes : 254 G/L (normale 150–400)
       cost: 1
@@ -661,8 +661,8 @@ investigation:
         en: Capillary glucose
         fr: Glycémie capillaire
       reply:
-        en: 'Glucose: 4.9 mmol/L (normal 3.9–7.8)'
-        fr: 'Glycémie : 4,9 mmol/L (normale 3,9–7,8)'
+        en: 'Glucose: 4.9 mmol/L (normal 3.9–7.8)'
+        fr: 'Glycémie : 4,9 mmol/L (normale 3,9–7,8)'
       useful: true
       cost: 1
       explanation:
@@ -696,11 +696,11 @@ investigation:
         fr: CRP et VS
       reply:
         en: |-
-          CRP: 2 mg/L (normal < 5)
-          ESR: 8 mm/h (normal < 20)
+          CRP: 2 mg/L (normal < 5)
+          ESR: 8 mm/h (normal < 20)
         fr: |-
-          CRP : 2 mg/L (normale < 5)
-          VS : 8 mm/h (normale < 20)
+          CRP : 2 mg/L (normale < 5)
+          VS : 8 mm/h (normale < 20)
       cost: 1
       explanation:
         en: They matter in a febrile headache or a new one after 50. She is 26 and afebrile.
@@ -756,11 +756,11 @@ investigation:
         en: |-
           Clear fluid, opening pressure 15 cmH₂O (normal < 25)
           White cells: 1/mm³ (normal < 5)
-          Protein: 0.28 g/L (normal < 0.45)
+          Protein: 0.28 g/L (normal < 0.45)
         fr: |-
           Liquide clair, pression d’ouverture 15 cmH₂O (normale < 25)
           Leucocytes : 1/mm³ (normale < 5)
-          Protéinorachie : 0,28 g/L (normale < 0,45)
+          Protéinorachie : 0,28 g/L (normale < 0,45)
       harmful: true
       cost: 5
       explanation:
@@ -1267,8 +1267,8 @@ events:
     options:
       - id: corticosteroid
         label:
-          en: Methylprednisolone 80 mg intravenously
-          fr: Méthylprednisolone 80 mg en intraveineux
+          en: Methylprednisolone 80 mg intravenously
+          fr: Méthylprednisolone 80 mg en intraveineux
         reply:
           en: Nothing changes until a colleague gives adrenaline. She recovers and completes a period of observation.
           fr: Rien ne change avant qu’un collègue injecte de l’adrénaline. Elle récupère, et la surveillance se termine sans récidive.
@@ -1279,8 +1279,8 @@ events:
           fr: Les corticoïdes agissent en plusieurs heures, alors que tout se joue en minutes.
       - id: adrenaline
         label:
-          en: Adrenaline 0.5 mg intramuscularly
-          fr: Adrénaline 0,5 mg en intramusculaire
+          en: Adrenaline 0.5 mg intramuscularly
+          fr: Adrénaline 0,5 mg en intramusculaire
         reply:
           en: With oxygen and fluids, her pressure and breathing recover in minutes. She stays well through the period of observation, and you return to her headache.
           fr: Avec l’oxygène et le remplissage, la pression et la respiration se normalisent en quelques minutes. La surveillance se passe sans récidive, et vous revenez à sa céphalée.

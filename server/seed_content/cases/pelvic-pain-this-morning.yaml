@@ -209,7 +209,7 @@ history:
     - id: treatment-tried
       topic: treatment_tried
       reply:
-        en: I took a 500 mg paracetamol at half past seven, with a sip of water. It did nothing.
+        en: I took a 500 mg paracetamol at half past seven, with a sip of water. It did nothing.
         fr: J’ai pris un paracétamol 500 à sept heures et demie, avec une gorgée d’eau. Ça n’a rien fait.
     - id: associated-symptoms
       topic: associated_symptoms
@@ -527,10 +527,10 @@ exam:
       reply:
         en: |-
           **She cannot stay upright**
-          Last reading: **78/50 mmHg ↓**
+          Last reading: **78/50 mmHg ↓**
         fr: |-
           **Station debout impossible à tenir**
-          Dernière mesure : **78/50 mmHg ↓**
+          Dernière mesure : **78/50 mmHg ↓**
       harmful: true
       explanation:
         en: With a pulse of 116 lying down and a near-faint at home, hypovolaemia is already evident. Standing her up only risks a collapse.
@@ -671,8 +671,8 @@ investigation:
         en: Lipase
         fr: Lipasémie
       reply:
-        en: "Lipase: 28 U/L (normal < 60)"
-        fr: "Lipase : 28 UI/L (N < 60)"
+        en: "Lipase: 28 U/L (normal < 60)"
+        fr: "Lipase : 28 UI/L (N < 60)"
       cost: 1
       explanation:
         en: Her pain is pelvic, with no epigastric component or vomiting.
@@ -683,17 +683,17 @@ investigation:
         fr: NFS et CRP
       reply:
         en: |-
-          Haemoglobin: **9.1 g/dL ↓** (normal 12–16)
+          Haemoglobin: **9.1 g/dL ↓** (normal 12–16)
           Mean cell volume: 89 fL (normal 80–100)
-          White cells: **11.2 × 10⁹/L ↑** (normal 4–10)
-          Platelets: 238 × 10⁹/L (normal 150–400)
-          CRP: 3 mg/L (normal < 5)
+          White cells: **11.2 × 10⁹/L ↑** (normal 4–10)
+          Platelets: 238 × 10⁹/L (normal 150–400)
+          CRP: 3 mg/L (normal < 5)
         fr: |-
-          Hémoglobine : **9,1 g/dL ↓** (N 12–16)
+          Hémoglobine : **9,1 g/dL ↓** (N 12–16)
           VGM : 89 fL (N 80–100)
           Leucocytes : **11,2 G/L ↑** (N 4–10)
           Plaquettes : 238 G/L (N 150–400)
-          CRP : 3 mg/L (N < 5)
+          CRP : 3 mg/L (N < 5)
       cost: 1
       useful: true
       explanation:
@@ -704,8 +704,8 @@ investigation:
         en: Serum progesterone
         fr: Progestéronémie
       reply:
-        en: "Progesterone: **7 ng/mL ↓** (usually > 20 in a viable pregnancy)"
-        fr: "Progestérone : **7 ng/mL ↓** (en général > 20 si la grossesse est évolutive)"
+        en: "Progesterone: **7 ng/mL ↓** (usually > 20 in a viable pregnancy)"
+        fr: "Progestérone : **7 ng/mL ↓** (en général > 20 si la grossesse est évolutive)"
       cost: 1
       explanation:
         en: It hints at whether a pregnancy is viable, never at where it is, and changes nothing for her.
@@ -717,12 +717,12 @@ investigation:
       reply:
         en: |-
           **No intrauterine sac**, coil in place
-          **42 mm mixed mass, separate from the right ovary**
+          **42 mm mixed mass, separate from the right ovary**
           **Abundant echogenic fluid, up to the hepatorenal recess**
           Ovaries of normal size, kidneys not dilated
         fr: |-
           **Pas de sac intra-utérin**, stérilet en place
-          **Masse hétérogène de 42 mm, distincte de l’ovaire droit**
+          **Masse hétérogène de 42 mm, distincte de l’ovaire droit**
           **Épanchement échogène abondant, jusqu’à l’espace de Morison**
           Ovaires de taille normale, reins non dilatés
       cost: 2
@@ -752,8 +752,8 @@ investigation:
         en: D-dimer
         fr: D-dimères
       reply:
-        en: "D-dimer: **1,240 µg/L ↑** (normal < 500)"
-        fr: "D-dimères : **1 240 µg/L ↑** (N < 500)"
+        en: "D-dimer: **1,240 µg/L ↑** (normal < 500)"
+        fr: "D-dimères : **1 240 µg/L ↑** (N < 500)"
       cost: 1
       explanation:
         en: Pregnancy and bleeding both raise it. The result could lure you into anticoagulating a haemorrhage.
@@ -779,8 +779,8 @@ investigation:
         en: CA-125
         fr: CA 125
       reply:
-        en: "CA-125: **58 U/mL ↑** (normal < 35)"
-        fr: "CA 125 : **58 U/mL ↑** (N < 35)"
+        en: "CA-125: **58 U/mL ↑** (normal < 35)"
+        fr: "CA 125 : **58 U/mL ↑** (N < 35)"
       cost: 2
       explanation:
         en: Any peritoneal irritation raises it, as does early pregnancy. It has no place in acute pain.
@@ -793,11 +793,11 @@ investigation:
         en: |-
           INR: 1.1 (normal 0.8–1.2)
           APTT ratio: 1.0 (normal < 1.2)
-          Fibrinogen: 2.6 g/L (normal 2–4)
+          Fibrinogen: 2.6 g/L (normal 2–4)
         fr: |-
           TP : 86 % (N > 70)
           Ratio du TCA : 1,0 (N < 1,2)
-          Fibrinogène : 2,6 g/L (N 2–4)
+          Fibrinogène : 2,6 g/L (N 2–4)
       cost: 1
       useful: true
       explanation:
@@ -808,8 +808,8 @@ investigation:
         en: Quantitative serum hCG
         fr: hCG plasmatiques quantitatives
       reply:
-        en: "hCG: **6,800 IU/L ↑** (normal < 5)"
-        fr: "hCG : **6 800 UI/L ↑** (N < 5)"
+        en: "hCG: **6,800 IU/L ↑** (normal < 5)"
+        fr: "hCG : **6 800 UI/L ↑** (N < 5)"
       cost: 1
       useful: true
       explanation:
@@ -840,12 +840,12 @@ investigation:
       reply:
         en: |-
           pH: 7.34 (normal 7.32–7.42)
-          Lactate: **3.1 mmol/L ↑** (normal < 2)
-          Glucose: 6.4 mmol/L (normal 4–7.8)
+          Lactate: **3.1 mmol/L ↑** (normal < 2)
+          Glucose: 6.4 mmol/L (normal 4–7.8)
         fr: |-
           pH : 7,34 (N 7,32–7,42)
-          Lactate : **3,1 mmol/L ↑** (N < 2)
-          Glycémie : 6,4 mmol/L (N 4–7,8)
+          Lactate : **3,1 mmol/L ↑** (N < 2)
+          Glycémie : 6,4 mmol/L (N 4–7,8)
       cost: 1
       useful: true
       explanation:
@@ -1495,8 +1495,8 @@ events:
       en: She collapses
       fr: Elle s’effondre
     prompt:
-      en: While your plan is being arranged, she becomes drowsy and mottled. Her abdomen is more distended, and bedside haemoglobin is 6.2 g/dL. What do you do?
-      fr: Pendant que votre prise en charge s’organise, elle devient somnolente et marbrée. L’abdomen est plus distendu, l’hémoglobine capillaire à 6,2 g/dL. Que faites-vous ?
+      en: While your plan is being arranged, she becomes drowsy and mottled. Her abdomen is more distended, and bedside haemoglobin is 6.2 g/dL. What do you do?
+      fr: Pendant que votre prise en charge s’organise, elle devient somnolente et marbrée. L’abdomen est plus distendu, l’hémoglobine capillaire à 6,2 g/dL. Que faites-vous ?
     vital_signs:
       heart_rate: 146
       systolic_pressure: 68

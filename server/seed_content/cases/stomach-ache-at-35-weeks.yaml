@@ -570,11 +570,11 @@ exam:
         fr: Contrôle tensionnel au repos, aux deux bras
       reply:
         en: |-
-          Right arm, after 15 minutes: **172/114 mmHg ↑**
-          Left arm: **170/112 mmHg ↑**
+          Right arm, after 15 minutes: **172/114 mmHg ↑**
+          Left arm: **170/112 mmHg ↑**
         fr: |-
-          Bras droit, après 15 minutes : **172/114 mmHg ↑**
-          Bras gauche : **170/112 mmHg ↑**
+          Bras droit, après 15 minutes : **172/114 mmHg ↑**
+          Bras gauche : **170/112 mmHg ↑**
       useful: true
       explanation:
         en: A pressure that stays at or above 160/110 is severe hypertension and needs treatment now, to prevent a stroke.
@@ -623,11 +623,11 @@ exam:
       reply:
         en: |-
           Soft, painless uterus, no contractions
-          Fundal height: **27 cm ↓** (small for dates)
+          Fundal height: **27 cm ↓** (small for dates)
           Head down, fetal heart 140/min
         fr: |-
           Utérus souple et indolore, sans contractions
-          Hauteur utérine : **27 cm ↓** (insuffisante pour le terme)
+          Hauteur utérine : **27 cm ↓** (insuffisante pour le terme)
           Présentation céphalique, bruits du cœur à 140/min
       useful: true
       explanation:
@@ -718,12 +718,12 @@ investigation:
         fr: NFS, plaquettes et frottis sanguin
       reply:
         en: |-
-          Haemoglobin: **10.1 g/dL ↓** (normal ≥ 11)
-          Platelets: **68 × 10⁹/L ↓** (normal 150–400)
-          White cells: 11 × 10⁹/L (normal in pregnancy 6–16)
+          Haemoglobin: **10.1 g/dL ↓** (normal ≥ 11)
+          Platelets: **68 × 10⁹/L ↓** (normal 150–400)
+          White cells: 11 × 10⁹/L (normal in pregnancy 6–16)
           **Schistocytes present**
         fr: |-
-          Hémoglobine : **10,1 g/dL ↓** (N ≥ 11)
+          Hémoglobine : **10,1 g/dL ↓** (N ≥ 11)
           Plaquettes : **68 G/L ↓** (N 150–400)
           Leucocytes : 11 G/L (N 6–16 pendant la grossesse)
           **Présence de schizocytes**
@@ -755,8 +755,8 @@ investigation:
         en: D-dimer
         fr: D-dimères
       reply:
-        en: "D-dimer: **1,900 µg/L ↑** (normal outside pregnancy < 500)"
-        fr: "D-dimères : **1 900 µg/L ↑** (N < 500 hors grossesse)"
+        en: "D-dimer: **1,900 µg/L ↑** (normal outside pregnancy < 500)"
+        fr: "D-dimères : **1 900 µg/L ↑** (N < 500 hors grossesse)"
       cost: 1
       explanation:
         en: It is nearly always raised at 35 weeks, and she has no sign of embolism.
@@ -768,10 +768,10 @@ investigation:
       reply:
         en: |-
           **Protein 3+**, no nitrites, leucocytes or ketones
-          Protein/creatinine ratio: **310 mg/mmol ↑** (normal < 30)
+          Protein/creatinine ratio: **310 mg/mmol ↑** (normal < 30)
         fr: |-
           **Protéines 3+**, sans nitrites, leucocytes ni cétones
-          Protéinurie/créatininurie : **310 mg/mmol ↑** (N < 30)
+          Protéinurie/créatininurie : **310 mg/mmol ↑** (N < 30)
       cost: 1
       useful: true
       explanation:
@@ -783,17 +783,17 @@ investigation:
         fr: Bilan hépatique, LDH et haptoglobine
       reply:
         en: |-
-          AST: **286 U/L ↑** (normal < 35)
-          ALT: **241 U/L ↑** (normal < 35)
-          Bilirubin: **24 µmol/L ↑** (normal < 17), mostly unconjugated
-          LDH: **890 U/L ↑** (normal < 250)
-          Haptoglobin: **< 0.1 g/L ↓** (normal 0.3–2)
+          AST: **286 U/L ↑** (normal < 35)
+          ALT: **241 U/L ↑** (normal < 35)
+          Bilirubin: **24 µmol/L ↑** (normal < 17), mostly unconjugated
+          LDH: **890 U/L ↑** (normal < 250)
+          Haptoglobin: **< 0.1 g/L ↓** (normal 0.3–2)
         fr: |-
-          ASAT : **286 UI/L ↑** (N < 35)
-          ALAT : **241 UI/L ↑** (N < 35)
-          Bilirubine : **24 µmol/L ↑** (N < 17), surtout libre
-          LDH : **890 UI/L ↑** (N < 250)
-          Haptoglobine : **< 0,1 g/L ↓** (N 0,3–2)
+          ASAT : **286 UI/L ↑** (N < 35)
+          ALAT : **241 UI/L ↑** (N < 35)
+          Bilirubine : **24 µmol/L ↑** (N < 17), surtout libre
+          LDH : **890 UI/L ↑** (N < 250)
+          Haptoglobine : **< 0,1 g/L ↓** (N 0,3–2)
       cost: 1
       useful: true
       explanation:
@@ -835,11 +835,11 @@ investigation:
       reply:
         en: |-
           INR: 1.0 (normal 0.8–1.2)
-          Fibrinogen: 4.3 g/L (normal in pregnancy 4–6)
+          Fibrinogen: 4.3 g/L (normal in pregnancy 4–6)
           Group O, RhD-positive, no antibodies
         fr: |-
           TP : 96 % (N > 70)
-          Fibrinogène : 4,3 g/L (N 4–6 pendant la grossesse)
+          Fibrinogène : 4,3 g/L (N 4–6 pendant la grossesse)
           Groupe O, RhD positif, RAI négative
       cost: 1
       useful: true
@@ -866,17 +866,17 @@ investigation:
         fr: Créatinine, ionogramme, glycémie et lipase
       reply:
         en: |-
-          Creatinine: **82 µmol/L ↑** (normal in pregnancy < 75)
-          Sodium: 136 mmol/L (normal 135–145)
-          Potassium: 4.2 mmol/L (normal 3.5–5)
-          Glucose: 4.9 mmol/L (normal 3.9–7.8)
-          Lipase: 34 U/L (normal < 60)
+          Creatinine: **82 µmol/L ↑** (normal in pregnancy < 75)
+          Sodium: 136 mmol/L (normal 135–145)
+          Potassium: 4.2 mmol/L (normal 3.5–5)
+          Glucose: 4.9 mmol/L (normal 3.9–7.8)
+          Lipase: 34 U/L (normal < 60)
         fr: |-
-          Créatinine : **82 µmol/L ↑** (N < 75 pendant la grossesse)
-          Sodium : 136 mmol/L (N 135–145)
-          Potassium : 4,2 mmol/L (N 3,5–5)
-          Glycémie : 4,9 mmol/L (N 3,9–7,8)
-          Lipase : 34 UI/L (N < 60)
+          Créatinine : **82 µmol/L ↑** (N < 75 pendant la grossesse)
+          Sodium : 136 mmol/L (N 135–145)
+          Potassium : 4,2 mmol/L (N 3,5–5)
+          Glycémie : 4,9 mmol/L (N 3,9–7,8)
+          Lipase : 34 UI/L (N < 60)
       cost: 1
       useful: true
       explanation:
@@ -887,8 +887,8 @@ investigation:
         en: Serum bile acids
         fr: Acides biliaires sériques
       reply:
-        en: "Bile acids: 6 µmol/L (normal < 10)"
-        fr: "Acides biliaires : 6 µmol/L (N < 10)"
+        en: "Bile acids: 6 µmol/L (normal < 10)"
+        fr: "Acides biliaires : 6 µmol/L (N < 10)"
       cost: 1
       explanation:
         en: Cholestasis of pregnancy causes itching, not pain or hypertension, and she does not itch.
@@ -926,11 +926,11 @@ investigation:
         fr: Échographie obstétricale avec Doppler, au lit
       reply:
         en: |-
-          Estimated weight: **2,000 g ↓** (below the 10th centile)
+          Estimated weight: **2,000 g ↓** (below the 10th centile)
           Umbilical end-diastolic flow present
           Fundal placenta, no visible haematoma
         fr: |-
-          Poids estimé : **2 000 g ↓** (inférieur au 10e percentile)
+          Poids estimé : **2 000 g ↓** (inférieur au 10e percentile)
           Diastole ombilicale positive
           Placenta fundique, sans hématome visible
       cost: 2
@@ -1050,7 +1050,7 @@ diagnosis:
       plausibility: high
       must_not_miss: true
       rationale:
-        en: New severe hypertension with proteinuria after 20 weeks is pre-eclampsia. Haemolysis, raised transaminases and platelets below 100 × 10⁹/L add HELLP syndrome.
+        en: New severe hypertension with proteinuria after 20 weeks is pre-eclampsia. Haemolysis, raised transaminases and platelets below 100 × 10⁹/L add HELLP syndrome.
         fr: Une HTA sévère récente avec protéinurie après 20 SA définit la prééclampsie. Hémolyse, cytolyse et plaquettes inférieures à 100 G/L y ajoutent un HELLP syndrome.
       evidence:
         - option: pain-character
@@ -1417,8 +1417,8 @@ management:
         fr: Un inhibiteur calcique est utilisable chez l’asthmatique. On le titre pour passer sous 160/110, sans chute brutale, d’autant que le magnésium en majore l’effet.
     - id: fluid-load
       label:
-        en: Volume expansion with 1.5 L of saline
-        fr: Remplissage par 1,5 L de NaCl 0,9 %
+        en: Volume expansion with 1.5 L of saline
+        fr: Remplissage par 1,5 L de NaCl 0,9 %
       harmful: true
       explanation:
         en: Her capillaries leak, so the fluid would end up in her lungs. Intake should be restricted.
@@ -1430,12 +1430,12 @@ management:
         en: Immediate platelet transfusion
         fr: Transfusion de plaquettes immédiate
       explanation:
-        en: At 68 × 10⁹/L without significant bleeding she needs none. It is considered below 50 × 10⁹/L before a caesarean.
+        en: At 68 × 10⁹/L without significant bleeding she needs none. It is considered below 50 × 10⁹/L before a caesarean.
         fr: À 68 G/L sans saignement significatif, elle est inutile. Elle se discute en dessous de 50 G/L avant une césarienne.
     - id: magnesium
       label:
-        en: Magnesium sulfate, 4 g then 1 g/h
-        fr: Sulfate de magnésium, 4 g puis 1 g/h
+        en: Magnesium sulfate, 4 g then 1 g/h
+        fr: Sulfate de magnésium, 4 g puis 1 g/h
       useful: true
       explanation:
         en: Headache, flashing lights and clonus put her at high risk of eclampsia, which magnesium more than halves.

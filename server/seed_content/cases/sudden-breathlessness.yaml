@@ -470,11 +470,11 @@ exam:
       reply:
         en: |-
           Boot removed
-          **Left calf 4 cm larger, warm, with pitting oedema**
+          **Left calf 4 cm larger, warm, with pitting oedema**
           **Tender along the deep veins**
         fr: |-
           Botte retirée
-          **Mollet gauche chaud, œdématié, plus gros de 4 cm**
+          **Mollet gauche chaud, œdématié, plus gros de 4 cm**
           **Douleur sur le trajet veineux profond**
       useful: true
       explanation:
@@ -633,8 +633,8 @@ investigation:
         en: Pregnancy test
         fr: Test de grossesse
       reply:
-        en: "Serum hCG: < 2 IU/L (normal < 5)"
-        fr: "hCG plasmatiques : < 2 UI/L (normale < 5)"
+        en: "Serum hCG: < 2 IU/L (normal < 5)"
+        fr: "hCG plasmatiques : < 2 UI/L (normale < 5)"
       useful: true
       cost: 1
       explanation:
@@ -686,11 +686,11 @@ investigation:
       reply:
         en: |-
           **Dilated, hypokinetic right ventricle with a flattened septum**
-          TAPSE: **14 mm ↓** (normal ≥ 17)
+          TAPSE: **14 mm ↓** (normal ≥ 17)
           Normal left ventricle, no effusion
         fr: |-
           **Ventricule droit dilaté et hypokinétique, septum paradoxal**
-          TAPSE : **14 mm ↓** (normale ≥ 17)
+          TAPSE : **14 mm ↓** (normale ≥ 17)
           Ventricule gauche normal, péricarde sec
       useful: true
       cost: 2
@@ -706,8 +706,8 @@ investigation:
         fr: Stériles à ce stade
       cost: 1
       explanation:
-        en: A temperature of 37.6 °C without rigors or purulent sputum does not suggest bacteraemia.
-        fr: Une température à 37,6 °C sans frissons ni expectoration purulente n’évoque pas une bactériémie.
+        en: A temperature of 37.6 °C without rigors or purulent sputum does not suggest bacteraemia.
+        fr: Une température à 37,6 °C sans frissons ni expectoration purulente n’évoque pas une bactériémie.
     - id: chest-x-ray
       label:
         en: Chest X-ray
@@ -744,16 +744,16 @@ investigation:
         fr: NFS, créatinine et hémostase
       reply:
         en: |-
-          Haemoglobin: 13.4 g/dL (normal 12–16)
-          White cells: 9.4 × 10⁹/L (normal 4–10)
-          Platelets: 265 × 10⁹/L (normal 150–400)
-          Creatinine: 68 µmol/L (normal 45–90)
+          Haemoglobin: 13.4 g/dL (normal 12–16)
+          White cells: 9.4 × 10⁹/L (normal 4–10)
+          Platelets: 265 × 10⁹/L (normal 150–400)
+          Creatinine: 68 µmol/L (normal 45–90)
           Normal prothrombin time and aPTT
         fr: |-
-          Hémoglobine : 13,4 g/dL (normale 12–16)
+          Hémoglobine : 13,4 g/dL (normale 12–16)
           Leucocytes : 9,4 G/L (normale 4–10)
           Plaquettes : 265 G/L (normale 150–400)
-          Créatinine : 68 µmol/L (normale 45–90)
+          Créatinine : 68 µmol/L (normale 45–90)
           TP et TCA normaux
       useful: true
       cost: 1
@@ -765,8 +765,8 @@ investigation:
         en: High-sensitivity troponin
         fr: Troponine ultrasensible
       reply:
-        en: "Troponin T: **58 ng/L ↑** (normal < 14)"
-        fr: "Troponine T : **58 ng/L ↑** (normale < 14)"
+        en: "Troponin T: **58 ng/L ↑** (normal < 14)"
+        fr: "Troponine T : **58 ng/L ↑** (normale < 14)"
       useful: true
       cost: 1
       explanation:
@@ -777,8 +777,8 @@ investigation:
         en: D-dimer
         fr: D-dimères
       reply:
-        en: "D-dimer: **4,850 µg/L ↑** (normal < 500)"
-        fr: "D-dimères : **4 850 µg/L ↑** (normale < 500)"
+        en: "D-dimer: **4,850 µg/L ↑** (normal < 500)"
+        fr: "D-dimères : **4 850 µg/L ↑** (normale < 500)"
       cost: 1
       explanation:
         en: With a high clinical probability, even a normal result would not spare her the CT. Waiting for it only loses time.
@@ -1161,8 +1161,8 @@ management:
   options:
     - id: fluid-load
       label:
-        en: Rapid infusion of 2 L of saline
-        fr: Remplissage rapide par 2 L de NaCl 0,9 %
+        en: Rapid infusion of 2 L of saline
+        fr: Remplissage rapide par 2 L de NaCl 0,9 %
       harmful: true
       explanation:
         en: More volume stretches her dilated right ventricle, which compresses the left and lowers cardiac output.
@@ -1183,8 +1183,8 @@ management:
         fr: HBPM à dose curative
       useful: true
       explanation:
-        en: Enoxaparin 1 mg/kg every 12 hours suits her normal renal function. With a high probability, the first dose goes in before the CT.
-        fr: L’énoxaparine à 100 UI/kg toutes les 12 heures convient à sa fonction rénale normale. Si la probabilité est forte, la première injection précède le scanner.
+        en: Enoxaparin 1 mg/kg every 12 hours suits her normal renal function. With a high probability, the first dose goes in before the CT.
+        fr: L’énoxaparine à 100 UI/kg toutes les 12 heures convient à sa fonction rénale normale. Si la probabilité est forte, la première injection précède le scanner.
     - id: antiplatelets
       label:
         en: Aspirin and ticagrelor loading doses
@@ -1276,8 +1276,8 @@ events:
           en: Lie her down, give oxygen, monitor
           fr: L’allonger, l’oxygéner, la scoper
         reply:
-          en: Within five minutes her saturation is 95% and her blood pressure 116/72 mmHg.
-          fr: En cinq minutes, la saturation remonte à 95 % et la pression artérielle à 116/72 mmHg.
+          en: Within five minutes her saturation is 95% and her blood pressure 116/72 mmHg.
+          fr: En cinq minutes, la saturation remonte à 95 % et la pression artérielle à 116/72 mmHg.
         useful: true
         explanation:
           en: Stopping the effort and correcting hypoxaemia come before any further test.
@@ -1420,8 +1420,8 @@ events:
           en: Give intravenous alteplase now
           fr: Thrombolyser par altéplase
         reply:
-          en: Within an hour her pressure is 108/66 mmHg and the mottling fades. She goes to intensive care.
-          fr: En une heure, la pression remonte à 108/66 mmHg et les marbrures s’effacent. Elle est admise en réanimation.
+          en: Within an hour her pressure is 108/66 mmHg and the mottling fades. She goes to intensive care.
+          fr: En une heure, la pression remonte à 108/66 mmHg et les marbrures s’effacent. Elle est admise en réanimation.
         useful: true
         explanation:
           en: "Shock makes this a high-risk embolism: the benefit of thrombolysis now clearly exceeds the bleeding risk."
@@ -1451,11 +1451,11 @@ events:
           fr: Elle est intransportable, et l’échographie suffit pour décider.
       - id: more-fluid
         label:
-          en: Infuse 2 L of saline under pressure
-          fr: Passer 2 L de NaCl 0,9 % en débit libre
+          en: Infuse 2 L of saline under pressure
+          fr: Passer 2 L de NaCl 0,9 % en débit libre
         reply:
-          en: Her pressure falls to 64/38 mmHg. The intensivist stops the fluid and gives alteplase.
-          fr: La pression tombe à 64/38 mmHg. Le réanimateur arrête le remplissage et thrombolyse.
+          en: Her pressure falls to 64/38 mmHg. The intensivist stops the fluid and gives alteplase.
+          fr: La pression tombe à 64/38 mmHg. Le réanimateur arrête le remplissage et thrombolyse.
         harmful: true
         points: -4
         explanation:

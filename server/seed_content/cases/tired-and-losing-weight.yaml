@@ -23,8 +23,8 @@ vital_signs:
   temperature: 37.3
 cost_budget: 9
 expert_summary:
-  en: "A 31-year-old smoker has lost 7 kg in three months despite eating more, with heat intolerance, tremor and a resting tachycardia: this is thyrotoxicosis. Nine months after childbirth, the question is whether it is Graves’ disease or postpartum thyroiditis, since only the first responds to antithyroid drugs. A goitre with a bruit and bulging eyes answer it at the bedside, and TSH receptor antibodies confirm it without imaging. With no cardiac complication or sign of storm, she is treated as an outpatient with an endocrinologist: a beta-blocker, carbimazole with reliable contraception, and help to stop smoking."
-  fr: "Femme de 31 ans, fumeuse, ayant perdu 7 kg en trois mois malgré un appétit augmenté, avec thermophobie, tremblement et tachycardie de repos : c’est une thyrotoxicose. À neuf mois d’un accouchement, il faut trancher entre maladie de Basedow et thyroïdite du post-partum, car seule la première répond aux antithyroïdiens. Le goitre soufflant et l’exophtalmie donnent la réponse dès l’examen, et les anticorps anti-récepteur de la TSH la confirment sans imagerie. Sans cardiothyréose ni signe de crise aiguë, la prise en charge est ambulatoire, avec l’endocrinologue : bêtabloquant, carbimazole sous contraception efficace et sevrage tabagique."
+  en: "A 31-year-old smoker has lost 7 kg in three months despite eating more, with heat intolerance, tremor and a resting tachycardia: this is thyrotoxicosis. Nine months after childbirth, the question is whether it is Graves’ disease or postpartum thyroiditis, since only the first responds to antithyroid drugs. A goitre with a bruit and bulging eyes answer it at the bedside, and TSH receptor antibodies confirm it without imaging. With no cardiac complication or sign of storm, she is treated as an outpatient with an endocrinologist: a beta-blocker, carbimazole with reliable contraception, and help to stop smoking."
+  fr: "Femme de 31 ans, fumeuse, ayant perdu 7 kg en trois mois malgré un appétit augmenté, avec thermophobie, tremblement et tachycardie de repos : c’est une thyrotoxicose. À neuf mois d’un accouchement, il faut trancher entre maladie de Basedow et thyroïdite du post-partum, car seule la première répond aux antithyroïdiens. Le goitre soufflant et l’exophtalmie donnent la réponse dès l’examen, et les anticorps anti-récepteur de la TSH la confirment sans imagerie. Sans cardiothyréose ni signe de crise aiguë, la prise en charge est ambulatoire, avec l’endocrinologue : bêtabloquant, carbimazole sous contraception efficace et sevrage tabagique."
 source_citation: "Kahaly GJ et al. 2018 European Thyroid Association guideline for the management of Graves’ hyperthyroidism. Eur Thyroid J 2018;7:167-186 (abstract)."
 related_sheets:
   - hyperthyroidism
@@ -600,8 +600,8 @@ investigation:
         en: Thyroglobulin
         fr: Thyroglobuline
       reply:
-        en: "Thyroglobulin: **120 µg/L ↑** (normal < 55)"
-        fr: "Thyroglobuline : **120 µg/L ↑** (normale < 55)"
+        en: "Thyroglobulin: **120 µg/L ↑** (normal < 55)"
+        fr: "Thyroglobuline : **120 µg/L ↑** (normale < 55)"
       cost: 1
       explanation:
         en: It rises in nearly every thyroid disease. It helps only when hidden hormone intake is suspected, which her goitre argues against.
@@ -612,11 +612,11 @@ investigation:
         fr: Bilan hépatique
       reply:
         en: |-
-          ALT: 32 U/L (normal < 35)
-          Bilirubin: 10 µmol/L (normal < 20)
+          ALT: 32 U/L (normal < 35)
+          Bilirubin: 10 µmol/L (normal < 20)
         fr: |-
-          ALAT : 32 UI/L (normale < 35)
-          Bilirubine : 10 µmol/L (normale < 20)
+          ALAT : 32 UI/L (normale < 35)
+          Bilirubine : 10 µmol/L (normale < 20)
       useful: true
       cost: 1
       explanation:
@@ -639,13 +639,13 @@ investigation:
         fr: NFS et CRP
       reply:
         en: |-
-          Haemoglobin: 12.6 g/dL (normal 12–16)
-          Neutrophils: 2.8 × 10⁹/L (normal 1.5–7.0)
-          CRP: 2 mg/L (normal < 5)
+          Haemoglobin: 12.6 g/dL (normal 12–16)
+          Neutrophils: 2.8 × 10⁹/L (normal 1.5–7.0)
+          CRP: 2 mg/L (normal < 5)
         fr: |-
-          Hémoglobine : 12,6 g/dL (normale 12–16)
+          Hémoglobine : 12,6 g/dL (normale 12–16)
           Polynucléaires neutrophiles : 2,8 G/L (normale 1,5–7,0)
-          CRP : 2 mg/L (normale < 5)
+          CRP : 2 mg/L (normale < 5)
       useful: true
       cost: 1
       explanation:
@@ -687,8 +687,8 @@ investigation:
         en: TSH receptor antibodies
         fr: Anticorps anti-récepteur de la TSH
       reply:
-        en: "Antibodies: **14 IU/L ↑** (normal < 1.8)"
-        fr: "Anticorps : **14 UI/L ↑** (normale < 1,8)"
+        en: "Antibodies: **14 IU/L ↑** (normal < 1.8)"
+        fr: "Anticorps : **14 UI/L ↑** (normale < 1,8)"
       useful: true
       cost: 2
       explanation:
@@ -700,10 +700,10 @@ investigation:
         fr: Marqueurs tumoraux
       reply:
         en: |-
-          CEA: 3 µg/L (normal < 5)
+          CEA: 3 µg/L (normal < 5)
           CA 125: 18 kU/L (normal < 35)
         fr: |-
-          ACE : 3 µg/L (normale < 5)
+          ACE : 3 µg/L (normale < 5)
           CA 125 : 18 kU/L (normale < 35)
       cost: 2
       explanation:
@@ -727,10 +727,10 @@ investigation:
       reply:
         en: |-
           TSH: **< 0.01 mU/L ↓** (normal 0.4–4.0)
-          Free T4: **54 pmol/L ↑** (normal 10–22)
+          Free T4: **54 pmol/L ↑** (normal 10–22)
         fr: |-
-          TSH : **< 0,01 mUI/L ↓** (normale 0,4–4,0)
-          T4 libre : **54 pmol/L ↑** (normale 10–22)
+          TSH : **< 0,01 mUI/L ↓** (normale 0,4–4,0)
+          T4 libre : **54 pmol/L ↑** (normale 10–22)
       useful: true
       cost: 1
       explanation:
@@ -741,8 +741,8 @@ investigation:
         en: Blood glucose
         fr: Glycémie
       reply:
-        en: "Random glucose: 5.6 mmol/L (normal 4.0–7.8)"
-        fr: "Glycémie non à jeun : 1,01 g/L, soit 5,6 mmol/L (normale 0,70–1,40 g/L)"
+        en: "Random glucose: 5.6 mmol/L (normal 4.0–7.8)"
+        fr: "Glycémie non à jeun : 1,01 g/L, soit 5,6 mmol/L (normale 0,70–1,40 g/L)"
       useful: true
       cost: 1
       explanation:
@@ -753,8 +753,8 @@ investigation:
         en: Pregnancy test
         fr: Test de grossesse
       reply:
-        en: "Serum hCG: < 2 IU/L (normal < 5)"
-        fr: "hCG plasmatiques : < 2 UI/L (normale < 5)"
+        en: "Serum hCG: < 2 IU/L (normal < 5)"
+        fr: "hCG plasmatiques : < 2 UI/L (normale < 5)"
       useful: true
       cost: 1
       explanation:
@@ -1153,8 +1153,8 @@ management:
         fr: Carbimazole
       useful: true
       explanation:
-        en: "It is first-line treatment for a first episode outside pregnancy: about 40 mg daily at her level of free T4, then reduced."
-        fr: "C’est le traitement d’une première poussée en dehors de la grossesse : environ 40 mg par jour pour ce niveau de T4 libre, puis à dose dégressive."
+        en: "It is first-line treatment for a first episode outside pregnancy: about 40 mg daily at her level of free T4, then reduced."
+        fr: "C’est le traitement d’une première poussée en dehors de la grossesse : environ 40 mg par jour pour ce niveau de T4 libre, puis à dose dégressive."
     - id: benzodiazepine
       label:
         en: Alprazolam for three months
@@ -1357,7 +1357,7 @@ events:
           en: Stop carbimazole and send her straight to hospital
           fr: Arrêter le carbimazole et l’adresser aussitôt aux urgences
         reply:
-          en: Neutrophils are 0.2 × 10⁹/L. She recovers in ten days on intravenous antibiotics.
+          en: Neutrophils are 0.2 × 10⁹/L. She recovers in ten days on intravenous antibiotics.
           fr: Les neutrophiles sont à 0,2 G/L. Elle guérit en dix jours sous antibiotiques intraveineux.
         useful: true
         explanation:

@@ -23,8 +23,8 @@ vital_signs:
   temperature: 36.4
 cost_budget: 9
 expert_summary:
-  en: "A 74-year-old with diabetes and chronic kidney disease has flaccid weakness and oliguria after four days of diarrhoea, during which he kept taking ramipril and spironolactone and added ibuprofen. A pulse of 48 in a dehydrated man is the alarm: it calls for an ECG and a blood gas before any neurological work-up. He has prerenal acute kidney injury with a potassium of 7.9 mmol/L and a broad QRS. Give calcium first, then insulin with glucose and salbutamol; restore his volume, stop the drugs responsible, and monitor him where dialysis is available."
-  fr: "Homme de 74 ans, diabétique et insuffisant rénal chronique, présentant un déficit flasque et une oligurie après quatre jours de diarrhée, pendant lesquels il a poursuivi ramipril et spironolactone et ajouté de l’ibuprofène. Un pouls à 48 chez un patient déshydraté doit alerter : ECG et gaz du sang passent avant tout bilan neurologique. Il s’agit d’une insuffisance rénale aiguë fonctionnelle avec une kaliémie à 7,9 mmol/L et des QRS larges. On injecte d’abord du calcium, puis insuline–glucose et salbutamol ; on le réhydrate, on arrête les médicaments en cause et on le surveille là où une dialyse est possible."
+  en: "A 74-year-old with diabetes and chronic kidney disease has flaccid weakness and oliguria after four days of diarrhoea, during which he kept taking ramipril and spironolactone and added ibuprofen. A pulse of 48 in a dehydrated man is the alarm: it calls for an ECG and a blood gas before any neurological work-up. He has prerenal acute kidney injury with a potassium of 7.9 mmol/L and a broad QRS. Give calcium first, then insulin with glucose and salbutamol; restore his volume, stop the drugs responsible, and monitor him where dialysis is available."
+  fr: "Homme de 74 ans, diabétique et insuffisant rénal chronique, présentant un déficit flasque et une oligurie après quatre jours de diarrhée, pendant lesquels il a poursuivi ramipril et spironolactone et ajouté de l’ibuprofène. Un pouls à 48 chez un patient déshydraté doit alerter : ECG et gaz du sang passent avant tout bilan neurologique. Il s’agit d’une insuffisance rénale aiguë fonctionnelle avec une kaliémie à 7,9 mmol/L et des QRS larges. On injecte d’abord du calcium, puis insuline–glucose et salbutamol ; on le réhydrate, on arrête les médicaments en cause et on le surveille là où une dialyse est possible."
 related_sheets:
   - hyperkalaemia
   - acute-kidney-injury
@@ -589,8 +589,8 @@ investigation:
         en: D-dimer
         fr: D-dimères
       reply:
-        en: "D-dimer: **820 µg/L ↑** (normal < 740 at his age)"
-        fr: "D-dimères : **820 µg/L ↑** (normale < 740 à son âge)"
+        en: "D-dimer: **820 µg/L ↑** (normal < 740 at his age)"
+        fr: "D-dimères : **820 µg/L ↑** (normale < 740 à son âge)"
       cost: 1
       explanation:
         en: He breathes fast to compensate for acidosis, with a normal saturation. Renal failure raises the D-dimer anyway.
@@ -615,15 +615,15 @@ investigation:
         fr: Ionogramme et créatinine
       reply:
         en: |-
-          Potassium: **7.9 mmol/L ↑** (normal 3.5–5.0), no haemolysis
-          Sodium: 136 mmol/L (normal 135–145)
-          Urea: **46 mmol/L ↑** (normal 2.5–7.5)
-          Creatinine: **412 µmol/L ↑** (normal 60–110; 118 two months ago)
+          Potassium: **7.9 mmol/L ↑** (normal 3.5–5.0), no haemolysis
+          Sodium: 136 mmol/L (normal 135–145)
+          Urea: **46 mmol/L ↑** (normal 2.5–7.5)
+          Creatinine: **412 µmol/L ↑** (normal 60–110; 118 two months ago)
         fr: |-
-          Kaliémie : **7,9 mmol/L ↑** (normale 3,5–5,0), sans hémolyse
-          Natrémie : 136 mmol/L (normale 135–145)
-          Urée : **46 mmol/L ↑** (normale 2,5–7,5)
-          Créatinine : **412 µmol/L ↑** (normale 60–110 ; 118 il y a deux mois)
+          Kaliémie : **7,9 mmol/L ↑** (normale 3,5–5,0), sans hémolyse
+          Natrémie : 136 mmol/L (normale 135–145)
+          Urée : **46 mmol/L ↑** (normale 2,5–7,5)
+          Créatinine : **412 µmol/L ↑** (normale 60–110 ; 118 il y a deux mois)
       useful: true
       cost: 1
       explanation:
@@ -636,13 +636,13 @@ investigation:
       reply:
         en: |-
           **Bradycardia, 48/min**
-          **Flattened P waves, PR 260 ms** (normal 120–200)
-          **QRS 160 ms** (normal < 120)
+          **Flattened P waves, PR 260 ms** (normal 120–200)
+          **QRS 160 ms** (normal < 120)
           **Tall, peaked T waves**
         fr: |-
           **Bradycardie à 48/min**
-          **Ondes P aplaties, PR à 260 ms** (normale 120–200)
-          **QRS à 160 ms** (normale < 120)
+          **Ondes P aplaties, PR à 260 ms** (normale 120–200)
+          **QRS à 160 ms** (normale < 120)
           **Ondes T amples et pointues**
       useful: true
       cost: 1
@@ -673,15 +673,15 @@ investigation:
         fr: NFS, CRP et CPK
       reply:
         en: |-
-          Haemoglobin: 15.8 g/dL (normal 13–17)
-          Platelets: 280 × 10⁹/L (normal 150–400)
-          CRP: **12 mg/L ↑** (normal < 5)
-          Creatine kinase: 140 U/L (normal < 190)
+          Haemoglobin: 15.8 g/dL (normal 13–17)
+          Platelets: 280 × 10⁹/L (normal 150–400)
+          CRP: **12 mg/L ↑** (normal < 5)
+          Creatine kinase: 140 U/L (normal < 190)
         fr: |-
-          Hémoglobine : 15,8 g/dL (normale 13–17)
+          Hémoglobine : 15,8 g/dL (normale 13–17)
           Plaquettes : 280 G/L (normale 150–400)
-          CRP : **12 mg/L ↑** (normale < 5)
-          CPK : 140 UI/L (normale < 190)
+          CRP : **12 mg/L ↑** (normale < 5)
+          CPK : 140 UI/L (normale < 190)
       useful: true
       cost: 1
       explanation:
@@ -708,11 +708,11 @@ investigation:
       reply:
         en: |-
           No blood, leucocytes or nitrites; trace of protein
-          Sodium: **16 mmol/L** (< 20 indicates sodium retention)
+          Sodium: **16 mmol/L** (< 20 indicates sodium retention)
           Fractional urea excretion: **22%** (< 35% indicates hypoperfusion)
         fr: |-
           Ni sang, ni leucocytes, ni nitrites ; traces de protéines
-          Natriurèse : **16 mmol/L** (< 20 : rétention sodée)
+          Natriurèse : **16 mmol/L** (< 20 : rétention sodée)
           Fraction d’excrétion de l’urée : **22 %** (< 35 % : hypoperfusion)
       useful: true
       cost: 1
@@ -725,10 +725,10 @@ investigation:
         fr: Ponction lombaire
       reply:
         en: |-
-          Protein: 0.40 g/L (normal < 0.45)
+          Protein: 0.40 g/L (normal < 0.45)
           White cells: 1/mm³ (normal < 5)
         fr: |-
-          Protéinorachie : 0,40 g/L (normale < 0,45)
+          Protéinorachie : 0,40 g/L (normale < 0,45)
           Leucocytes : 1/mm³ (normale < 5)
       cost: 3
       explanation:
@@ -742,33 +742,33 @@ investigation:
         fr: Glycémie et cétonémie capillaires
       reply:
         en: |-
-          Glucose: 6.4 mmol/L (normal 4.0–7.8)
-          Ketones: 0.5 mmol/L (normal < 0.6)
+          Glucose: 6.4 mmol/L (normal 4.0–7.8)
+          Ketones: 0.5 mmol/L (normal < 0.6)
         fr: |-
-          Glycémie : 1,15 g/L, soit 6,4 mmol/L (normale 0,70–1,40 g/L)
-          Cétonémie : 0,5 mmol/L (normale < 0,6)
+          Glycémie : 1,15 g/L, soit 6,4 mmol/L (normale 0,70–1,40 g/L)
+          Cétonémie : 0,5 mmol/L (normale < 0,6)
       useful: true
       cost: 1
       explanation:
-        en: It excludes hypoglycaemia and ketoacidosis. Starting below 7 mmol/L, he is at high risk of hypoglycaemia after insulin.
-        fr: Elles écartent l’hypoglycémie et l’acidocétose. Partant de moins de 7 mmol/L, il risque fort une hypoglycémie après l’insuline.
+        en: It excludes hypoglycaemia and ketoacidosis. Starting below 7 mmol/L, he is at high risk of hypoglycaemia after insulin.
+        fr: Elles écartent l’hypoglycémie et l’acidocétose. Partant de moins de 7 mmol/L, il risque fort une hypoglycémie après l’insuline.
     - id: blood-gas
       label:
         en: Venous blood gas with lactate
         fr: Gaz du sang veineux avec lactates
       reply:
         en: |-
-          Potassium: **7.8 mmol/L ↑** (normal 3.5–5.0)
+          Potassium: **7.8 mmol/L ↑** (normal 3.5–5.0)
           pH: **7.24 ↓** (normal 7.32–7.42)
-          Bicarbonate: **14 mmol/L ↓** (normal 22–28)
-          PCO₂: **34 mmHg ↓** (normal 41–51)
-          Lactate: 1.9 mmol/L (normal < 2)
+          Bicarbonate: **14 mmol/L ↓** (normal 22–28)
+          PCO₂: **34 mmHg ↓** (normal 41–51)
+          Lactate: 1.9 mmol/L (normal < 2)
         fr: |-
-          Potassium : **7,8 mmol/L ↑** (normale 3,5–5,0)
+          Potassium : **7,8 mmol/L ↑** (normale 3,5–5,0)
           pH : **7,24 ↓** (normale 7,32–7,42)
-          Bicarbonates : **14 mmol/L ↓** (normale 22–28)
-          PCO₂ : **34 mmHg ↓** (normale 41–51)
-          Lactates : 1,9 mmol/L (normale < 2)
+          Bicarbonates : **14 mmol/L ↓** (normale 22–28)
+          PCO₂ : **34 mmHg ↓** (normale 41–51)
+          Lactates : 1,9 mmol/L (normale < 2)
       useful: true
       cost: 1
       explanation:
@@ -1206,8 +1206,8 @@ management:
         fr: Soluté glucosalé avec chlorure de potassium
       harmful: true
       explanation:
-        en: The routine infusion for diarrhoea could kill a man whose potassium is already 7.9 mmol/L.
-        fr: La perfusion habituelle d’une diarrhée peut tuer un patient dont la kaliémie est déjà à 7,9 mmol/L.
+        en: The routine infusion for diarrhoea could kill a man whose potassium is already 7.9 mmol/L.
+        fr: La perfusion habituelle d’une diarrhée peut tuer un patient dont la kaliémie est déjà à 7,9 mmol/L.
       event: rebound
       priority: 3
     - id: salbutamol
@@ -1216,16 +1216,16 @@ management:
         fr: Salbutamol en nébulisation
       useful: true
       explanation:
-        en: At 10–20 mg it adds to the effect of insulin. It is never used alone.
-        fr: À la dose de 10 à 20 mg, son effet s’ajoute à celui de l’insuline. Il ne s’utilise jamais seul.
+        en: At 10–20 mg it adds to the effect of insulin. It is never used alone.
+        fr: À la dose de 10 à 20 mg, son effet s’ajoute à celui de l’insuline. Il ne s’utilise jamais seul.
     - id: insulin-glucose
       label:
         en: Intravenous insulin with glucose
         fr: Insuline–glucose par voie intraveineuse
       useful: true
       explanation:
-        en: Ten units with 25 g of glucose lower potassium by about 1 mmol/L. With his kidneys, follow it with a glucose infusion.
-        fr: Dix unités avec 25 g de glucose abaissent la kaliémie d’environ 1 mmol/L. Vu sa fonction rénale, on prend le relais par du glucosé.
+        en: Ten units with 25 g of glucose lower potassium by about 1 mmol/L. With his kidneys, follow it with a glucose infusion.
+        fr: Dix unités avec 25 g de glucose abaissent la kaliémie d’environ 1 mmol/L. Vu sa fonction rénale, on prend le relais par du glucosé.
     - id: antibiotics
       label:
         en: Ceftriaxone and gentamicin
@@ -1256,8 +1256,8 @@ management:
         fr: Gluconate de calcium intraveineux
       useful: true
       explanation:
-        en: "It comes first: 30 mL of the 10% solution narrows the QRS within minutes. Repeat it if the ECG stays abnormal."
-        fr: "C’est le premier geste : 30 mL à 10 % affinent les QRS en quelques minutes. On renouvelle si l’ECG reste anormal."
+        en: "It comes first: 30 mL of the 10% solution narrows the QRS within minutes. Repeat it if the ECG stays abnormal."
+        fr: "C’est le premier geste : 30 mL à 10 % affinent les QRS en quelques minutes. On renouvelle si l’ECG reste anormal."
 events:
   - id: faint-and-slow
     time_label:
@@ -1293,8 +1293,8 @@ events:
           en: Lie him flat, monitor, insert a cannula
           fr: L’allonger, le scoper, le perfuser
         reply:
-          en: His pressure returns to 94/56 mmHg. The complexes on the monitor look broad.
-          fr: La pression remonte à 94/56 mmHg. Sur le scope, les complexes paraissent larges.
+          en: His pressure returns to 94/56 mmHg. The complexes on the monitor look broad.
+          fr: La pression remonte à 94/56 mmHg. Sur le scope, les complexes paraissent larges.
         useful: true
         explanation:
           en: Syncope with bradycardia is cardiac until proved otherwise. A 12-lead ECG is the next step.
@@ -1330,8 +1330,8 @@ events:
     options:
       - id: amiodarone
         label:
-          en: Amiodarone 300 mg
-          fr: Amiodarone 300 mg
+          en: Amiodarone 300 mg
+          fr: Amiodarone 300 mg
         reply:
           en: The pauses lengthen. The intensivist gives calcium, and the rhythm recovers.
           fr: Les pauses s’allongent. Le réanimateur injecte du calcium, et le rythme se rétablit.
@@ -1342,8 +1342,8 @@ events:
           fr: Un antiarythmique ralentit une conduction déjà défaillante.
       - id: atropine
         label:
-          en: Atropine 1 mg, repeated up to 3 mg
-          fr: Atropine 1 mg, à répéter jusqu’à 3 mg au total
+          en: Atropine 1 mg, repeated up to 3 mg
+          fr: Atropine 1 mg, à répéter jusqu’à 3 mg au total
         reply:
           en: Nothing changes until a colleague gives calcium.
           fr: Rien ne change jusqu’à ce qu’un collègue injecte du calcium.
@@ -1353,8 +1353,8 @@ events:
           fr: "Cette bradycardie n’est pas vagale : c’est tout le myocarde qui conduit mal."
       - id: emergency-calcium
         label:
-          en: Calcium gluconate 10%, 30 mL
-          fr: Gluconate de calcium à 10 %, 30 mL
+          en: Calcium gluconate 10%, 30 mL
+          fr: Gluconate de calcium à 10 %, 30 mL
         reply:
           en: Within minutes the complexes narrow and he wakes up.
           fr: En quelques minutes, les complexes s’affinent et il se réveille.
@@ -1370,8 +1370,8 @@ events:
       en: His heart is slowing further
       fr: Le cœur ralentit encore
     prompt:
-      en: He collapses and is rushed to the resuscitation room, where he is given calcium, insulin with glucose, and fluid. Despite this, potassium is 8.1 mmol/L and he has passed only 15 mL of urine. What now?
-      fr: Il fait un malaise et est conduit en urgence au déchocage, où il reçoit calcium, insuline–glucose et remplissage. La kaliémie reste pourtant à 8,1 mmol/L et il n’a uriné que 15 mL. Que décidez-vous ?
+      en: He collapses and is rushed to the resuscitation room, where he is given calcium, insulin with glucose, and fluid. Despite this, potassium is 8.1 mmol/L and he has passed only 15 mL of urine. What now?
+      fr: Il fait un malaise et est conduit en urgence au déchocage, où il reçoit calcium, insuline–glucose et remplissage. La kaliémie reste pourtant à 8,1 mmol/L et il n’a uriné que 15 mL. Que décidez-vous ?
     vital_signs:
       heart_rate: 40
       systolic_pressure: 92
@@ -1385,8 +1385,8 @@ events:
           en: Repeat calcium and dialyse now
           fr: Refaire du calcium et dialyser
         reply:
-          en: After two hours of dialysis, potassium is 5.4 mmol/L and he can lift his legs.
-          fr: Après deux heures de dialyse, la kaliémie est à 5,4 mmol/L et il soulève les jambes.
+          en: After two hours of dialysis, potassium is 5.4 mmol/L and he can lift his legs.
+          fr: Après deux heures de dialyse, la kaliémie est à 5,4 mmol/L et il soulève les jambes.
         useful: true
         explanation:
           en: Refractory hyperkalaemia with anuria is an absolute indication. Calcium protects him while the catheter goes in.

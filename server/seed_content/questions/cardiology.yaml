@@ -38,8 +38,8 @@
 
 - slug: cardiology-right-ventricular-infarct
   stem:
-    en: A man with an inferior infarct has a blood pressure of 92/60 mmHg, distended neck veins, clear lungs and ST elevation in V4R. Which treatments should be avoided?
-    fr: Au cours d’un infarctus inférieur, un patient a une pression à 92/60 mmHg, une turgescence jugulaire, des poumons libres et un sus-décalage en V4R. Quels traitements faut-il éviter ?
+    en: A man with an inferior infarct has a blood pressure of 92/60 mmHg, distended neck veins, clear lungs and ST elevation in V4R. Which treatments should be avoided?
+    fr: Au cours d’un infarctus inférieur, un patient a une pression à 92/60 mmHg, une turgescence jugulaire, des poumons libres et un sus-décalage en V4R. Quels traitements faut-il éviter ?
   options:
     - en: Unfractionated heparin
       fr: L’héparine non fractionnée
@@ -101,8 +101,8 @@
 
 - slug: cardiology-unstable-tachycardia
   stem:
-    en: A 66-year-old man has a regular broad-complex tachycardia at 190/min. He has a pulse, but is confused and mottled, with a blood pressure of 70/40 mmHg. What is the treatment?
-    fr: Un homme de 66 ans présente une tachycardie régulière à QRS larges à 190/min. Il a un pouls, mais il est confus et marbré, avec une pression à 70/40 mmHg. Quel est le traitement ?
+    en: A 66-year-old man has a regular broad-complex tachycardia at 190/min. He has a pulse, but is confused and mottled, with a blood pressure of 70/40 mmHg. What is the treatment?
+    fr: Un homme de 66 ans présente une tachycardie régulière à QRS larges à 190/min. Il a un pouls, mais il est confus et marbré, avec une pression à 70/40 mmHg. Quel est le traitement ?
   options:
     - en: Intravenous adenosine
       fr: De l’adénosine intraveineuse
@@ -143,8 +143,8 @@
 
 - slug: cardiology-low-natriuretic-peptide
   stem:
-    en: A 70-year-old smoker of normal weight has been breathless for three days. His NT-proBNP is 110 ng/L. What do you conclude?
-    fr: Un fumeur de 70 ans, de poids normal, est dyspnéique depuis trois jours. Son NT-proBNP est à 110 ng/L. Qu’en concluez-vous ?
+    en: A 70-year-old smoker of normal weight has been breathless for three days. His NT-proBNP is 110 ng/L. What do you conclude?
+    fr: Un fumeur de 70 ans, de poids normal, est dyspnéique depuis trois jours. Son NT-proBNP est à 110 ng/L. Qu’en concluez-vous ?
   options:
     - en: He has heart failure with a preserved ejection fraction
       fr: Il a une insuffisance cardiaque à fraction d’éjection préservée
@@ -156,14 +156,14 @@
     - en: The result cannot be interpreted at his age
       fr: Le résultat est ininterprétable à son âge
   explanation:
-    en: "Below 300 ng/L, acute heart failure is very unlikely at any age: only the thresholds that support the diagnosis rise with age. The peptide is often normal in pulmonary embolism, so that still has to be considered."
-    fr: "En dessous de 300 ng/L, l’insuffisance cardiaque aiguë est très improbable quel que soit l’âge : ce sont les seuils de confirmation qui augmentent avec l’âge. Le peptide est souvent normal dans l’embolie pulmonaire, qui reste à évoquer."
+    en: "Below 300 ng/L, acute heart failure is very unlikely at any age: only the thresholds that support the diagnosis rise with age. The peptide is often normal in pulmonary embolism, so that still has to be considered."
+    fr: "En dessous de 300 ng/L, l’insuffisance cardiaque aiguë est très improbable quel que soit l’âge : ce sont les seuils de confirmation qui augmentent avec l’âge. Le peptide est souvent normal dans l’embolie pulmonaire, qui reste à évoquer."
   related_sheet: acute-heart-failure
 
 - slug: cardiology-hypertensive-pulmonary-oedema
   stem:
-    en: An 80-year-old woman has acute pulmonary oedema with swollen legs. She is alert, with a blood pressure of 196/104 mmHg, 34 breaths a minute and a saturation of 85% on oxygen. Which treatments are appropriate now?
-    fr: Une femme de 80 ans fait un œdème aigu du poumon, avec des œdèmes des jambes. Elle est consciente, avec une pression à 196/104 mmHg, une fréquence respiratoire à 34/min et une saturation à 85 % sous oxygène. Quels traitements sont indiqués maintenant ?
+    en: An 80-year-old woman has acute pulmonary oedema with swollen legs. She is alert, with a blood pressure of 196/104 mmHg, 34 breaths a minute and a saturation of 85% on oxygen. Which treatments are appropriate now?
+    fr: Une femme de 80 ans fait un œdème aigu du poumon, avec des œdèmes des jambes. Elle est consciente, avec une pression à 196/104 mmHg, une fréquence respiratoire à 34/min et une saturation à 85 % sous oxygène. Quels traitements sont indiqués maintenant ?
   options:
     - en: Intravenous furosemide
       fr: Du furosémide intraveineux
@@ -206,8 +206,8 @@
 
 - slug: cardiology-regular-narrow-tachycardia
   stem:
-    en: A 25-year-old woman has had palpitations for 20 minutes. Blood pressure is 118/74 mmHg. The ECG shows a regular narrow-complex tachycardia at 190/min with no visible P waves. What do you try first?
-    fr: Une femme de 25 ans a des palpitations depuis 20 minutes. La pression artérielle est à 118/74 mmHg. L’ECG montre une tachycardie régulière à QRS fins à 190/min, sans onde P visible. Que tentez-vous en premier ?
+    en: A 25-year-old woman has had palpitations for 20 minutes. Blood pressure is 118/74 mmHg. The ECG shows a regular narrow-complex tachycardia at 190/min with no visible P waves. What do you try first?
+    fr: Une femme de 25 ans a des palpitations depuis 20 minutes. La pression artérielle est à 118/74 mmHg. L’ECG montre une tachycardie régulière à QRS fins à 190/min, sans onde P visible. Que tentez-vous en premier ?
   options:
     - en: Electrical cardioversion
       fr: Une cardioversion électrique
@@ -246,8 +246,8 @@
 
 - slug: cardiology-confirming-hypertension
   stem:
-    en: A 48-year-old man with no symptoms has a blood pressure of 152/94 mmHg on repeated readings at one visit. His examination is normal. What is the next step?
-    fr: Un homme de 48 ans, asymptomatique, a une pression artérielle à 152/94 mmHg à plusieurs reprises au cours d’une même consultation. L’examen est normal. Quelle est l’étape suivante ?
+    en: A 48-year-old man with no symptoms has a blood pressure of 152/94 mmHg on repeated readings at one visit. His examination is normal. What is the next step?
+    fr: Un homme de 48 ans, asymptomatique, a une pression artérielle à 152/94 mmHg à plusieurs reprises au cours d’une même consultation. L’examen est normal. Quelle est l’étape suivante ?
   options:
     - en: Home or ambulatory measurement
       fr: Une automesure ou une MAPA
@@ -415,15 +415,15 @@
       fr: Un frottement intense
     - en: PR depression on the ECG
       fr: Un sous-décalage du PQ
-    - en: An effusion of 24 mm
-      fr: Un épanchement de 24 mm
+    - en: An effusion of 24 mm
+      fr: Un épanchement de 24 mm
       correct: true
-    - en: A temperature of 39 °C
-      fr: Une température à 39 °C
+    - en: A temperature of 39 °C
+      fr: Une température à 39 °C
       correct: true
   explanation:
-    en: High fever suggests a bacterial cause, an effusion over 20 mm threatens tamponade, and troponin shows myocardial involvement. A rub and PR depression make the diagnosis but say nothing about severity.
-    fr: Une fièvre élevée fait craindre une cause bactérienne, un épanchement de plus de 20 mm une tamponnade, et la troponine signe l’atteinte myocardique. Le frottement et le sous-décalage du PQ font le diagnostic, sans valeur pronostique.
+    en: High fever suggests a bacterial cause, an effusion over 20 mm threatens tamponade, and troponin shows myocardial involvement. A rub and PR depression make the diagnosis but say nothing about severity.
+    fr: Une fièvre élevée fait craindre une cause bactérienne, un épanchement de plus de 20 mm une tamponnade, et la troponine signe l’atteinte myocardique. Le frottement et le sous-décalage du PQ font le diagnostic, sans valeur pronostique.
   related_sheet: acute-pericarditis
 
 - slug: cardiology-preventing-recurrent-pericarditis
@@ -449,8 +449,8 @@
 - slug: cardiology-type-a-dissection
   premium: true
   stem:
-    en: CT shows a dissection of the ascending aorta in a 60-year-old man. Blood pressure is 178/92 mmHg and pulse 96/min, with no aortic regurgitation or effusion. Which measures are appropriate?
-    fr: Le scanner montre une dissection de l’aorte ascendante chez un homme de 60 ans. La pression est à 178/92 mmHg et le pouls à 96/min, sans insuffisance aortique ni épanchement. Quelles mesures sont indiquées ?
+    en: CT shows a dissection of the ascending aorta in a 60-year-old man. Blood pressure is 178/92 mmHg and pulse 96/min, with no aortic regurgitation or effusion. Which measures are appropriate?
+    fr: Le scanner montre une dissection de l’aorte ascendante chez un homme de 60 ans. La pression est à 178/92 mmHg et le pouls à 96/min, sans insuffisance aortique ni épanchement. Quelles mesures sont indiquées ?
   options:
     - en: Titrated morphine
       fr: Une titration de morphine
@@ -466,8 +466,8 @@
     - en: Treatment-dose heparin
       fr: Une héparine à dose curative
   explanation:
-    en: A type A dissection needs surgery at once. Meanwhile, analgesia and a beta-blocker bring systolic pressure below 120 mmHg and slow the pulse. Heparin favours bleeding into the pericardium, and angiography only delays the operation.
-    fr: Une dissection de type A s’opère sans délai. En attendant, antalgie et bêtabloquant ramènent la PAS sous 120 mmHg et ralentissent le pouls. L’héparine favorise l’hémopéricarde, et la coronarographie ne fait que retarder l’intervention.
+    en: A type A dissection needs surgery at once. Meanwhile, analgesia and a beta-blocker bring systolic pressure below 120 mmHg and slow the pulse. Heparin favours bleeding into the pericardium, and angiography only delays the operation.
+    fr: Une dissection de type A s’opère sans délai. En attendant, antalgie et bêtabloquant ramènent la PAS sous 120 mmHg et ralentissent le pouls. L’héparine favorise l’hémopéricarde, et la coronarographie ne fait que retarder l’intervention.
 
 - slug: cardiology-severe-aortic-stenosis
   premium: true
@@ -475,11 +475,11 @@
     en: An 80-year-old woman has calcific aortic stenosis with a normal cardiac output. Which echocardiographic findings show that it is severe?
     fr: Une femme de 80 ans a un rétrécissement aortique calcifié, à débit conservé. Quels résultats échographiques indiquent qu’il est serré ?
   options:
-    - en: A mean gradient of 52 mmHg
-      fr: Un gradient moyen à 52 mmHg
+    - en: A mean gradient of 52 mmHg
+      fr: Un gradient moyen à 52 mmHg
       correct: true
-    - en: An ascending aorta of 38 mm
-      fr: Une aorte ascendante à 38 mm
+    - en: An ascending aorta of 38 mm
+      fr: Une aorte ascendante à 38 mm
     - en: Mild associated regurgitation
       fr: Une fuite aortique minime associée
     - en: A peak velocity of 4.6 m/s
@@ -489,14 +489,14 @@
       fr: Une surface valvulaire à 0,7 cm²
       correct: true
   explanation:
-    en: Stenosis is severe with a mean gradient of at least 40 mmHg, a peak velocity of at least 4 m/s and an area of 1 cm² or less. The size of the aorta and a small leak may influence the procedure but do not grade the stenosis.
-    fr: Le rétrécissement est serré pour un gradient moyen d’au moins 40 mmHg, une vitesse d’au moins 4 m/s et une surface de 1 cm² ou moins. Le diamètre de l’aorte et une petite fuite peuvent influer sur le geste, mais ne quantifient pas la sténose.
+    en: Stenosis is severe with a mean gradient of at least 40 mmHg, a peak velocity of at least 4 m/s and an area of 1 cm² or less. The size of the aorta and a small leak may influence the procedure but do not grade the stenosis.
+    fr: Le rétrécissement est serré pour un gradient moyen d’au moins 40 mmHg, une vitesse d’au moins 4 m/s et une surface de 1 cm² ou moins. Le diamètre de l’aorte et une petite fuite peuvent influer sur le geste, mais ne quantifient pas la sténose.
 
 - slug: cardiology-torsades-treatment
   premium: true
   stem:
-    en: A 72-year-old woman taking sotalol and a thiazide has repeated brief faints. Her QTc is 580 ms, with self-terminating runs of polymorphic ventricular tachycardia. Which drug do you inject first?
-    fr: Une femme de 72 ans, sous sotalol et thiazidique, fait des syncopes brèves à répétition. Le QTc est à 580 ms, avec des salves de tachycardie ventriculaire polymorphe spontanément résolutives. Quel médicament injectez-vous en premier ?
+    en: A 72-year-old woman taking sotalol and a thiazide has repeated brief faints. Her QTc is 580 ms, with self-terminating runs of polymorphic ventricular tachycardia. Which drug do you inject first?
+    fr: Une femme de 72 ans, sous sotalol et thiazidique, fait des syncopes brèves à répétition. Le QTc est à 580 ms, avec des salves de tachycardie ventriculaire polymorphe spontanément résolutives. Quel médicament injectez-vous en premier ?
   options:
     - en: Amiodarone
       fr: De l’amiodarone
@@ -508,8 +508,8 @@
     - en: Flecainide
       fr: Du flécaïnide
   explanation:
-    en: "These are torsades de pointes: give 2 g of magnesium, correct potassium and stop both drugs. Amiodarone, the reflex for ventricular tachycardia, lengthens the QT further."
-    fr: "Ce sont des torsades de pointes : 2 g de magnésium, correction de la kaliémie et arrêt des deux médicaments. L’amiodarone, réflexe devant une tachycardie ventriculaire, allonge encore le QT."
+    en: "These are torsades de pointes: give 2 g of magnesium, correct potassium and stop both drugs. Amiodarone, the reflex for ventricular tachycardia, lengthens the QT further."
+    fr: "Ce sont des torsades de pointes : 2 g de magnésium, correction de la kaliémie et arrêt des deux médicaments. L’amiodarone, réflexe devant une tachycardie ventriculaire, allonge encore le QT."
 
 - slug: cardiology-pre-excited-fibrillation
   premium: true
@@ -605,18 +605,18 @@
     en: According to European guidelines, what is the LDL cholesterol goal after a first myocardial infarction?
     fr: D’après les recommandations européennes, quel est l’objectif de LDL-cholestérol après un premier infarctus du myocarde ?
   options:
-    - en: Below 3.0 mmol/L (116 mg/dL)
-      fr: Moins de 1,16 g/L (3,0 mmol/L)
-    - en: Below 2.6 mmol/L (100 mg/dL)
-      fr: Moins de 1,00 g/L (2,6 mmol/L)
-    - en: Below 1.8 mmol/L (70 mg/dL)
-      fr: Moins de 0,70 g/L (1,8 mmol/L)
-    - en: Below 1.4 mmol/L (55 mg/dL)
-      fr: Moins de 0,55 g/L (1,4 mmol/L)
+    - en: Below 3.0 mmol/L (116 mg/dL)
+      fr: Moins de 1,16 g/L (3,0 mmol/L)
+    - en: Below 2.6 mmol/L (100 mg/dL)
+      fr: Moins de 1,00 g/L (2,6 mmol/L)
+    - en: Below 1.8 mmol/L (70 mg/dL)
+      fr: Moins de 0,70 g/L (1,8 mmol/L)
+    - en: Below 1.4 mmol/L (55 mg/dL)
+      fr: Moins de 0,55 g/L (1,4 mmol/L)
       correct: true
   explanation:
-    en: "Established coronary disease means very high risk: the goal is below 1.4 mmol/L, with a fall of at least half. The goal of 1.8 mmol/L applies to high-risk patients who have not had an event."
-    fr: "Une maladie coronaire avérée classe à très haut risque : l’objectif est inférieur à 0,55 g/L, avec une baisse d’au moins 50 %. Le seuil de 0,70 g/L concerne les patients à haut risque en prévention primaire."
+    en: "Established coronary disease means very high risk: the goal is below 1.4 mmol/L, with a fall of at least half. The goal of 1.8 mmol/L applies to high-risk patients who have not had an event."
+    fr: "Une maladie coronaire avérée classe à très haut risque : l’objectif est inférieur à 0,55 g/L, avec une baisse d’au moins 50 %. Le seuil de 0,70 g/L concerne les patients à haut risque en prévention primaire."
   related_sheet: acute-coronary-syndrome
 
 - slug: cardiology-dental-prophylaxis
@@ -730,8 +730,8 @@
 - slug: cardiology-hypertensive-emergency
   premium: true
   stem:
-    en: Four patients have a blood pressure of about 200/115 mmHg. Which one needs immediate intravenous treatment to lower it?
-    fr: Quatre patients ont une pression artérielle voisine de 200/115 mmHg. Lequel relève d’un traitement antihypertenseur intraveineux immédiat ?
+    en: Four patients have a blood pressure of about 200/115 mmHg. Which one needs immediate intravenous treatment to lower it?
+    fr: Quatre patients ont une pression artérielle voisine de 200/115 mmHg. Lequel relève d’un traitement antihypertenseur intraveineux immédiat ?
   options:
     - en: A man with painful urinary retention
       fr: Un homme en rétention aiguë d’urine
@@ -793,13 +793,13 @@
 - slug: cardiology-collapse-with-back-pain
   premium: true
   stem:
-    en: A 74-year-old smoker collapses with sudden left flank pain. He is pale, with a blood pressure of 86/50 mmHg and a tender, pulsatile mass above the umbilicus. What is the priority?
-    fr: Un fumeur de 74 ans fait un malaise avec une douleur brutale du flanc gauche. Il est pâle, avec une pression à 86/50 mmHg et une masse sus-ombilicale battante et douloureuse. Quelle est la priorité ?
+    en: A 74-year-old smoker collapses with sudden left flank pain. He is pale, with a blood pressure of 86/50 mmHg and a tender, pulsatile mass above the umbilicus. What is the priority?
+    fr: Un fumeur de 74 ans fait un malaise avec une douleur brutale du flanc gauche. Il est pâle, avec une pression à 86/50 mmHg et une masse sus-ombilicale battante et douloureuse. Quelle est la priorité ?
   options:
     - en: Start treatment-dose heparin
       fr: Débuter une héparine à dose curative
-    - en: Infuse fluid until systolic pressure is 140 mmHg
-      fr: Remplir jusqu’à obtenir une PAS de 140 mmHg
+    - en: Infuse fluid until systolic pressure is 140 mmHg
+      fr: Remplir jusqu’à obtenir une PAS de 140 mmHg
     - en: Call the vascular surgeon at once
       fr: Appeler aussitôt le chirurgien vasculaire
       correct: true
@@ -812,8 +812,8 @@
 - slug: cardiology-thick-walls-small-complexes
   premium: true
   stem:
-    en: An 81-year-old man has heart failure with a preserved ejection fraction. He has never had hypertension, and has had surgery for carpal tunnel syndrome on both sides. His ventricular walls measure 17 mm, yet his QRS complexes are small. What do you suspect?
-    fr: Un homme de 81 ans a une insuffisance cardiaque à FEVG préservée. Il n’a jamais été hypertendu et a été opéré des deux canaux carpiens. Ses parois ventriculaires mesurent 17 mm, alors que l’ECG est microvolté. Que suspectez-vous ?
+    en: An 81-year-old man has heart failure with a preserved ejection fraction. He has never had hypertension, and has had surgery for carpal tunnel syndrome on both sides. His ventricular walls measure 17 mm, yet his QRS complexes are small. What do you suspect?
+    fr: Un homme de 81 ans a une insuffisance cardiaque à FEVG préservée. Il n’a jamais été hypertendu et a été opéré des deux canaux carpiens. Ses parois ventriculaires mesurent 17 mm, alors que l’ECG est microvolté. Que suspectez-vous ?
   options:
     - en: Cardiac amyloidosis
       fr: Une amylose cardiaque

@@ -43,8 +43,8 @@
 - slug: digestive-appendicitis-in-pregnancy
   premium: true
   stem:
-    en: At 22 weeks of pregnancy, a woman has right-sided abdominal pain and a temperature of 38.1 °C. Her urine dipstick is negative, and ultrasound does not find the appendix. All tests are available at once. Which do you choose?
-    fr: À 22 SA, une femme a une douleur du flanc droit et 38,1 °C. La bandelette est négative et l’échographie ne retrouve pas l’appendice. Tous les examens sont disponibles sans délai. Lequel choisissez-vous ?
+    en: At 22 weeks of pregnancy, a woman has right-sided abdominal pain and a temperature of 38.1 °C. Her urine dipstick is negative, and ultrasound does not find the appendix. All tests are available at once. Which do you choose?
+    fr: À 22 SA, une femme a une douleur du flanc droit et 38,1 °C. La bandelette est négative et l’échographie ne retrouve pas l’appendice. Tous les examens sont disponibles sans délai. Lequel choisissez-vous ?
   options:
     - en: Repeat ultrasound in three days
       fr: Nouvelle échographie dans trois jours
@@ -123,8 +123,8 @@
 
 - slug: digestive-variceal-bleed-first-steps
   stem:
-    en: A 59-year-old man with cirrhosis has haematemesis. After initial fluids he is stable, with haemoglobin 8.6 g/dL and INR 1.6. What do you arrange?
-    fr: Un homme de 59 ans, cirrhotique, a une hématémèse. Après le remplissage initial, il est stable, avec une hémoglobine à 8,6 g/dL et un INR à 1,6. Que mettez-vous en œuvre ?
+    en: A 59-year-old man with cirrhosis has haematemesis. After initial fluids he is stable, with haemoglobin 8.6 g/dL and INR 1.6. What do you arrange?
+    fr: Un homme de 59 ans, cirrhotique, a une hématémèse. Après le remplissage initial, il est stable, avec une hémoglobine à 8,6 g/dL et un INR à 1,6. Que mettez-vous en œuvre ?
   options:
     - en: Fresh frozen plasma to correct the INR
       fr: Plasma frais congelé pour corriger l’INR
@@ -134,8 +134,8 @@
     - en: Terlipressin or octreotide
       fr: Terlipressine ou octréotide
       correct: true
-    - en: Transfusion to a haemoglobin of 11 g/dL
-      fr: Transfusion jusqu’à 11 g/dL d’hémoglobine
+    - en: Transfusion to a haemoglobin of 11 g/dL
+      fr: Transfusion jusqu’à 11 g/dL d’hémoglobine
     - en: Antibiotic prophylaxis
       fr: Antibioprophylaxie
       correct: true
@@ -146,8 +146,8 @@
 
 - slug: digestive-shocked-with-melaena
   stem:
-    en: A 66-year-old man taking naproxen has had melaena for two hours. His pulse is 124/min, blood pressure 84/50 mmHg and haemoglobin 12.1 g/dL. What comes first?
-    fr: Un homme de 66 ans sous naproxène a un méléna depuis deux heures. Le pouls est à 124/min, la pression à 84/50 mmHg et l’hémoglobine à 12,1 g/dL. Quelle est la priorité ?
+    en: A 66-year-old man taking naproxen has had melaena for two hours. His pulse is 124/min, blood pressure 84/50 mmHg and haemoglobin 12.1 g/dL. What comes first?
+    fr: Un homme de 66 ans sous naproxène a un méléna depuis deux heures. Le pouls est à 124/min, la pression à 84/50 mmHg et l’hémoglobine à 12,1 g/dL. Quelle est la priorité ?
   options:
     - en: Endoscopy before any other treatment
       fr: L’endoscopie avant tout autre traitement
@@ -192,8 +192,8 @@
 
 - slug: digestive-incidental-gallstones
   stem:
-    en: A kidney ultrasound in a 50-year-old woman shows several 8 mm stones in an otherwise normal gallbladder. She has never had biliary pain. What do you advise?
-    fr: Chez une femme de 50 ans, une échographie rénale découvre plusieurs calculs de 8 mm dans une vésicule par ailleurs normale. Elle n’a jamais eu de douleur biliaire. Que proposez-vous ?
+    en: A kidney ultrasound in a 50-year-old woman shows several 8 mm stones in an otherwise normal gallbladder. She has never had biliary pain. What do you advise?
+    fr: Chez une femme de 50 ans, une échographie rénale découvre plusieurs calculs de 8 mm dans une vésicule par ailleurs normale. Elle n’a jamais eu de douleur biliaire. Que proposez-vous ?
   options:
     - en: Long-term ursodeoxycholic acid
       fr: De l’acide ursodésoxycholique au long cours
@@ -212,8 +212,8 @@
 - slug: digestive-cholecystitis-timing
   premium: true
   stem:
-    en: A fit 45-year-old woman has had right upper quadrant pain and fever for 36 hours. Ultrasound shows gallstones, a 6 mm gallbladder wall and a normal bile duct. Liver tests are normal. What is the best treatment?
-    fr: Une femme de 45 ans en bonne santé a une douleur fébrile de l’hypocondre droit depuis 36 heures. L’échographie montre des calculs, une paroi vésiculaire de 6 mm et une voie biliaire fine. Le bilan hépatique est normal. Quel est le meilleur traitement ?
+    en: A fit 45-year-old woman has had right upper quadrant pain and fever for 36 hours. Ultrasound shows gallstones, a 6 mm gallbladder wall and a normal bile duct. Liver tests are normal. What is the best treatment?
+    fr: Une femme de 45 ans en bonne santé a une douleur fébrile de l’hypocondre droit depuis 36 heures. L’échographie montre des calculs, une paroi vésiculaire de 6 mm et une voie biliaire fine. Le bilan hépatique est normal. Quel est le meilleur traitement ?
   options:
     - en: Endoscopic sphincterotomy
       fr: Sphinctérotomie endoscopique
@@ -232,8 +232,8 @@
 - slug: digestive-severe-cholangitis
   premium: true
   stem:
-    en: A 78-year-old man has fever, jaundice, confusion and a blood pressure of 82/48 mmHg. Ultrasound shows gallstones and a 14 mm bile duct. What does he need in the next few hours?
-    fr: Un homme de 78 ans a un ictère fébrile, une confusion et une pression à 82/48 mmHg. L’échographie montre des calculs vésiculaires et un cholédoque à 14 mm. Que lui faut-il dans les prochaines heures ?
+    en: A 78-year-old man has fever, jaundice, confusion and a blood pressure of 82/48 mmHg. Ultrasound shows gallstones and a 14 mm bile duct. What does he need in the next few hours?
+    fr: Un homme de 78 ans a un ictère fébrile, une confusion et une pression à 82/48 mmHg. L’échographie montre des calculs vésiculaires et un cholédoque à 14 mm. Que lui faut-il dans les prochaines heures ?
   options:
     - en: Fluid resuscitation
       fr: Un remplissage vasculaire
@@ -296,8 +296,8 @@
 - slug: digestive-progressive-dysphagia
   premium: true
   stem:
-    en: A 63-year-old man who smokes and drinks heavily has had worsening dysphagia for solids for two months and has lost 6 kg. Which test comes first?
-    fr: Un homme de 63 ans, alcoolotabagique, a depuis deux mois une dysphagie aux solides qui s’aggrave, et a perdu 6 kg. Quel examen demandez-vous en premier ?
+    en: A 63-year-old man who smokes and drinks heavily has had worsening dysphagia for solids for two months and has lost 6 kg. Which test comes first?
+    fr: Un homme de 63 ans, alcoolotabagique, a depuis deux mois une dysphagie aux solides qui s’aggrave, et a perdu 6 kg. Quel examen demandez-vous en premier ?
   options:
     - en: Oesophageal manometry
       fr: Manométrie œsophagienne
@@ -314,8 +314,8 @@
 
 - slug: digestive-iron-deficiency-in-a-man
   stem:
-    en: A 67-year-old man has haemoglobin 9.8 g/dL and ferritin 6 µg/L. He has no digestive symptoms or visible bleeding. Besides giving iron, what do you arrange?
-    fr: Un homme de 67 ans a une hémoglobine à 9,8 g/dL et une ferritine à 6 µg/L. Il n’a ni symptôme digestif ni saignement extériorisé. En plus du fer, que prescrivez-vous ?
+    en: A 67-year-old man has haemoglobin 9.8 g/dL and ferritin 6 µg/L. He has no digestive symptoms or visible bleeding. Besides giving iron, what do you arrange?
+    fr: Un homme de 67 ans a une hémoglobine à 9,8 g/dL et une ferritine à 6 µg/L. Il n’a ni symptôme digestif ni saignement extériorisé. En plus du fer, que prescrivez-vous ?
   options:
     - en: Bone marrow aspiration
       fr: Un myélogramme
@@ -395,8 +395,8 @@
 - slug: digestive-acute-severe-colitis
   premium: true
   stem:
-    en: A 32-year-old woman with ulcerative colitis passes ten bloody stools a day. Her temperature is 38.2 °C, pulse 104/min and haemoglobin 9.9 g/dL. There is no perforation or colonic dilatation. What do you prescribe on admission?
-    fr: Une femme de 32 ans atteinte de rectocolite hémorragique a dix selles sanglantes par jour, 38,2 °C, un pouls à 104/min et une hémoglobine à 9,9 g/dL. Il n’y a ni perforation ni colectasie. Que prescrivez-vous à l’admission ?
+    en: A 32-year-old woman with ulcerative colitis passes ten bloody stools a day. Her temperature is 38.2 °C, pulse 104/min and haemoglobin 9.9 g/dL. There is no perforation or colonic dilatation. What do you prescribe on admission?
+    fr: Une femme de 32 ans atteinte de rectocolite hémorragique a dix selles sanglantes par jour, 38,2 °C, un pouls à 104/min et une hémoglobine à 9,9 g/dL. Il n’y a ni perforation ni colectasie. Que prescrivez-vous à l’admission ?
   options:
     - en: Intravenous corticosteroids
       fr: Une corticothérapie intraveineuse
@@ -461,8 +461,8 @@
 
 - slug: digestive-tender-groin-lump
   stem:
-    en: A thin 81-year-old woman has been vomiting for 12 hours. Below her right inguinal ligament is a tense, tender 3 cm lump with no cough impulse. What do you do?
-    fr: Une femme maigre de 81 ans vomit depuis 12 heures. Sous l’arcade crurale droite, on palpe une tuméfaction de 3 cm, tendue, douloureuse et non impulsive à la toux. Que faites-vous ?
+    en: A thin 81-year-old woman has been vomiting for 12 hours. Below her right inguinal ligament is a tense, tender 3 cm lump with no cough impulse. What do you do?
+    fr: Une femme maigre de 81 ans vomit depuis 12 heures. Sous l’arcade crurale droite, on palpe une tuméfaction de 3 cm, tendue, douloureuse et non impulsive à la toux. Que faites-vous ?
   options:
     - en: Prescribe antibiotics
       fr: Prescrire des antibiotiques
@@ -499,8 +499,8 @@
 - slug: digestive-mesenteric-ischaemia-test
   premium: true
   stem:
-    en: A 77-year-old man with atrial fibrillation has sudden, intense abdominal pain and a soft abdomen. His lactate is normal and creatinine 140 µmol/L. What do you request?
-    fr: Un homme de 77 ans en fibrillation atriale a une douleur abdominale brutale et intense, avec un ventre souple. Le lactate est normal et la créatinine à 140 µmol/L. Que demandez-vous ?
+    en: A 77-year-old man with atrial fibrillation has sudden, intense abdominal pain and a soft abdomen. His lactate is normal and creatinine 140 µmol/L. What do you request?
+    fr: Un homme de 77 ans en fibrillation atriale a une douleur abdominale brutale et intense, avec un ventre souple. Le lactate est normal et la créatinine à 140 µmol/L. Que demandez-vous ?
   options:
     - en: A repeat lactate in six hours
       fr: Un nouveau lactate dans six heures
@@ -517,8 +517,8 @@
 
 - slug: digestive-diverticulitis-confirmation
   stem:
-    en: A 60-year-old woman has a first episode of left iliac fossa pain with fever and a CRP of 120 mg/L. Her kidney function is normal. Which test best confirms the diagnosis and looks for complications?
-    fr: Une femme de 60 ans a un premier épisode de douleur fébrile de la fosse iliaque gauche, avec une CRP à 120 mg/L. Sa fonction rénale est normale. Quel examen confirme le mieux le diagnostic et cherche une complication ?
+    en: A 60-year-old woman has a first episode of left iliac fossa pain with fever and a CRP of 120 mg/L. Her kidney function is normal. Which test best confirms the diagnosis and looks for complications?
+    fr: Une femme de 60 ans a un premier épisode de douleur fébrile de la fosse iliaque gauche, avec une CRP à 120 mg/L. Sa fonction rénale est normale. Quel examen confirme le mieux le diagnostic et cherche une complication ?
   options:
     - en: Contrast-enhanced abdominal CT
       fr: Scanner abdominopelvien injecté
@@ -535,8 +535,8 @@
 
 - slug: digestive-fever-with-ascites
   stem:
-    en: A 61-year-old man with cirrhosis and ascites has a temperature of 38.2 °C and mild abdominal pain. His INR is 1.8 and platelets 70 × 10⁹/L. What is the key step?
-    fr: Un homme de 61 ans, cirrhotique avec ascite, a 38,2 °C et de légères douleurs abdominales. L’INR est à 1,8 et les plaquettes à 70 G/L. Quel est le geste essentiel ?
+    en: A 61-year-old man with cirrhosis and ascites has a temperature of 38.2 °C and mild abdominal pain. His INR is 1.8 and platelets 70 × 10⁹/L. What is the key step?
+    fr: Un homme de 61 ans, cirrhotique avec ascite, a 38,2 °C et de légères douleurs abdominales. L’INR est à 1,8 et les plaquettes à 70 G/L. Quel est le geste essentiel ?
   options:
     - en: Wait for the blood culture results
       fr: Attendre le résultat des hémocultures
@@ -626,8 +626,8 @@
     - en: An INR of 2.4 despite vitamin K
       fr: Un TP à 30 % malgré la vitamine K
       correct: true
-    - en: An ALT of 2,500 U/L
-      fr: Des ALAT à 2 500 U/L
+    - en: An ALT of 2,500 U/L
+      fr: Des ALAT à 2 500 U/L
     - en: A tender, slightly enlarged liver
       fr: Un foie sensible et un peu augmenté de volume
   explanation:
@@ -636,8 +636,8 @@
 
 - slug: digestive-late-paracetamol-overdose
   stem:
-    en: A 20-year-old weighing 60 kg swallowed 20 g of paracetamol 10 hours ago. She has only mild nausea. What do you do first?
-    fr: Une femme de 20 ans, pesant 60 kg, a avalé 20 g de paracétamol il y a 10 heures. Elle n’a que de légères nausées. Que faites-vous en premier ?
+    en: A 20-year-old weighing 60 kg swallowed 20 g of paracetamol 10 hours ago. She has only mild nausea. What do you do first?
+    fr: Une femme de 20 ans, pesant 60 kg, a avalé 20 g de paracétamol il y a 10 heures. Elle n’a que de légères nausées. Que faites-vous en premier ?
   options:
     - en: Give activated charcoal alone
       fr: Donner du charbon activé seul
@@ -649,14 +649,14 @@
     - en: Wait for the paracetamol level before treating
       fr: Attendre la paracétamolémie pour traiter
   explanation:
-    en: Over 300 mg/kg is clearly toxic, and the antidote loses effect after 8 hours, so take blood and treat without waiting for the level. Feeling well on the first day is usual and does not reassure.
-    fr: 'Plus de 300 mg/kg est une dose nettement toxique, et l’antidote perd en efficacité après 8 heures : on prélève et on traite sans attendre la paracétamolémie. L’absence de symptômes le premier jour est habituelle et ne rassure pas.'
+    en: Over 300 mg/kg is clearly toxic, and the antidote loses effect after 8 hours, so take blood and treat without waiting for the level. Feeling well on the first day is usual and does not reassure.
+    fr: 'Plus de 300 mg/kg est une dose nettement toxique, et l’antidote perd en efficacité après 8 heures : on prélève et on traite sans attendre la paracétamolémie. L’absence de symptômes le premier jour est habituelle et ne rassure pas.'
 
 - slug: digestive-jaundice-when-fasting
   premium: true
   stem:
-    en: A 21-year-old man’s eyes turn slightly yellow when he fasts or has a cold. Bilirubin is 48 µmol/L, almost all unconjugated. Liver enzymes, blood count, reticulocytes and haptoglobin are normal. What is the diagnosis?
-    fr: Un homme de 21 ans a un subictère quand il jeûne ou s’enrhume. La bilirubine est à 48 µmol/L, presque entièrement libre. Enzymes hépatiques, hémogramme, réticulocytes et haptoglobine sont normaux. Quel est le diagnostic ?
+    en: A 21-year-old man’s eyes turn slightly yellow when he fasts or has a cold. Bilirubin is 48 µmol/L, almost all unconjugated. Liver enzymes, blood count, reticulocytes and haptoglobin are normal. What is the diagnosis?
+    fr: Un homme de 21 ans a un subictère quand il jeûne ou s’enrhume. La bilirubine est à 48 µmol/L, presque entièrement libre. Enzymes hépatiques, hémogramme, réticulocytes et haptoglobine sont normaux. Quel est le diagnostic ?
   options:
     - en: Hereditary spherocytosis
       fr: Sphérocytose héréditaire
@@ -674,8 +674,8 @@
 - slug: digestive-high-ferritin-next-test
   premium: true
   stem:
-    en: A 48-year-old man has fatigue, painful second and third knuckles and a ferritin of 950 µg/L. His CRP is normal. Which test comes next?
-    fr: Un homme de 48 ans a une asthénie, des douleurs des deuxième et troisième métacarpophalangiennes et une ferritine à 950 µg/L. La CRP est normale. Quel examen demandez-vous ensuite ?
+    en: A 48-year-old man has fatigue, painful second and third knuckles and a ferritin of 950 µg/L. His CRP is normal. Which test comes next?
+    fr: Un homme de 48 ans a une asthénie, des douleurs des deuxième et troisième métacarpophalangiennes et une ferritine à 950 µg/L. La CRP est normale. Quel examen demandez-vous ensuite ?
   options:
     - en: Liver MRI to measure iron
       fr: IRM hépatique avec mesure de la charge en fer
@@ -803,8 +803,8 @@
     - en: Ramipril
       fr: Ramipril
       correct: true
-    - en: Paracetamol, 2 g a day
-      fr: Paracétamol, 2 g par jour
+    - en: Paracetamol, 2 g a day
+      fr: Paracétamol, 2 g par jour
     - en: Ibuprofen
       fr: Ibuprofène
       correct: true

@@ -1,7 +1,7 @@
 - slug: infectious-diseases-returning-traveller-first-test
   stem:
-    en: A 30-year-old man has a temperature of 39 °C and diarrhoea 10 days after returning from Mali. He says that he took his prophylaxis. Which test is the most urgent?
-    fr: Un homme de 30 ans a 39 °C et une diarrhée 10 jours après son retour du Mali. Il dit avoir pris sa prophylaxie. Quel examen est le plus urgent ?
+    en: A 30-year-old man has a temperature of 39 °C and diarrhoea 10 days after returning from Mali. He says that he took his prophylaxis. Which test is the most urgent?
+    fr: Un homme de 30 ans a 39 °C et une diarrhée 10 jours après son retour du Mali. Il dit avoir pris sa prophylaxie. Quel examen est le plus urgent ?
   options:
     - en: Malaria serology
       fr: Sérologie du paludisme
@@ -22,15 +22,15 @@
     en: A 44-year-old woman has falciparum malaria. Which findings would classify it as severe?
     fr: Une femme de 44 ans a un paludisme à P. falciparum. Quels éléments en feraient un accès grave ?
   options:
-    - en: A temperature of 40.2 °C
-      fr: Une température à 40,2 °C
-    - en: Lactate of 6 mmol/L
-      fr: Un lactate à 6 mmol/L
+    - en: A temperature of 40.2 °C
+      fr: Une température à 40,2 °C
+    - en: Lactate of 6 mmol/L
+      fr: Un lactate à 6 mmol/L
       correct: true
-    - en: Platelets of 60 × 10⁹/L without bleeding
+    - en: Platelets of 60 × 10⁹/L without bleeding
       fr: Des plaquettes à 60 G/L sans saignement
-    - en: Glucose of 1.9 mmol/L
-      fr: Une glycémie à 1,9 mmol/L
+    - en: Glucose of 1.9 mmol/L
+      fr: Une glycémie à 1,9 mmol/L
       correct: true
     - en: Drowsiness and confusion
       fr: Une somnolence avec confusion
@@ -116,11 +116,11 @@
     - en: New disorientation
       fr: Une désorientation récente
       correct: true
-    - en: A systolic pressure of 96 mmHg
-      fr: Une pression systolique à 96 mmHg
+    - en: A systolic pressure of 96 mmHg
+      fr: Une pression systolique à 96 mmHg
       correct: true
-    - en: A temperature of 39.5 °C
-      fr: Une température à 39,5 °C
+    - en: A temperature of 39.5 °C
+      fr: Une température à 39,5 °C
   explanation:
     en: The score counts a respiratory rate of 22 or more, a systolic pressure of 100 or less and altered mentation. Fever and tachycardia belong to the SIRS criteria and occur in many mild infections.
     fr: Le score retient une fréquence respiratoire d’au moins 22, une systolique d’au plus 100 et un trouble des fonctions supérieures. Fièvre et tachycardie relèvent du SRIS et se voient dans bien des infections bénignes.
@@ -129,8 +129,8 @@
 - slug: infectious-diseases-septic-shock-vasopressor
   premium: true
   stem:
-    en: After 30 mL/kg of crystalloid, a man with pneumonia still has a mean arterial pressure of 55 mmHg. What do you give next?
-    fr: Après 30 mL/kg de cristalloïdes, un homme atteint de pneumonie garde une pression artérielle moyenne à 55 mmHg. Qu’administrez-vous ?
+    en: After 30 mL/kg of crystalloid, a man with pneumonia still has a mean arterial pressure of 55 mmHg. What do you give next?
+    fr: Après 30 mL/kg de cristalloïdes, un homme atteint de pneumonie garde une pression artérielle moyenne à 55 mmHg. Qu’administrez-vous ?
   options:
     - en: Hydroxyethyl starch
       fr: Hydroxyéthylamidon
@@ -142,14 +142,14 @@
       fr: Noradrénaline
       correct: true
   explanation:
-    en: Noradrenaline corrects the vasodilation, with a target of 65 mmHg. Dopamine causes more arrhythmias, dobutamine can lower the pressure further, and starches damage the kidneys.
-    fr: La noradrénaline corrige la vasoplégie, avec un objectif de 65 mmHg. La dopamine donne plus de troubles du rythme, la dobutamine peut aggraver l’hypotension, et les amidons sont néphrotoxiques.
+    en: Noradrenaline corrects the vasodilation, with a target of 65 mmHg. Dopamine causes more arrhythmias, dobutamine can lower the pressure further, and starches damage the kidneys.
+    fr: La noradrénaline corrige la vasoplégie, avec un objectif de 65 mmHg. La dopamine donne plus de troubles du rythme, la dobutamine peut aggraver l’hypotension, et les amidons sont néphrotoxiques.
   related_sheet: sepsis
 
 - slug: infectious-diseases-purpura-at-home
   stem:
-    en: On a home visit you find a 20-year-old with a temperature of 40 °C and spreading purpura, including a 6 mm necrotic spot. The ambulance is on its way. What do you do?
-    fr: En visite à domicile, vous trouvez un patient de 20 ans à 40 °C, avec un purpura extensif dont un élément nécrotique de 6 mm. Le SMUR est en route. Que faites-vous ?
+    en: On a home visit you find a 20-year-old with a temperature of 40 °C and spreading purpura, including a 6 mm necrotic spot. The ambulance is on its way. What do you do?
+    fr: En visite à domicile, vous trouvez un patient de 20 ans à 40 °C, avec un purpura extensif dont un élément nécrotique de 6 mm. Le SMUR est en route. Que faites-vous ?
   options:
     - en: Give a first dose of oral amoxicillin
       fr: Donner une première dose d’amoxicilline orale
@@ -190,21 +190,21 @@
     en: A 25-year-old woman has a lumbar puncture for fever and meningism. Which results favour a bacterial over a viral cause?
     fr: Une femme de 25 ans a une ponction lombaire pour un syndrome méningé fébrile. Quels résultats orientent vers une cause bactérienne plutôt que virale ?
   options:
-    - en: A serum procalcitonin of 0.1 µg/L
-      fr: Procalcitonine sérique à 0,1 µg/L
+    - en: A serum procalcitonin of 0.1 µg/L
+      fr: Procalcitonine sérique à 0,1 µg/L
     - en: A fluid-to-blood glucose ratio of 0.2
       fr: Rapport glycorachie sur glycémie à 0,2
       correct: true
-    - en: A fluid lactate of 7 mmol/L
-      fr: Lactate du liquide cérébrospinal à 7 mmol/L
+    - en: A fluid lactate of 7 mmol/L
+      fr: Lactate du liquide cérébrospinal à 7 mmol/L
       correct: true
-    - en: A protein level of 0.6 g/L
-      fr: Protéinorachie à 0,6 g/L
+    - en: A protein level of 0.6 g/L
+      fr: Protéinorachie à 0,6 g/L
     - en: 120 white cells/mm³, of which 90% lymphocytes
       fr: 120 leucocytes/mm³, dont 90 % de lymphocytes
   explanation:
-    en: Low glucose and high lactate in the fluid are strong markers of bacterial infection. A protein of 0.6 g/L is only mildly raised and, like a modest lymphocytosis, fits a virus.
-    fr: L’hypoglycorachie et un lactate élevé sont de solides marqueurs d’infection bactérienne. Une protéinorachie à 0,6 g/L n’est que peu augmentée et, comme une lymphocytose modérée, cadre avec un virus.
+    en: Low glucose and high lactate in the fluid are strong markers of bacterial infection. A protein of 0.6 g/L is only mildly raised and, like a modest lymphocytosis, fits a virus.
+    fr: L’hypoglycorachie et un lactate élevé sont de solides marqueurs d’infection bactérienne. Une protéinorachie à 0,6 g/L n’est que peu augmentée et, comme une lymphocytose modérée, cadre avec un virus.
   related_sheet: bacterial-meningitis
 
 - slug: infectious-diseases-gram-positive-rods-in-fluid
@@ -294,8 +294,8 @@
 - slug: infectious-diseases-pyelonephritis-still-febrile
   premium: true
   stem:
-    en: A 46-year-old woman with pyelonephritis still has a temperature of 39 °C after 72 hours of an antibiotic to which her E. coli is sensitive. What is the priority?
-    fr: Une femme de 46 ans traitée pour une pyélonéphrite a toujours 39 °C après 72 heures d’un antibiotique actif sur son E. coli. Quelle est la priorité ?
+    en: A 46-year-old woman with pyelonephritis still has a temperature of 39 °C after 72 hours of an antibiotic to which her E. coli is sensitive. What is the priority?
+    fr: Une femme de 46 ans traitée pour une pyélonéphrite a toujours 39 °C après 72 heures d’un antibiotique actif sur son E. coli. Quelle est la priorité ?
   options:
     - en: Request a contrast CT of the urinary tract
       fr: Demander un uroscanner
@@ -314,8 +314,8 @@
 - slug: infectious-diseases-febrile-man-with-dysuria
   premium: true
   stem:
-    en: A 67-year-old man has a temperature of 39 °C, dysuria, a weak stream and a tender prostate. Which steps are appropriate?
-    fr: Un homme de 67 ans a 39 °C, des brûlures mictionnelles, un jet faible et une prostate douloureuse. Quelles mesures sont adaptées ?
+    en: A 67-year-old man has a temperature of 39 °C, dysuria, a weak stream and a tender prostate. Which steps are appropriate?
+    fr: Un homme de 67 ans a 39 °C, des brûlures mictionnelles, un jet faible et une prostate douloureuse. Quelles mesures sont adaptées ?
   options:
     - en: A check for urinary retention
       fr: La recherche d’une rétention d’urine
@@ -336,8 +336,8 @@
 
 - slug: infectious-diseases-fever-after-chemotherapy
   stem:
-    en: Ten days after chemotherapy for acute leukaemia, a 50-year-old man has a temperature of 38.6 °C and 0.1 × 10⁹/L neutrophils. His examination is normal. Blood cultures have been taken. What do you do?
-    fr: Dix jours après une chimiothérapie pour leucémie aiguë, un homme de 50 ans a 38,6 °C et 0,1 G/L de neutrophiles. L’examen est normal. Les hémocultures sont prélevées. Que faites-vous ?
+    en: Ten days after chemotherapy for acute leukaemia, a 50-year-old man has a temperature of 38.6 °C and 0.1 × 10⁹/L neutrophils. His examination is normal. Blood cultures have been taken. What do you do?
+    fr: Dix jours après une chimiothérapie pour leucémie aiguë, un homme de 50 ans a 38,6 °C et 0,1 G/L de neutrophiles. L’examen est normal. Les hémocultures sont prélevées. Que faites-vous ?
   options:
     - en: Wait for the cultures, since there is no focus
       fr: Attendre les cultures, en l’absence de foyer

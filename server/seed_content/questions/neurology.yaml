@@ -45,26 +45,26 @@
     - en: Active infective endocarditis
       fr: Endocardite infectieuse évolutive
       correct: true
-    - en: Blood pressure of 205/118 mmHg despite treatment
-      fr: Pression à 205/118 mmHg malgré le traitement
+    - en: Blood pressure of 205/118 mmHg despite treatment
+      fr: Pression à 205/118 mmHg malgré le traitement
       correct: true
     - en: Age of 84 years
       fr: Âge de 84 ans
     - en: An INR of 2.6 on warfarin
       fr: INR à 2,6 sous warfarine
       correct: true
-    - en: Long-term aspirin 75 mg a day
-      fr: Aspirine 75 mg par jour au long cours
+    - en: Long-term aspirin 75 mg a day
+      fr: Aspirine 75 mg par jour au long cours
   explanation:
-    en: An INR above 1.7, a pressure that stays above 185/110 mmHg and endocarditis make brain haemorrhage too likely. Patients over 80 and those on aspirin still benefit.
-    fr: Un INR supérieur à 1,7, une pression restant au-dessus de 185/110 mmHg et une endocardite rendent le risque hémorragique excessif. Le bénéfice persiste après 80 ans et sous aspirine.
+    en: An INR above 1.7, a pressure that stays above 185/110 mmHg and endocarditis make brain haemorrhage too likely. Patients over 80 and those on aspirin still benefit.
+    fr: Un INR supérieur à 1,7, une pression restant au-dessus de 185/110 mmHg et une endocardite rendent le risque hémorragique excessif. Le bénéfice persiste après 80 ans et sous aspirine.
   related_sheet: ischaemic-stroke
 
 - slug: neurology-stroke-blood-pressure
   premium: true
   stem:
-    en: A 72-year-old man has an ischaemic stroke that began 14 hours ago, with no indication for reperfusion. His blood pressure is 190/100 mmHg, with no heart failure or aortic dissection. What do you do about it?
-    fr: Un homme de 72 ans a un infarctus cérébral datant de 14 heures, sans indication de recanalisation. Sa pression est à 190/100 mmHg, sans insuffisance cardiaque ni dissection aortique. Quelle est votre attitude ?
+    en: A 72-year-old man has an ischaemic stroke that began 14 hours ago, with no indication for reperfusion. His blood pressure is 190/100 mmHg, with no heart failure or aortic dissection. What do you do about it?
+    fr: Un homme de 72 ans a un infarctus cérébral datant de 14 heures, sans indication de recanalisation. Sa pression est à 190/100 mmHg, sans insuffisance cardiaque ni dissection aortique. Quelle est votre attitude ?
   options:
     - en: Give sublingual nifedipine
       fr: Donner de la nifédipine sublinguale
@@ -73,11 +73,11 @@
     - en: Monitor it without lowering it
       fr: La surveiller sans l’abaisser
       correct: true
-    - en: Infuse nicardipine to reach 140/90 mmHg
-      fr: Perfuser de la nicardipine pour viser 140/90 mmHg
+    - en: Infuse nicardipine to reach 140/90 mmHg
+      fr: Perfuser de la nicardipine pour viser 140/90 mmHg
   explanation:
-    en: The penumbra depends on systemic pressure, which is left alone up to 220/120 mmHg. Infusing nicardipine to normalise it could enlarge the infarct.
-    fr: La perfusion de la pénombre dépend de la pression systémique, que l’on respecte jusqu’à 220/120 mmHg. La normaliser par la nicardipine risquerait d’étendre l’infarctus.
+    en: The penumbra depends on systemic pressure, which is left alone up to 220/120 mmHg. Infusing nicardipine to normalise it could enlarge the infarct.
+    fr: La perfusion de la pénombre dépend de la pression systémique, que l’on respecte jusqu’à 220/120 mmHg. La normaliser par la nicardipine risquerait d’étendre l’infarctus.
   related_sheet: ischaemic-stroke
 
 - slug: neurology-transient-monocular-blindness
@@ -145,8 +145,8 @@
 - slug: neurology-haemorrhage-on-warfarin
   premium: true
   stem:
-    en: A 79-year-old man on warfarin has had a deep intracerebral haemorrhage for 2 hours. His INR is 3.4, platelets 230 × 10⁹/L and blood pressure 192/104 mmHg. Which treatments are indicated?
-    fr: Un homme de 79 ans sous warfarine a un hématome intracérébral profond depuis 2 heures. L’INR est à 3,4, les plaquettes à 230 G/L et la pression à 192/104 mmHg. Quels traitements sont indiqués ?
+    en: A 79-year-old man on warfarin has had a deep intracerebral haemorrhage for 2 hours. His INR is 3.4, platelets 230 × 10⁹/L and blood pressure 192/104 mmHg. Which treatments are indicated?
+    fr: Un homme de 79 ans sous warfarine a un hématome intracérébral profond depuis 2 heures. L’INR est à 3,4, les plaquettes à 230 G/L et la pression à 192/104 mmHg. Quels traitements sont indiqués ?
   options:
     - en: Prothrombin complex concentrate
       fr: Concentré de complexe prothrombinique
@@ -155,8 +155,8 @@
       fr: Transfusion de plaquettes
     - en: High-dose intravenous dexamethasone
       fr: Dexaméthasone intraveineuse à forte dose
-    - en: Lowering systolic pressure to about 140 mmHg
-      fr: Baisse de la systolique vers 140 mmHg
+    - en: Lowering systolic pressure to about 140 mmHg
+      fr: Baisse de la systolique vers 140 mmHg
       correct: true
     - en: Intravenous vitamin K
       fr: Vitamine K intraveineuse
@@ -196,8 +196,8 @@
     - en: A copper intrauterine device
       fr: Un dispositif intra-utérin au cuivre
       correct: true
-    - en: A pill with 20 µg of ethinylestradiol
-      fr: Une pilule à 20 µg d’éthinylestradiol
+    - en: A pill with 20 µg of ethinylestradiol
+      fr: Une pilule à 20 µg d’éthinylestradiol
     - en: A combined vaginal ring
       fr: Un anneau vaginal œstroprogestatif
     - en: A contraceptive patch
@@ -255,8 +255,8 @@
     en: A 36-year-old man with no vascular disease has two 60-minute attacks of cluster headache a day. Which treatments stop an attack?
     fr: Un homme de 36 ans, sans maladie vasculaire, fait chaque jour deux crises d’algie vasculaire de la face de 60 minutes. Quels traitements arrêtent la crise ?
   options:
-    - en: Oxygen at 12 to 15 L/min by mask
-      fr: Oxygène à 12 à 15 L/min au masque
+    - en: Oxygen at 12 to 15 L/min by mask
+      fr: Oxygène à 12 à 15 L/min au masque
       correct: true
     - en: Oral paracetamol with codeine
       fr: Paracétamol codéiné per os
@@ -375,8 +375,8 @@
 
 - slug: neurology-seizure-without-a-line
   stem:
-    en: A 30-year-old man weighing 75 kg has been convulsing for 7 minutes. His glucose is normal and nobody can get a line in. What do you give?
-    fr: Un homme de 30 ans, pesant 75 kg, convulse depuis 7 minutes. La glycémie est normale et la pose d’une voie veineuse échoue. Qu’administrez-vous ?
+    en: A 30-year-old man weighing 75 kg has been convulsing for 7 minutes. His glucose is normal and nobody can get a line in. What do you give?
+    fr: Un homme de 30 ans, pesant 75 kg, convulse depuis 7 minutes. La glycémie est normale et la pose d’une voie veineuse échoue. Qu’administrez-vous ?
   options:
     - en: Levetiracetam by nasogastric tube
       fr: Du lévétiracétam par sonde gastrique
@@ -388,8 +388,8 @@
       fr: Du midazolam intramusculaire
       correct: true
   explanation:
-    en: Beyond 5 minutes this is status epilepticus, and 10 mg of intramuscular midazolam works as well as an intravenous benzodiazepine. Waiting for venous access makes the seizure harder to stop.
-    fr: Au-delà de 5 minutes, c’est un état de mal, et 10 mg de midazolam intramusculaire valent une benzodiazépine intraveineuse. Attendre un abord veineux rend la crise plus difficile à arrêter.
+    en: Beyond 5 minutes this is status epilepticus, and 10 mg of intramuscular midazolam works as well as an intravenous benzodiazepine. Waiting for venous access makes the seizure harder to stop.
+    fr: Au-delà de 5 minutes, c’est un état de mal, et 10 mg de midazolam intramusculaire valent une benzodiazépine intraveineuse. Attendre un abord veineux rend la crise plus difficile à arrêter.
   related_sheet: status-epilepticus
 
 - slug: neurology-status-second-line
@@ -565,14 +565,14 @@
     en: A 31-year-old woman with multiple sclerosis has had new leg weakness and ataxia for four days and can barely walk. She has no fever or infection. What is the first-line treatment?
     fr: Une femme de 31 ans atteinte de sclérose en plaques a depuis quatre jours un nouveau déficit d’une jambe et une ataxie qui gênent beaucoup la marche. Elle n’a ni fièvre ni infection. Quel est le traitement de première intention ?
   options:
-    - en: Immunoglobulin 0.4 g/kg a day for 5 days
-      fr: Immunoglobulines 0,4 g/kg par jour pendant 5 jours
-    - en: Prednisolone 20 mg a day for 3 months
-      fr: Prednisolone 20 mg par jour pendant 3 mois
+    - en: Immunoglobulin 0.4 g/kg a day for 5 days
+      fr: Immunoglobulines 0,4 g/kg par jour pendant 5 jours
+    - en: Prednisolone 20 mg a day for 3 months
+      fr: Prednisolone 20 mg par jour pendant 3 mois
     - en: Five sessions of plasma exchange
       fr: Cinq séances d’échanges plasmatiques
-    - en: Methylprednisolone 1 g a day for 3 to 5 days
-      fr: Méthylprednisolone 1 g par jour pendant 3 à 5 jours
+    - en: Methylprednisolone 1 g a day for 3 to 5 days
+      fr: Méthylprednisolone 1 g par jour pendant 3 à 5 jours
       correct: true
   explanation:
     en: A short course of high-dose corticosteroid speeds recovery from a disabling relapse, without changing the long-term course. Plasma exchange is kept for severe relapses that do not respond.
@@ -594,8 +594,8 @@
     - en: Episodes of marked bradycardia
       fr: Accès de bradycardie marquée
       correct: true
-    - en: Cerebrospinal fluid protein of 1.5 g/L
-      fr: Protéinorachie à 1,5 g/L
+    - en: Cerebrospinal fluid protein of 1.5 g/L
+      fr: Protéinorachie à 1,5 g/L
   explanation:
     en: Bulbar weakness, respiratory muscle failure and dysautonomia are what kill, and oxygen saturation falls late. Areflexia and a raised protein support the diagnosis but do not measure its severity.
     fr: L’atteinte bulbaire, l’atteinte respiratoire et la dysautonomie engagent le pronostic vital, et la désaturation est tardive. L’aréflexie et l’hyperprotéinorachie étayent le diagnostic sans en mesurer la gravité.
@@ -741,8 +741,8 @@
 
 - slug: neurology-confusion-and-ataxia
   stem:
-    en: A malnourished 54-year-old man with alcohol dependence is confused and unsteady, with nystagmus and a bilateral sixth nerve palsy. His glucose is 5.2 mmol/L. What do you give first?
-    fr: Un homme de 54 ans, alcoolodépendant et dénutri, est confus et ataxique, avec un nystagmus et une paralysie bilatérale du VI. La glycémie est à 5,2 mmol/L. Qu’administrez-vous en premier ?
+    en: A malnourished 54-year-old man with alcohol dependence is confused and unsteady, with nystagmus and a bilateral sixth nerve palsy. His glucose is 5.2 mmol/L. What do you give first?
+    fr: Un homme de 54 ans, alcoolodépendant et dénutri, est confus et ataxique, avec un nystagmus et une paralysie bilatérale du VI. La glycémie est à 5,2 mmol/L. Qu’administrez-vous en premier ?
   options:
     - en: Intramuscular vitamin B12
       fr: Vitamine B12 intramusculaire

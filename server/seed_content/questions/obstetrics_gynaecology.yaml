@@ -42,8 +42,8 @@
 
 - slug: obstetrics-gynaecology-unknown-location
   stem:
-    en: At 5 weeks, a woman has light spotting and no pain. She is stable, her hCG is 600 IU/L and transvaginal ultrasound shows nothing in the uterus or adnexa. What is the next step?
-    fr: À 5 SA, une femme a des métrorragies minimes, sans douleur. Elle est stable, les hCG sont à 600 UI/L et l’échographie endovaginale ne montre rien dans l’utérus ni dans les annexes. Que proposez-vous ?
+    en: At 5 weeks, a woman has light spotting and no pain. She is stable, her hCG is 600 IU/L and transvaginal ultrasound shows nothing in the uterus or adnexa. What is the next step?
+    fr: À 5 SA, une femme a des métrorragies minimes, sans douleur. Elle est stable, les hCG sont à 600 UI/L et l’échographie endovaginale ne montre rien dans l’utérus ni dans les annexes. Que proposez-vous ?
   options:
     - en: Give a dose of methotrexate
       fr: Une injection de méthotrexate
@@ -55,8 +55,8 @@
       fr: Un contrôle des hCG à 48 heures
       correct: true
   explanation:
-    en: "This is a pregnancy of unknown location: at 600 IU/L even a normal one is too small to see. The hCG trend guides the next scan, and she must return at once if she has pain. Methotrexate could destroy a normal pregnancy, and waiting for weeks could let an ectopic one rupture."
-    fr: "C’est une grossesse de localisation indéterminée : à 600 UI/L, même une grossesse normale est invisible. La cinétique des hCG guide l’échographie suivante, avec consigne de revenir en cas de douleur. Le méthotrexate pourrait détruire une grossesse normale, et attendre des semaines laisserait une GEU se rompre."
+    en: "This is a pregnancy of unknown location: at 600 IU/L even a normal one is too small to see. The hCG trend guides the next scan, and she must return at once if she has pain. Methotrexate could destroy a normal pregnancy, and waiting for weeks could let an ectopic one rupture."
+    fr: "C’est une grossesse de localisation indéterminée : à 600 UI/L, même une grossesse normale est invisible. La cinétique des hCG guide l’échographie suivante, avec consigne de revenir en cas de douleur. Le méthotrexate pourrait détruire une grossesse normale, et attendre des semaines laisserait une GEU se rompre."
   related_sheet: ectopic-pregnancy
 
 - slug: obstetrics-gynaecology-methotrexate-limits
@@ -65,13 +65,13 @@
     en: A tubal pregnancy is confirmed in a 32-year-old. What would make you choose surgery rather than methotrexate?
     fr: Une grossesse tubaire est confirmée chez une femme de 32 ans. Qu’est-ce qui ferait préférer la chirurgie au méthotrexate ?
   options:
-    - en: An adnexal mass of 18 mm
-      fr: Une masse annexielle de 18 mm
+    - en: An adnexal mass of 18 mm
+      fr: Une masse annexielle de 18 mm
     - en: An embryo with a heartbeat
       fr: Un embryon avec activité cardiaque
       correct: true
-    - en: An hCG of 12,000 IU/L
-      fr: Des hCG à 12 000 UI/L
+    - en: An hCG of 12,000 IU/L
+      fr: Des hCG à 12 000 UI/L
       correct: true
     - en: Being unable to attend follow-up
       fr: Un suivi impossible
@@ -79,8 +79,8 @@
     - en: A wish for a future pregnancy
       fr: Un désir de grossesse ultérieure
   explanation:
-    en: Cardiac activity and a high hCG predict failure, and the tube can rupture during treatment, so follow-up is essential. An 18 mm mass is well within the limit of about 35 mm. Methotrexate does not reduce later fertility, though it is teratogenic and the next conception must be postponed.
-    fr: Une activité cardiaque et des hCG élevées prédisent l’échec, et la trompe peut se rompre sous traitement, d’où un suivi indispensable. Une masse de 18 mm reste bien en deçà de la limite d’environ 35 mm. Le méthotrexate n’altère pas la fertilité, mais il est tératogène et fait différer la conception suivante.
+    en: Cardiac activity and a high hCG predict failure, and the tube can rupture during treatment, so follow-up is essential. An 18 mm mass is well within the limit of about 35 mm. Methotrexate does not reduce later fertility, though it is teratogenic and the next conception must be postponed.
+    fr: Une activité cardiaque et des hCG élevées prédisent l’échec, et la trompe peut se rompre sous traitement, d’où un suivi indispensable. Une masse de 18 mm reste bien en deçà de la limite d’environ 35 mm. Le méthotrexate n’altère pas la fertilité, mais il est tératogène et fait différer la conception suivante.
   related_sheet: ectopic-pregnancy
 
 - slug: obstetrics-gynaecology-severe-pre-eclampsia-features
@@ -88,13 +88,13 @@
     en: A woman is admitted with pre-eclampsia at 33 weeks. What would indicate severe disease?
     fr: Une femme est hospitalisée pour prééclampsie à 33 SA. Qu’est-ce qui indiquerait une forme sévère ?
   options:
-    - en: Blood pressure of 168/112 mmHg
-      fr: Une pression artérielle à 168/112 mmHg
+    - en: Blood pressure of 168/112 mmHg
+      fr: Une pression artérielle à 168/112 mmHg
       correct: true
     - en: Persistent epigastric pain
       fr: Une barre épigastrique persistante
       correct: true
-    - en: Platelets of 80 × 10⁹/L
+    - en: Platelets of 80 × 10⁹/L
       fr: Des plaquettes à 80 G/L
       correct: true
     - en: Pitting oedema of both ankles
@@ -109,8 +109,8 @@
 
 - slug: obstetrics-gynaecology-eclampsia-drug
   stem:
-    en: At 37 weeks, a woman with a blood pressure of 170/110 mmHg has just had a 90-second generalised seizure. Which drug best prevents another?
-    fr: À 37 SA, une femme dont la pression artérielle est à 170/110 mmHg vient de faire une crise convulsive généralisée de 90 secondes. Quel médicament prévient le mieux la récidive ?
+    en: At 37 weeks, a woman with a blood pressure of 170/110 mmHg has just had a 90-second generalised seizure. Which drug best prevents another?
+    fr: À 37 SA, une femme dont la pression artérielle est à 170/110 mmHg vient de faire une crise convulsive généralisée de 90 secondes. Quel médicament prévient le mieux la récidive ?
   options:
     - en: Magnesium sulfate
       fr: Le sulfate de magnésium
@@ -122,8 +122,8 @@
     - en: Phenytoin
       fr: La phénytoïne
   explanation:
-    en: In eclampsia, magnesium sulfate (4 g IV, then 1 g/h) prevents recurrence better than diazepam or phenytoin. Diazepam, a usual first choice in other seizures, also depresses the newborn’s breathing.
-    fr: Dans l’éclampsie, le sulfate de magnésium (4 g IV, puis 1 g/h) prévient mieux la récidive que le diazépam ou la phénytoïne. Le diazépam, réflexe habituel devant une convulsion, déprime en outre la respiration du nouveau-né.
+    en: In eclampsia, magnesium sulfate (4 g IV, then 1 g/h) prevents recurrence better than diazepam or phenytoin. Diazepam, a usual first choice in other seizures, also depresses the newborn’s breathing.
+    fr: Dans l’éclampsie, le sulfate de magnésium (4 g IV, puis 1 g/h) prévient mieux la récidive que le diazépam ou la phénytoïne. Le diazépam, réflexe habituel devant une convulsion, déprime en outre la respiration du nouveau-né.
   related_sheet: pre-eclampsia
   source_citation: "Which anticonvulsant for women with eclampsia? Evidence from the Collaborative Eclampsia Trial. Lancet 1995;345:1455-1463 (abstract)."
 
@@ -143,8 +143,8 @@
     - en: Flumazenil
       fr: Du flumazénil
   explanation:
-    en: Magnesium accumulates when urine output falls, and blocks neuromuscular transmission. Calcium gluconate, 1 g by slow IV injection, antagonises it. Naloxone would suit slow breathing with small pupils after an opioid, which is not the setting here.
-    fr: Le magnésium s’accumule en cas d’oligurie et bloque la transmission neuromusculaire. Le gluconate de calcium, 1 g en IV lente, l’antagonise. La naloxone conviendrait à une bradypnée avec myosis après un morphinique, ce qui n’est pas le contexte.
+    en: Magnesium accumulates when urine output falls, and blocks neuromuscular transmission. Calcium gluconate, 1 g by slow IV injection, antagonises it. Naloxone would suit slow breathing with small pupils after an opioid, which is not the setting here.
+    fr: Le magnésium s’accumule en cas d’oligurie et bloque la transmission neuromusculaire. Le gluconate de calcium, 1 g en IV lente, l’antagonise. La naloxone conviendrait à une bradypnée avec myosis après un morphinique, ce qui n’est pas le contexte.
   related_sheet: pre-eclampsia
 
 - slug: obstetrics-gynaecology-preventing-pre-eclampsia
@@ -169,8 +169,8 @@
 
 - slug: obstetrics-gynaecology-first-steps-in-haemorrhage
   stem:
-    en: Fifteen minutes after delivery of the placenta, a woman has lost 700 mL of blood and her uterus is soft. What do you do straight away?
-    fr: Quinze minutes après la délivrance, une femme a perdu 700 mL de sang et son utérus est mou. Que faites-vous immédiatement ?
+    en: Fifteen minutes after delivery of the placenta, a woman has lost 700 mL of blood and her uterus is soft. What do you do straight away?
+    fr: Quinze minutes après la délivrance, une femme a perdu 700 mL de sang et son utérus est mou. Que faites-vous immédiatement ?
   options:
     - en: Wait for the haemoglobin before treating
       fr: Un dosage d’hémoglobine avant tout traitement
@@ -258,8 +258,8 @@
 - slug: obstetrics-gynaecology-tubo-ovarian-abscess
   premium: true
   stem:
-    en: A 38-year-old has pelvic pain, a temperature of 39 °C and a 7 cm tubo-ovarian abscess. She is stable, with no peritonitis. What is the best treatment?
-    fr: Une femme de 38 ans a des douleurs pelviennes, 39 °C de fièvre et un abcès tubo-ovarien de 7 cm. Elle est stable, sans péritonite. Quel est le meilleur traitement ?
+    en: A 38-year-old has pelvic pain, a temperature of 39 °C and a 7 cm tubo-ovarian abscess. She is stable, with no peritonitis. What is the best treatment?
+    fr: Une femme de 38 ans a des douleurs pelviennes, 39 °C de fièvre et un abcès tubo-ovarien de 7 cm. Elle est stable, sans péritonite. Quel est le meilleur traitement ?
   options:
     - en: Oral antibiotics at home
       fr: Antibiothérapie orale à domicile
@@ -289,8 +289,8 @@
     - en: A previous deep vein thrombosis
       fr: Un antécédent de thrombose veineuse profonde
       correct: true
-    - en: Blood pressure of 165/100 mmHg
-      fr: Une HTA à 165/100 mmHg
+    - en: Blood pressure of 165/100 mmHg
+      fr: Une HTA à 165/100 mmHg
       correct: true
     - en: A breast fibroadenoma
       fr: Un adénofibrome du sein
@@ -306,10 +306,10 @@
     - en: A copper intrauterine device
       fr: Un dispositif intra-utérin au cuivre
       correct: true
-    - en: Ulipristal acetate, 30 mg once
-      fr: L’ulipristal, 30 mg en prise unique
-    - en: Levonorgestrel, 1.5 mg once
-      fr: Le lévonorgestrel, 1,5 mg en prise unique
+    - en: Ulipristal acetate, 30 mg once
+      fr: L’ulipristal, 30 mg en prise unique
+    - en: Levonorgestrel, 1.5 mg once
+      fr: Le lévonorgestrel, 1,5 mg en prise unique
     - en: An etonogestrel implant
       fr: Un implant à l’étonogestrel
   explanation:
@@ -332,8 +332,8 @@
       fr: L’acide folique
       correct: true
   explanation:
-    en: The neural tube closes about 4 weeks after conception, so folic acid, 0.4 mg a day, starts beforehand and continues to 12 weeks. Iron is for proven deficiency, and high doses of vitamin A are teratogenic.
-    fr: "Le tube neural se ferme environ 4 semaines après la conception : l’acide folique, à 0,4 mg par jour, se débute donc avant et se poursuit jusqu’à 12 SA. Le fer se réserve aux carences prouvées, et la vitamine A à forte dose est tératogène."
+    en: The neural tube closes about 4 weeks after conception, so folic acid, 0.4 mg a day, starts beforehand and continues to 12 weeks. Iron is for proven deficiency, and high doses of vitamin A are teratogenic.
+    fr: "Le tube neural se ferme environ 4 semaines après la conception : l’acide folique, à 0,4 mg par jour, se débute donc avant et se poursuit jusqu’à 12 SA. Le fer se réserve aux carences prouvées, et la vitamine A à forte dose est tératogène."
 
 - slug: obstetrics-gynaecology-drugs-before-pregnancy
   stem:
@@ -383,8 +383,8 @@
 - slug: obstetrics-gynaecology-fever-after-soft-cheese
   premium: true
   stem:
-    en: At 29 weeks, a woman has a temperature of 39 °C and muscle aches, two weeks after eating unpasteurised cheese. Examination and urine dipstick show no focus. Which antibiotic do you start after blood cultures?
-    fr: À 29 SA, une femme a 39 °C et des myalgies, deux semaines après avoir mangé un fromage au lait cru. L’examen et la bandelette urinaire ne trouvent pas de foyer. Quel antibiotique débutez-vous après les hémocultures ?
+    en: At 29 weeks, a woman has a temperature of 39 °C and muscle aches, two weeks after eating unpasteurised cheese. Examination and urine dipstick show no focus. Which antibiotic do you start after blood cultures?
+    fr: À 29 SA, une femme a 39 °C et des myalgies, deux semaines après avoir mangé un fromage au lait cru. L’examen et la bandelette urinaire ne trouvent pas de foyer. Quel antibiotique débutez-vous après les hémocultures ?
   options:
     - en: Ceftriaxone
       fr: La ceftriaxone
@@ -424,8 +424,8 @@
 - slug: obstetrics-gynaecology-preterm-labour-at-28-weeks
   premium: true
   stem:
-    en: At 28 weeks, a woman has regular painful contractions and a cervix dilated to 2 cm, with intact membranes. There is no fever or bleeding and the fetal trace is normal. What is appropriate?
-    fr: À 28 SA, une femme a des contractions régulières et douloureuses, avec un col dilaté à 2 cm et des membranes intactes. Il n’y a ni fièvre ni saignement, et le rythme fœtal est normal. Que proposez-vous ?
+    en: At 28 weeks, a woman has regular painful contractions and a cervix dilated to 2 cm, with intact membranes. There is no fever or bleeding and the fetal trace is normal. What is appropriate?
+    fr: À 28 SA, une femme a des contractions régulières et douloureuses, avec un col dilaté à 2 cm et des membranes intactes. Il n’y a ni fièvre ni saignement, et le rythme fœtal est normal. Que proposez-vous ?
   options:
     - en: Tocolysis until 37 weeks
       fr: Une tocolyse d’entretien jusqu’à 37 SA
@@ -447,8 +447,8 @@
 - slug: obstetrics-gynaecology-fever-with-ruptured-membranes
   premium: true
   stem:
-    en: Four days after her membranes ruptured at 33 weeks, a woman has a temperature of 38.8 °C, a tender uterus and purulent fluid. The fetal heart rate is 175/min. What is the right plan?
-    fr: Quatre jours après une rupture des membranes à 33 SA, une femme a 38,8 °C, un utérus douloureux et un liquide purulent. Le rythme cardiaque fœtal est à 175/min. Quelle est la bonne conduite ?
+    en: Four days after her membranes ruptured at 33 weeks, a woman has a temperature of 38.8 °C, a tender uterus and purulent fluid. The fetal heart rate is 175/min. What is the right plan?
+    fr: Quatre jours après une rupture des membranes à 33 SA, une femme a 38,8 °C, un utérus douloureux et un liquide purulent. Le rythme cardiaque fœtal est à 175/min. Quelle est la bonne conduite ?
   options:
     - en: IV antibiotics and tocolysis
       fr: Antibiothérapie IV et tocolyse
@@ -485,8 +485,8 @@
 - slug: obstetrics-gynaecology-cord-in-the-vagina
   premium: true
   stem:
-    en: At 5 cm dilatation the membranes rupture and the fetal heart falls to 70/min. You feel a pulsating cord in the vagina. What do you do?
-    fr: À 5 cm de dilatation, la poche des eaux se rompt et le cœur fœtal chute à 70/min. Vous palpez un cordon battant dans le vagin. Que faites-vous ?
+    en: At 5 cm dilatation the membranes rupture and the fetal heart falls to 70/min. You feel a pulsating cord in the vagina. What do you do?
+    fr: À 5 cm de dilatation, la poche des eaux se rompt et le cœur fœtal chute à 70/min. Vous palpez un cordon battant dans le vagin. Que faites-vous ?
   options:
     - en: Push the cord back and let labour continue
       fr: Réintégrer le cordon et poursuivre le travail
@@ -534,22 +534,22 @@
       correct: true
     - en: ALT at three times normal
       fr: Des ALAT à trois fois la normale
-    - en: Fibrinogen of 5 g/L
-      fr: Un fibrinogène à 5 g/L
+    - en: Fibrinogen of 5 g/L
+      fr: Un fibrinogène à 5 g/L
       correct: true
-    - en: Creatinine of 105 µmol/L
-      fr: Une créatinine à 105 µmol/L
-    - en: Platelets of 60 × 10⁹/L
+    - en: Creatinine of 105 µmol/L
+      fr: Une créatinine à 105 µmol/L
+    - en: Platelets of 60 × 10⁹/L
       fr: Des plaquettes à 60 G/L
   explanation:
-    en: The placenta makes alkaline phosphatase, and clotting factors rise. Filtration increases by half, so a creatinine of 105 µmol/L means kidney injury. Transaminases do not rise in normal pregnancy, and platelets fall only slightly.
-    fr: "Le placenta produit des phosphatases alcalines, et les facteurs de coagulation augmentent. La filtration glomérulaire s’accroît de moitié : une créatinine à 105 µmol/L traduit donc une insuffisance rénale. Les transaminases ne s’élèvent pas, et les plaquettes ne baissent que légèrement."
+    en: The placenta makes alkaline phosphatase, and clotting factors rise. Filtration increases by half, so a creatinine of 105 µmol/L means kidney injury. Transaminases do not rise in normal pregnancy, and platelets fall only slightly.
+    fr: "Le placenta produit des phosphatases alcalines, et les facteurs de coagulation augmentent. La filtration glomérulaire s’accroît de moitié : une créatinine à 105 µmol/L traduit donc une insuffisance rénale. Les transaminases ne s’élèvent pas, et les plaquettes ne baissent que légèrement."
   source_citation: "Serum creatinine in pregnancy: a systematic review. Kidney Int Rep 2019;4:408-419 (abstract)."
 
 - slug: obstetrics-gynaecology-fever-after-caesarean
   stem:
-    en: Four days after a caesarean in labour, a woman has a temperature of 38.7 °C, pelvic pain and foul-smelling lochia. Her uterus is large and tender; the wound is clean. What is the most likely diagnosis?
-    fr: Quatre jours après une césarienne en cours de travail, une femme a 38,7 °C, des douleurs pelviennes et des lochies fétides. L’utérus est mal involué et douloureux ; la cicatrice est propre. Quel est le diagnostic le plus probable ?
+    en: Four days after a caesarean in labour, a woman has a temperature of 38.7 °C, pelvic pain and foul-smelling lochia. Her uterus is large and tender; the wound is clean. What is the most likely diagnosis?
+    fr: Quatre jours après une césarienne en cours de travail, une femme a 38,7 °C, des douleurs pelviennes et des lochies fétides. L’utérus est mal involué et douloureux ; la cicatrice est propre. Quel est le diagnostic le plus probable ?
   options:
     - en: Ovarian vein thrombosis
       fr: Une thrombose de la veine ovarienne
@@ -605,8 +605,8 @@
 - slug: obstetrics-gynaecology-embryo-without-heartbeat
   premium: true
   stem:
-    en: At 9 weeks, ultrasound shows a 14 mm intrauterine embryo with no heartbeat, confirmed by a second operator. The woman is stable, and this is her first pregnancy. What can you tell her?
-    fr: À 9 SA, l’échographie montre un embryon intra-utérin de 14 mm sans activité cardiaque, ce que confirme un second opérateur. La patiente est stable ; c’est sa première grossesse. Que pouvez-vous lui dire ?
+    en: At 9 weeks, ultrasound shows a 14 mm intrauterine embryo with no heartbeat, confirmed by a second operator. The woman is stable, and this is her first pregnancy. What can you tell her?
+    fr: À 9 SA, l’échographie montre un embryon intra-utérin de 14 mm sans activité cardiaque, ce que confirme un second opérateur. La patiente est stable ; c’est sa première grossesse. Que pouvez-vous lui dire ?
   options:
     - en: It is too early to expect a heartbeat
       fr: Il est trop tôt pour voir une activité cardiaque
@@ -621,8 +621,8 @@
       fr: Un traitement médical ou chirurgical est possible
       correct: true
   explanation:
-    en: No heartbeat in an embryo of 7 mm or more establishes a miscarriage. Most are chance chromosomal errors, so a single loss calls for no karyotype or other work-up, and she can try again when she feels ready.
-    fr: "L’absence d’activité cardiaque chez un embryon d’au moins 7 mm affirme la grossesse arrêtée. Il s’agit le plus souvent d’un accident chromosomique : un épisode isolé ne justifie ni caryotype ni autre bilan, et une nouvelle grossesse est possible dès qu’elle le souhaite."
+    en: No heartbeat in an embryo of 7 mm or more establishes a miscarriage. Most are chance chromosomal errors, so a single loss calls for no karyotype or other work-up, and she can try again when she feels ready.
+    fr: "L’absence d’activité cardiaque chez un embryon d’au moins 7 mm affirme la grossesse arrêtée. Il s’agit le plus souvent d’un accident chromosomique : un épisode isolé ne justifie ni caryotype ni autre bilan, et une nouvelle grossesse est possible dès qu’elle le souhaite."
 
 - slug: obstetrics-gynaecology-grey-discharge
   stem:
@@ -644,8 +644,8 @@
 
 - slug: obstetrics-gynaecology-bleeding-after-sex
   stem:
-    en: A 44-year-old who has never been screened bleeds after sex. You see a friable, ulcerated 2 cm lesion on the cervix. Which test makes the diagnosis?
-    fr: Une femme de 44 ans, jamais dépistée, saigne après les rapports. Vous voyez sur le col une lésion ulcérée et friable de 2 cm. Quel examen fait le diagnostic ?
+    en: A 44-year-old who has never been screened bleeds after sex. You see a friable, ulcerated 2 cm lesion on the cervix. Which test makes the diagnosis?
+    fr: Une femme de 44 ans, jamais dépistée, saigne après les rapports. Vous voyez sur le col une lésion ulcérée et friable de 2 cm. Quel examen fait le diagnostic ?
   options:
     - en: A cervical smear
       fr: Un frottis cervico-utérin
@@ -725,8 +725,8 @@
 - slug: obstetrics-gynaecology-amenorrhoea-with-flushes
   premium: true
   stem:
-    en: A 34-year-old has had no periods for 8 months and has hot flushes. Her hCG is negative, oestradiol is low and FSH is 62 IU/L on two occasions. Where is the problem?
-    fr: Une femme de 34 ans est en aménorrhée depuis 8 mois, avec des bouffées de chaleur. Les hCG sont négatives, l’estradiol est bas et la FSH à 62 UI/L à deux reprises. Où se situe l’atteinte ?
+    en: A 34-year-old has had no periods for 8 months and has hot flushes. Her hCG is negative, oestradiol is low and FSH is 62 IU/L on two occasions. Where is the problem?
+    fr: Une femme de 34 ans est en aménorrhée depuis 8 mois, avec des bouffées de chaleur. Les hCG sont négatives, l’estradiol est bas et la FSH à 62 UI/L à deux reprises. Où se situe l’atteinte ?
   options:
     - en: In the pituitary
       fr: Dans l’hypophyse

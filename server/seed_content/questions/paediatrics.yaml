@@ -1,7 +1,7 @@
 - slug: paediatrics-measuring-dehydration
   stem:
-    en: A 7-month-old with diarrhoea weighs 7.36 kg. Three days ago, on the same scales, she weighed 8 kg. What is her estimated fluid deficit?
-    fr: Une fille de 7 mois qui a la diarrhée pèse 7,36 kg. Il y a trois jours, sur la même balance, elle pesait 8 kg. À combien estimez-vous sa déshydratation ?
+    en: A 7-month-old with diarrhoea weighs 7.36 kg. Three days ago, on the same scales, she weighed 8 kg. What is her estimated fluid deficit?
+    fr: Une fille de 7 mois qui a la diarrhée pèse 7,36 kg. Il y a trois jours, sur la même balance, elle pesait 8 kg. À combien estimez-vous sa déshydratation ?
   options:
     - en: 3% of body weight
       fr: 3 % du poids du corps
@@ -13,8 +13,8 @@
     - en: 12% of body weight
       fr: 12 % du poids du corps
   explanation:
-    en: "Weight lost over a few days is water: 640 g out of 8,000 g is 8%, a moderate dehydration that needs supervised rehydration. The figure of 6.4% comes from dividing by 10 kg instead of her previous weight."
-    fr: "Le poids perdu en quelques jours est de l’eau : 640 g sur 8 000 g font 8 %, soit une déshydratation modérée, à corriger sous surveillance. On obtient 6,4 % en rapportant la perte à 10 kg au lieu du poids antérieur."
+    en: "Weight lost over a few days is water: 640 g out of 8,000 g is 8%, a moderate dehydration that needs supervised rehydration. The figure of 6.4% comes from dividing by 10 kg instead of her previous weight."
+    fr: "Le poids perdu en quelques jours est de l’eau : 640 g sur 8 000 g font 8 %, soit une déshydratation modérée, à corriger sous surveillance. On obtient 6,4 % en rapportant la perte à 10 kg au lieu du poids antérieur."
   related_sheet: gastroenteritis-in-children
 
 - slug: paediatrics-home-care-for-diarrhoea
@@ -43,21 +43,21 @@
 - slug: paediatrics-maintenance-fluids
   premium: true
   stem:
-    en: A well-hydrated child weighing 16 kg must stay nil by mouth. By the Holliday-Segar formula, what is the daily maintenance volume?
-    fr: Un enfant de 16 kg, bien hydraté, doit rester à jeun. Selon la formule de Holliday et Segar, quels sont ses besoins hydriques quotidiens de base ?
+    en: A well-hydrated child weighing 16 kg must stay nil by mouth. By the Holliday-Segar formula, what is the daily maintenance volume?
+    fr: Un enfant de 16 kg, bien hydraté, doit rester à jeun. Selon la formule de Holliday et Segar, quels sont ses besoins hydriques quotidiens de base ?
   options:
-    - en: 800 mL
-      fr: 800 mL
-    - en: 1,300 mL
-      fr: 1 300 mL
+    - en: 800 mL
+      fr: 800 mL
+    - en: 1,300 mL
+      fr: 1 300 mL
       correct: true
-    - en: 1,120 mL
-      fr: 1 120 mL
-    - en: 1,600 mL
-      fr: 1 600 mL
+    - en: 1,120 mL
+      fr: 1 120 mL
+    - en: 1,600 mL
+      fr: 1 600 mL
   explanation:
-    en: "Count 100 mL/kg for the first 10 kg, 50 mL/kg for the next 10 and 20 mL/kg beyond: 1,000 + 300 mL. Applying 100 mL/kg to the whole weight gives 1,600 mL, too much. Use an isotonic crystalloid with glucose; acutely ill children often need less."
-    fr: "On compte 100 mL/kg pour les 10 premiers kilos, 50 mL/kg pour les 10 suivants et 20 mL/kg au-delà : 1 000 + 300 mL. Appliquer 100 mL/kg à tout le poids donne 1 600 mL, ce qui est excessif. On utilise un cristalloïde isotonique additionné de glucose, souvent en quantité moindre en cas de maladie aiguë."
+    en: "Count 100 mL/kg for the first 10 kg, 50 mL/kg for the next 10 and 20 mL/kg beyond: 1,000 + 300 mL. Applying 100 mL/kg to the whole weight gives 1,600 mL, too much. Use an isotonic crystalloid with glucose; acutely ill children often need less."
+    fr: "On compte 100 mL/kg pour les 10 premiers kilos, 50 mL/kg pour les 10 suivants et 20 mL/kg au-delà : 1 000 + 300 mL. Appliquer 100 mL/kg à tout le poids donne 1 600 mL, ce qui est excessif. On utilise un cristalloïde isotonique additionné de glucose, souvent en quantité moindre en cas de maladie aiguë."
   source_citation: "ESPNIC guidelines on intravenous maintenance fluid therapy in children. doi:10.1007/s00134-022-06882-z (abstract)."
 
 - slug: paediatrics-imaging-for-bouts-of-pain
@@ -142,8 +142,8 @@
     - en: An oxygen saturation of 89%
       fr: Une saturation à 89 %
       correct: true
-    - en: A temperature of 38.2 °C at 8 months
-      fr: Une température à 38,2 °C à 8 mois
+    - en: A temperature of 38.2 °C at 8 months
+      fr: Une température à 38,2 °C à 8 mois
   explanation:
     en: Apnoea, poor feeding and hypoxaemia each need hospital care. The amount of wheeze does not measure severity, since an exhausted baby may have a quiet chest, and a mild fever at 8 months is expected.
     fr: Apnées, difficultés alimentaires et hypoxémie justifient chacune l’hôpital. L’intensité des sibilants ne mesure pas la gravité, car un nourrisson épuisé peut avoir un thorax silencieux, et une fièvre modérée à 8 mois est attendue.
@@ -151,8 +151,8 @@
 
 - slug: paediatrics-fever-at-18-days
   stem:
-    en: An 18-day-old has a rectal temperature of 38.4 °C. He feeds fairly well and his examination is normal. His brother has a cold. What do you do?
-    fr: Un nouveau-né de 18 jours a 38,4 °C de température rectale. Il boit assez bien et son examen est normal. Son frère est enrhumé. Que faites-vous ?
+    en: An 18-day-old has a rectal temperature of 38.4 °C. He feeds fairly well and his examination is normal. His brother has a cold. What do you do?
+    fr: Un nouveau-né de 18 jours a 38,4 °C de température rectale. Il boit assez bien et son examen est normal. Son frère est enrhumé. Que faites-vous ?
   options:
     - en: Admit for cultures and IV antibiotics
       fr: Hospitalisation, prélèvements et antibiotiques IV
@@ -170,27 +170,27 @@
 
 - slug: paediatrics-paracetamol-dose
   stem:
-    en: A 2-year-old weighing 12 kg is uncomfortable with a fever. Which dose of oral paracetamol do you prescribe?
-    fr: Un enfant de 2 ans, pesant 12 kg, supporte mal sa fièvre. Quelle dose de paracétamol oral prescrivez-vous ?
+    en: A 2-year-old weighing 12 kg is uncomfortable with a fever. Which dose of oral paracetamol do you prescribe?
+    fr: Un enfant de 2 ans, pesant 12 kg, supporte mal sa fièvre. Quelle dose de paracétamol oral prescrivez-vous ?
   options:
-    - en: 60 mg every 6 hours
-      fr: 60 mg toutes les 6 heures
-    - en: 180 mg every 6 hours
-      fr: 180 mg toutes les 6 heures
+    - en: 60 mg every 6 hours
+      fr: 60 mg toutes les 6 heures
+    - en: 180 mg every 6 hours
+      fr: 180 mg toutes les 6 heures
       correct: true
-    - en: 720 mg every 6 hours
-      fr: 720 mg toutes les 6 heures
-    - en: 500 mg every 12 hours
-      fr: 500 mg toutes les 12 heures
+    - en: 720 mg every 6 hours
+      fr: 720 mg toutes les 6 heures
+    - en: 500 mg every 12 hours
+      fr: 500 mg toutes les 12 heures
   explanation:
-    en: "The dose is 15 mg/kg every 6 hours, or 60 mg/kg a day. The figure of 720 mg is his total for the day: giving it at each dose would be a hepatotoxic overdose."
-    fr: "La posologie est de 15 mg/kg toutes les 6 heures, soit 60 mg/kg par jour. Les 720 mg représentent sa dose quotidienne : les donner à chaque prise serait un surdosage hépatotoxique."
+    en: "The dose is 15 mg/kg every 6 hours, or 60 mg/kg a day. The figure of 720 mg is his total for the day: giving it at each dose would be a hepatotoxic overdose."
+    fr: "La posologie est de 15 mg/kg toutes les 6 heures, soit 60 mg/kg par jour. Les 720 mg représentent sa dose quotidienne : les donner à chaque prise serait un surdosage hépatotoxique."
   related_sheet: fever-in-infants
 
 - slug: paediatrics-fever-without-a-focus
   stem:
-    en: A vaccinated 8-month-old girl has had a temperature of 39.4 °C for 3 days. She looks well and a full examination finds nothing. Which test comes first?
-    fr: Une fille de 8 mois, vaccinée, a 39,4 °C depuis 3 jours. Son état général est bon et l’examen complet ne trouve rien. Quel examen demandez-vous en premier ?
+    en: A vaccinated 8-month-old girl has had a temperature of 39.4 °C for 3 days. She looks well and a full examination finds nothing. Which test comes first?
+    fr: Une fille de 8 mois, vaccinée, a 39,4 °C depuis 3 jours. Son état général est bon et l’examen complet ne trouve rien. Quel examen demandez-vous en premier ?
   options:
     - en: A chest radiograph
       fr: Une radiographie de thorax
@@ -208,8 +208,8 @@
 
 - slug: paediatrics-simple-febrile-seizure
   stem:
-    en: A child has had a seizure with a temperature of 39.5 °C. What fits a simple febrile seizure?
-    fr: Un enfant a convulsé lors d’une fièvre à 39,5 °C. Qu’est-ce qui est compatible avec une crise fébrile simple ?
+    en: A child has had a seizure with a temperature of 39.5 °C. What fits a simple febrile seizure?
+    fr: Un enfant a convulsé lors d’une fièvre à 39,5 °C. Qu’est-ce qui est compatible avec une crise fébrile simple ?
   options:
     - en: Jerking of the left arm only
       fr: Des clonies limitées au bras gauche
@@ -233,8 +233,8 @@
 - slug: paediatrics-meningitis-signs-in-infants
   premium: true
   stem:
-    en: A 4-month-old has a temperature of 39.2 °C and a supple neck. What should make you suspect meningitis?
-    fr: Un nourrisson de 4 mois a 39,2 °C et une nuque souple. Qu’est-ce qui doit faire suspecter une méningite ?
+    en: A 4-month-old has a temperature of 39.2 °C and a supple neck. What should make you suspect meningitis?
+    fr: Un nourrisson de 4 mois a 39,2 °C et une nuque souple. Qu’est-ce qui doit faire suspecter une méningite ?
   options:
     - en: A bulging fontanelle when calm
       fr: Une fontanelle bombée en dehors des pleurs
@@ -316,8 +316,8 @@
 - slug: paediatrics-lobar-pneumonia-antibiotic
   premium: true
   stem:
-    en: A vaccinated 3-year-old with no allergies has a sudden fever of 39.8 °C, fast breathing and right lower lobe consolidation. She drinks well and her saturation is 97%. Which antibiotic do you choose?
-    fr: Une enfant de 3 ans, vaccinée et sans allergie, a une fièvre brutale à 39,8 °C, une polypnée et un foyer du lobe inférieur droit. Elle boit bien et sa saturation est à 97 %. Quel antibiotique choisissez-vous ?
+    en: A vaccinated 3-year-old with no allergies has a sudden fever of 39.8 °C, fast breathing and right lower lobe consolidation. She drinks well and her saturation is 97%. Which antibiotic do you choose?
+    fr: Une enfant de 3 ans, vaccinée et sans allergie, a une fièvre brutale à 39,8 °C, une polypnée et un foyer du lobe inférieur droit. Elle boit bien et sa saturation est à 97 %. Quel antibiotique choisissez-vous ?
   options:
     - en: Azithromycin
       fr: L’azithromycine
@@ -499,8 +499,8 @@
 
 - slug: paediatrics-new-bedwetting-and-thirst
   stem:
-    en: A 6-year-old who was dry at night has been wetting the bed for two weeks. He is always thirsty and has lost 2 kg. What do you do?
-    fr: Un enfant de 6 ans, jusque-là propre la nuit, mouille son lit depuis deux semaines. Il a toujours soif et a perdu 2 kg. Que faites-vous ?
+    en: A 6-year-old who was dry at night has been wetting the bed for two weeks. He is always thirsty and has lost 2 kg. What do you do?
+    fr: Un enfant de 6 ans, jusque-là propre la nuit, mouille son lit depuis deux semaines. Il a toujours soif et a perdu 2 kg. Que faites-vous ?
   options:
     - en: Check capillary glucose now
       fr: Une glycémie capillaire immédiate
@@ -512,8 +512,8 @@
     - en: Start desmopressin at bedtime
       fr: Un essai de desmopressine au coucher
   explanation:
-    en: Secondary enuresis with thirst and weight loss is type 1 diabetes until proved otherwise. A random glucose of 11.1 mmol/L or more sends him to hospital the same day. Waiting for a fasting sample leaves time for ketoacidosis to develop.
-    fr: Une énurésie secondaire avec soif et amaigrissement est un diabète de type 1 jusqu’à preuve du contraire. Une glycémie d’au moins 11,1 mmol/L (2 g/L) impose de l’adresser aux urgences le jour même. Attendre un prélèvement à jeun laisse à l’acidocétose le temps de s’installer.
+    en: Secondary enuresis with thirst and weight loss is type 1 diabetes until proved otherwise. A random glucose of 11.1 mmol/L or more sends him to hospital the same day. Waiting for a fasting sample leaves time for ketoacidosis to develop.
+    fr: Une énurésie secondaire avec soif et amaigrissement est un diabète de type 1 jusqu’à preuve du contraire. Une glycémie d’au moins 11,1 mmol/L (2 g/L) impose de l’adresser aux urgences le jour même. Attendre un prélèvement à jeun laisse à l’acidocétose le temps de s’installer.
 
 - slug: paediatrics-purpura-follow-up
   premium: true
@@ -541,8 +541,8 @@
 - slug: paediatrics-puffy-eyes-and-proteinuria
   premium: true
   stem:
-    en: A 4-year-old has puffy eyelids and swollen legs. He has heavy proteinuria and an albumin of 17 g/L, with normal blood pressure, creatinine and complement, and no haematuria. What is the next step?
-    fr: Un enfant de 4 ans a des œdèmes des paupières et des jambes. La protéinurie est massive et l’albuminémie à 17 g/L ; pression artérielle, créatinine et complément sont normaux, sans hématurie. Quelle est l’étape suivante ?
+    en: A 4-year-old has puffy eyelids and swollen legs. He has heavy proteinuria and an albumin of 17 g/L, with normal blood pressure, creatinine and complement, and no haematuria. What is the next step?
+    fr: Un enfant de 4 ans a des œdèmes des paupières et des jambes. La protéinurie est massive et l’albuminémie à 17 g/L ; pression artérielle, créatinine et complément sont normaux, sans hématurie. Quelle est l’étape suivante ?
   options:
     - en: A kidney biopsy
       fr: Une biopsie rénale
@@ -560,8 +560,8 @@
 - slug: paediatrics-bone-pain-and-bruises
   premium: true
   stem:
-    en: A 4-year-old has been tired for three weeks and wakes with leg pain. She has bruises and a large spleen. Haemoglobin is 7.5 g/dL, platelets 38 × 10⁹/L and neutrophils 0.6 × 10⁹/L. What is the most likely diagnosis?
-    fr: Une enfant de 4 ans est fatiguée depuis trois semaines et réveillée par des douleurs des jambes. Elle a des ecchymoses et une grosse rate. Hémoglobine 7,5 g/dL, plaquettes 38 G/L, neutrophiles 0,6 G/L. Quel est le diagnostic le plus probable ?
+    en: A 4-year-old has been tired for three weeks and wakes with leg pain. She has bruises and a large spleen. Haemoglobin is 7.5 g/dL, platelets 38 × 10⁹/L and neutrophils 0.6 × 10⁹/L. What is the most likely diagnosis?
+    fr: Une enfant de 4 ans est fatiguée depuis trois semaines et réveillée par des douleurs des jambes. Elle a des ecchymoses et une grosse rate. Hémoglobine 7,5 g/dL, plaquettes 38 G/L, neutrophiles 0,6 G/L. Quel est le diagnostic le plus probable ?
   options:
     - en: Immune thrombocytopenia
       fr: Un purpura thrombopénique immunologique
@@ -601,8 +601,8 @@
 - slug: paediatrics-button-battery
   premium: true
   stem:
-    en: An hour ago a 2-year-old swallowed a 20 mm button battery. He seems well. A radiograph shows it in the upper oesophagus. What do you arrange?
-    fr: Un enfant de 2 ans a avalé une pile bouton de 20 mm il y a une heure. Il paraît aller bien. La radiographie la situe dans le haut de l’œsophage. Qu’organisez-vous ?
+    en: An hour ago a 2-year-old swallowed a 20 mm button battery. He seems well. A radiograph shows it in the upper oesophagus. What do you arrange?
+    fr: Un enfant de 2 ans a avalé une pile bouton de 20 mm il y a une heure. Il paraît aller bien. La radiographie la situe dans le haut de l’œsophage. Qu’organisez-vous ?
   options:
     - en: Endoscopy after a 6-hour fast
       fr: Une endoscopie après 6 heures de jeûne
@@ -620,21 +620,21 @@
 
 - slug: paediatrics-anaphylaxis-first-drug
   stem:
-    en: Minutes after eating a cashew nut, a 5-year-old weighing 20 kg has hives, vomiting and wheeze. What do you give first?
-    fr: Quelques minutes après avoir mangé une noix de cajou, un enfant de 5 ans pesant 20 kg a une urticaire, des vomissements et des sibilants. Qu’administrez-vous en premier ?
+    en: Minutes after eating a cashew nut, a 5-year-old weighing 20 kg has hives, vomiting and wheeze. What do you give first?
+    fr: Quelques minutes après avoir mangé une noix de cajou, un enfant de 5 ans pesant 20 kg a une urticaire, des vomissements et des sibilants. Qu’administrez-vous en premier ?
   options:
-    - en: Adrenaline 0.2 mg IV
-      fr: Adrénaline 0,2 mg IV
-    - en: Adrenaline 0.2 mg IM
-      fr: Adrénaline 0,2 mg IM
+    - en: Adrenaline 0.2 mg IV
+      fr: Adrénaline 0,2 mg IV
+    - en: Adrenaline 0.2 mg IM
+      fr: Adrénaline 0,2 mg IM
       correct: true
-    - en: Methylprednisolone 40 mg IV
-      fr: Méthylprednisolone 40 mg IV
-    - en: Cetirizine 5 mg orally
-      fr: Cétirizine 5 mg per os
+    - en: Methylprednisolone 40 mg IV
+      fr: Méthylprednisolone 40 mg IV
+    - en: Cetirizine 5 mg orally
+      fr: Cétirizine 5 mg per os
   explanation:
-    en: "This is anaphylaxis: inject 0.01 mg/kg of adrenaline into the outer thigh, and repeat after 5 minutes if needed. The same dose intravenously is for cardiac arrest and is dangerous here. Corticosteroids and antihistamines treat neither bronchospasm nor shock in time."
-    fr: "C’est une anaphylaxie : 0,01 mg/kg d’adrénaline dans la face latérale de la cuisse, à répéter après 5 minutes si besoin. La même dose par voie IV est celle de l’arrêt cardiaque et serait dangereuse. Corticoïdes et antihistaminiques ne traitent à temps ni le bronchospasme ni le choc."
+    en: "This is anaphylaxis: inject 0.01 mg/kg of adrenaline into the outer thigh, and repeat after 5 minutes if needed. The same dose intravenously is for cardiac arrest and is dangerous here. Corticosteroids and antihistamines treat neither bronchospasm nor shock in time."
+    fr: "C’est une anaphylaxie : 0,01 mg/kg d’adrénaline dans la face latérale de la cuisse, à répéter après 5 minutes si besoin. La même dose par voie IV est celle de l’arrêt cardiaque et serait dangereuse. Corticoïdes et antihistaminiques ne traitent à temps ni le bronchospasme ni le choc."
 
 - slug: paediatrics-drugs-in-chickenpox
   stem:
@@ -719,8 +719,8 @@
 - slug: paediatrics-salt-loss-in-a-newborn
   premium: true
   stem:
-    en: A 12-day-old boy is vomiting, dehydrated and below his birth weight. Sodium is 122 mmol/L, potassium 7.1 mmol/L and glucose 2.3 mmol/L. His scrotum is darkly pigmented. Besides saline and glucose, what does he need at once?
-    fr: Un garçon de 12 jours vomit, est déshydraté et n’a pas repris son poids de naissance. Sodium 122 mmol/L, potassium 7,1 mmol/L, glycémie 2,3 mmol/L. Le scrotum est très pigmenté. Outre le sérum salé et le glucose, que lui faut-il immédiatement ?
+    en: A 12-day-old boy is vomiting, dehydrated and below his birth weight. Sodium is 122 mmol/L, potassium 7.1 mmol/L and glucose 2.3 mmol/L. His scrotum is darkly pigmented. Besides saline and glucose, what does he need at once?
+    fr: Un garçon de 12 jours vomit, est déshydraté et n’a pas repris son poids de naissance. Sodium 122 mmol/L, potassium 7,1 mmol/L, glycémie 2,3 mmol/L. Le scrotum est très pigmenté. Outre le sérum salé et le glucose, que lui faut-il immédiatement ?
   options:
     - en: Levothyroxine
       fr: De la lévothyroxine
@@ -776,8 +776,8 @@
 - slug: paediatrics-pale-toddler-on-milk
   premium: true
   stem:
-    en: An 18-month-old drinks a litre of cow’s milk a day and eats little else. Haemoglobin is 8.6 g/dL, mean cell volume 63 fL and ferritin 4 µg/L. He is pale but lively. What is appropriate?
-    fr: Un enfant de 18 mois boit un litre de lait de vache par jour et mange peu. Hémoglobine 8,6 g/dL, VGM 63 fL, ferritine 4 µg/L. Il est pâle mais plein d’entrain. Que proposez-vous ?
+    en: An 18-month-old drinks a litre of cow’s milk a day and eats little else. Haemoglobin is 8.6 g/dL, mean cell volume 63 fL and ferritin 4 µg/L. He is pale but lively. What is appropriate?
+    fr: Un enfant de 18 mois boit un litre de lait de vache par jour et mange peu. Hémoglobine 8,6 g/dL, VGM 63 fL, ferritine 4 µg/L. Il est pâle mais plein d’entrain. Que proposez-vous ?
   options:
     - en: Oral iron for at least 3 months
       fr: Du fer oral pendant au moins 3 mois

@@ -1,7 +1,7 @@
 - slug: renal-endocrine-first-drug-in-hyperkalaemia
   stem:
-    en: A 70-year-old woman has a potassium of 7.6 mmol/L, with peaked T waves and a broad QRS. She does not take digoxin. Which treatment comes first?
-    fr: Une femme de 70 ans a une kaliémie à 7,6 mmol/L, avec des ondes T pointues et des QRS larges. Elle ne prend pas de digoxine. Quel traitement passe en premier ?
+    en: A 70-year-old woman has a potassium of 7.6 mmol/L, with peaked T waves and a broad QRS. She does not take digoxin. Which treatment comes first?
+    fr: Une femme de 70 ans a une kaliémie à 7,6 mmol/L, avec des ondes T pointues et des QRS larges. Elle ne prend pas de digoxine. Quel traitement passe en premier ?
   options:
     - en: Intravenous insulin with glucose
       fr: L’insuline–glucose intraveineuse
@@ -19,8 +19,8 @@
 
 - slug: renal-endocrine-drugs-that-raise-potassium
   stem:
-    en: A 76-year-old man with chronic kidney disease has a potassium of 6.1 mmol/L. Which of his medicines contribute?
-    fr: Un homme de 76 ans, insuffisant rénal chronique, a une kaliémie à 6,1 mmol/L. Lesquels de ses médicaments y contribuent ?
+    en: A 76-year-old man with chronic kidney disease has a potassium of 6.1 mmol/L. Which of his medicines contribute?
+    fr: Un homme de 76 ans, insuffisant rénal chronique, a une kaliémie à 6,1 mmol/L. Lesquels de ses médicaments y contribuent ?
   options:
     - en: Losartan
       fr: Le losartan
@@ -42,8 +42,8 @@
 
 - slug: renal-endocrine-prerenal-indices
   stem:
-    en: After three days of diarrhoea, a 68-year-old woman who takes no diuretic has a creatinine of 210 µmol/L. Which findings favour a prerenal cause?
-    fr: Après trois jours de diarrhée, une femme de 68 ans qui ne prend pas de diurétique a une créatinine à 210 µmol/L. Quels résultats orientent vers une insuffisance rénale fonctionnelle ?
+    en: After three days of diarrhoea, a 68-year-old woman who takes no diuretic has a creatinine of 210 µmol/L. Which findings favour a prerenal cause?
+    fr: Après trois jours de diarrhée, une femme de 68 ans qui ne prend pas de diurétique a une créatinine à 210 µmol/L. Quels résultats orientent vers une insuffisance rénale fonctionnelle ?
   options:
     - en: Urea raised more than creatinine
       fr: Une urée proportionnellement plus élevée que la créatinine
@@ -53,8 +53,8 @@
     - en: A urine osmolality of 650 mOsm/kg
       fr: Une osmolalité urinaire à 650 mOsm/kg
       correct: true
-    - en: A urine sodium of 10 mmol/L
-      fr: Une natriurèse à 10 mmol/L
+    - en: A urine sodium of 10 mmol/L
+      fr: Une natriurèse à 10 mmol/L
       correct: true
     - en: A fractional sodium excretion of 3%
       fr: Une fraction d’excrétion du sodium à 3 %
@@ -65,8 +65,8 @@
 
 - slug: renal-endocrine-anuria-in-an-older-man
   stem:
-    en: An 82-year-old man is agitated and has passed no urine for 18 hours, since starting hydroxyzine. He has a tender, dull suprapubic swelling, and his creatinine is 320 µmol/L. What do you do first?
-    fr: Un homme de 82 ans est agité et n’a pas uriné depuis 18 heures, après l’introduction d’hydroxyzine. Il a une voussure sus-pubienne mate et douloureuse, et sa créatinine est à 320 µmol/L. Que faites-vous en premier ?
+    en: An 82-year-old man is agitated and has passed no urine for 18 hours, since starting hydroxyzine. He has a tender, dull suprapubic swelling, and his creatinine is 320 µmol/L. What do you do first?
+    fr: Un homme de 82 ans est agité et n’a pas uriné depuis 18 heures, après l’introduction d’hydroxyzine. Il a une voussure sus-pubienne mate et douloureuse, et sa créatinine est à 320 µmol/L. Que faites-vous en premier ?
   options:
     - en: Infuse a litre of saline
       fr: Perfuser un litre de NaCl 0,9 %
@@ -87,13 +87,13 @@
     en: A 64-year-old man has oliguric acute kidney injury. Which complications call for urgent dialysis?
     fr: Un homme de 64 ans a une insuffisance rénale aiguë oligurique. Quelles complications imposent une dialyse en urgence ?
   options:
-    - en: Potassium of 7.2 mmol/L despite treatment
-      fr: Une kaliémie à 7,2 mmol/L malgré le traitement
+    - en: Potassium of 7.2 mmol/L despite treatment
+      fr: Une kaliémie à 7,2 mmol/L malgré le traitement
       correct: true
-    - en: A creatinine of 450 µmol/L
-      fr: Une créatinine à 450 µmol/L
-    - en: A phosphate of 2.0 mmol/L
-      fr: Une phosphatémie à 2,0 mmol/L
+    - en: A creatinine of 450 µmol/L
+      fr: Une créatinine à 450 µmol/L
+    - en: A phosphate of 2.0 mmol/L
+      fr: Une phosphatémie à 2,0 mmol/L
     - en: Pulmonary oedema that resists diuretics
       fr: Un œdème pulmonaire résistant aux diurétiques
       correct: true
@@ -107,8 +107,8 @@
 
 - slug: renal-endocrine-low-potassium-in-ketoacidosis
   stem:
-    en: A 24-year-old woman has diabetic ketoacidosis, with a pH of 7.12 and a potassium of 2.9 mmol/L. Saline is running. What comes next?
-    fr: Une femme de 24 ans est en acidocétose diabétique, avec un pH à 7,12 et une kaliémie à 2,9 mmol/L. La réhydratation est en cours. Quelle est l’étape suivante ?
+    en: A 24-year-old woman has diabetic ketoacidosis, with a pH of 7.12 and a potassium of 2.9 mmol/L. Saline is running. What comes next?
+    fr: Une femme de 24 ans est en acidocétose diabétique, avec un pH à 7,12 et une kaliémie à 2,9 mmol/L. La réhydratation est en cours. Quelle est l’étape suivante ?
   options:
     - en: Start insulin, then recheck potassium in two hours
       fr: Débuter l’insuline, puis contrôler la kaliémie à deux heures
@@ -120,8 +120,8 @@
     - en: Give an intravenous insulin bolus
       fr: Injecter un bolus d’insuline
   explanation:
-    en: A low potassium despite acidosis means a profound deficit. Insulin would drive it lower and could cause a fatal arrhythmia, so it waits until potassium is about 3.5 mmol/L. Bicarbonate also lowers potassium.
-    fr: "Une hypokaliémie malgré l’acidose traduit un déficit profond. L’insuline l’aggraverait, avec un risque d’arythmie mortelle : on attend une kaliémie d’environ 3,5 mmol/L. Le bicarbonate abaisse lui aussi la kaliémie."
+    en: A low potassium despite acidosis means a profound deficit. Insulin would drive it lower and could cause a fatal arrhythmia, so it waits until potassium is about 3.5 mmol/L. Bicarbonate also lowers potassium.
+    fr: "Une hypokaliémie malgré l’acidose traduit un déficit profond. L’insuline l’aggraverait, avec un risque d’arythmie mortelle : on attend une kaliémie d’environ 3,5 mmol/L. Le bicarbonate abaisse lui aussi la kaliémie."
   related_sheet: diabetic-ketoacidosis
 
 - slug: renal-endocrine-diagnosing-diabetes
@@ -129,26 +129,26 @@
     en: Which results establish a diagnosis of diabetes in an adult who is not pregnant?
     fr: Quels résultats permettent de porter le diagnostic de diabète chez un adulte, en dehors de la grossesse ?
   options:
-    - en: Fasting glucose of 7.6 mmol/L on two occasions
-      fr: Une glycémie à jeun à 1,37 g/L à deux reprises
+    - en: Fasting glucose of 7.6 mmol/L on two occasions
+      fr: Une glycémie à jeun à 1,37 g/L à deux reprises
       correct: true
-    - en: Fasting glucose of 6.4 mmol/L on two occasions
-      fr: Une glycémie à jeun à 1,15 g/L à deux reprises
-    - en: Random glucose of 14 mmol/L with thirst and polyuria
-      fr: Une glycémie à 2,52 g/L avec syndrome polyuropolydipsique
+    - en: Fasting glucose of 6.4 mmol/L on two occasions
+      fr: Une glycémie à jeun à 1,15 g/L à deux reprises
+    - en: Random glucose of 14 mmol/L with thirst and polyuria
+      fr: Une glycémie à 2,52 g/L avec syndrome polyuropolydipsique
       correct: true
     - en: Glucose on two urine dipsticks
       fr: Une glycosurie sur deux bandelettes
-    - en: Glucose of 9 mmol/L two hours after a 75 g load
-      fr: Une glycémie à 1,62 g/L deux heures après 75 g de glucose
+    - en: Glucose of 9 mmol/L two hours after a 75 g load
+      fr: Une glycémie à 1,62 g/L deux heures après 75 g de glucose
   explanation:
-    en: Diabetes is a confirmed fasting glucose of at least 7.0 mmol/L, or at least 11.1 mmol/L with symptoms or after a glucose load. A fasting value of 6.4 and a two-hour value of 9 indicate prediabetes. Glycosuria is not a criterion.
-    fr: Le diabète se définit par une glycémie à jeun d’au moins 1,26 g/L, confirmée, ou d’au moins 2 g/L avec symptômes ou après charge en glucose. Les valeurs de 1,15 g/L à jeun et de 1,62 g/L à deux heures indiquent un prédiabète. La glycosurie n’est pas un critère.
+    en: Diabetes is a confirmed fasting glucose of at least 7.0 mmol/L, or at least 11.1 mmol/L with symptoms or after a glucose load. A fasting value of 6.4 and a two-hour value of 9 indicate prediabetes. Glycosuria is not a criterion.
+    fr: Le diabète se définit par une glycémie à jeun d’au moins 1,26 g/L, confirmée, ou d’au moins 2 g/L avec symptômes ou après charge en glucose. Les valeurs de 1,15 g/L à jeun et de 1,62 g/L à deux heures indiquent un prédiabète. La glycosurie n’est pas un critère.
 
 - slug: renal-endocrine-sulfonylurea-hypoglycaemia
   stem:
-    en: An 83-year-old woman with kidney disease who takes glimepiride is found unconscious, with a glucose of 1.8 mmol/L. She wakes up fully after intravenous glucose. What next?
-    fr: Une femme de 83 ans, insuffisante rénale et traitée par glimépiride, est trouvée inconsciente avec une glycémie à 0,32 g/L. Elle se réveille complètement après du glucose intraveineux. Que faites-vous ensuite ?
+    en: An 83-year-old woman with kidney disease who takes glimepiride is found unconscious, with a glucose of 1.8 mmol/L. She wakes up fully after intravenous glucose. What next?
+    fr: Une femme de 83 ans, insuffisante rénale et traitée par glimépiride, est trouvée inconsciente avec une glycémie à 0,32 g/L. Elle se réveille complètement après du glucose intraveineux. Que faites-vous ensuite ?
   options:
     - en: Admit her on a glucose infusion
       fr: L’hospitaliser sous perfusion de glucosé
@@ -184,13 +184,13 @@
 
 - slug: renal-endocrine-vomiting-with-addisons
   stem:
-    en: A 40-year-old man with Addison’s disease has been vomiting for a day and cannot keep his tablets down. His blood pressure is 82/50 mmHg. What should be done at once?
-    fr: Un homme de 40 ans atteint de maladie d’Addison vomit depuis la veille et ne garde pas ses comprimés. Sa pression est à 82/50 mmHg. Que faut-il faire immédiatement ?
+    en: A 40-year-old man with Addison’s disease has been vomiting for a day and cannot keep his tablets down. His blood pressure is 82/50 mmHg. What should be done at once?
+    fr: Un homme de 40 ans atteint de maladie d’Addison vomit depuis la veille et ne garde pas ses comprimés. Sa pression est à 82/50 mmHg. Que faut-il faire immédiatement ?
   options:
     - en: Perform an ACTH stimulation test first
       fr: Réaliser d’abord un test au Synacthène
-    - en: Inject 100 mg of hydrocortisone
-      fr: Injecter 100 mg d’hydrocortisone
+    - en: Inject 100 mg of hydrocortisone
+      fr: Injecter 100 mg d’hydrocortisone
       correct: true
     - en: Check his capillary glucose
       fr: Mesurer la glycémie capillaire
@@ -206,8 +206,8 @@
 
 - slug: renal-endocrine-seizure-with-low-sodium
   stem:
-    en: A 29-year-old woman has a seizure after a marathon during which she drank a great deal of water. Her sodium is 118 mmol/L and her glucose is normal. What is the treatment?
-    fr: Une femme de 29 ans convulse après un marathon pendant lequel elle a bu énormément d’eau. La natrémie est à 118 mmol/L et la glycémie normale. Quel est le traitement ?
+    en: A 29-year-old woman has a seizure after a marathon during which she drank a great deal of water. Her sodium is 118 mmol/L and her glucose is normal. What is the treatment?
+    fr: Une femme de 29 ans convulse après un marathon pendant lequel elle a bu énormément d’eau. La natrémie est à 118 mmol/L et la glycémie normale. Quel est le traitement ?
   options:
     - en: Oral tolvaptan
       fr: Du tolvaptan oral
@@ -219,8 +219,8 @@
     - en: Two litres of 0.9% saline
       fr: Deux litres de NaCl à 0,9 %
   explanation:
-    en: "A seizure means cerebral oedema: give 150 mL of 3% saline over 20 minutes, repeated until sodium has risen by about 5 mmol/L. Isotonic saline is unreliable while ADH is high, and fluid restriction is far too slow."
-    fr: "La convulsion traduit un œdème cérébral : 150 mL de NaCl à 3 % en 20 minutes, à répéter jusqu’à gagner environ 5 mmol/L. Le sérum isotonique est aléatoire tant que l’ADH est élevée, et la restriction hydrique bien trop lente."
+    en: "A seizure means cerebral oedema: give 150 mL of 3% saline over 20 minutes, repeated until sodium has risen by about 5 mmol/L. Isotonic saline is unreliable while ADH is high, and fluid restriction is far too slow."
+    fr: "La convulsion traduit un œdème cérébral : 150 mL de NaCl à 3 % en 20 minutes, à répéter jusqu’à gagner environ 5 mmol/L. Le sérum isotonique est aléatoire tant que l’ADH est élevée, et la restriction hydrique bien trop lente."
 
 - slug: renal-endocrine-complicated-renal-colic
   stem:
@@ -229,24 +229,24 @@
   options:
     - en: Blood on the dipstick
       fr: Du sang à la bandelette
-    - en: A fever of 39 °C
-      fr: Une fièvre à 39 °C
+    - en: A fever of 39 °C
+      fr: Une fièvre à 39 °C
       correct: true
     - en: Vomiting at the peak of the pain
       fr: Un vomissement au pic de la douleur
     - en: Anuria
       fr: Une anurie
       correct: true
-    - en: A stone measuring 4 mm
-      fr: Un calcul de 4 mm
+    - en: A stone measuring 4 mm
+      fr: Un calcul de 4 mm
   explanation:
-    en: Infection behind an obstruction can cause septic shock within hours, and anuria means that no kidney is draining. Haematuria and vomiting are part of simple colic, and most 4 mm stones pass by themselves.
-    fr: Une infection en amont d’un obstacle peut conduire au choc septique en quelques heures, et l’anurie signifie qu’aucun rein ne se draine. Hématurie et vomissement font partie de la colique simple, et la plupart des calculs de 4 mm s’éliminent seuls.
+    en: Infection behind an obstruction can cause septic shock within hours, and anuria means that no kidney is draining. Haematuria and vomiting are part of simple colic, and most 4 mm stones pass by themselves.
+    fr: Une infection en amont d’un obstacle peut conduire au choc septique en quelques heures, et l’anurie signifie qu’aucun rein ne se draine. Hématurie et vomissement font partie de la colique simple, et la plupart des calculs de 4 mm s’éliminent seuls.
 
 - slug: renal-endocrine-protecting-diabetic-kidneys
   stem:
-    en: A 61-year-old man with type 2 diabetes and hypertension has an eGFR of 52 mL/min/1.73 m² and a urine albumin-to-creatinine ratio of 60 mg/mmol. Which treatments slow his kidney disease?
-    fr: Un homme de 61 ans, diabétique de type 2 et hypertendu, a un DFG à 52 mL/min/1,73 m² et un rapport albuminurie/créatininurie à 60 mg/mmol. Quels traitements ralentissent sa maladie rénale ?
+    en: A 61-year-old man with type 2 diabetes and hypertension has an eGFR of 52 mL/min/1.73 m² and a urine albumin-to-creatinine ratio of 60 mg/mmol. Which treatments slow his kidney disease?
+    fr: Un homme de 61 ans, diabétique de type 2 et hypertendu, a un DFG à 52 mL/min/1,73 m² et un rapport albuminurie/créatininurie à 60 mg/mmol. Quels traitements ralentissent sa maladie rénale ?
   options:
     - en: A loop diuretic
       fr: Un diurétique de l’anse
@@ -266,8 +266,8 @@
 
 - slug: renal-endocrine-anion-gap
   stem:
-    en: A patient has a sodium of 138, a chloride of 100 and a bicarbonate of 10 mmol/L, with a pH of 7.20 and a normal albumin. Which causes fit these results?
-    fr: Un patient a une natrémie à 138, une chlorémie à 100 et des bicarbonates à 10 mmol/L, avec un pH à 7,20 et une albuminémie normale. Quelles causes sont compatibles avec ces résultats ?
+    en: A patient has a sodium of 138, a chloride of 100 and a bicarbonate of 10 mmol/L, with a pH of 7.20 and a normal albumin. Which causes fit these results?
+    fr: Un patient a une natrémie à 138, une chlorémie à 100 et des bicarbonates à 10 mmol/L, avec un pH à 7,20 et une albuminémie normale. Quelles causes sont compatibles avec ces résultats ?
   options:
     - en: Ethylene glycol poisoning
       fr: Une intoxication à l’éthylène glycol
@@ -283,14 +283,14 @@
     - en: Uncomplicated diarrhoea
       fr: Une diarrhée non compliquée
   explanation:
-    en: "The anion gap is 138 − 100 − 10 = 28 mmol/L, against a normal of about 12: an unmeasured acid has been added. In diarrhoea and tubular acidosis, chloride replaces the missing bicarbonate and the gap stays normal."
-    fr: "Le trou anionique vaut 138 − 100 − 10 = 28 mmol/L, pour une normale voisine de 12 : un acide indosé s’est accumulé. Dans la diarrhée et l’acidose tubulaire, le chlore remplace les bicarbonates manquants et le trou reste normal."
+    en: "The anion gap is 138 − 100 − 10 = 28 mmol/L, against a normal of about 12: an unmeasured acid has been added. In diarrhoea and tubular acidosis, chloride replaces the missing bicarbonate and the gap stays normal."
+    fr: "Le trou anionique vaut 138 − 100 − 10 = 28 mmol/L, pour une normale voisine de 12 : un acide indosé s’est accumulé. Dans la diarrhée et l’acidose tubulaire, le chlore remplace les bicarbonates manquants et le trou reste normal."
   related_sheet: diabetic-ketoacidosis
 
 - slug: renal-endocrine-first-test-in-hypercalcaemia
   stem:
-    en: A well 62-year-old woman has a confirmed calcium of 2.85 mmol/L, with normal albumin and creatinine. She takes no medicines. Which test best directs the search for a cause?
-    fr: Une femme de 62 ans en bon état général a une calcémie contrôlée à 2,85 mmol/L, avec une albuminémie et une créatinine normales. Elle ne prend aucun médicament. Quel examen oriente le mieux l’enquête étiologique ?
+    en: A well 62-year-old woman has a confirmed calcium of 2.85 mmol/L, with normal albumin and creatinine. She takes no medicines. Which test best directs the search for a cause?
+    fr: Une femme de 62 ans en bon état général a une calcémie contrôlée à 2,85 mmol/L, avec une albuminémie et une créatinine normales. Elle ne prend aucun médicament. Quel examen oriente le mieux l’enquête étiologique ?
   options:
     - en: Parathyroid hormone
       fr: Le dosage de la parathormone
@@ -307,8 +307,8 @@
 
 - slug: renal-endocrine-hypokalaemia-ecg
   stem:
-    en: A 27-year-old woman who misuses laxatives has a potassium of 2.3 mmol/L. Which ECG changes can it cause?
-    fr: Une femme de 27 ans qui abuse de laxatifs a une kaliémie à 2,3 mmol/L. Quelles anomalies ECG peuvent en résulter ?
+    en: A 27-year-old woman who misuses laxatives has a potassium of 2.3 mmol/L. Which ECG changes can it cause?
+    fr: Une femme de 27 ans qui abuse de laxatifs a une kaliémie à 2,3 mmol/L. Quelles anomalies ECG peuvent en résulter ?
   options:
     - en: Prominent U waves
       fr: Des ondes U amples
@@ -393,8 +393,8 @@
 
 - slug: renal-endocrine-defining-chronic-kidney-disease
   stem:
-    en: A well 60-year-old man has an eGFR of 52 mL/min/1.73 m² on his first ever blood test, unchanged a week later. What is needed to diagnose chronic kidney disease?
-    fr: Un homme de 60 ans en bonne santé a un DFG estimé à 52 mL/min/1,73 m² sur son tout premier bilan, inchangé une semaine plus tard. Que faut-il pour affirmer une maladie rénale chronique ?
+    en: A well 60-year-old man has an eGFR of 52 mL/min/1.73 m² on his first ever blood test, unchanged a week later. What is needed to diagnose chronic kidney disease?
+    fr: Un homme de 60 ans en bonne santé a un DFG estimé à 52 mL/min/1,73 m² sur son tout premier bilan, inchangé une semaine plus tard. Que faut-il pour affirmer une maladie rénale chronique ?
   options:
     - en: A similar result three months later
       fr: Un résultat comparable à trois mois
@@ -413,8 +413,8 @@
 - slug: renal-endocrine-falling-glucose-in-ketoacidosis
   premium: true
   stem:
-    en: Six hours into treatment for ketoacidosis, a 20-year-old man has a glucose of 11 mmol/L, ketones of 3.4 mmol/L and a pH of 7.24. What do you do?
-    fr: Après six heures de traitement d’une acidocétose, un homme de 20 ans a une glycémie à 2 g/L, une cétonémie à 3,4 mmol/L et un pH à 7,24. Que faites-vous ?
+    en: Six hours into treatment for ketoacidosis, a 20-year-old man has a glucose of 11 mmol/L, ketones of 3.4 mmol/L and a pH of 7.24. What do you do?
+    fr: Après six heures de traitement d’une acidocétose, un homme de 20 ans a une glycémie à 2 g/L, une cétonémie à 3,4 mmol/L et un pH à 7,24. Que faites-vous ?
   options:
     - en: Switch to subcutaneous insulin
       fr: Passer à l’insuline sous-cutanée
@@ -433,8 +433,8 @@
 - slug: renal-endocrine-acidosis-on-a-gliflozin
   premium: true
   stem:
-    en: Two days after surgery, a 56-year-old woman taking empagliflozin is vomiting and breathing deeply. Glucose is 9.8 mmol/L, pH 7.18 and the anion gap 26 mmol/L. Lactate and creatinine are normal. Which test gives the diagnosis?
-    fr: Deux jours après une intervention, une femme de 56 ans sous empagliflozine vomit et respire amplement. La glycémie est à 1,76 g/L, le pH à 7,18 et le trou anionique à 26 mmol/L. Les lactates et la créatinine sont normaux. Quel dosage donne le diagnostic ?
+    en: Two days after surgery, a 56-year-old woman taking empagliflozin is vomiting and breathing deeply. Glucose is 9.8 mmol/L, pH 7.18 and the anion gap 26 mmol/L. Lactate and creatinine are normal. Which test gives the diagnosis?
+    fr: Deux jours après une intervention, une femme de 56 ans sous empagliflozine vomit et respire amplement. La glycémie est à 1,76 g/L, le pH à 7,18 et le trou anionique à 26 mmol/L. Les lactates et la créatinine sont normaux. Quel dosage donne le diagnostic ?
   options:
     - en: Lipase
       fr: La lipasémie
@@ -453,8 +453,8 @@
 - slug: renal-endocrine-fever-on-carbimazole
   premium: true
   stem:
-    en: A 37-year-old woman who started carbimazole five weeks ago phones with a sore throat and a fever of 39 °C. What do you tell her?
-    fr: Une femme de 37 ans, sous carbimazole depuis cinq semaines, vous appelle pour une angine avec 39 °C de fièvre. Que lui dites-vous ?
+    en: A 37-year-old woman who started carbimazole five weeks ago phones with a sore throat and a fever of 39 °C. What do you tell her?
+    fr: Une femme de 37 ans, sous carbimazole depuis cinq semaines, vous appelle pour une angine avec 39 °C de fièvre. Que lui dites-vous ?
   options:
     - en: Continue it and take amoxicillin for six days
       fr: De le poursuivre et de prendre six jours d’amoxicilline
@@ -497,7 +497,7 @@
   premium: true
   stem:
     en: A 30-year-old woman who takes levothyroxine after a thyroidectomy is six weeks pregnant. Her last TSH was 2.1 mU/L. What do you advise?
-    fr: Une femme de 30 ans, sous lévothyroxine après une thyroïdectomie, est enceinte, à 6 SA. Sa dernière TSH était à 2,1 mUI/L. Que lui conseillez-vous ?
+    fr: Une femme de 30 ans, sous lévothyroxine après une thyroïdectomie, est enceinte, à 6 SA. Sa dernière TSH était à 2,1 mUI/L. Que lui conseillez-vous ?
   options:
     - en: Increase the dose by 20 to 30% now
       fr: Augmenter la dose de 20 à 30 % dès maintenant
@@ -515,13 +515,13 @@
 - slug: renal-endocrine-inappropriate-adh
   premium: true
   stem:
-    en: A 74-year-old woman has a sodium of 124 mmol/L a month after starting sertraline. Which findings support inappropriate ADH secretion?
-    fr: Une femme de 74 ans a une natrémie à 124 mmol/L un mois après l’introduction de sertraline. Quels éléments sont en faveur d’une sécrétion inappropriée d’ADH ?
+    en: A 74-year-old woman has a sodium of 124 mmol/L a month after starting sertraline. Which findings support inappropriate ADH secretion?
+    fr: Une femme de 74 ans a une natrémie à 124 mmol/L un mois après l’introduction de sertraline. Quels éléments sont en faveur d’une sécrétion inappropriée d’ADH ?
   options:
     - en: Postural hypotension with a raised urea
       fr: Une hypotension orthostatique avec urée élevée
-    - en: A urine sodium of 60 mmol/L
-      fr: Une natriurèse à 60 mmol/L
+    - en: A urine sodium of 60 mmol/L
+      fr: Une natriurèse à 60 mmol/L
       correct: true
     - en: Pitting oedema of both legs
       fr: Des œdèmes des membres inférieurs
@@ -538,8 +538,8 @@
 - slug: renal-endocrine-overcorrected-sodium
   premium: true
   stem:
-    en: A malnourished man with alcohol dependence has his sodium raised from 106 to 128 mmol/L in 24 hours. He improves, then four days later develops dysarthria, dysphagia and weakness of all four limbs. What is the cause?
-    fr: Chez un homme dénutri et alcoolodépendant, la natrémie est remontée de 106 à 128 mmol/L en 24 heures. Il s’améliore, puis présente quatre jours plus tard une dysarthrie, une dysphagie et une tétraparésie. Quelle en est la cause ?
+    en: A malnourished man with alcohol dependence has his sodium raised from 106 to 128 mmol/L in 24 hours. He improves, then four days later develops dysarthria, dysphagia and weakness of all four limbs. What is the cause?
+    fr: Chez un homme dénutri et alcoolodépendant, la natrémie est remontée de 106 à 128 mmol/L en 24 heures. Il s’améliore, puis présente quatre jours plus tard une dysarthrie, une dysphagie et une tétraparésie. Quelle en est la cause ?
   options:
     - en: Wernicke’s encephalopathy
       fr: Une encéphalopathie de Gayet-Wernicke
@@ -551,14 +551,14 @@
     - en: Cerebral oedema
       fr: Un œdème cérébral
   explanation:
-    en: A brain adapted to chronic hyponatraemia is injured by rapid correction, with signs that appear days later. The rise should not exceed 10 mmol/L in the first 24 hours, and less in a patient like him. Cerebral oedema is the danger before treatment, not after.
-    fr: Un cerveau adapté à une hyponatrémie chronique est lésé par une correction rapide, avec des signes retardés de quelques jours. La hausse ne doit pas dépasser 10 mmol/L les premières 24 heures, et moins sur ce terrain. L’œdème cérébral est le danger avant le traitement, pas après.
+    en: A brain adapted to chronic hyponatraemia is injured by rapid correction, with signs that appear days later. The rise should not exceed 10 mmol/L in the first 24 hours, and less in a patient like him. Cerebral oedema is the danger before treatment, not after.
+    fr: Un cerveau adapté à une hyponatrémie chronique est lésé par une correction rapide, avec des signes retardés de quelques jours. La hausse ne doit pas dépasser 10 mmol/L les premières 24 heures, et moins sur ce terrain. L’œdème cérébral est le danger avant le traitement, pas après.
 
 - slug: renal-endocrine-hypertension-with-low-potassium
   premium: true
   stem:
-    en: A 43-year-old man has a blood pressure of 168/102 mmHg on amlodipine and a potassium of 3.0 mmol/L, with renal potassium loss. He takes no diuretic or liquorice, and his examination is normal. Which test do you request once his potassium is corrected?
-    fr: Un homme de 43 ans a une pression à 168/102 mmHg sous amlodipine et une kaliémie à 3,0 mmol/L, avec une kaliurèse inadaptée. Il ne prend ni diurétique ni réglisse, et son examen est normal. Quel examen demandez-vous une fois la kaliémie corrigée ?
+    en: A 43-year-old man has a blood pressure of 168/102 mmHg on amlodipine and a potassium of 3.0 mmol/L, with renal potassium loss. He takes no diuretic or liquorice, and his examination is normal. Which test do you request once his potassium is corrected?
+    fr: Un homme de 43 ans a une pression à 168/102 mmHg sous amlodipine et une kaliémie à 3,0 mmol/L, avec une kaliurèse inadaptée. Il ne prend ni diurétique ni réglisse, et son examen est normal. Quel examen demandez-vous une fois la kaliémie corrigée ?
   options:
     - en: Morning cortisol
       fr: Le cortisol de 8 heures
@@ -581,8 +581,8 @@
   options:
     - en: Pituitary MRI
       fr: Une IRM hypophysaire
-    - en: A 1 mg overnight dexamethasone test
-      fr: Un freinage minute par 1 mg de dexaméthasone
+    - en: A 1 mg overnight dexamethasone test
+      fr: Un freinage minute par 1 mg de dexaméthasone
       correct: true
     - en: A single 8 a.m. serum cortisol
       fr: Une cortisolémie isolée à 8 heures
@@ -599,8 +599,8 @@
 - slug: renal-endocrine-polyuria-on-lithium
   premium: true
   stem:
-    en: A 54-year-old woman passes six litres of urine a day. Her sodium is 148 mmol/L, her glucose is normal and her urine osmolality is 140 mOsm/kg, unchanged after desmopressin. She has taken lithium for 15 years. What is the diagnosis?
-    fr: Une femme de 54 ans urine six litres par jour. La natrémie est à 148 mmol/L, la glycémie normale et l’osmolalité urinaire à 140 mOsm/kg, inchangée après desmopressine. Elle prend du lithium depuis 15 ans. Quel est le diagnostic ?
+    en: A 54-year-old woman passes six litres of urine a day. Her sodium is 148 mmol/L, her glucose is normal and her urine osmolality is 140 mOsm/kg, unchanged after desmopressin. She has taken lithium for 15 years. What is the diagnosis?
+    fr: Une femme de 54 ans urine six litres par jour. La natrémie est à 148 mmol/L, la glycémie normale et l’osmolalité urinaire à 140 mOsm/kg, inchangée après desmopressine. Elle prend du lithium depuis 15 ans. Quel est le diagnostic ?
   options:
     - en: Primary polydipsia
       fr: Une polydipsie primaire
@@ -618,8 +618,8 @@
 - slug: renal-endocrine-nephrotic-complications
   premium: true
   stem:
-    en: A 50-year-old man has nephrotic syndrome, with an albumin of 16 g/L. Which complications is he at risk of?
-    fr: Un homme de 50 ans a un syndrome néphrotique, avec une albuminémie à 16 g/L. À quelles complications est-il exposé ?
+    en: A 50-year-old man has nephrotic syndrome, with an albumin of 16 g/L. Which complications is he at risk of?
+    fr: Un homme de 50 ans a un syndrome néphrotique, avec une albuminémie à 16 g/L. À quelles complications est-il exposé ?
   options:
     - en: Pneumococcal infection
       fr: Une infection à pneumocoque
@@ -660,8 +660,8 @@
 - slug: renal-endocrine-rash-and-rising-creatinine
   premium: true
   stem:
-    en: Ten days into a course of amoxicillin, a 55-year-old woman has a fever, a rash and a creatinine of 260 µmol/L. She has eosinophilia and sterile pyuria, with little proteinuria. Her blood pressure and renal ultrasound are normal. What is the likely lesion?
-    fr: Au dixième jour d’un traitement par amoxicilline, une femme de 55 ans a de la fièvre, une éruption et une créatinine à 260 µmol/L. Il existe une hyperéosinophilie et une leucocyturie aseptique, avec une faible protéinurie. La pression artérielle et l’échographie rénale sont normales. Quelle est l’atteinte probable ?
+    en: Ten days into a course of amoxicillin, a 55-year-old woman has a fever, a rash and a creatinine of 260 µmol/L. She has eosinophilia and sterile pyuria, with little proteinuria. Her blood pressure and renal ultrasound are normal. What is the likely lesion?
+    fr: Au dixième jour d’un traitement par amoxicilline, une femme de 55 ans a de la fièvre, une éruption et une créatinine à 260 µmol/L. Il existe une hyperéosinophilie et une leucocyturie aseptique, avec une faible protéinurie. La pression artérielle et l’échographie rénale sont normales. Quelle est l’atteinte probable ?
   options:
     - en: Acute interstitial nephritis
       fr: Une néphrite interstitielle aiguë
@@ -680,8 +680,8 @@
 - slug: renal-endocrine-advanced-kidney-disease
   premium: true
   stem:
-    en: A 67-year-old woman has untreated chronic kidney disease, with an eGFR of 14 mL/min/1.73 m². Which abnormalities do you expect?
-    fr: Une femme de 67 ans a une maladie rénale chronique non traitée, avec un DFG à 14 mL/min/1,73 m². Quelles anomalies attendez-vous ?
+    en: A 67-year-old woman has untreated chronic kidney disease, with an eGFR of 14 mL/min/1.73 m². Which abnormalities do you expect?
+    fr: Une femme de 67 ans a une maladie rénale chronique non traitée, avec un DFG à 14 mL/min/1,73 m². Quelles anomalies attendez-vous ?
   options:
     - en: Metabolic alkalosis
       fr: Une alcalose métabolique
@@ -726,8 +726,8 @@
 - slug: renal-endocrine-severe-hypercalcaemia
   premium: true
   stem:
-    en: A 69-year-old woman with bone metastases is confused and dehydrated. Her calcium is 3.7 mmol/L and she has no heart failure. Which treatment do you start first?
-    fr: Une femme de 69 ans atteinte de métastases osseuses est confuse et déshydratée. Sa calcémie est à 3,7 mmol/L et elle n’a pas d’insuffisance cardiaque. Quel traitement débutez-vous en premier ?
+    en: A 69-year-old woman with bone metastases is confused and dehydrated. Her calcium is 3.7 mmol/L and she has no heart failure. Which treatment do you start first?
+    fr: Une femme de 69 ans atteinte de métastases osseuses est confuse et déshydratée. Sa calcémie est à 3,7 mmol/L et elle n’a pas d’insuffisance cardiaque. Quel traitement débutez-vous en premier ?
   options:
     - en: Oral alendronate
       fr: De l’alendronate oral
@@ -768,8 +768,8 @@
 - slug: renal-endocrine-nodule-with-low-tsh
   premium: true
   stem:
-    en: A 63-year-old woman has a 3 cm thyroid nodule with no suspicious feature on ultrasound. Her TSH is 0.03 mU/L and TSH receptor antibodies are negative. Which test comes next?
-    fr: Une femme de 63 ans a un nodule thyroïdien de 3 cm, sans critère suspect à l’échographie. Sa TSH est à 0,03 mUI/L et les anticorps anti-récepteur de la TSH sont négatifs. Quel examen demandez-vous ensuite ?
+    en: A 63-year-old woman has a 3 cm thyroid nodule with no suspicious feature on ultrasound. Her TSH is 0.03 mU/L and TSH receptor antibodies are negative. Which test comes next?
+    fr: Une femme de 63 ans a un nodule thyroïdien de 3 cm, sans critère suspect à l’échographie. Sa TSH est à 0,03 mUI/L et les anticorps anti-récepteur de la TSH sont négatifs. Quel examen demandez-vous ensuite ?
   options:
     - en: Serum thyroglobulin
       fr: Un dosage de la thyroglobuline
@@ -788,8 +788,8 @@
 - slug: renal-endocrine-unexpected-high-potassium
   premium: true
   stem:
-    en: A well 30-year-old man who takes no medicines has a potassium of 6.2 mmol/L after a difficult blood draw. The sample is haemolysed. His creatinine and ECG are normal. What do you do?
-    fr: Un homme de 30 ans, en bonne santé et sans traitement, a une kaliémie à 6,2 mmol/L après un prélèvement difficile. Le tube est hémolysé. La créatinine et l’ECG sont normaux. Que faites-vous ?
+    en: A well 30-year-old man who takes no medicines has a potassium of 6.2 mmol/L after a difficult blood draw. The sample is haemolysed. His creatinine and ECG are normal. What do you do?
+    fr: Un homme de 30 ans, en bonne santé et sans traitement, a une kaliémie à 6,2 mmol/L après un prélèvement difficile. Le tube est hémolysé. La créatinine et l’ECG sont normaux. Que faites-vous ?
   options:
     - en: Repeat the sample without a tourniquet
       fr: Refaire le prélèvement sans garrot

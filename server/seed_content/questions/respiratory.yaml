@@ -1,7 +1,7 @@
 - slug: respiratory-age-adjusted-d-dimer
   stem:
-    en: A 72-year-old woman with pleuritic pain has a low clinical probability of pulmonary embolism. She takes no anticoagulant. Her D-dimer is 640 µg/L, with a standard cut-off of 500. What do you conclude?
-    fr: Une femme de 72 ans a une douleur pleurale, avec une probabilité clinique faible d’embolie pulmonaire. Elle ne prend pas d’anticoagulant. Ses D-dimères sont à 640 µg/L, pour un seuil standard de 500. Qu’en concluez-vous ?
+    en: A 72-year-old woman with pleuritic pain has a low clinical probability of pulmonary embolism. She takes no anticoagulant. Her D-dimer is 640 µg/L, with a standard cut-off of 500. What do you conclude?
+    fr: Une femme de 72 ans a une douleur pleurale, avec une probabilité clinique faible d’embolie pulmonaire. Elle ne prend pas d’anticoagulant. Ses D-dimères sont à 640 µg/L, pour un seuil standard de 500. Qu’en concluez-vous ?
   options:
     - en: She needs CT pulmonary angiography
       fr: Il faut un angioscanner
@@ -13,8 +13,8 @@
     - en: The test should be repeated
       fr: Il faut refaire le dosage
   explanation:
-    en: After 50, the cut-off is age × 10, which is 720 µg/L for her. With a low probability, a result below it safely excludes embolism. Using 500 would send many older patients for a needless CT.
-    fr: Après 50 ans, le seuil est l’âge × 10, soit 720 µg/L pour elle. Avec une probabilité faible, un résultat inférieur exclut l’embolie. S’en tenir à 500 enverrait beaucoup de patients âgés au scanner pour rien.
+    en: After 50, the cut-off is age × 10, which is 720 µg/L for her. With a low probability, a result below it safely excludes embolism. Using 500 would send many older patients for a needless CT.
+    fr: Après 50 ans, le seuil est l’âge × 10, soit 720 µg/L pour elle. Avec une probabilité faible, un résultat inférieur exclut l’embolie. S’en tenir à 500 enverrait beaucoup de patients âgés au scanner pour rien.
   related_sheet: pulmonary-embolism
   source_citation: "Righini M et al. Age-adjusted D-dimer cutoff levels to rule out pulmonary embolism: the ADJUST-PE study. JAMA 2014;311:1117-1124 (abstract)."
 
@@ -48,8 +48,8 @@
     - en: Drowsiness
       fr: Une somnolence
       correct: true
-    - en: A PaCO₂ of 48 mmHg (6.4 kPa)
-      fr: Une PaCO₂ à 48 mmHg
+    - en: A PaCO₂ of 48 mmHg (6.4 kPa)
+      fr: Une PaCO₂ à 48 mmHg
       correct: true
     - en: A peak flow of 65% of his best
       fr: Un DEP à 65 % de sa meilleure valeur
@@ -65,8 +65,8 @@
 
 - slug: respiratory-severe-asthma-first-hour
   stem:
-    en: A 30-year-old woman with asthma can speak only single words. Her peak flow is 35% of predicted, her saturation 89% and her temperature 37 °C. What do you give in the first hour?
-    fr: Une asthmatique de 30 ans ne parle que par mots isolés. Son DEP est à 35 % de la théorique, sa saturation à 89 % et sa température à 37 °C. Qu’administrez-vous dans la première heure ?
+    en: A 30-year-old woman with asthma can speak only single words. Her peak flow is 35% of predicted, her saturation 89% and her temperature 37 °C. What do you give in the first hour?
+    fr: Une asthmatique de 30 ans ne parle que par mots isolés. Son DEP est à 35 % de la théorique, sa saturation à 89 % et sa température à 37 °C. Qu’administrez-vous dans la première heure ?
   options:
     - en: Nebulised ipratropium
       fr: De l’ipratropium en nébulisation
@@ -108,8 +108,8 @@
 
 - slug: respiratory-hypercapnic-acidosis
   stem:
-    en: After an hour of bronchodilators and titrated oxygen, a woman with a COPD exacerbation is alert but tiring. Her pH is 7.28, PaCO₂ 66 mmHg (8.8 kPa) and saturation 90%. What is the next step?
-    fr: Après une heure de bronchodilatateurs et d’oxygène titré, une patiente en exacerbation de BPCO est consciente mais se fatigue. Le pH est à 7,28, la PaCO₂ à 66 mmHg et la saturation à 90 %. Quelle est l’étape suivante ?
+    en: After an hour of bronchodilators and titrated oxygen, a woman with a COPD exacerbation is alert but tiring. Her pH is 7.28, PaCO₂ 66 mmHg (8.8 kPa) and saturation 90%. What is the next step?
+    fr: Après une heure de bronchodilatateurs et d’oxygène titré, une patiente en exacerbation de BPCO est consciente mais se fatigue. Le pH est à 7,28, la PaCO₂ à 66 mmHg et la saturation à 90 %. Quelle est l’étape suivante ?
   options:
     - en: Stopping the oxygen
       fr: L’arrêt de l’oxygène
@@ -127,8 +127,8 @@
 
 - slug: respiratory-first-antibiotic-in-pneumonia
   stem:
-    en: A previously well 45-year-old woman has an abrupt fever of 39.5 °C and lobar consolidation, with no sign of severity. She has no allergy. Which antibiotic do you choose?
-    fr: Une femme de 45 ans sans antécédent a une fièvre brutale à 39,5 °C et une condensation lobaire, sans signe de gravité. Elle n’a pas d’allergie. Quel antibiotique choisissez-vous ?
+    en: A previously well 45-year-old woman has an abrupt fever of 39.5 °C and lobar consolidation, with no sign of severity. She has no allergy. Which antibiotic do you choose?
+    fr: Une femme de 45 ans sans antécédent a une fièvre brutale à 39,5 °C et une condensation lobaire, sans signe de gravité. Elle n’a pas d’allergie. Quel antibiotique choisissez-vous ?
   options:
     - en: Amoxicillin
       fr: L’amoxicilline
@@ -152,15 +152,15 @@
     - en: New confusion
       fr: Une confusion récente
       correct: true
-    - en: A temperature of 39.6 °C
-      fr: Une température à 39,6 °C
+    - en: A temperature of 39.6 °C
+      fr: Une température à 39,6 °C
     - en: A pulse of 112/min
       fr: Un pouls à 112/min
     - en: A respiratory rate of 32/min
       fr: Une fréquence respiratoire à 32/min
       correct: true
-    - en: A systolic pressure of 86 mmHg
-      fr: Une PAS à 86 mmHg
+    - en: A systolic pressure of 86 mmHg
+      fr: Une PAS à 86 mmHg
       correct: true
   explanation:
     en: "CRB-65 counts confusion, a respiratory rate of 30 or more, low blood pressure and an age of 65 or more. Fever and pulse are not in it: a high temperature is striking but predicts death poorly."
@@ -169,8 +169,8 @@
 
 - slug: respiratory-fixed-obstruction
   stem:
-    en: A 62-year-old smoker has had exertional dyspnoea for two years. After a bronchodilator, his FEV₁/FVC ratio is 0.58 and his FEV₁ is 60% of predicted, up by 3% and 60 mL. What does this show?
-    fr: Un fumeur de 62 ans a une dyspnée d’effort depuis deux ans. Après bronchodilatateur, le rapport VEMS/CVF est à 0,58 et le VEMS à 60 % de la théorique, en hausse de 3 % et de 60 mL. Que montre cette spirométrie ?
+    en: A 62-year-old smoker has had exertional dyspnoea for two years. After a bronchodilator, his FEV₁/FVC ratio is 0.58 and his FEV₁ is 60% of predicted, up by 3% and 60 mL. What does this show?
+    fr: Un fumeur de 62 ans a une dyspnée d’effort depuis deux ans. Après bronchodilatateur, le rapport VEMS/CVF est à 0,58 et le VEMS à 60 % de la théorique, en hausse de 3 % et de 60 mL. Que montre cette spirométrie ?
   options:
     - en: Normal ageing of the lungs
       fr: Un vieillissement pulmonaire normal
@@ -182,8 +182,8 @@
     - en: A restrictive defect
       fr: Un trouble restrictif
   explanation:
-    en: A ratio below 0.70 after a bronchodilator confirms COPD in a symptomatic smoker. A gain of 3% and 60 mL is within normal variation. Restriction would preserve the ratio and needs total lung capacity to confirm it.
-    fr: Un rapport inférieur à 0,70 après bronchodilatateur confirme la BPCO chez un fumeur symptomatique. Un gain de 3 % et de 60 mL reste dans la variabilité normale. Une restriction conserverait le rapport et se définit par la capacité pulmonaire totale.
+    en: A ratio below 0.70 after a bronchodilator confirms COPD in a symptomatic smoker. A gain of 3% and 60 mL is within normal variation. Restriction would preserve the ratio and needs total lung capacity to confirm it.
+    fr: Un rapport inférieur à 0,70 après bronchodilatateur confirme la BPCO chez un fumeur symptomatique. Un gain de 3 % et de 60 mL reste dans la variabilité normale. Une restriction conserverait le rapport et se définit par la capacité pulmonaire totale.
   related_sheet: copd-exacerbation
 
 - slug: respiratory-reliever-only-asthma
@@ -229,8 +229,8 @@
 
 - slug: respiratory-tension-pneumothorax
   stem:
-    en: After a fall from a ladder, a 40-year-old man is in respiratory distress, with a blood pressure of 70/40 mmHg. His left chest is silent and hyperresonant, with subcutaneous emphysema. What do you do first, along with oxygen?
-    fr: Après une chute d’échelle, un homme de 40 ans est en détresse respiratoire, avec une pression à 70/40 mmHg. L’hémithorax gauche est silencieux et tympanique, avec un emphysème sous-cutané. Que faites-vous en premier, avec l’oxygène ?
+    en: After a fall from a ladder, a 40-year-old man is in respiratory distress, with a blood pressure of 70/40 mmHg. His left chest is silent and hyperresonant, with subcutaneous emphysema. What do you do first, along with oxygen?
+    fr: Après une chute d’échelle, un homme de 40 ans est en détresse respiratoire, avec une pression à 70/40 mmHg. L’hémithorax gauche est silencieux et tympanique, avec un emphysème sous-cutané. Que faites-vous en premier, avec l’oxygène ?
   options:
     - en: Intubate and ventilate him
       fr: L’intuber et le ventiler
@@ -247,8 +247,8 @@
 
 - slug: respiratory-opioid-blood-gas
   stem:
-    en: A drowsy 35-year-old man is breathing six times a minute. His pH is 7.22, PaCO₂ 68 mmHg (9.1 kPa) and bicarbonate 27 mmol/L. What is the disorder?
-    fr: Un homme de 35 ans, somnolent, respire six fois par minute. Le pH est à 7,22, la PaCO₂ à 68 mmHg et les bicarbonates à 27 mmol/L. Quel est le trouble ?
+    en: A drowsy 35-year-old man is breathing six times a minute. His pH is 7.22, PaCO₂ 68 mmHg (9.1 kPa) and bicarbonate 27 mmol/L. What is the disorder?
+    fr: Un homme de 35 ans, somnolent, respire six fois par minute. Le pH est à 7,22, la PaCO₂ à 68 mmHg et les bicarbonates à 27 mmol/L. Quel est le trouble ?
   options:
     - en: Acute respiratory acidosis
       fr: Une acidose respiratoire aiguë
@@ -260,13 +260,13 @@
     - en: Compensated metabolic acidosis
       fr: Une acidose métabolique compensée
   explanation:
-    en: The high PaCO₂ explains the low pH. Bicarbonate has risen by only about 1 mmol/L for each 10 mmHg, so the kidneys have not had time to respond; in chronic hypercapnia it would be near 35, with an almost normal pH.
-    fr: "L’hypercapnie explique la baisse du pH. Les bicarbonates n’ont monté que d’environ 1 mmol/L pour 10 mmHg : le rein n’a pas eu le temps de compenser. Dans une hypercapnie chronique, ils approcheraient 35, avec un pH presque normal."
+    en: The high PaCO₂ explains the low pH. Bicarbonate has risen by only about 1 mmol/L for each 10 mmHg, so the kidneys have not had time to respond; in chronic hypercapnia it would be near 35, with an almost normal pH.
+    fr: "L’hypercapnie explique la baisse du pH. Les bicarbonates n’ont monté que d’environ 1 mmol/L pour 10 mmHg : le rein n’a pas eu le temps de compenser. Dans une hypercapnie chronique, ils approcheraient 35, avec un pH presque normal."
 
 - slug: respiratory-acute-bronchitis
   stem:
-    en: A healthy 33-year-old has coughed for five days after a cold, with yellow sputum. Temperature is 37.6 °C, pulse 76/min and respiratory rate 14/min. You hear a few rhonchi that clear on coughing. What do you offer?
-    fr: Un homme de 33 ans sans antécédent tousse depuis cinq jours après un rhume, avec des crachats jaunes. La température est à 37,6 °C, le pouls à 76/min et la fréquence respiratoire à 14/min. Quelques ronchi disparaissent à la toux. Que proposez-vous ?
+    en: A healthy 33-year-old has coughed for five days after a cold, with yellow sputum. Temperature is 37.6 °C, pulse 76/min and respiratory rate 14/min. You hear a few rhonchi that clear on coughing. What do you offer?
+    fr: Un homme de 33 ans sans antécédent tousse depuis cinq jours après un rhume, avec des crachats jaunes. La température est à 37,6 °C, le pouls à 76/min et la fréquence respiratoire à 14/min. Quelques ronchi disparaissent à la toux. Que proposez-vous ?
   options:
     - en: A chest X-ray today
       fr: Une radiographie du thorax
@@ -347,8 +347,8 @@
 
 - slug: respiratory-wheeze-after-peanuts
   stem:
-    en: Minutes after eating a peanut sauce, a 20-year-old woman with asthma has hives, a hoarse voice and a marked wheeze. Her blood pressure is 110/70 mmHg. Which drug comes first?
-    fr: Quelques minutes après avoir mangé une sauce aux cacahuètes, une asthmatique de 20 ans présente une urticaire, une voix rauque et des sibilants intenses. Sa pression est à 110/70 mmHg. Quel médicament passe en premier ?
+    en: Minutes after eating a peanut sauce, a 20-year-old woman with asthma has hives, a hoarse voice and a marked wheeze. Her blood pressure is 110/70 mmHg. Which drug comes first?
+    fr: Quelques minutes après avoir mangé une sauce aux cacahuètes, une asthmatique de 20 ans présente une urticaire, une voix rauque et des sibilants intenses. Sa pression est à 110/70 mmHg. Quel médicament passe en premier ?
   options:
     - en: Nebulised salbutamol
       fr: Le salbutamol en nébulisation
@@ -360,8 +360,8 @@
     - en: An intravenous antihistamine
       fr: Un antihistaminique intraveineux
   explanation:
-    en: "Skin and airway signs after an allergen are anaphylaxis, even with a normal pressure: inject 0.5 mg of adrenaline into the thigh. Salbutamol can be added, but does nothing for laryngeal oedema."
-    fr: "Des signes cutanés et respiratoires après un allergène définissent une anaphylaxie, même sans hypotension : 0,5 mg d’adrénaline dans la cuisse. Le salbutamol peut s’y ajouter, mais il est sans effet sur l’œdème laryngé."
+    en: "Skin and airway signs after an allergen are anaphylaxis, even with a normal pressure: inject 0.5 mg of adrenaline into the thigh. Salbutamol can be added, but does nothing for laryngeal oedema."
+    fr: "Des signes cutanés et respiratoires après un allergène définissent une anaphylaxie, même sans hypotension : 0,5 mg d’adrénaline dans la cuisse. Le salbutamol peut s’y ajouter, mais il est sans effet sur l’œdème laryngé."
   related_sheet: acute-asthma
 
 - slug: respiratory-stopping-smoking
@@ -435,8 +435,8 @@
   options:
     - en: A predominance of neutrophils
       fr: Une prédominance de polynucléaires neutrophiles
-    - en: A protein level of 38 g/L
-      fr: Des protides à 38 g/L
+    - en: A protein level of 38 g/L
+      fr: Des protides à 38 g/L
     - en: A pH of 7.05
       fr: Un pH à 7,05
       correct: true
@@ -517,18 +517,18 @@
     en: Four ex-smokers with COPD are assessed twice, at rest, while stable on optimal treatment. Which one qualifies for long-term oxygen?
     fr: Quatre anciens fumeurs atteints de BPCO sont évalués à deux reprises, au repos et à l’état stable, sous traitement optimal. Lequel relève d’une oxygénothérapie de longue durée ?
   options:
-    - en: PaO₂ 53 mmHg (7.1 kPa), few symptoms
-      fr: PaO₂ à 53 mmHg, peu de symptômes
+    - en: PaO₂ 53 mmHg (7.1 kPa), few symptoms
+      fr: PaO₂ à 53 mmHg, peu de symptômes
       correct: true
-    - en: PaO₂ 64 mmHg (8.5 kPa), FEV₁ 28%
-      fr: PaO₂ à 64 mmHg, VEMS à 28 %
-    - en: PaO₂ 68 mmHg (9.1 kPa), severe dyspnoea
-      fr: PaO₂ à 68 mmHg, dyspnée très invalidante
-    - en: PaO₂ 70 mmHg (9.3 kPa), frequent exacerbations
-      fr: PaO₂ à 70 mmHg, exacerbations fréquentes
+    - en: PaO₂ 64 mmHg (8.5 kPa), FEV₁ 28%
+      fr: PaO₂ à 64 mmHg, VEMS à 28 %
+    - en: PaO₂ 68 mmHg (9.1 kPa), severe dyspnoea
+      fr: PaO₂ à 68 mmHg, dyspnée très invalidante
+    - en: PaO₂ 70 mmHg (9.3 kPa), frequent exacerbations
+      fr: PaO₂ à 70 mmHg, exacerbations fréquentes
   explanation:
-    en: At least 15 hours of oxygen a day prolongs life when PaO₂ is 55 mmHg (7.3 kPa) or less, or below 60 mmHg (8 kPa) with right heart failure or polycythaemia. Dyspnoea without such hypoxaemia calls for rehabilitation instead.
-    fr: Au moins 15 heures d’oxygène par jour prolongent la vie si la PaO₂ est inférieure ou égale à 55 mmHg, ou inférieure à 60 mmHg avec insuffisance cardiaque droite ou polyglobulie. Une dyspnée sans cette hypoxémie relève de la réadaptation.
+    en: At least 15 hours of oxygen a day prolongs life when PaO₂ is 55 mmHg (7.3 kPa) or less, or below 60 mmHg (8 kPa) with right heart failure or polycythaemia. Dyspnoea without such hypoxaemia calls for rehabilitation instead.
+    fr: Au moins 15 heures d’oxygène par jour prolongent la vie si la PaO₂ est inférieure ou égale à 55 mmHg, ou inférieure à 60 mmHg avec insuffisance cardiaque droite ou polyglobulie. Une dyspnée sans cette hypoxémie relève de la réadaptation.
   related_sheet: copd-exacerbation
 
 - slug: respiratory-early-emphysema
@@ -573,8 +573,8 @@
 - slug: respiratory-lung-mass-and-low-sodium
   premium: true
   stem:
-    en: A 66-year-old smoker has a central lung mass with bulky mediastinal nodes. He is euvolaemic, with a sodium of 122 mmol/L and concentrated urine. Which tumour is most likely?
-    fr: Un fumeur de 66 ans a une masse pulmonaire proximale avec de volumineuses adénopathies médiastinales. Il est euvolémique, avec une natrémie à 122 mmol/L et des urines concentrées. Quelle est la tumeur la plus probable ?
+    en: A 66-year-old smoker has a central lung mass with bulky mediastinal nodes. He is euvolaemic, with a sodium of 122 mmol/L and concentrated urine. Which tumour is most likely?
+    fr: Un fumeur de 66 ans a une masse pulmonaire proximale avec de volumineuses adénopathies médiastinales. Il est euvolémique, avec une natrémie à 122 mmol/L et des urines concentrées. Quelle est la tumeur la plus probable ?
   options:
     - en: Typical carcinoid tumour
       fr: Une tumeur carcinoïde typique
@@ -615,8 +615,8 @@
 - slug: respiratory-major-haemoptysis
   premium: true
   stem:
-    en: A 57-year-old man with right upper lobe bronchiectasis coughs up 300 mL of fresh blood. He is conscious, with a saturation of 90%. Which measures are appropriate?
-    fr: Un homme de 57 ans, porteur de bronchectasies du lobe supérieur droit, crache 300 mL de sang rouge. Il est conscient, avec une saturation à 90 %. Quelles mesures sont indiquées ?
+    en: A 57-year-old man with right upper lobe bronchiectasis coughs up 300 mL of fresh blood. He is conscious, with a saturation of 90%. Which measures are appropriate?
+    fr: Un homme de 57 ans, porteur de bronchectasies du lobe supérieur droit, crache 300 mL de sang rouge. Il est conscient, avec une saturation à 90 %. Quelles mesures sont indiquées ?
   options:
     - en: Waiting for the haemoglobin to judge severity
       fr: L’attente de l’hémoglobine pour juger de la gravité
@@ -797,11 +797,11 @@
   options:
     - en: Oxygen only if her saturation falls below 94%
       fr: De l’oxygène seulement si la saturation passe sous 94 %
-    - en: Oxygen at 15 L/min by reservoir mask
-      fr: De l’oxygène à 15 L/min au masque à réserve
+    - en: Oxygen at 15 L/min by reservoir mask
+      fr: De l’oxygène à 15 L/min au masque à réserve
       correct: true
-    - en: Oxygen at 2 L/min by nasal cannula
-      fr: De l’oxygène à 2 L/min aux lunettes
+    - en: Oxygen at 2 L/min by nasal cannula
+      fr: De l’oxygène à 2 L/min aux lunettes
     - en: Intravenous methylene blue
       fr: Du bleu de méthylène intraveineux
   explanation:

@@ -13,18 +13,18 @@ pathophysiology:
     Quand l’inflammation atteint le péritoine pariétal, la douleur **migre en fosse iliaque droite** et augmente aux mouvements. La paroi peut ensuite se nécroser et se perforer, d’où un abcès ou une péritonite généralisée.
 key_points:
   en: |-
-    - The usual order is pain, anorexia, nausea, then a fever of about 38 °C.
+    - The usual order is pain, anorexia, nausea, then a fever of about 38 °C.
     - Look for **guarding** at McBurney’s point, rebound tenderness and Rovsing’s sign.
     - A retrocaecal appendix gives loin pain and a psoas sign; a pelvic one gives urinary or rectal symptoms.
     - **Alvarado score**, out of 10: right iliac fossa tenderness and leucocytosis score 2 each; migration, anorexia, nausea, rebound, fever and neutrophilia score 1 each. Below 5, appendicitis is unlikely; a high score does not prove it.
-    - Imaging shows a non-compressible appendix **wider than 6 mm** with inflamed fat. An ultrasound that does not find the appendix excludes nothing.
+    - Imaging shows a non-compressible appendix **wider than 6 mm** with inflamed fat. An ultrasound that does not find the appendix excludes nothing.
     - A few white cells in the urine do not rule it out.
   fr: |-
-    - L’ordre habituel : douleur, anorexie, nausées, puis fièvre autour de 38 °C.
+    - L’ordre habituel : douleur, anorexie, nausées, puis fièvre autour de 38 °C.
     - Chercher une **défense** au point de McBurney, une douleur à la décompression et un signe de Rovsing.
     - Un appendice rétrocæcal donne une douleur lombaire et un psoïtis ; un appendice pelvien, des signes urinaires ou rectaux.
     - **Score d’Alvarado**, sur 10 : 2 points pour la douleur provoquée en fosse iliaque droite et pour l’hyperleucocytose ; 1 point pour la migration, l’anorexie, les nausées, la douleur à la décompression, la fièvre et la polynucléose. Sous 5, le diagnostic est peu probable ; un score élevé ne le prouve pas.
-    - L’imagerie montre un appendice incompressible de **plus de 6 mm** avec infiltration de la graisse. Une échographie qui ne voit pas l’appendice n’élimine rien.
+    - L’imagerie montre un appendice incompressible de **plus de 6 mm** avec infiltration de la graisse. Une échographie qui ne voit pas l’appendice n’élimine rien.
     - Une discrète leucocyturie n’écarte pas le diagnostic.
 red_flags:
   en: |-

@@ -39,18 +39,18 @@ red_flags:
     - Urticaire, angio-œdème ou choc : anaphylaxie, qui impose l’adrénaline intramusculaire.
 course_of_action:
   en: |-
-    1. Give **salbutamol**: 4 to 10 puffs through a spacer, or 5 mg nebulised if severe, every 20 minutes for the first hour.
-    2. If severe, add nebulised **ipratropium 0.5 mg**.
+    1. Give **salbutamol**: 4 to 10 puffs through a spacer, or 5 mg nebulised if severe, every 20 minutes for the first hour.
+    2. If severe, add nebulised **ipratropium 0.5 mg**.
     3. Give oxygen if the saturation is below 92%, aiming for 93–95% (94–98% in some guidelines).
-    4. Give **prednisolone 40–50 mg** within the first hour, and continue for 5 to 7 days without a taper.
-    5. If a severe attack does not respond, call intensive care and consider magnesium sulfate, 2 g intravenously over 20 minutes. **Never sedate.** Antibiotics are not routine.
+    4. Give **prednisolone 40–50 mg** within the first hour, and continue for 5 to 7 days without a taper.
+    5. If a severe attack does not respond, call intensive care and consider magnesium sulfate, 2 g intravenously over 20 minutes. **Never sedate.** Antibiotics are not routine.
     6. Reassess at one hour. Discharge is possible if symptoms have settled, peak flow is above 60–80% and there is support at home.
     7. Send every patient home with an **inhaled corticosteroid**, a checked inhaler technique, a written action plan and a review within a week.
   fr: |-
-    1. **Salbutamol** : 4 à 10 bouffées en chambre d’inhalation, ou 5 mg en nébulisation si la crise est sévère, toutes les 20 minutes la première heure.
-    2. Dans les formes sévères, ajouter **0,5 mg d’ipratropium** en nébulisation.
+    1. **Salbutamol** : 4 à 10 bouffées en chambre d’inhalation, ou 5 mg en nébulisation si la crise est sévère, toutes les 20 minutes la première heure.
+    2. Dans les formes sévères, ajouter **0,5 mg d’ipratropium** en nébulisation.
     3. Oxygène si la saturation est inférieure à 92 %, avec une cible de 93 à 95 % (94 à 98 % selon certaines recommandations).
-    4. **Prednisolone 40 à 50 mg** dès la première heure, poursuivie 5 à 7 jours, sans décroissance.
-    5. Si une forme sévère résiste : appeler le réanimateur et discuter le sulfate de magnésium, 2 g IV en 20 minutes. **Jamais de sédatif.** Pas d’antibiotique systématique.
+    4. **Prednisolone 40 à 50 mg** dès la première heure, poursuivie 5 à 7 jours, sans décroissance.
+    5. Si une forme sévère résiste : appeler le réanimateur et discuter le sulfate de magnésium, 2 g IV en 20 minutes. **Jamais de sédatif.** Pas d’antibiotique systématique.
     6. Réévaluer à une heure. La sortie est possible si les symptômes ont cédé, si le DEP dépasse 60 à 80 % et si l’entourage le permet.
     7. Tout patient repart avec un **corticoïde inhalé**, une technique d’inhalation vérifiée, un plan d’action écrit et une consultation dans la semaine.

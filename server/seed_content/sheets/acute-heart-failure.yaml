@@ -17,41 +17,41 @@ key_points:
     - The best clues are **orthopnoea**, waking breathless, rapid weight gain, distended neck veins and a third heart sound.
     - Congestion can cause wheeze: in an older patient, it is not always COPD.
     - Ask two questions: is the patient **congested**, and is the patient **poorly perfused**?
-    - **BNP < 100 ng/L** or **NT-proBNP < 300 ng/L** makes it unlikely. NT-proBNP supports it above 450 ng/L under 50 years, 900 from 50 to 75, and 1,800 over 75.
+    - **BNP < 100 ng/L** or **NT-proBNP < 300 ng/L** makes it unlikely. NT-proBNP supports it above 450 ng/L under 50 years, 900 from 50 to 75, and 1,800 over 75.
     - Peptides rise with atrial fibrillation and renal failure, and are lower in obesity.
     - Always find the **trigger**: coronary syndrome, arrhythmia, hypertension, valve disease, infection, embolism, anaemia, salt, NSAIDs or missed treatment.
   fr: |-
     - Les meilleurs indices sont l’**orthopnée**, la dyspnée paroxystique nocturne, la prise de poids rapide, la turgescence jugulaire et le galop.
     - La congestion peut faire siffler : chez le sujet âgé, des sibilants ne signent pas une BPCO.
     - Deux questions : le patient est-il **congestif** ? Est-il **en bas débit** ?
-    - Un **BNP < 100 ng/L** ou un **NT-proBNP < 300 ng/L** la rend improbable. Le NT-proBNP est évocateur au-delà de 450 ng/L avant 50 ans, de 900 entre 50 et 75 ans, de 1 800 après 75 ans.
+    - Un **BNP < 100 ng/L** ou un **NT-proBNP < 300 ng/L** la rend improbable. Le NT-proBNP est évocateur au-delà de 450 ng/L avant 50 ans, de 900 entre 50 et 75 ans, de 1 800 après 75 ans.
     - Les peptides augmentent avec la fibrillation atriale et l’insuffisance rénale, et sont abaissés par l’obésité.
     - Toujours chercher le **facteur déclenchant** : syndrome coronarien, arythmie, poussée hypertensive, valvulopathie, infection, embolie, anémie, écart de régime, AINS ou arrêt du traitement.
 red_flags:
   en: |-
     - Respiratory rate above 25/min with a saturation below 90%, exhaustion, drowsiness or hypercapnic acidosis.
-    - **Cardiogenic shock:** cold, mottled skin, oliguria, confusion and a raised lactate, usually with a systolic pressure below 90 mmHg.
+    - **Cardiogenic shock:** cold, mottled skin, oliguria, confusion and a raised lactate, usually with a systolic pressure below 90 mmHg.
     - Chest pain or ST changes: an acute coronary syndrome.
     - A new murmur, especially with fever or after an infarct: acute valve failure.
   fr: |-
     - Fréquence respiratoire supérieure à 25/min avec saturation inférieure à 90 %, épuisement, somnolence ou acidose hypercapnique.
-    - **Choc cardiogénique :** extrémités froides, marbrures, oligurie, confusion et hyperlactatémie, en général avec une PAS inférieure à 90 mmHg.
+    - **Choc cardiogénique :** extrémités froides, marbrures, oligurie, confusion et hyperlactatémie, en général avec une PAS inférieure à 90 mmHg.
     - Douleur thoracique ou modification du ST : syndrome coronarien aigu.
     - Souffle nouveau, surtout fébrile ou après un infarctus : valvulopathie aiguë.
 course_of_action:
   en: |-
     1. Sit the patient up and monitor. Obtain an ECG, chest imaging, a natriuretic peptide, troponin, electrolytes and creatinine, then echocardiography.
     2. Give oxygen if the saturation is below 90%. Start **non-invasive ventilation** early if distress persists.
-    3. Give **intravenous furosemide**: 20–40 mg, or one to two times the usual daily oral dose. Double it if urine output stays below 100–150 mL an hour.
-    4. Consider an intravenous **nitrate** if systolic pressure is above 110 mmHg, except in severe aortic stenosis.
+    3. Give **intravenous furosemide**: 20–40 mg, or one to two times the usual daily oral dose. Double it if urine output stays below 100–150 mL an hour.
+    4. Consider an intravenous **nitrate** if systolic pressure is above 110 mmHg, except in severe aortic stenosis.
     5. Treat the trigger and prevent venous thrombosis. Avoid routine morphine, NSAIDs, verapamil and diltiazem; do not start a beta-blocker until the patient is stable.
     6. In shock: intensive care, urgent echocardiography and inotropic support.
     7. Follow weight, urine output, potassium and creatinine daily. Discharge without congestion, on long-term treatment, with a review in 1 to 2 weeks.
   fr: |-
     1. Asseoir et scoper le patient. ECG, imagerie thoracique, peptide natriurétique, troponine, ionogramme et créatinine, puis échocardiographie.
     2. Oxygène si la saturation est inférieure à 90 %. **Ventilation non invasive** précoce si la détresse persiste.
-    3. **Furosémide intraveineux** : 20 à 40 mg, ou une à deux fois la dose orale quotidienne habituelle. Doubler si la diurèse reste sous 100 à 150 mL par heure.
-    4. Envisager un **dérivé nitré** intraveineux si la PAS dépasse 110 mmHg, sauf rétrécissement aortique serré.
+    3. **Furosémide intraveineux** : 20 à 40 mg, ou une à deux fois la dose orale quotidienne habituelle. Doubler si la diurèse reste sous 100 à 150 mL par heure.
+    4. Envisager un **dérivé nitré** intraveineux si la PAS dépasse 110 mmHg, sauf rétrécissement aortique serré.
     5. Traiter le facteur déclenchant et prévenir la thrombose veineuse. Éviter la morphine systématique, les AINS, le vérapamil et le diltiazem ; ne pas introduire de bêtabloquant avant stabilisation.
     6. En cas de choc : réanimation, échocardiographie urgente et inotropes.
     7. Suivre chaque jour poids, diurèse, kaliémie et créatinine. Sortie sans congestion résiduelle, avec un traitement de fond et une consultation sous 1 à 2 semaines.

@@ -6,11 +6,11 @@ pathophysiology:
   en: |-
     Digestive enzymes are activated inside the pancreas and digest the gland. The inflammation makes capillaries leak, so fluid leaves the circulation, and can spread to the lungs and kidneys.
 
-    **Gallstones** and **alcohol** cause most cases. Next come triglycerides above about 11 mmol/L, ERCP, hypercalcaemia, drugs and tumours. Four attacks in five are mild.
+    **Gallstones** and **alcohol** cause most cases. Next come triglycerides above about 11 mmol/L, ERCP, hypercalcaemia, drugs and tumours. Four attacks in five are mild.
   fr: |-
     Les enzymes digestives s’activent dans le pancréas et digèrent la glande. L’inflammation provoque une fuite capillaire, donc un troisième secteur, et peut retentir sur les poumons et les reins.
 
-    La **lithiase biliaire** et l’**alcool** expliquent la plupart des cas. Viennent ensuite l’hypertriglycéridémie au-delà d’environ 11 mmol/L (10 g/L), la CPRE, l’hypercalcémie, les médicaments et les tumeurs. Quatre pancréatites sur cinq sont bénignes.
+    La **lithiase biliaire** et l’**alcool** expliquent la plupart des cas. Viennent ensuite l’hypertriglycéridémie au-delà d’environ 11 mmol/L (10 g/L), la CPRE, l’hypercalcémie, les médicaments et les tumeurs. Quatre pancréatites sur cinq sont bénignes.
 key_points:
   en: |-
     The diagnosis needs **two of three** criteria:
@@ -19,7 +19,7 @@ key_points:
     - **lipase at least 3 times** the upper limit of normal
     - typical imaging
 
-    The lipase level says nothing about severity and need not be repeated. An early ALT above 150 U/L strongly suggests a stone.
+    The lipase level says nothing about severity and need not be repeated. An early ALT above 150 U/L strongly suggests a stone.
 
     **Severity** (revised Atlanta classification):
 
@@ -33,7 +33,7 @@ key_points:
     - **lipasémie à au moins 3 fois** la normale
     - imagerie caractéristique
 
-    Le taux de lipase ne préjuge pas de la gravité et n’a pas à être recontrôlé. Des ALAT précoces au-delà de 150 U/L orientent fortement vers un calcul.
+    Le taux de lipase ne préjuge pas de la gravité et n’a pas à être recontrôlé. Des ALAT précoces au-delà de 150 U/L orientent fortement vers un calcul.
 
     **Gravité** (classification d’Atlanta révisée) :
 
@@ -43,13 +43,13 @@ key_points:
 red_flags:
   en: |-
     - Hypotension, hypoxaemia, oliguria or confusion: intensive care
-    - **SIRS lasting 48 hours**, meaning two of: temperature below 36 or above 38 °C, pulse above 90, respiratory rate above 20, white cells below 4 or above 12 × 10⁹/L
+    - **SIRS lasting 48 hours**, meaning two of: temperature below 36 or above 38 °C, pulse above 90, respiratory rate above 20, white cells below 4 or above 12 × 10⁹/L
     - Rising urea or haematocrit despite fluids
     - Fever with jaundice: **cholangitis**
     - Deterioration after the first week, or gas in a collection: infected necrosis
   fr: |-
     - Hypotension, hypoxémie, oligurie ou confusion : soins critiques
-    - **SRIS persistant à 48 heures**, soit deux critères parmi : température sous 36 ou au-dessus de 38 °C, pouls au-dessus de 90, fréquence respiratoire au-dessus de 20, leucocytes sous 4 ou au-dessus de 12 G/L
+    - **SRIS persistant à 48 heures**, soit deux critères parmi : température sous 36 ou au-dessus de 38 °C, pouls au-dessus de 90, fréquence respiratoire au-dessus de 20, leucocytes sous 4 ou au-dessus de 12 G/L
     - Urée ou hématocrite en hausse malgré l’hydratation
     - Fièvre et ictère : **angiocholite**
     - Aggravation après la première semaine, ou bulles de gaz dans une collection : infection de nécrose

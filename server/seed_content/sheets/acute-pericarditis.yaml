@@ -29,29 +29,29 @@ key_points:
     - Autres causes : tuberculose, cancer, lupus, urémie, infarctus ou chirurgie cardiaque récents.
 red_flags:
   en: |-
-    - **Tamponade:** tachycardia, hypotension, distended neck veins and an inspiratory fall in systolic pressure of over 10 mmHg. Drain urgently; avoid diuretics and vasodilators.
-    - **Admit** for fever above 38 °C, a subacute onset, an effusion over 20 mm or no response after a week of treatment.
+    - **Tamponade:** tachycardia, hypotension, distended neck veins and an inspiratory fall in systolic pressure of over 10 mmHg. Drain urgently; avoid diuretics and vasodilators.
+    - **Admit** for fever above 38 °C, a subacute onset, an effusion over 20 mm or no response after a week of treatment.
     - Admit also for a raised troponin (myocardial involvement), immunosuppression, trauma or anticoagulant treatment.
     - ST elevation confined to one territory, or with reciprocal depression, is an infarct until proved otherwise.
   fr: |-
-    - **Tamponnade :** tachycardie, hypotension, turgescence jugulaire et baisse inspiratoire de la PAS de plus de 10 mmHg. Drainer en urgence ; ni diurétique ni vasodilatateur.
-    - **Hospitaliser** en cas de fièvre supérieure à 38 °C, de début subaigu, d’épanchement de plus de 20 mm ou d’échec après une semaine de traitement.
+    - **Tamponnade :** tachycardie, hypotension, turgescence jugulaire et baisse inspiratoire de la PAS de plus de 10 mmHg. Drainer en urgence ; ni diurétique ni vasodilatateur.
+    - **Hospitaliser** en cas de fièvre supérieure à 38 °C, de début subaigu, d’épanchement de plus de 20 mm ou d’échec après une semaine de traitement.
     - Hospitaliser aussi en cas de troponine élevée (atteinte myocardique), d’immunodépression, de traumatisme ou de traitement anticoagulant.
     - Un sus-décalage limité à un territoire, ou avec miroir, est un infarctus jusqu’à preuve du contraire.
 course_of_action:
   en: |-
     1. Exclude infarction, aortic dissection and pulmonary embolism.
     2. With no red flag, treat at home.
-    3. Give **ibuprofen 600 mg** or **aspirin 750–1,000 mg every 8 hours** for 1 to 2 weeks, with a proton pump inhibitor. Taper once the pain has gone and CRP is normal.
-    4. Add **colchicine for at least 3 months**: 0.5 mg daily under 70 kg, otherwise 0.5 mg twice daily. It halves recurrences. Check renal function and interactions, above all macrolides; diarrhoea is the first sign of overdose.
+    3. Give **ibuprofen 600 mg** or **aspirin 750–1,000 mg every 8 hours** for 1 to 2 weeks, with a proton pump inhibitor. Taper once the pain has gone and CRP is normal.
+    4. Add **colchicine for at least 3 months**: 0.5 mg daily under 70 kg, otherwise 0.5 mg twice daily. It halves recurrences. Check renal function and interactions, above all macrolides; diarrhoea is the first sign of overdose.
     5. Avoid corticosteroids as first-line treatment, since they favour recurrence.
     6. No sport for **at least a month**, and until a review shows no symptoms and a normal CRP and ECG.
     7. Review at **one week**.
   fr: |-
     1. Éliminer un infarctus, une dissection aortique et une embolie pulmonaire.
     2. En l’absence de signe d’alerte, traiter en ambulatoire.
-    3. **Ibuprofène 600 mg** ou **aspirine 750 à 1 000 mg toutes les 8 heures** pendant 1 à 2 semaines, avec un inhibiteur de la pompe à protons. Diminuer une fois la douleur disparue et la CRP normalisée.
-    4. Associer la **colchicine pendant au moins 3 mois** : 0,5 mg par jour en dessous de 70 kg, sinon 0,5 mg deux fois par jour. Elle divise les récidives par deux. Vérifier la fonction rénale et les interactions, surtout macrolides et pristinamycine ; la diarrhée est le premier signe de surdosage.
+    3. **Ibuprofène 600 mg** ou **aspirine 750 à 1 000 mg toutes les 8 heures** pendant 1 à 2 semaines, avec un inhibiteur de la pompe à protons. Diminuer une fois la douleur disparue et la CRP normalisée.
+    4. Associer la **colchicine pendant au moins 3 mois** : 0,5 mg par jour en dessous de 70 kg, sinon 0,5 mg deux fois par jour. Elle divise les récidives par deux. Vérifier la fonction rénale et les interactions, surtout macrolides et pristinamycine ; la diarrhée est le premier signe de surdosage.
     5. Pas de corticoïdes en première intention : ils favorisent les récidives.
     6. Pas de sport pendant **au moins un mois** ; reprise après réévaluation, si les symptômes ont disparu et si la CRP et l’ECG sont normaux.
     7. Revoir le patient à **une semaine**.

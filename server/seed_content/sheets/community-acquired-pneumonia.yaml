@@ -17,13 +17,13 @@ key_points:
     - The diagnosis combines fever, cough or dyspnoea, focal crackles and **new consolidation** on X-ray or ultrasound.
     - In older people, confusion, a fall or a fast respiratory rate may be the only sign.
     - No clinical picture identifies the organism reliably. Diarrhoea, confusion and hyponatraemia should prompt a **Legionella urinary antigen** test.
-    - **CRB-65**, one point each: confusion, respiratory rate ≥ 30/min, systolic pressure < 90 or diastolic ≤ 60 mmHg, age ≥ 65. At 0, home treatment is usually possible; otherwise consider hospital assessment.
+    - **CRB-65**, one point each: confusion, respiratory rate ≥ 30/min, systolic pressure < 90 or diastolic ≤ 60 mmHg, age ≥ 65. At 0, home treatment is usually possible; otherwise consider hospital assessment.
     - Outpatients need no microbiology. In severe disease, take blood and sputum cultures, urinary antigens and a viral PCR.
   fr: |-
     - Le diagnostic associe fièvre, toux ou dyspnée, foyer de crépitants et **condensation récente** à la radiographie ou à l’échographie.
     - Chez le sujet âgé, une confusion, une chute ou une polypnée peut être le seul signe.
     - Aucun tableau clinique n’identifie le germe à coup sûr. Diarrhée, confusion et hyponatrémie doivent faire demander une **antigénurie légionelle**.
-    - **CRB-65**, un point par item : confusion, fréquence respiratoire ≥ 30/min, PAS < 90 ou PAD ≤ 60 mmHg, âge ≥ 65 ans. À 0, le traitement ambulatoire est en règle possible ; sinon, envisager une évaluation hospitalière.
+    - **CRB-65**, un point par item : confusion, fréquence respiratoire ≥ 30/min, PAS < 90 ou PAD ≤ 60 mmHg, âge ≥ 65 ans. À 0, le traitement ambulatoire est en règle possible ; sinon, envisager une évaluation hospitalière.
     - Pas de microbiologie en ambulatoire. Dans les formes graves : hémocultures, examen des crachats, antigénuries et PCR virale.
 red_flags:
   en: |-
@@ -41,7 +41,7 @@ red_flags:
 course_of_action:
   en: |-
     1. Assess severity, choose where to treat and start antibiotics without delay: within an hour in shock.
-    2. **Previously well, not severe:** amoxicillin 1 g three times daily; a macrolide if an atypical organism is strongly suspected.
+    2. **Previously well, not severe:** amoxicillin 1 g three times daily; a macrolide if an atypical organism is strongly suspected.
     3. **Significant comorbidity, aspiration or recent influenza:** amoxicillin–clavulanate, following local guidance.
     4. **Severe:** intravenous cefotaxime or ceftriaxone **plus a macrolide**.
     5. Give oxygen and fluids as needed. Avoid NSAIDs.
@@ -49,7 +49,7 @@ course_of_action:
     7. Offer vaccination and help to stop smoking. Arrange follow-up imaging if symptoms persist, or in a smoker over 50.
   fr: |-
     1. Évaluer la gravité, choisir le lieu de prise en charge et débuter l’antibiotique sans délai : dans l’heure en cas de choc.
-    2. **Sujet sain, forme non grave :** amoxicilline 1 g trois fois par jour ; macrolide si un germe atypique est fortement suspecté.
+    2. **Sujet sain, forme non grave :** amoxicilline 1 g trois fois par jour ; macrolide si un germe atypique est fortement suspecté.
     3. **Comorbidité notable, inhalation ou contexte grippal :** amoxicilline–acide clavulanique, selon les recommandations locales.
     4. **Forme grave :** céfotaxime ou ceftriaxone par voie intraveineuse, **avec un macrolide**.
     5. Oxygène et hydratation selon les besoins. Pas d’AINS.

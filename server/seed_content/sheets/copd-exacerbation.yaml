@@ -31,20 +31,20 @@ red_flags:
   en: |-
     - Drowsiness, confusion, asterixis or sweating: hypercapnia.
     - Paradoxical abdominal movement, an ineffective cough or inability to speak.
-    - **pH < 7.35 with PaCO₂ > 45 mmHg (6 kPa)**; below 7.25, non-invasive ventilation often fails.
+    - **pH < 7.35 with PaCO₂ > 45 mmHg (6 kPa)**; below 7.25, non-invasive ventilation often fails.
     - Hypotension, mottling, arrhythmia or new right heart failure.
     - Admit also for severe underlying disease, major comorbidity, failed treatment or isolation at home.
   fr: |-
     - Somnolence, confusion, astérixis ou sueurs : hypercapnie.
     - Respiration abdominale paradoxale, toux inefficace, impossibilité de parler.
-    - **pH < 7,35 avec PaCO₂ > 45 mmHg** ; en dessous de 7,25, l’échec de la ventilation non invasive est fréquent.
+    - **pH < 7,35 avec PaCO₂ > 45 mmHg** ; en dessous de 7,25, l’échec de la ventilation non invasive est fréquent.
     - Hypotension, marbrures, arythmie ou signes droits récents.
     - Hospitaliser aussi en cas de BPCO sévère, de comorbidité lourde, d’échec du traitement ou d’isolement.
 course_of_action:
   en: |-
     1. Titrate oxygen to **88–92%** and repeat the blood gas within an hour.
     2. Give a short-acting **beta-2 agonist**, with or without ipratropium. Drive nebulisers with air if the patient is hypercapnic.
-    3. Consider prednisone 40 mg daily for **5 days**, mainly in hospital or when bronchodilators are not enough.
+    3. Consider prednisone 40 mg daily for **5 days**, mainly in hospital or when bronchodilators are not enough.
     4. Give an antibiotic for 5 days, such as amoxicillin with or without clavulanate, if sputum has become more abundant and purulent, or the patient needs ventilation.
     5. Start **non-invasive ventilation** for hypercapnic acidosis. Intubate if it fails, in keeping with the patient’s wishes.
     6. Prevent venous thrombosis. Give no sedatives or cough suppressants.
@@ -52,7 +52,7 @@ course_of_action:
   fr: |-
     1. Titrer l’oxygène pour une saturation de **88 à 92 %** et contrôler les gaz du sang dans l’heure.
     2. **Bêta-2-mimétique** de courte durée d’action, avec ou sans ipratropium. Nébuliser sous air en cas d’hypercapnie.
-    3. Discuter la prednisone, 40 mg par jour pendant **5 jours**, surtout à l’hôpital ou si les bronchodilatateurs ne suffisent pas.
+    3. Discuter la prednisone, 40 mg par jour pendant **5 jours**, surtout à l’hôpital ou si les bronchodilatateurs ne suffisent pas.
     4. Antibiotique pendant 5 jours, par exemple amoxicilline avec ou sans acide clavulanique, si les crachats sont devenus plus abondants et purulents, ou si le patient doit être ventilé.
     5. **Ventilation non invasive** en cas d’acidose hypercapnique. Intubation en cas d’échec, dans le respect des volontés du patient.
     6. Prévenir la thrombose veineuse. Ni sédatif ni antitussif.

@@ -21,13 +21,13 @@ pathophysiology:
 key_points:
   en: |-
     - **Biliary colic**: steady epigastric or right upper quadrant pain for **under 6 hours**, with no fever and normal blood tests.
-    - **Cholecystitis**: longer pain, fever, Murphy’s sign and a raised CRP, usually **without jaundice**. Ultrasound shows stones and a tender gallbladder with a wall of 4 mm or more.
+    - **Cholecystitis**: longer pain, fever, Murphy’s sign and a raised CRP, usually **without jaundice**. Ultrasound shows stones and a tender gallbladder with a wall of 4 mm or more.
     - **Cholangitis**: **pain, then fever, then jaundice** (Charcot’s triad, often incomplete), with cholestasis and dilated ducts.
     - Ultrasound often misses a duct stone. If doubt remains, use **MR cholangiography or endoscopic ultrasound**. ERCP is a treatment, not a diagnostic test.
     - Silent gallbladder stones need no treatment.
   fr: |-
     - **Colique hépatique** : douleur continue de l’épigastre ou de l’hypocondre droit, durant **moins de 6 heures**, sans fièvre ni anomalie biologique.
-    - **Cholécystite** : douleur prolongée, fièvre, signe de Murphy et CRP élevée, en règle **sans ictère**. L’échographie montre une vésicule lithiasique et douloureuse, à paroi de 4 mm ou plus.
+    - **Cholécystite** : douleur prolongée, fièvre, signe de Murphy et CRP élevée, en règle **sans ictère**. L’échographie montre une vésicule lithiasique et douloureuse, à paroi de 4 mm ou plus.
     - **Angiocholite** : **douleur, puis fièvre, puis ictère** (triade de Charcot, souvent incomplète), avec cholestase et dilatation des voies biliaires.
     - L’échographie manque souvent un calcul du cholédoque. En cas de doute : **bili-IRM ou échoendoscopie**. La CPRE est un traitement, pas un examen diagnostique.
     - Des calculs vésiculaires asymptomatiques ne se traitent pas.

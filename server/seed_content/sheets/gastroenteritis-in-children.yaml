@@ -44,18 +44,18 @@ red_flags:
 course_of_action:
   en: |-
     1. **Weigh** the child undressed and compare with a recent weight.
-    2. Give **oral rehydration solution** (one sachet in 200 mL of water): 5 mL every 1 to 2 minutes at first, then freely. If dehydrated, aim for about **50 mL/kg over 4 hours**, plus maintenance needs and ongoing losses. From 5% weight loss, do this under supervision.
+    2. Give **oral rehydration solution** (one sachet in 200 mL of water): 5 mL every 1 to 2 minutes at first, then freely. If dehydrated, aim for about **50 mL/kg over 4 hours**, plus maintenance needs and ongoing losses. From 5% weight loss, do this under supervision.
     3. **Keep breastfeeding.** Resume the usual milk and food within 4 to 6 hours.
     4. Avoid fizzy drinks and plain water alone. Give **no loperamide, no NSAID** and no routine antibiotic.
-    5. **Admit** for nasogastric or IV rehydration if the oral route fails or dehydration is severe. Treat shock with boluses of isotonic crystalloid, 10 to 20 mL/kg, reassessing after each.
+    5. **Admit** for nasogastric or IV rehydration if the oral route fails or dehydration is severe. Treat shock with boluses of isotonic crystalloid, 10 to 20 mL/kg, reassessing after each.
     6. Give **written advice**: return for drowsiness, refusal to drink, persistent or green vomiting, blood in the stools or dry nappies.
     7. Prevent with hand washing and rotavirus vaccination.
   fr: |-
     1. **Peser** l’enfant nu et comparer à un poids récent.
-    2. Donner un **SRO** (un sachet dans 200 mL d’eau) : 5 mL toutes les 1 à 2 minutes au début, puis à volonté. En cas de déshydratation, viser environ **50 mL/kg en 4 heures**, en plus des besoins de base et des pertes en cours. À partir de 5 % de perte de poids, réhydrater sous surveillance médicale.
+    2. Donner un **SRO** (un sachet dans 200 mL d’eau) : 5 mL toutes les 1 à 2 minutes au début, puis à volonté. En cas de déshydratation, viser environ **50 mL/kg en 4 heures**, en plus des besoins de base et des pertes en cours. À partir de 5 % de perte de poids, réhydrater sous surveillance médicale.
     3. **Poursuivre l’allaitement.** Reprendre le lait et l’alimentation habituels dans les 4 à 6 heures.
     4. Proscrire les sodas et l’eau pure seule. **Ni lopéramide, ni AINS**, ni antibiotique systématique.
-    5. **Hospitaliser** pour réhydratation entérale ou IV en cas d’échec de la voie orale ou de déshydratation sévère. Traiter un choc par bolus de cristalloïde isotonique de 10 à 20 mL/kg, en réévaluant après chacun.
+    5. **Hospitaliser** pour réhydratation entérale ou IV en cas d’échec de la voie orale ou de déshydratation sévère. Traiter un choc par bolus de cristalloïde isotonique de 10 à 20 mL/kg, en réévaluant après chacun.
     6. Remettre des **consignes écrites** : reconsulter en cas de somnolence, de refus de boire, de vomissements persistants ou verts, de sang dans les selles ou de couches sèches.
     7. Prévenir par le lavage des mains et la vaccination contre le rotavirus.
 source_citation: "Guarino A et al. ESPGHAN/ESPID evidence-based guidelines for the management of acute gastroenteritis in children in Europe: update 2014. J Pediatr Gastroenterol Nutr 2014;59:132-152 (abstract). NICE CG84 (key priorities)."

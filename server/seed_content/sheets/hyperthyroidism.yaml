@@ -43,7 +43,7 @@ red_flags:
 course_of_action:
   en: |-
     1. Record an ECG. Before treatment, obtain a blood count, liver tests and, where relevant, a pregnancy test.
-    2. Relieve symptoms with a **beta-blocker**, such as propranolol 20–40 mg three times daily, unless the patient has asthma or another contraindication.
+    2. Relieve symptoms with a **beta-blocker**, such as propranolol 20–40 mg three times daily, unless the patient has asthma or another contraindication.
     3. **Graves’ disease:** carbimazole or thiamazole for 12 to 18 months, with effective contraception and an endocrinologist’s follow-up. Propylthiouracil is preferred around conception and in the first trimester.
     4. Adjust the dose on **free T4** after 3 to 6 weeks, since TSH stays low for months.
     5. Help the patient to stop smoking, which worsens eye disease.
@@ -51,7 +51,7 @@ course_of_action:
     7. **Thyroiditis:** no antithyroid drug. Treat the symptoms and watch for a hypothyroid phase.
   fr: |-
     1. Faire un ECG. Avant de traiter : NFS, bilan hépatique et, s’il y a lieu, test de grossesse.
-    2. Soulager par un **bêtabloquant**, par exemple propranolol 20 à 40 mg trois fois par jour, sauf asthme ou autre contre-indication.
+    2. Soulager par un **bêtabloquant**, par exemple propranolol 20 à 40 mg trois fois par jour, sauf asthme ou autre contre-indication.
     3. **Maladie de Basedow :** carbimazole ou thiamazole pendant 12 à 18 mois, sous contraception efficace, avec un suivi endocrinologique. Préférer le propylthiouracile autour de la conception et au premier trimestre.
     4. Adapter la dose sur la **T4 libre** après 3 à 6 semaines, la TSH restant basse pendant des mois.
     5. Aider au sevrage tabagique : le tabac aggrave l’orbitopathie.

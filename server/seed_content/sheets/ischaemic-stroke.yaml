@@ -56,18 +56,18 @@ course_of_action:
     1. Alert the **stroke unit**. Note the time last seen well and any anticoagulant.
     2. Check **capillary glucose**.
     3. Image the brain and its arteries at once, by MRI or CT. Neither the ECG nor routine blood results should delay this.
-    4. Reperfuse if eligible: alteplase 0.9 mg/kg (at most 90 mg) or tenecteplase 0.25 mg/kg (at most 25 mg), and thrombectomy.
-    5. Bring blood pressure below **185/110 mmHg** before thrombolysis, then keep it below 180/105 mmHg for 24 hours. Without reperfusion, leave it alone up to **220/120 mmHg**.
+    4. Reperfuse if eligible: alteplase 0.9 mg/kg (at most 90 mg) or tenecteplase 0.25 mg/kg (at most 25 mg), and thrombectomy.
+    5. Bring blood pressure below **185/110 mmHg** before thrombolysis, then keep it below 180/105 mmHg for 24 hours. Without reperfusion, leave it alone up to **220/120 mmHg**.
     6. Give nothing by mouth before a swallow test. Treat fever, hypoxaemia and hyperglycaemia.
-    7. Give aspirin 160 to 300 mg once bleeding is excluded; wait **24 hours** after thrombolysis.
+    7. Give aspirin 160 to 300 mg once bleeding is excluded; wait **24 hours** after thrombolysis.
     8. Find the cause: neck arteries, rhythm monitoring, echocardiography.
   fr: |-
     1. Déclencher l’alerte auprès de l’**unité neurovasculaire**. Noter l’heure à laquelle le patient a été vu sans déficit pour la dernière fois, et toute prise d’anticoagulant.
     2. Mesurer la **glycémie capillaire**.
     3. Obtenir aussitôt une imagerie cérébrale et artérielle, par IRM ou scanner. Ni l’ECG ni le bilan biologique usuel ne doivent la retarder.
-    4. Recanaliser si possible : altéplase 0,9 mg/kg (90 mg au plus) ou ténectéplase 0,25 mg/kg (25 mg au plus), et thrombectomie.
-    5. Ramener la pression sous **185/110 mmHg** avant une thrombolyse, puis la maintenir sous 180/105 mmHg pendant 24 heures. Sans recanalisation, la respecter jusqu’à **220/120 mmHg**.
+    4. Recanaliser si possible : altéplase 0,9 mg/kg (90 mg au plus) ou ténectéplase 0,25 mg/kg (25 mg au plus), et thrombectomie.
+    5. Ramener la pression sous **185/110 mmHg** avant une thrombolyse, puis la maintenir sous 180/105 mmHg pendant 24 heures. Sans recanalisation, la respecter jusqu’à **220/120 mmHg**.
     6. Laisser à jeun jusqu’au test de déglutition. Traiter fièvre, hypoxémie et hyperglycémie.
-    7. Donner 160 à 300 mg d’aspirine une fois l’hémorragie écartée ; attendre **24 heures** après une thrombolyse.
+    7. Donner 160 à 300 mg d’aspirine une fois l’hémorragie écartée ; attendre **24 heures** après une thrombolyse.
     8. Chercher la cause : troncs supra-aortiques, monitorage du rythme, échocardiographie.
 source_citation: "European Stroke Organisation guidelines on intravenous thrombolysis (2021) and blood pressure management (2021), and expedited recommendation on tenecteplase (abstracts)."

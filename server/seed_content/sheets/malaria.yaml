@@ -33,11 +33,11 @@ red_flags:
     - Any drowsiness, confusion, prostration or repeated seizures
     - Respiratory distress or saturation below 92%
     - Shock or abnormal bleeding
-    - Jaundice or bilirubin above 50 µmol/L
-    - Haemoglobin below 7 g/dL
-    - Glucose below 2.2 mmol/L
-    - Lactate above 2 mmol/L, or acidosis
-    - Creatinine above 265 µmol/L
+    - Jaundice or bilirubin above 50 µmol/L
+    - Haemoglobin below 7 g/dL
+    - Glucose below 2.2 mmol/L
+    - Lactate above 2 mmol/L, or acidosis
+    - Creatinine above 265 µmol/L
     - **Parasitaemia above 4%**
 
     Pregnancy, old age and asplenia raise the risk.
@@ -47,25 +47,25 @@ red_flags:
     - Somnolence, confusion, prostration ou convulsions répétées
     - Détresse respiratoire ou saturation sous 92 %
     - État de choc ou saignement anormal
-    - Ictère ou bilirubine au-dessus de 50 µmol/L
-    - Hémoglobine sous 7 g/dL
-    - Glycémie sous 2,2 mmol/L
-    - Lactate au-dessus de 2 mmol/L, ou acidose
-    - Créatinine au-dessus de 265 µmol/L
+    - Ictère ou bilirubine au-dessus de 50 µmol/L
+    - Hémoglobine sous 7 g/dL
+    - Glycémie sous 2,2 mmol/L
+    - Lactate au-dessus de 2 mmol/L, ou acidose
+    - Créatinine au-dessus de 265 µmol/L
     - **Parasitémie au-dessus de 4 %**
 
     La grossesse, le grand âge et l’asplénie majorent le risque.
 course_of_action:
   en: |-
     1. With the films, send a blood count, creatinine, bilirubin, glucose, lactate and blood cultures. Record an ECG.
-    2. **Severe**: give **intravenous artesunate 2.4 mg/kg** at once, at 12 and 24 hours, then daily, and call intensive care.
+    2. **Severe**: give **intravenous artesunate 2.4 mg/kg** at once, at 12 and 24 hours, then daily, and call intensive care.
     3. **Uncomplicated**: give an oral **artemisinin combination for 3 days**: artemether-lumefantrine with food, or artenimol-piperaquine fasting.
     4. **Vomiting**: admit and start intravenously. Switch to a full oral course as soon as possible.
     5. Check the patient and the films on **days 3, 7 and 28**. After artesunate, check haemoglobin weekly for a month for delayed haemolysis.
     6. For vivax or ovale, add primaquine once G6PD deficiency and pregnancy are excluded.
   fr: |-
     1. Avec le frottis, prélever hémogramme, créatinine, bilirubine, glycémie, lactate et hémocultures. Faire un ECG.
-    2. **Accès grave** : **artésunate intraveineux, 2,4 mg/kg** à H0, H12, H24 puis chaque jour, et appel du réanimateur.
+    2. **Accès grave** : **artésunate intraveineux, 2,4 mg/kg** à H0, H12, H24 puis chaque jour, et appel du réanimateur.
     3. **Accès simple** : **bithérapie à base d’artémisinine pendant 3 jours** : artéméther-luméfantrine au cours d’un repas, ou arténimol-pipéraquine à jeun.
     4. **Vomissements** : hospitaliser et débuter par voie veineuse. Relayer dès que possible par une cure orale complète.
     5. Contrôle clinique et parasitologique à **J3, J7 et J28**. Après artésunate, hémogramme hebdomadaire pendant un mois (hémolyse retardée).

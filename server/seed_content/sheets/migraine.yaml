@@ -6,11 +6,11 @@ pathophysiology:
   en: |-
     Migraine is an inherited tendency of the brain to over-react to change: lost sleep, a missed meal, a fall in oestrogen.
 
-    The pain comes from trigeminal fibres around the meningeal vessels, which release **CGRP**. The aura is a wave of depolarisation that crosses the cortex at about 3 mm a minute. That is why its symptoms **spread**, whereas those of ischaemia arrive all at once.
+    The pain comes from trigeminal fibres around the meningeal vessels, which release **CGRP**. The aura is a wave of depolarisation that crosses the cortex at about 3 mm a minute. That is why its symptoms **spread**, whereas those of ischaemia arrive all at once.
   fr: |-
     La migraine est une hyperexcitabilité cérébrale, en partie héréditaire, que révèle tout changement : dette de sommeil, repas sauté, chute des œstrogènes.
 
-    La douleur naît des fibres trigéminales qui entourent les vaisseaux méningés et libèrent du **CGRP**. L’aura est une vague de dépolarisation qui parcourt le cortex à environ 3 mm par minute. D’où la **marche migraineuse**, alors qu’un déficit ischémique est maximal d’emblée.
+    La douleur naît des fibres trigéminales qui entourent les vaisseaux méningés et libèrent du **CGRP**. L’aura est une vague de dépolarisation qui parcourt le cortex à environ 3 mm par minute. D’où la **marche migraineuse**, alors qu’un déficit ischémique est maximal d’emblée.
 key_points:
   en: |-
     The diagnosis is clinical. Typical attacks with a normal examination need **no imaging**.
@@ -54,16 +54,16 @@ red_flags:
 course_of_action:
   en: |-
     1. Ask how fast the pain peaked and whether it is the usual headache. Check blood pressure, temperature, neck, fundi and the nervous system.
-    2. Treat early with an **NSAID** (ibuprofen 400 mg) or a **triptan** (sumatriptan 50 to 100 mg), or both. Take the triptan when the headache starts, not during the aura.
+    2. Treat early with an **NSAID** (ibuprofen 400 mg) or a **triptan** (sumatriptan 50 to 100 mg), or both. Take the triptan when the headache starts, not during the aura.
     3. No triptan in coronary, cerebrovascular or peripheral arterial disease, or uncontrolled hypertension. **No opioids.**
-    4. Add metoclopramide 10 mg for marked nausea.
+    4. Add metoclopramide 10 mg for marked nausea.
     5. With aura, **stop combined hormonal contraception**, offer a progestogen-only method or a copper device, and help with stopping smoking.
     6. Start a headache diary. Offer prevention for frequent or disabling attacks, for example propranolol or amitriptyline, and judge it at 3 months.
   fr: |-
     1. Faire préciser la vitesse d’installation et le caractère habituel ou non. Vérifier pression artérielle, température, nuque, fond d’œil et examen neurologique.
-    2. Traiter tôt par un **AINS** (ibuprofène 400 mg), un **triptan** (sumatriptan 50 à 100 mg) ou les deux. Le triptan se prend au début de la céphalée, pas pendant l’aura.
+    2. Traiter tôt par un **AINS** (ibuprofène 400 mg), un **triptan** (sumatriptan 50 à 100 mg) ou les deux. Le triptan se prend au début de la céphalée, pas pendant l’aura.
     3. Pas de triptan en cas de coronaropathie, d’antécédent d’AVC, d’artériopathie ou d’HTA non contrôlée. **Pas d’opioïde.**
-    4. Ajouter du métoclopramide 10 mg si les nausées sont marquées.
+    4. Ajouter du métoclopramide 10 mg si les nausées sont marquées.
     5. En cas d’aura, **arrêter la contraception œstroprogestative**, proposer un progestatif seul ou un DIU au cuivre, et aider au sevrage tabagique.
     6. Faire tenir un agenda des crises. Si elles sont fréquentes ou invalidantes, proposer un traitement de fond, par exemple propranolol ou amitriptyline, à évaluer à 3 mois.
 source_citation: International Classification of Headache Disorders, 1.2 Migraine with aura, https://www.ichd-3.org/1-migraine/1-2-migraine-with-aura/

@@ -47,9 +47,9 @@ course_of_action:
     Doses are for adults.
 
     1. Note the time. Protect the airway, give oxygen, monitor and check **capillary glucose**.
-    2. **At 5 minutes**, give one benzodiazepine: clonazepam 1 mg IV, lorazepam 4 mg IV or, without a line, **midazolam 10 mg IM**.
+    2. **At 5 minutes**, give one benzodiazepine: clonazepam 1 mg IV, lorazepam 4 mg IV or, without a line, **midazolam 10 mg IM**.
     3. If convulsions persist 5 minutes later, give **one** more dose, intravenously.
-    4. If they persist after 5 more minutes, infuse **levetiracetam 60 mg/kg** (at most 4 to 4.5 g, depending on the protocol), valproate 40 mg/kg (at most 3 g) or fosphenytoin 20 mg/kg of phenytoin equivalent.
+    4. If they persist after 5 more minutes, infuse **levetiracetam 60 mg/kg** (at most 4 to 4.5 g, depending on the protocol), valproate 40 mg/kg (at most 3 g) or fosphenytoin 20 mg/kg of phenytoin equivalent.
     5. Avoid valproate in liver disease or possible pregnancy, and fosphenytoin in heart block.
     6. If refractory: general anaesthesia, intubation and EEG in intensive care.
     7. Treat the cause. Give thiamine in alcohol misuse or malnutrition.
@@ -57,9 +57,9 @@ course_of_action:
     Les doses sont celles de l’adulte.
 
     1. Noter l’heure. Libérer les voies aériennes, oxygéner, scoper et mesurer la **glycémie capillaire**.
-    2. **À 5 minutes**, injecter une benzodiazépine : clonazépam 1 mg IV, lorazépam 4 mg IV ou, sans voie veineuse, **midazolam 10 mg IM**.
+    2. **À 5 minutes**, injecter une benzodiazépine : clonazépam 1 mg IV, lorazépam 4 mg IV ou, sans voie veineuse, **midazolam 10 mg IM**.
     3. Si les convulsions persistent 5 minutes plus tard, faire **une seule** autre injection, par voie veineuse.
-    4. Si elles persistent encore 5 minutes, perfuser du **lévétiracétam 60 mg/kg** (4 à 4,5 g au plus selon le protocole), du valproate 40 mg/kg (3 g au plus) ou de la fosphénytoïne 20 mg/kg d’équivalent phénytoïne.
+    4. Si elles persistent encore 5 minutes, perfuser du **lévétiracétam 60 mg/kg** (4 à 4,5 g au plus selon le protocole), du valproate 40 mg/kg (3 g au plus) ou de la fosphénytoïne 20 mg/kg d’équivalent phénytoïne.
     5. Éviter le valproate en cas d’hépatopathie ou de grossesse possible, et la fosphénytoïne en cas de trouble de conduction.
     6. État de mal réfractaire : anesthésie générale, intubation et EEG en réanimation.
     7. Traiter la cause. Donner de la vitamine B1 en cas d’alcoolisme ou de dénutrition.

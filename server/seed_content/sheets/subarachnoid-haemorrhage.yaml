@@ -50,7 +50,7 @@ course_of_action:
     4. Treat pain (paracetamol, titrated morphine) and vomiting. No aspirin or NSAID; reverse any anticoagulant.
     5. Lower severe hypertension gradually with a titratable drug, and avoid hypotension.
     6. Have the aneurysm **coiled or clipped** as early as possible, ideally within 24 hours.
-    7. Give **nimodipine 60 mg by mouth every 4 hours for 21 days**, and keep the blood volume normal with isotonic fluid.
+    7. Give **nimodipine 60 mg by mouth every 4 hours for 21 days**, and keep the blood volume normal with isotonic fluid.
   fr: |-
     1. Obtenir aussitôt un **scanner sans injection**, complété d’un **angioscanner** s’il montre du sang. La ponction lombaire est alors inutile et dangereuse.
     2. Appeler le neurochirurgien et le neuroradiologue ; transférer en **neuroréanimation**.
@@ -58,4 +58,4 @@ course_of_action:
     4. Traiter la douleur (paracétamol, morphine titrée) et les vomissements. Ni aspirine ni AINS ; antagoniser tout anticoagulant.
     5. Abaisser progressivement une HTA sévère avec un produit titrable, sans provoquer d’hypotension.
     6. Faire **exclure l’anévrisme**, par embolisation ou par clip, au plus tôt et si possible dans les 24 heures.
-    7. Prescrire la **nimodipine, 60 mg per os toutes les 4 heures pendant 21 jours**, et maintenir la volémie par un soluté isotonique.
+    7. Prescrire la **nimodipine, 60 mg per os toutes les 4 heures pendant 21 jours**, et maintenir la volémie par un soluté isotonique.

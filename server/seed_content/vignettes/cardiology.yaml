@@ -1,7 +1,7 @@
 - slug: cardiology-tearing-pain
   text:
-    en: A 64-year-old man with poorly controlled hypertension has chest pain that was at its worst from the first second and has now moved between his shoulder blades. Blood pressure is 184/70 mmHg in the right arm and 146/64 in the left. There is a new early diastolic murmur.
-    fr: Un homme de 64 ans, hypertendu mal contrôlé, a une douleur thoracique d’emblée maximale, qui a migré entre les omoplates. La pression artérielle est à 184/70 mmHg au bras droit et à 146/64 au bras gauche. Vous entendez un souffle diastolique non connu.
+    en: A 64-year-old man with poorly controlled hypertension has chest pain that was at its worst from the first second and has now moved between his shoulder blades. Blood pressure is 184/70 mmHg in the right arm and 146/64 in the left. There is a new early diastolic murmur.
+    fr: Un homme de 64 ans, hypertendu mal contrôlé, a une douleur thoracique d’emblée maximale, qui a migré entre les omoplates. La pression artérielle est à 184/70 mmHg au bras droit et à 146/64 au bras gauche. Vous entendez un souffle diastolique non connu.
   choices:
     - en: Oesophageal rupture
       fr: Rupture de l’œsophage
@@ -19,8 +19,8 @@
 
 - slug: cardiology-diabetic-nausea
   text:
-    en: A 71-year-old woman with diabetes has had nausea, sweating and epigastric heaviness for 90 minutes. Her abdomen is soft and not tender, and her pulse is 50/min. The ECG shows 2 mm of ST elevation in II, III and aVF, with ST depression in aVL.
-    fr: Une femme diabétique de 71 ans a depuis 90 minutes des nausées, des sueurs et une pesanteur épigastrique. L’abdomen est souple et indolore, le pouls à 50/min. L’ECG montre un sus-décalage du ST de 2 mm en DII, DIII et aVF, avec un sous-décalage en aVL.
+    en: A 71-year-old woman with diabetes has had nausea, sweating and epigastric heaviness for 90 minutes. Her abdomen is soft and not tender, and her pulse is 50/min. The ECG shows 2 mm of ST elevation in II, III and aVF, with ST depression in aVL.
+    fr: Une femme diabétique de 71 ans a depuis 90 minutes des nausées, des sueurs et une pesanteur épigastrique. L’abdomen est souple et indolore, le pouls à 50/min. L’ECG montre un sus-décalage du ST de 2 mm en DII, DIII et aVF, avec un sous-décalage en aVL.
   choices:
     - en: Acute biliary pancreatitis
       fr: Pancréatite aiguë biliaire
@@ -39,8 +39,8 @@
 
 - slug: cardiology-after-the-wedding
   text:
-    en: The morning after a wedding at which he drank heavily, a 46-year-old man notices that his heart is racing. Blood pressure is 132/80 mmHg. The ECG shows narrow complexes at about 140/min, with no pattern to the RR intervals and no identifiable P waves.
-    fr: Au lendemain d’un mariage très arrosé, un homme de 46 ans sent son cœur s’emballer. La pression artérielle est à 132/80 mmHg. L’ECG montre des QRS fins à 140/min environ, des intervalles RR totalement anarchiques et aucune onde P identifiable.
+    en: The morning after a wedding at which he drank heavily, a 46-year-old man notices that his heart is racing. Blood pressure is 132/80 mmHg. The ECG shows narrow complexes at about 140/min, with no pattern to the RR intervals and no identifiable P waves.
+    fr: Au lendemain d’un mariage très arrosé, un homme de 46 ans sent son cœur s’emballer. La pression artérielle est à 132/80 mmHg. L’ECG montre des QRS fins à 140/min environ, des intervalles RR totalement anarchiques et aucune onde P identifiable.
   choices:
     - en: Atrial fibrillation
       fr: Fibrillation atriale
@@ -77,8 +77,8 @@
 
 - slug: cardiology-pink-froth
   text:
-    en: An 82-year-old woman with hypertension wakes at 3 a.m. fighting for breath and cannot lie down. Blood pressure is 204/108 mmHg, saturation 84% and temperature 36.7 °C. There are crackles to both mid-zones, with some wheeze.
-    fr: Une femme hypertendue de 82 ans se réveille à 3 heures en suffoquant et ne supporte pas d’être allongée. La pression artérielle est à 204/108 mmHg, la saturation à 84 % et la température à 36,7 °C. Il existe des crépitants bilatéraux à mi-champs et quelques sibilants.
+    en: An 82-year-old woman with hypertension wakes at 3 a.m. fighting for breath and cannot lie down. Blood pressure is 204/108 mmHg, saturation 84% and temperature 36.7 °C. There are crackles to both mid-zones, with some wheeze.
+    fr: Une femme hypertendue de 82 ans se réveille à 3 heures en suffoquant et ne supporte pas d’être allongée. La pression artérielle est à 204/108 mmHg, la saturation à 84 % et la température à 36,7 °C. Il existe des crépitants bilatéraux à mi-champs et quelques sibilants.
   choices:
     - en: Massive pulmonary embolism
       fr: Embolie pulmonaire grave
@@ -98,8 +98,8 @@
 - slug: cardiology-fading-pulse
   premium: true
   text:
-    en: A 59-year-old woman treated for breast cancer has become breathless over a week. Pulse is 124/min and blood pressure 88/70 mmHg, and her radial pulse fades with each inspiration. Her neck veins are distended, and breath sounds are clear and equal. QRS complexes are small and alternate in height.
-    fr: Une femme de 59 ans traitée pour un cancer du sein s’essouffle depuis une semaine. Le pouls est à 124/min, la pression à 88/70 mmHg, et le pouls radial s’efface à chaque inspiration. Les jugulaires sont turgescentes, l’auscultation pulmonaire normale. Les QRS sont microvoltés, d’amplitude alternante.
+    en: A 59-year-old woman treated for breast cancer has become breathless over a week. Pulse is 124/min and blood pressure 88/70 mmHg, and her radial pulse fades with each inspiration. Her neck veins are distended, and breath sounds are clear and equal. QRS complexes are small and alternate in height.
+    fr: Une femme de 59 ans traitée pour un cancer du sein s’essouffle depuis une semaine. Le pouls est à 124/min, la pression à 88/70 mmHg, et le pouls radial s’efface à chaque inspiration. Les jugulaires sont turgescentes, l’auscultation pulmonaire normale. Les QRS sont microvoltés, d’amplitude alternante.
   choices:
     - en: Anthracycline cardiomyopathy
       fr: Cardiomyopathie aux anthracyclines
@@ -119,8 +119,8 @@
 - slug: cardiology-sitting-forward
   premium: true
   text:
-    en: A 24-year-old woman has had sharp central chest pain for two days, eased by sitting forward. The ECG shows concave ST elevation in most leads, with PR depression. CRP is 54 mg/L. Troponin and left ventricular function are normal.
-    fr: Une femme de 24 ans a depuis deux jours une douleur rétrosternale vive, calmée par l’antéflexion. L’ECG montre un sus-décalage concave du ST dans la plupart des dérivations et un sous-décalage du PQ. La CRP est à 54 mg/L. La troponine et la fonction ventriculaire gauche sont normales.
+    en: A 24-year-old woman has had sharp central chest pain for two days, eased by sitting forward. The ECG shows concave ST elevation in most leads, with PR depression. CRP is 54 mg/L. Troponin and left ventricular function are normal.
+    fr: Une femme de 24 ans a depuis deux jours une douleur rétrosternale vive, calmée par l’antéflexion. L’ECG montre un sus-décalage concave du ST dans la plupart des dérivations et un sous-décalage du PQ. La CRP est à 54 mg/L. La troponine et la fonction ventriculaire gauche sont normales.
   choices:
     - en: Costochondritis
       fr: Syndrome de Tietze
@@ -139,8 +139,8 @@
 - slug: cardiology-six-weeks-of-fever
   premium: true
   text:
-    en: A 62-year-old man with mitral valve prolapse has had evening fevers for six weeks and has lost 5 kg. His murmur is louder than before. He has a tender red nodule on a fingertip, a palpable spleen and microscopic haematuria.
-    fr: Un homme de 62 ans, porteur d’un prolapsus mitral, a de la fièvre le soir depuis six semaines et a perdu 5 kg. Son souffle s’est majoré. Il présente un nodule rouge et douloureux de la pulpe d’un doigt, une splénomégalie et une hématurie microscopique.
+    en: A 62-year-old man with mitral valve prolapse has had evening fevers for six weeks and has lost 5 kg. His murmur is louder than before. He has a tender red nodule on a fingertip, a palpable spleen and microscopic haematuria.
+    fr: Un homme de 62 ans, porteur d’un prolapsus mitral, a de la fièvre le soir depuis six semaines et a perdu 5 kg. Son souffle s’est majoré. Il présente un nodule rouge et douloureux de la pulpe d’un doigt, une splénomégalie et une hématurie microscopique.
   choices:
     - en: Infective endocarditis
       fr: Endocardite infectieuse
@@ -179,8 +179,8 @@
 - slug: cardiology-broad-and-regular
   premium: true
   text:
-    en: A 68-year-old man who had an anterior infarct eight years ago has had palpitations for 30 minutes. He is alert, with a blood pressure of 112/70 mmHg. The ECG shows a regular tachycardia at 170/min with a QRS of 160 ms, interrupted by an occasional narrow complex.
-    fr: Un homme de 68 ans, victime d’un infarctus antérieur il y a huit ans, a des palpitations depuis 30 minutes. Il est conscient, avec une pression à 112/70 mmHg. L’ECG montre une tachycardie régulière à 170/min, à QRS de 160 ms, entrecoupée de rares complexes fins.
+    en: A 68-year-old man who had an anterior infarct eight years ago has had palpitations for 30 minutes. He is alert, with a blood pressure of 112/70 mmHg. The ECG shows a regular tachycardia at 170/min with a QRS of 160 ms, interrupted by an occasional narrow complex.
+    fr: Un homme de 68 ans, victime d’un infarctus antérieur il y a huit ans, a des palpitations depuis 30 minutes. Il est conscient, avec une pression à 112/70 mmHg. L’ECG montre une tachycardie régulière à 170/min, à QRS de 160 ms, entrecoupée de rares complexes fins.
   choices:
     - en: Flutter with bundle branch block
       fr: Flutter avec bloc de branche

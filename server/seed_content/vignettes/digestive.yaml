@@ -20,8 +20,8 @@
 
 - slug: digestive-pain-fever-jaundice
   text:
-    en: A 72-year-old man had right upper quadrant pain yesterday, then rigors during the night. This morning his eyes are yellow and his urine is dark. His temperature is 39.4 °C and his pulse 112/min.
-    fr: Un homme de 72 ans a eu hier une douleur de l’hypocondre droit, puis des frissons dans la nuit. Ce matin, ses conjonctives sont jaunes et ses urines foncées. La température est à 39,4 °C et le pouls à 112/min.
+    en: A 72-year-old man had right upper quadrant pain yesterday, then rigors during the night. This morning his eyes are yellow and his urine is dark. His temperature is 39.4 °C and his pulse 112/min.
+    fr: Un homme de 72 ans a eu hier une douleur de l’hypocondre droit, puis des frissons dans la nuit. Ce matin, ses conjonctives sont jaunes et ses urines foncées. La température est à 39,4 °C et le pouls à 112/min.
   choices:
     - en: Pancreatic head cancer
       fr: Cancer de la tête du pancréas
@@ -40,8 +40,8 @@
 
 - slug: digestive-pain-that-moved
   text:
-    en: A 17-year-old girl had pain around the navel yesterday, which has settled in the right iliac fossa. She is off her food, with a temperature of 38 °C and local guarding. She has never had sex. Urine dipstick and hCG are negative.
-    fr: Une adolescente de 17 ans a eu hier une douleur périombilicale, maintenant fixée en fosse iliaque droite. Elle n’a pas faim, a 38 °C et une défense localisée. Elle n’a jamais eu de rapport sexuel. La bandelette urinaire et les hCG sont négatives.
+    en: A 17-year-old girl had pain around the navel yesterday, which has settled in the right iliac fossa. She is off her food, with a temperature of 38 °C and local guarding. She has never had sex. Urine dipstick and hCG are negative.
+    fr: Une adolescente de 17 ans a eu hier une douleur périombilicale, maintenant fixée en fosse iliaque droite. Elle n’a pas faim, a 38 °C et une défense localisée. Elle n’a jamais eu de rapport sexuel. La bandelette urinaire et les hCG sont négatives.
   choices:
     - en: Acute appendicitis
       fr: Appendicite aiguë
@@ -60,8 +60,8 @@
 
 - slug: digestive-left-iliac-fossa-pain
   text:
-    en: A 64-year-old man has had steady left iliac fossa pain for three days, with constipation and a temperature of 38.3 °C. He is passing wind and has seen no blood. There is localised tenderness without distension. CRP is 96 mg/L.
-    fr: Un homme de 64 ans a depuis trois jours une douleur continue de la fosse iliaque gauche, avec constipation et fièvre à 38,3 °C. Les gaz sont conservés et il n’a pas saigné. La douleur provoquée est localisée, sans météorisme. La CRP est à 96 mg/L.
+    en: A 64-year-old man has had steady left iliac fossa pain for three days, with constipation and a temperature of 38.3 °C. He is passing wind and has seen no blood. There is localised tenderness without distension. CRP is 96 mg/L.
+    fr: Un homme de 64 ans a depuis trois jours une douleur continue de la fosse iliaque gauche, avec constipation et fièvre à 38,3 °C. Les gaz sont conservés et il n’a pas saigné. La douleur provoquée est localisée, sans météorisme. La CRP est à 96 mg/L.
   choices:
     - en: Left renal colic
       fr: Colique néphrétique gauche
@@ -178,8 +178,8 @@
 - slug: digestive-painless-jaundice
   premium: true
   text:
-    en: A 69-year-old man has become steadily more jaundiced over three weeks, with itching, pale stools and a 7 kg weight loss. He has had no pain or fever. A smooth, non-tender gallbladder is palpable.
-    fr: Un homme de 69 ans a un ictère qui fonce sans rémission depuis trois semaines, avec prurit, selles décolorées et perte de 7 kg. Il n’a eu ni douleur ni fièvre. On palpe une grosse vésicule lisse et indolore.
+    en: A 69-year-old man has become steadily more jaundiced over three weeks, with itching, pale stools and a 7 kg weight loss. He has had no pain or fever. A smooth, non-tender gallbladder is palpable.
+    fr: Un homme de 69 ans a un ictère qui fonce sans rémission depuis trois semaines, avec prurit, selles décolorées et perte de 7 kg. Il n’a eu ni douleur ni fièvre. On palpe une grosse vésicule lisse et indolore.
   choices:
     - en: Primary biliary cholangitis
       fr: Cholangite biliaire primitive

@@ -1,6 +1,6 @@
 - slug: infectious-diseases-fever-after-cameroon
   text:
-    en: Three weeks after returning from a visit to family in Cameroon, a 41-year-old woman develops fever, rigors, headache and loose stools. She took no preventive treatment. There is no rash. Platelets are 64 × 10⁹/L, white cells normal and bilirubin slightly raised.
+    en: Three weeks after returning from a visit to family in Cameroon, a 41-year-old woman develops fever, rigors, headache and loose stools. She took no preventive treatment. There is no rash. Platelets are 64 × 10⁹/L, white cells normal and bilirubin slightly raised.
     fr: Trois semaines après son retour d’un séjour familial au Cameroun, une femme de 41 ans a de la fièvre, des frissons, des céphalées et des selles molles. Elle n’a pris aucun traitement préventif. Il n’y a pas d’éruption. Les plaquettes sont à 64 G/L, les leucocytes normaux et la bilirubine un peu élevée.
   choices:
     - en: Dengue
@@ -40,8 +40,8 @@
 
 - slug: infectious-diseases-fever-and-loin-pain
   text:
-    en: A 27-year-old woman has had burning on passing urine for three days. Today she has a temperature of 39 °C and a steady ache in the left loin, which is tender to percussion. Her blood pressure is normal. The dipstick shows leucocytes and nitrites; hCG is negative.
-    fr: Une femme de 27 ans a des brûlures mictionnelles depuis trois jours. Aujourd’hui, elle a 39 °C et une douleur lombaire gauche continue, réveillée par la percussion. La pression artérielle est normale. La bandelette montre des leucocytes et des nitrites ; les hCG sont négatives.
+    en: A 27-year-old woman has had burning on passing urine for three days. Today she has a temperature of 39 °C and a steady ache in the left loin, which is tender to percussion. Her blood pressure is normal. The dipstick shows leucocytes and nitrites; hCG is negative.
+    fr: Une femme de 27 ans a des brûlures mictionnelles depuis trois jours. Aujourd’hui, elle a 39 °C et une douleur lombaire gauche continue, réveillée par la percussion. La pression artérielle est normale. La bandelette montre des leucocytes et des nitrites ; les hCG sont négatives.
   choices:
     - en: Acute salpingitis
       fr: Salpingite aiguë
@@ -59,8 +59,8 @@
 
 - slug: infectious-diseases-hot-red-leg
   text:
-    en: A 66-year-old woman with athlete’s foot suddenly has rigors and a temperature of 39.2 °C. Hours later one shin is bright red, hot and swollen, with a tender groin node. Pain is moderate, sensation is normal and there is no necrosis. Her blood pressure is normal.
-    fr: Une femme de 66 ans, porteuse d’un intertrigo des orteils, a brutalement des frissons et 39,2 °C. Quelques heures plus tard, une jambe est rouge vif, chaude et gonflée, avec une adénopathie inguinale sensible. La douleur est modérée, sans hypoesthésie ni nécrose. La pression artérielle est normale.
+    en: A 66-year-old woman with athlete’s foot suddenly has rigors and a temperature of 39.2 °C. Hours later one shin is bright red, hot and swollen, with a tender groin node. Pain is moderate, sensation is normal and there is no necrosis. Her blood pressure is normal.
+    fr: Une femme de 66 ans, porteuse d’un intertrigo des orteils, a brutalement des frissons et 39,2 °C. Quelques heures plus tard, une jambe est rouge vif, chaude et gonflée, avec une adénopathie inguinale sensible. La douleur est modérée, sans hypoesthésie ni nécrose. La pression artérielle est normale.
   choices:
     - en: Deep vein thrombosis
       fr: Thrombose veineuse profonde
@@ -96,8 +96,8 @@
 - slug: infectious-diseases-pain-beyond-the-redness
   premium: true
   text:
-    en: A 58-year-old man with diabetes grazed his calf two days ago and has been taking ibuprofen. The pain is now unbearable and extends well beyond a dusky, numb patch with blood-filled blisters. His temperature is 39.6 °C and blood pressure 86/50 mmHg.
-    fr: Un diabétique de 58 ans s’est écorché le mollet il y a deux jours et a pris de l’ibuprofène. La douleur est devenue insupportable et déborde largement un placard grisâtre, insensible, couvert de bulles hémorragiques. Il a 39,6 °C et une pression à 86/50 mmHg.
+    en: A 58-year-old man with diabetes grazed his calf two days ago and has been taking ibuprofen. The pain is now unbearable and extends well beyond a dusky, numb patch with blood-filled blisters. His temperature is 39.6 °C and blood pressure 86/50 mmHg.
+    fr: Un diabétique de 58 ans s’est écorché le mollet il y a deux jours et a pris de l’ibuprofène. La douleur est devenue insupportable et déborde largement un placard grisâtre, insensible, couvert de bulles hémorragiques. Il a 39,6 °C et une pression à 86/50 mmHg.
   choices:
     - en: Bullous erysipelas
       fr: Érysipèle bulleux
@@ -157,7 +157,7 @@
 - slug: infectious-diseases-diarrhoea-after-antibiotics
   premium: true
   text:
-    en: Ten days after a hospital stay for pneumonia treated with co-amoxiclav, an 81-year-old woman on omeprazole has had eight watery stools a day for four days, with cramps and fever. She has not vomited and nobody around her is ill. White cells are 19 × 10⁹/L.
+    en: Ten days after a hospital stay for pneumonia treated with co-amoxiclav, an 81-year-old woman on omeprazole has had eight watery stools a day for four days, with cramps and fever. She has not vomited and nobody around her is ill. White cells are 19 × 10⁹/L.
     fr: Dix jours après une hospitalisation pour une pneumonie traitée par amoxicilline-acide clavulanique, une femme de 81 ans sous oméprazole a huit selles liquides par jour depuis quatre jours, avec douleurs et fièvre. Elle ne vomit pas et personne n’est malade autour d’elle. Les leucocytes sont à 19 G/L.
   choices:
     - en: Faecal impaction with overflow
@@ -177,8 +177,8 @@
 - slug: infectious-diseases-expanding-red-ring
   premium: true
   text:
-    en: Twelve days after a walk in a forest in Alsace, a 45-year-old woman notices a red patch behind her knee. Over a week it has slowly widened to 12 cm and cleared in the centre. It is flat and smooth, and neither hurts nor itches. She has no fever.
-    fr: Douze jours après une promenade en forêt en Alsace, une femme de 45 ans remarque une tache rouge derrière le genou. En une semaine, celle-ci s’est lentement étendue à 12 cm en s’éclaircissant au centre. Elle est plane, lisse, indolore et ne gratte pas. Il n’y a pas de fièvre.
+    en: Twelve days after a walk in a forest in Alsace, a 45-year-old woman notices a red patch behind her knee. Over a week it has slowly widened to 12 cm and cleared in the centre. It is flat and smooth, and neither hurts nor itches. She has no fever.
+    fr: Douze jours après une promenade en forêt en Alsace, une femme de 45 ans remarque une tache rouge derrière le genou. En une semaine, celle-ci s’est lentement étendue à 12 cm en s’éclaircissant au centre. Elle est plane, lisse, indolore et ne gratte pas. Il n’y a pas de fièvre.
   choices:
     - en: Erythema migrans
       fr: Érythème migrant
@@ -196,8 +196,8 @@
 - slug: infectious-diseases-hot-swollen-knee
   premium: true
   text:
-    en: Four days after a corticosteroid injection into the knee, a 70-year-old man has rigors and a temperature of 39 °C. The knee has become hot and tense, and he cannot bear the slightest movement. The fluid is turbid, with 90,000 white cells/mm³ and no crystals.
-    fr: Quatre jours après une infiltration de corticoïde dans le genou, un homme de 70 ans a des frissons et 39 °C. Le genou est devenu chaud et tendu, et la moindre mobilisation est intolérable. Le liquide est trouble, avec 90 000 leucocytes/mm³, sans cristaux.
+    en: Four days after a corticosteroid injection into the knee, a 70-year-old man has rigors and a temperature of 39 °C. The knee has become hot and tense, and he cannot bear the slightest movement. The fluid is turbid, with 90,000 white cells/mm³ and no crystals.
+    fr: Quatre jours après une infiltration de corticoïde dans le genou, un homme de 70 ans a des frissons et 39 °C. Le genou est devenu chaud et tendu, et la moindre mobilisation est intolérable. Le liquide est trouble, avec 90 000 leucocytes/mm³, sans cristaux.
   choices:
     - en: Haemarthrosis
       fr: Hémarthrose
@@ -216,8 +216,8 @@
 - slug: infectious-diseases-months-of-cough-and-sweats
   premium: true
   text:
-    en: A 36-year-old man who lives in a crowded hostel has coughed for two months, lately with streaks of blood. He has night sweats and has lost 8 kg. Amoxicillin made no difference. His chest X-ray shows nodules and a cavity at the right apex.
-    fr: Un homme de 36 ans vivant en foyer tousse depuis deux mois, avec depuis peu des crachats striés de sang. Il a des sueurs nocturnes et a perdu 8 kg. L’amoxicilline est restée sans effet. La radiographie montre des nodules et une image excavée de l’apex droit.
+    en: A 36-year-old man who lives in a crowded hostel has coughed for two months, lately with streaks of blood. He has night sweats and has lost 8 kg. Amoxicillin made no difference. His chest X-ray shows nodules and a cavity at the right apex.
+    fr: Un homme de 36 ans vivant en foyer tousse depuis deux mois, avec depuis peu des crachats striés de sang. Il a des sueurs nocturnes et a perdu 8 kg. L’amoxicilline est restée sans effet. La radiographie montre des nodules et une image excavée de l’apex droit.
   choices:
     - en: Sarcoidosis
       fr: Sarcoïdose

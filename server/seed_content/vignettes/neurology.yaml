@@ -1,7 +1,7 @@
 - slug: neurology-dropped-his-fork
   text:
-    en: A 74-year-old man with untreated atrial fibrillation drops his fork at lunch. Fifty minutes later his right face and arm are still weak and he cannot find his words. There were no abnormal movements. Glucose is 6.1 mmol/L and an unenhanced CT is normal.
-    fr: Un homme de 74 ans, en fibrillation atriale non traitée, lâche sa fourchette à table. Cinquante minutes plus tard, il garde un déficit brachiofacial droit et un manque du mot. Il n’a pas eu de mouvements anormaux. La glycémie est à 6,1 mmol/L et le scanner sans injection est normal.
+    en: A 74-year-old man with untreated atrial fibrillation drops his fork at lunch. Fifty minutes later his right face and arm are still weak and he cannot find his words. There were no abnormal movements. Glucose is 6.1 mmol/L and an unenhanced CT is normal.
+    fr: Un homme de 74 ans, en fibrillation atriale non traitée, lâche sa fourchette à table. Cinquante minutes plus tard, il garde un déficit brachiofacial droit et un manque du mot. Il n’a pas eu de mouvements anormaux. La glycémie est à 6,1 mmol/L et le scanner sans injection est normal.
   choices:
     - en: Hemiplegic migraine
       fr: Migraine hémiplégique
@@ -20,8 +20,8 @@
 
 - slug: neurology-headache-during-sex
   text:
-    en: A 44-year-old smoker had an occipital headache that peaked within seconds during intercourse. Eight hours later it persists, she has vomited twice and her neck is stiff. Her temperature is 37.2 °C.
-    fr: Une fumeuse de 44 ans a ressenti pendant un rapport sexuel une céphalée occipitale, maximale en quelques secondes. Huit heures plus tard, la douleur persiste, elle a vomi deux fois et sa nuque est raide. La température est à 37,2 °C.
+    en: A 44-year-old smoker had an occipital headache that peaked within seconds during intercourse. Eight hours later it persists, she has vomited twice and her neck is stiff. Her temperature is 37.2 °C.
+    fr: Une fumeuse de 44 ans a ressenti pendant un rapport sexuel une céphalée occipitale, maximale en quelques secondes. Huit heures plus tard, la douleur persiste, elle a vomi deux fois et sa nuque est raide. La température est à 37,2 °C.
   choices:
     - en: Subarachnoid haemorrhage
       fr: Hémorragie sous-arachnoïdienne
@@ -96,8 +96,8 @@
 - slug: neurology-jaw-pain-when-chewing
   premium: true
   text:
-    en: A 77-year-old woman has had a new temporal headache for three weeks. Brushing her hair hurts, and her jaw aches after a minute of chewing. She has lost 3 kg. CRP is 86 mg/L.
-    fr: Une femme de 77 ans a des céphalées temporales inhabituelles depuis trois semaines. Se coiffer est douloureux, et sa mâchoire lui fait mal après une minute de mastication. Elle a perdu 3 kg. La CRP est à 86 mg/L.
+    en: A 77-year-old woman has had a new temporal headache for three weeks. Brushing her hair hurts, and her jaw aches after a minute of chewing. She has lost 3 kg. CRP is 86 mg/L.
+    fr: Une femme de 77 ans a des céphalées temporales inhabituelles depuis trois semaines. Se coiffer est douloureux, et sa mâchoire lui fait mal après une minute de mastication. Elle a perdu 3 kg. La CRP est à 86 mg/L.
   choices:
     - en: Temporomandibular joint disorder
       fr: Dysfonction temporomandibulaire

@@ -1,7 +1,7 @@
 - slug: obstetrics-gynaecology-spotting-and-left-sided-pain
   text:
-    en: A 31-year-old smoker has left pelvic pain and dark spotting 7 weeks after her last period. She has passed no clots. Serum hCG is 4,200 IU/L. Transvaginal ultrasound shows an empty uterus, normal ovaries and a little fluid in the pouch of Douglas.
-    fr: Une fumeuse de 31 ans a une douleur pelvienne gauche et des métrorragies noirâtres, sans caillots, à 7 SA. Les hCG sont à 4 200 UI/L. L’échographie endovaginale montre un utérus vide, des ovaires normaux et une lame d’épanchement dans le Douglas.
+    en: A 31-year-old smoker has left pelvic pain and dark spotting 7 weeks after her last period. She has passed no clots. Serum hCG is 4,200 IU/L. Transvaginal ultrasound shows an empty uterus, normal ovaries and a little fluid in the pouch of Douglas.
+    fr: Une fumeuse de 31 ans a une douleur pelvienne gauche et des métrorragies noirâtres, sans caillots, à 7 SA. Les hCG sont à 4 200 UI/L. L’échographie endovaginale montre un utérus vide, des ovaires normaux et une lame d’épanchement dans le Douglas.
   choices:
     - en: Complete miscarriage
       fr: Fausse couche complète
@@ -60,8 +60,8 @@
 
 - slug: obstetrics-gynaecology-sudden-pain-and-vomiting
   text:
-    en: A 23-year-old has had sudden, unrelenting right pelvic pain for 3 hours and has vomited four times. She has no fever and her hCG is negative. Ultrasound shows a 6 cm dermoid cyst in a swollen right ovary, with arterial flow present and no free fluid.
-    fr: Une femme de 23 ans a depuis 3 heures une douleur pelvienne droite brutale, sans répit, et a vomi quatre fois. Elle est apyrétique, les hCG sont négatives. L’échographie montre un kyste dermoïde de 6 cm sur un ovaire droit œdématié, avec un flux artériel présent, sans épanchement.
+    en: A 23-year-old has had sudden, unrelenting right pelvic pain for 3 hours and has vomited four times. She has no fever and her hCG is negative. Ultrasound shows a 6 cm dermoid cyst in a swollen right ovary, with arterial flow present and no free fluid.
+    fr: Une femme de 23 ans a depuis 3 heures une douleur pelvienne droite brutale, sans répit, et a vomi quatre fois. Elle est apyrétique, les hCG sont négatives. L’échographie montre un kyste dermoïde de 6 cm sur un ovaire droit œdématié, avec un flux artériel présent, sans épanchement.
   choices:
     - en: Adnexal torsion
       fr: Torsion d’annexe
@@ -79,8 +79,8 @@
 
 - slug: obstetrics-gynaecology-pelvic-pain-and-discharge
   text:
-    en: A 21-year-old with a new partner has had pain on both sides of her pelvis for 5 days. Her temperature is 38.1 °C. There is pus at the cervix, and moving it is very painful. Her hCG and urine dipstick are negative.
-    fr: Une femme de 21 ans, qui a un nouveau partenaire, a des douleurs pelviennes bilatérales depuis 5 jours et 38,1 °C. La glaire est purulente et la mobilisation utérine très douloureuse. Les hCG et la bandelette urinaire sont négatives.
+    en: A 21-year-old with a new partner has had pain on both sides of her pelvis for 5 days. Her temperature is 38.1 °C. There is pus at the cervix, and moving it is very painful. Her hCG and urine dipstick are negative.
+    fr: Une femme de 21 ans, qui a un nouveau partenaire, a des douleurs pelviennes bilatérales depuis 5 jours et 38,1 °C. La glaire est purulente et la mobilisation utérine très douloureuse. Les hCG et la bandelette urinaire sont négatives.
   choices:
     - en: Bacterial vaginosis
       fr: Vaginose bactérienne
@@ -99,8 +99,8 @@
 - slug: obstetrics-gynaecology-seizure-after-birth
   premium: true
   text:
-    en: Three days after giving birth under an epidural, a woman has a headache that does not change with posture, sees flashing lights, then has a generalised seizure. BP 176/114 mmHg, temperature 37 °C, urine protein 3+. She wakes with no focal deficit.
-    fr: Trois jours après un accouchement sous péridurale, une femme a des céphalées non posturales et des phosphènes, puis une crise convulsive généralisée. PA 176/114 mmHg, 37 °C, protéinurie 3+. Elle se réveille sans déficit focal.
+    en: Three days after giving birth under an epidural, a woman has a headache that does not change with posture, sees flashing lights, then has a generalised seizure. BP 176/114 mmHg, temperature 37 °C, urine protein 3+. She wakes with no focal deficit.
+    fr: Trois jours après un accouchement sous péridurale, une femme a des céphalées non posturales et des phosphènes, puis une crise convulsive généralisée. PA 176/114 mmHg, 37 °C, protéinurie 3+. Elle se réveille sans déficit focal.
   choices:
     - en: Postpartum eclampsia
       fr: Éclampsie du post-partum
@@ -120,8 +120,8 @@
 - slug: obstetrics-gynaecology-bleeding-after-a-large-baby
   premium: true
   text:
-    en: Twenty minutes after a long labour and the birth of a 4.3 kg baby, a woman has lost 900 mL of blood, which clots normally. The placenta was complete. Her fundus is soft and lies above the umbilicus.
-    fr: Vingt minutes après la naissance d’un enfant de 4,3 kg, au terme d’un long travail, une femme a perdu 900 mL de sang, qui coagule normalement. Le placenta est complet. Le fond utérin est mou, au-dessus de l’ombilic.
+    en: Twenty minutes after a long labour and the birth of a 4.3 kg baby, a woman has lost 900 mL of blood, which clots normally. The placenta was complete. Her fundus is soft and lies above the umbilicus.
+    fr: Vingt minutes après la naissance d’un enfant de 4,3 kg, au terme d’un long travail, une femme a perdu 900 mL de sang, qui coagule normalement. Le placenta est complet. Le fond utérin est mou, au-dessus de l’ombilic.
   choices:
     - en: Cervical laceration
       fr: Déchirure du col
@@ -141,8 +141,8 @@
 - slug: obstetrics-gynaecology-itching-at-33-weeks
   premium: true
   text:
-    en: At 33 weeks, a woman cannot sleep because her palms and soles itch. She has scratch marks but no rash, and feels otherwise well. Blood pressure, platelets, glucose and clotting are normal. ALT is 110 U/L.
-    fr: À 33 SA, une femme ne dort plus à cause d’un prurit des paumes et des plantes. Elle a des lésions de grattage sans éruption, et va bien par ailleurs. Pression artérielle, plaquettes, glycémie et TP sont normaux. Les ALAT sont à 110 UI/L.
+    en: At 33 weeks, a woman cannot sleep because her palms and soles itch. She has scratch marks but no rash, and feels otherwise well. Blood pressure, platelets, glucose and clotting are normal. ALT is 110 U/L.
+    fr: À 33 SA, une femme ne dort plus à cause d’un prurit des paumes et des plantes. Elle a des lésions de grattage sans éruption, et va bien par ailleurs. Pression artérielle, plaquettes, glycémie et TP sont normaux. Les ALAT sont à 110 UI/L.
   choices:
     - en: Acute fatty liver of pregnancy
       fr: Stéatose hépatique aiguë gravidique
@@ -155,15 +155,15 @@
       fr: HELLP syndrome
   must_not_miss: true
   explanation:
-    en: "Night-time itching of the palms and soles without a rash is typical. Measure bile acids: stillbirth risk rises at 100 µmol/L or more. Acute fatty liver makes a woman ill, with vomiting and liver failure, and pemphigoid causes plaques and blisters."
-    fr: "Un prurit palmoplantaire nocturne sans éruption est typique. Il faut doser les acides biliaires : le risque de mort fœtale augmente à partir de 100 µmol/L. La stéatose aiguë altère l’état général, avec vomissements et insuffisance hépatique, et la pemphigoïde donne des plaques et des bulles."
+    en: "Night-time itching of the palms and soles without a rash is typical. Measure bile acids: stillbirth risk rises at 100 µmol/L or more. Acute fatty liver makes a woman ill, with vomiting and liver failure, and pemphigoid causes plaques and blisters."
+    fr: "Un prurit palmoplantaire nocturne sans éruption est typique. Il faut doser les acides biliaires : le risque de mort fœtale augmente à partir de 100 µmol/L. La stéatose aiguë altère l’état général, avec vomissements et insuffisance hépatique, et la pemphigoïde donne des plaques et des bulles."
   source_citation: "Girling J et al. Intrahepatic cholestasis of pregnancy. BJOG 129(13). doi:10.1111/1471-0528.17206 (abstract)."
 
 - slug: obstetrics-gynaecology-large-uterus-at-11-weeks
   premium: true
   text:
-    en: At 11 weeks, a 41-year-old has vaginal bleeding and severe vomiting. Her uterus is the size expected at 16 weeks and her hCG is 320,000 IU/L. Ultrasound shows a cavity filled with tissue containing many small cysts, and no embryo.
-    fr: À 11 SA, une femme de 41 ans a des métrorragies et des vomissements incoercibles. L’utérus a la taille attendue à 16 SA et les hCG sont à 320 000 UI/L. À l’échographie, la cavité est remplie d’un tissu multivésiculaire, sans embryon.
+    en: At 11 weeks, a 41-year-old has vaginal bleeding and severe vomiting. Her uterus is the size expected at 16 weeks and her hCG is 320,000 IU/L. Ultrasound shows a cavity filled with tissue containing many small cysts, and no embryo.
+    fr: À 11 SA, une femme de 41 ans a des métrorragies et des vomissements incoercibles. L’utérus a la taille attendue à 16 SA et les hCG sont à 320 000 UI/L. À l’échographie, la cavité est remplie d’un tissu multivésiculaire, sans embryon.
   choices:
     - en: Complete molar pregnancy
       fr: Môle hydatiforme complète
@@ -199,8 +199,8 @@
 - slug: obstetrics-gynaecology-pain-during-labour
   premium: true
   text:
-    en: A woman with one previous caesarean is in labour at 8 cm. Despite an epidural that was working, she has sudden, tearing pain. Contractions vanish from the trace, the fetal heart falls to 70/min and the head can no longer be reached.
-    fr: Une femme ayant un antécédent de césarienne est en travail, à 8 cm. Malgré une péridurale jusque-là efficace, elle ressent une douleur brutale, en déchirure. Les contractions disparaissent du tracé, le cœur fœtal chute à 70/min et la tête n’est plus perçue au toucher.
+    en: A woman with one previous caesarean is in labour at 8 cm. Despite an epidural that was working, she has sudden, tearing pain. Contractions vanish from the trace, the fetal heart falls to 70/min and the head can no longer be reached.
+    fr: Une femme ayant un antécédent de césarienne est en travail, à 8 cm. Malgré une péridurale jusque-là efficace, elle ressent une douleur brutale, en déchirure. Les contractions disparaissent du tracé, le cœur fœtal chute à 70/min et la tête n’est plus perçue au toucher.
   choices:
     - en: Placental abruption
       fr: Hématome rétroplacentaire
@@ -219,8 +219,8 @@
 - slug: obstetrics-gynaecology-bleeding-at-66
   premium: true
   text:
-    en: A 66-year-old with obesity and diabetes, who takes no hormones, has had three episodes of painless vaginal bleeding. Her cervix looks normal and her last HPV test was negative. The endometrium is 16 mm thick, irregular and richly vascular.
-    fr: Une femme de 66 ans, obèse et diabétique, sans traitement hormonal, a eu trois épisodes de métrorragies indolores. Le col est d’aspect normal et le dernier test HPV était négatif. L’endomètre mesure 16 mm ; il est irrégulier et très vascularisé.
+    en: A 66-year-old with obesity and diabetes, who takes no hormones, has had three episodes of painless vaginal bleeding. Her cervix looks normal and her last HPV test was negative. The endometrium is 16 mm thick, irregular and richly vascular.
+    fr: Une femme de 66 ans, obèse et diabétique, sans traitement hormonal, a eu trois épisodes de métrorragies indolores. Le col est d’aspect normal et le dernier test HPV était négatif. L’endomètre mesure 16 mm ; il est irrégulier et très vascularisé.
   choices:
     - en: Endometrial atrophy
       fr: Atrophie de l’endomètre
@@ -233,5 +233,5 @@
       fr: Fibrome sous-muqueux
   must_not_miss: true
   explanation:
-    en: Postmenopausal bleeding with a thick, irregular endometrium is cancer until a biopsy says otherwise, and obesity is a major risk factor. Atrophy is a commoner cause of bleeding, but the endometrium is then thin, 4 mm or less.
-    fr: Des métrorragies postménopausiques avec un endomètre épais et irrégulier sont un cancer jusqu’à preuve histologique du contraire, l’obésité étant un facteur de risque majeur. L’atrophie est une cause plus fréquente, mais l’endomètre est alors fin, de 4 mm au plus.
+    en: Postmenopausal bleeding with a thick, irregular endometrium is cancer until a biopsy says otherwise, and obesity is a major risk factor. Atrophy is a commoner cause of bleeding, but the endometrium is then thin, 4 mm or less.
+    fr: Des métrorragies postménopausiques avec un endomètre épais et irrégulier sont un cancer jusqu’à preuve histologique du contraire, l’obésité étant un facteur de risque majeur. L’atrophie est une cause plus fréquente, mais l’endomètre est alors fin, de 4 mm au plus.

@@ -1,7 +1,7 @@
 - slug: paediatrics-barking-cough-at-night
   text:
-    en: A vaccinated 2-year-old with a cold wakes at night with a barking cough and a hoarse voice. He has stridor when he cries. His temperature is 38.1 °C; he is alert, drinks well and does not drool.
-    fr: Un enfant de 2 ans, vacciné et enrhumé, se réveille la nuit avec une toux aboyante et une voix rauque. Il a un stridor aux pleurs et 38,1 °C. Il est bien éveillé, boit normalement et ne bave pas.
+    en: A vaccinated 2-year-old with a cold wakes at night with a barking cough and a hoarse voice. He has stridor when he cries. His temperature is 38.1 °C; he is alert, drinks well and does not drool.
+    fr: Un enfant de 2 ans, vacciné et enrhumé, se réveille la nuit avec une toux aboyante et une voix rauque. Il a un stridor aux pleurs et 38,1 °C. Il est bien éveillé, boit normalement et ne bave pas.
   choices:
     - en: Acute epiglottitis
       fr: Épiglottite aiguë
@@ -18,8 +18,8 @@
 
 - slug: paediatrics-hungry-after-vomiting
   text:
-    en: A 5-week-old boy has had increasingly forceful, milky vomits after every feed for 6 days. He is ravenous afterwards and has lost weight. He has no fever or diarrhoea. Chloride is 88 mmol/L, potassium 3.2 mmol/L and bicarbonate 34 mmol/L.
-    fr: Un garçon de 5 semaines a depuis 6 jours des vomissements de lait, en jet, après chaque biberon. Il reste affamé et a perdu du poids. Il n’a ni fièvre ni diarrhée. Chlore 88 mmol/L, potassium 3,2 mmol/L, bicarbonates 34 mmol/L.
+    en: A 5-week-old boy has had increasingly forceful, milky vomits after every feed for 6 days. He is ravenous afterwards and has lost weight. He has no fever or diarrhoea. Chloride is 88 mmol/L, potassium 3.2 mmol/L and bicarbonate 34 mmol/L.
+    fr: Un garçon de 5 semaines a depuis 6 jours des vomissements de lait, en jet, après chaque biberon. Il reste affamé et a perdu du poids. Il n’a ni fièvre ni diarrhée. Chlore 88 mmol/L, potassium 3,2 mmol/L, bicarbonates 34 mmol/L.
   choices:
     - en: Gastro-oesophageal reflux
       fr: Reflux gastro-œsophagien
@@ -56,8 +56,8 @@
 
 - slug: paediatrics-first-wheeze-in-december
   text:
-    en: In December, a thriving 4-month-old has had a runny nose for 3 days and now coughs and feeds slowly. Temperature 38 °C, 54 breaths/min, mild recession, with crackles and wheeze in both lungs. There is no murmur and the liver is not enlarged.
-    fr: En décembre, un nourrisson de 4 mois à la croissance normale, enrhumé depuis 3 jours, tousse et boit lentement. Il a 38 °C, une fréquence respiratoire à 54/min, un léger tirage, des crépitants et des sibilants bilatéraux. Il n’a ni souffle ni hépatomégalie.
+    en: In December, a thriving 4-month-old has had a runny nose for 3 days and now coughs and feeds slowly. Temperature 38 °C, 54 breaths/min, mild recession, with crackles and wheeze in both lungs. There is no murmur and the liver is not enlarged.
+    fr: En décembre, un nourrisson de 4 mois à la croissance normale, enrhumé depuis 3 jours, tousse et boit lentement. Il a 38 °C, une fréquence respiratoire à 54/min, un léger tirage, des crépitants et des sibilants bilatéraux. Il n’a ni souffle ni hépatomégalie.
   choices:
     - en: Acute bronchiolitis
       fr: Bronchiolite aiguë
@@ -75,8 +75,8 @@
 
 - slug: paediatrics-fever-and-spreading-spots
   text:
-    en: A 3-year-old has had a temperature of 40 °C for 6 hours. She is drowsy, with cold hands, a pulse of 180/min and a capillary refill of 4 seconds. Dark spots that do not blanch, some 5 mm across, are spreading over her legs and trunk.
-    fr: Une enfant de 3 ans a 40 °C depuis 6 heures. Elle est somnolente, les mains froides, avec un pouls à 180/min et un temps de recoloration de 4 secondes. Des taches sombres ne s’effaçant pas à la pression, certaines de 5 mm, s’étendent sur les jambes et le tronc.
+    en: A 3-year-old has had a temperature of 40 °C for 6 hours. She is drowsy, with cold hands, a pulse of 180/min and a capillary refill of 4 seconds. Dark spots that do not blanch, some 5 mm across, are spreading over her legs and trunk.
+    fr: Une enfant de 3 ans a 40 °C depuis 6 heures. Elle est somnolente, les mains froides, avec un pouls à 180/min et un temps de recoloration de 4 secondes. Des taches sombres ne s’effaçant pas à la pression, certaines de 5 mm, s’étendent sur les jambes et le tronc.
   choices:
     - en: Purpura fulminans
       fr: Purpura fulminans
@@ -96,8 +96,8 @@
 - slug: paediatrics-six-days-of-fever
   premium: true
   text:
-    en: A vaccinated 2-year-old has had a high fever for 6 days despite amoxicillin. He is very irritable, with red eyes without discharge, cracked lips, a rash, swollen hands and feet, and one 2 cm neck node. He has no cough.
-    fr: Un enfant de 2 ans, vacciné, a une fièvre élevée depuis 6 jours malgré l’amoxicilline. Très irritable, il a les yeux rouges sans sécrétions, les lèvres fissurées, une éruption, un œdème des mains et des pieds et une adénopathie cervicale de 2 cm. Il ne tousse pas.
+    en: A vaccinated 2-year-old has had a high fever for 6 days despite amoxicillin. He is very irritable, with red eyes without discharge, cracked lips, a rash, swollen hands and feet, and one 2 cm neck node. He has no cough.
+    fr: Un enfant de 2 ans, vacciné, a une fièvre élevée depuis 6 jours malgré l’amoxicilline. Très irritable, il a les yeux rouges sans sécrétions, les lèvres fissurées, une éruption, un œdème des mains et des pieds et une adénopathie cervicale de 2 cm. Il ne tousse pas.
   choices:
     - en: Scarlet fever
       fr: Scarlatine
@@ -117,8 +117,8 @@
 - slug: paediatrics-pale-after-diarrhoea
   premium: true
   text:
-    en: A week after bloody diarrhoea, a 3-year-old is pale and tired and has hardly passed urine, although she drinks. Her eyelids are puffy and she has gained weight. Haemoglobin is 7 g/dL and platelets are 45 × 10⁹/L.
-    fr: Une semaine après une diarrhée sanglante, une enfant de 3 ans est pâle, fatiguée, et n’urine presque plus alors qu’elle boit. Ses paupières sont gonflées et elle a pris du poids. L’hémoglobine est à 7 g/dL et les plaquettes à 45 G/L.
+    en: A week after bloody diarrhoea, a 3-year-old is pale and tired and has hardly passed urine, although she drinks. Her eyelids are puffy and she has gained weight. Haemoglobin is 7 g/dL and platelets are 45 × 10⁹/L.
+    fr: Une semaine après une diarrhée sanglante, une enfant de 3 ans est pâle, fatiguée, et n’urine presque plus alors qu’elle boit. Ses paupières sont gonflées et elle a pris du poids. L’hémoglobine est à 7 g/dL et les plaquettes à 45 G/L.
   choices:
     - en: Severe dehydration
       fr: Déshydratation sévère
@@ -158,8 +158,8 @@
 - slug: paediatrics-febrile-and-not-walking
   premium: true
   text:
-    en: A 3-year-old has refused to stand since yesterday. Her temperature is 39.3 °C. She holds her left hip flexed and screams at the slightest rotation. CRP is 96 mg/L, and ultrasound shows a hip effusion.
-    fr: Une enfant de 3 ans refuse de poser le pied depuis hier. Elle a 39,3 °C, garde la hanche gauche fléchie et hurle à la moindre rotation. La CRP est à 96 mg/L et l’échographie montre un épanchement de la hanche.
+    en: A 3-year-old has refused to stand since yesterday. Her temperature is 39.3 °C. She holds her left hip flexed and screams at the slightest rotation. CRP is 96 mg/L, and ultrasound shows a hip effusion.
+    fr: Une enfant de 3 ans refuse de poser le pied depuis hier. Elle a 39,3 °C, garde la hanche gauche fléchie et hurle à la moindre rotation. La CRP est à 96 mg/L et l’échographie montre un épanchement de la hanche.
   choices:
     - en: Transient synovitis
       fr: Synovite aiguë transitoire
@@ -198,8 +198,8 @@
 - slug: paediatrics-rash-as-the-fever-ends
   premium: true
   text:
-    en: A 10-month-old had a temperature of 39.5 °C for 3 days, but kept playing and had no cough or red eyes. Today the fever has gone and small pink spots that blanch have appeared on her trunk. She has taken only paracetamol.
-    fr: Une fille de 10 mois a eu 39,5 °C pendant 3 jours, bien tolérés, sans toux ni conjonctivite. Aujourd’hui, la fièvre est tombée et de petites macules rosées, s’effaçant à la pression, sont apparues sur le tronc. Elle n’a reçu que du paracétamol.
+    en: A 10-month-old had a temperature of 39.5 °C for 3 days, but kept playing and had no cough or red eyes. Today the fever has gone and small pink spots that blanch have appeared on her trunk. She has taken only paracetamol.
+    fr: Une fille de 10 mois a eu 39,5 °C pendant 3 jours, bien tolérés, sans toux ni conjonctivite. Aujourd’hui, la fièvre est tombée et de petites macules rosées, s’effaçant à la pression, sont apparues sur le tronc. Elle n’a reçu que du paracétamol.
   choices:
     - en: Roseola infantum
       fr: Exanthème subit

@@ -1,7 +1,7 @@
 - slug: renal-endocrine-missed-dialysis
   text:
-    en: A 58-year-old man on haemodialysis has missed two sessions. He has heavy legs and tingling lips, but no pain. His pulse is 44/min. The ECG shows barely visible P waves, a QRS of 150 ms and tall, narrow T waves in most leads.
-    fr: Un homme de 58 ans, hémodialysé, a manqué deux séances. Il a les jambes lourdes et des fourmillements des lèvres, sans douleur. Le pouls est à 44/min. L’ECG montre des ondes P à peine visibles, des QRS à 150 ms et des ondes T amples et pointues dans la plupart des dérivations.
+    en: A 58-year-old man on haemodialysis has missed two sessions. He has heavy legs and tingling lips, but no pain. His pulse is 44/min. The ECG shows barely visible P waves, a QRS of 150 ms and tall, narrow T waves in most leads.
+    fr: Un homme de 58 ans, hémodialysé, a manqué deux séances. Il a les jambes lourdes et des fourmillements des lèvres, sans douleur. Le pouls est à 44/min. L’ECG montre des ondes P à peine visibles, des QRS à 150 ms et des ondes T amples et pointues dans la plupart des dérivations.
   choices:
     - en: Uraemic pericarditis
       fr: Péricardite urémique
@@ -20,8 +20,8 @@
 
 - slug: renal-endocrine-thirst-and-deep-breaths
   text:
-    en: An 18-year-old man has been thirsty for three weeks and has lost 6 kg. Since last night he has had abdominal pain and vomiting. He is alert and dehydrated, and takes 30 deep breaths a minute, with clear lungs. His capillary glucose is 24 mmol/L.
-    fr: Un homme de 18 ans a soif depuis trois semaines et a perdu 6 kg. Depuis hier soir, il a mal au ventre et vomit. Il est conscient, déshydraté, avec une respiration ample à 30/min et une auscultation normale. La glycémie capillaire est à 4,3 g/L (24 mmol/L).
+    en: An 18-year-old man has been thirsty for three weeks and has lost 6 kg. Since last night he has had abdominal pain and vomiting. He is alert and dehydrated, and takes 30 deep breaths a minute, with clear lungs. His capillary glucose is 24 mmol/L.
+    fr: Un homme de 18 ans a soif depuis trois semaines et a perdu 6 kg. Depuis hier soir, il a mal au ventre et vomit. Il est conscient, déshydraté, avec une respiration ample à 30/min et une auscultation normale. La glycémie capillaire est à 4,3 g/L (24 mmol/L).
   choices:
     - en: Diabetic ketoacidosis
       fr: Acidocétose diabétique
@@ -40,8 +40,8 @@
 
 - slug: renal-endocrine-tanned-and-collapsed
   text:
-    en: A 36-year-old woman with vitiligo has been tired and losing weight for months. During a cold she starts vomiting and collapses, with a blood pressure of 76/44 mmHg. Her palm creases and gums are dark. Sodium is 124 mmol/L, potassium 5.9 mmol/L and glucose 3.1 mmol/L.
-    fr: Une femme de 36 ans atteinte de vitiligo est fatiguée et maigrit depuis des mois. Au cours d’un rhume, elle vomit et fait un collapsus à 76/44 mmHg. Ses plis palmaires et ses gencives sont pigmentés. La natrémie est à 124 mmol/L, la kaliémie à 5,9 mmol/L et la glycémie à 0,56 g/L.
+    en: A 36-year-old woman with vitiligo has been tired and losing weight for months. During a cold she starts vomiting and collapses, with a blood pressure of 76/44 mmHg. Her palm creases and gums are dark. Sodium is 124 mmol/L, potassium 5.9 mmol/L and glucose 3.1 mmol/L.
+    fr: Une femme de 36 ans atteinte de vitiligo est fatiguée et maigrit depuis des mois. Au cours d’un rhume, elle vomit et fait un collapsus à 76/44 mmHg. Ses plis palmaires et ses gencives sont pigmentés. La natrémie est à 124 mmol/L, la kaliémie à 5,9 mmol/L et la glycémie à 0,56 g/L.
   choices:
     - en: Severe gastroenteritis
       fr: Gastro-entérite sévère
@@ -54,13 +54,13 @@
       correct: true
   must_not_miss: true
   explanation:
-    en: "Shock with low sodium, high potassium and low glucose in a pigmented patient is primary adrenal failure: give 100 mg of hydrocortisone and saline without waiting for tests. Pituitary failure causes neither pigmentation nor hyperkalaemia."
-    fr: "Un collapsus avec hyponatrémie, hyperkaliémie et hypoglycémie chez une patiente mélanodermique est une insuffisance surrénale primaire : 100 mg d’hydrocortisone et du sérum salé, sans attendre les dosages. Une atteinte hypophysaire ne donne ni mélanodermie ni hyperkaliémie."
+    en: "Shock with low sodium, high potassium and low glucose in a pigmented patient is primary adrenal failure: give 100 mg of hydrocortisone and saline without waiting for tests. Pituitary failure causes neither pigmentation nor hyperkalaemia."
+    fr: "Un collapsus avec hyponatrémie, hyperkaliémie et hypoglycémie chez une patiente mélanodermique est une insuffisance surrénale primaire : 100 mg d’hydrocortisone et du sérum salé, sans attendre les dosages. Une atteinte hypophysaire ne donne ni mélanodermie ni hyperkaliémie."
 
 - slug: renal-endocrine-cold-and-slow
   text:
-    en: A 52-year-old woman has felt tired, cold and constipated for a year and has gained 5 kg. Her skin is dry, her voice hoarse and her pulse 54/min. She has a firm, painless goitre. TSH is 48 mU/L and free T4 is low.
-    fr: Une femme de 52 ans est fatiguée, frileuse et constipée depuis un an, et a pris 5 kg. Sa peau est sèche, sa voix rauque et son pouls à 54/min. Elle a un goitre ferme et indolore. La TSH est à 48 mUI/L et la T4 libre est basse.
+    en: A 52-year-old woman has felt tired, cold and constipated for a year and has gained 5 kg. Her skin is dry, her voice hoarse and her pulse 54/min. She has a firm, painless goitre. TSH is 48 mU/L and free T4 is low.
+    fr: Une femme de 52 ans est fatiguée, frileuse et constipée depuis un an, et a pris 5 kg. Sa peau est sèche, sa voix rauque et son pouls à 54/min. Elle a un goitre ferme et indolore. La TSH est à 48 mUI/L et la T4 libre est basse.
   choices:
     - en: Central hypothyroidism
       fr: Hypothyroïdie centrale
@@ -96,8 +96,8 @@
 - slug: renal-endocrine-pale-and-pounding
   premium: true
   text:
-    en: A 42-year-old woman has attacks of pounding headache, palpitations and drenching sweat that last about 20 minutes. During one, she is strikingly pale, with a blood pressure of 224/122 mmHg. She takes no drugs. Her father had medullary thyroid cancer.
-    fr: Une femme de 42 ans a des accès de céphalées pulsatiles, de palpitations et de sueurs profuses durant une vingtaine de minutes. Au cours de l’un d’eux, elle est très pâle, avec une pression à 224/122 mmHg. Elle ne prend aucun produit. Son père a eu un cancer médullaire de la thyroïde.
+    en: A 42-year-old woman has attacks of pounding headache, palpitations and drenching sweat that last about 20 minutes. During one, she is strikingly pale, with a blood pressure of 224/122 mmHg. She takes no drugs. Her father had medullary thyroid cancer.
+    fr: Une femme de 42 ans a des accès de céphalées pulsatiles, de palpitations et de sueurs profuses durant une vingtaine de minutes. Au cours de l’un d’eux, elle est très pâle, avec une pression à 224/122 mmHg. Elle ne prend aucun produit. Son père a eu un cancer médullaire de la thyroïde.
   choices:
     - en: Primary aldosteronism
       fr: Hyperaldostéronisme primaire
@@ -116,8 +116,8 @@
 - slug: renal-endocrine-a-night-on-the-floor
   premium: true
   text:
-    en: An 81-year-old woman is found after 18 hours on her kitchen floor. Her right thigh is swollen and tender, and her urine is scanty and brown. The dipstick is strongly positive for blood, but microscopy shows no red cells. Creatinine is 310 µmol/L and haemoglobin is normal.
-    fr: Une femme de 81 ans est retrouvée après 18 heures passées au sol. Sa cuisse droite est gonflée et douloureuse, ses urines sont rares et brunes. La bandelette est très positive pour le sang, mais il n’y a pas d’hématies au microscope. La créatinine est à 310 µmol/L et l’hémoglobine est normale.
+    en: An 81-year-old woman is found after 18 hours on her kitchen floor. Her right thigh is swollen and tender, and her urine is scanty and brown. The dipstick is strongly positive for blood, but microscopy shows no red cells. Creatinine is 310 µmol/L and haemoglobin is normal.
+    fr: Une femme de 81 ans est retrouvée après 18 heures passées au sol. Sa cuisse droite est gonflée et douloureuse, ses urines sont rares et brunes. La bandelette est très positive pour le sang, mais il n’y a pas d’hématies au microscope. La créatinine est à 310 µmol/L et l’hémoglobine est normale.
   choices:
     - en: Rhabdomyolysis
       fr: Rhabdomyolyse
@@ -137,8 +137,8 @@
 - slug: renal-endocrine-frothy-urine
   premium: true
   text:
-    en: A 45-year-old man has gained 9 kg in three weeks, with puffy eyelids and soft oedema up to the thighs. His neck veins are flat and his blood pressure is 126/78 mmHg. Albumin is 19 g/L, creatinine is normal, and he passes 7 g of protein a day, with no haematuria.
-    fr: Un homme de 45 ans a pris 9 kg en trois semaines, avec des paupières bouffies et des œdèmes mous jusqu’aux cuisses. Les jugulaires sont plates et la pression à 126/78 mmHg. L’albuminémie est à 19 g/L, la créatinine normale et la protéinurie à 7 g par jour, sans hématurie.
+    en: A 45-year-old man has gained 9 kg in three weeks, with puffy eyelids and soft oedema up to the thighs. His neck veins are flat and his blood pressure is 126/78 mmHg. Albumin is 19 g/L, creatinine is normal, and he passes 7 g of protein a day, with no haematuria.
+    fr: Un homme de 45 ans a pris 9 kg en trois semaines, avec des paupières bouffies et des œdèmes mous jusqu’aux cuisses. Les jugulaires sont plates et la pression à 126/78 mmHg. L’albuminémie est à 19 g/L, la créatinine normale et la protéinurie à 7 g par jour, sans hématurie.
   choices:
     - en: Acute nephritic syndrome
       fr: Syndrome néphritique aigu
@@ -150,14 +150,14 @@
     - en: Decompensated cirrhosis
       fr: Cirrhose décompensée
   explanation:
-    en: Heavy proteinuria with an albumin below 30 g/L defines nephrotic syndrome, which exposes him to thrombosis and infection. Nephritic syndrome also causes oedema, but with haematuria, hypertension and a rising creatinine.
-    fr: Une protéinurie massive avec une albuminémie inférieure à 30 g/L définit le syndrome néphrotique, qui expose aux thromboses et aux infections. Le syndrome néphritique donne aussi des œdèmes, mais avec hématurie, hypertension et insuffisance rénale.
+    en: Heavy proteinuria with an albumin below 30 g/L defines nephrotic syndrome, which exposes him to thrombosis and infection. Nephritic syndrome also causes oedema, but with haematuria, hypertension and a rising creatinine.
+    fr: Une protéinurie massive avec une albuminémie inférieure à 30 g/L définit le syndrome néphrotique, qui expose aux thromboses et aux infections. Le syndrome néphritique donne aussi des œdèmes, mais avec hématurie, hypertension et insuffisance rénale.
 
 - slug: renal-endocrine-heatwave-confusion
   premium: true
   text:
-    en: During a heatwave, an 84-year-old woman with type 2 diabetes becomes drowsy over five days. She is severely dehydrated and breathes normally. Glucose is 46 mmol/L, sodium 149 mmol/L, blood ketones 0.8 mmol/L and pH 7.36.
-    fr: Pendant une canicule, une femme de 84 ans, diabétique de type 2, devient somnolente en cinq jours. Elle est très déshydratée et respire normalement. La glycémie est à 8,3 g/L (46 mmol/L), la natrémie à 149 mmol/L, la cétonémie à 0,8 mmol/L et le pH à 7,36.
+    en: During a heatwave, an 84-year-old woman with type 2 diabetes becomes drowsy over five days. She is severely dehydrated and breathes normally. Glucose is 46 mmol/L, sodium 149 mmol/L, blood ketones 0.8 mmol/L and pH 7.36.
+    fr: Pendant une canicule, une femme de 84 ans, diabétique de type 2, devient somnolente en cinq jours. Elle est très déshydratée et respire normalement. La glycémie est à 8,3 g/L (46 mmol/L), la natrémie à 149 mmol/L, la cétonémie à 0,8 mmol/L et le pH à 7,36.
   choices:
     - en: Diabetic ketoacidosis
       fr: Acidocétose diabétique
@@ -170,14 +170,14 @@
       fr: Acidose lactique
   must_not_miss: true
   explanation:
-    en: Extreme hyperglycaemia with an effective osmolality of 344 mOsm/kg and no acidosis is the hyperosmolar state. Gradual rehydration comes before insulin. Ketoacidosis would need ketones of at least 3 mmol/L and an acidosis.
-    fr: Une hyperglycémie majeure avec une osmolalité efficace à 344 mOsm/kg, sans acidose, définit le syndrome hyperosmolaire. La réhydratation progressive passe avant l’insuline. Une acidocétose supposerait une cétonémie d’au moins 3 mmol/L et une acidose.
+    en: Extreme hyperglycaemia with an effective osmolality of 344 mOsm/kg and no acidosis is the hyperosmolar state. Gradual rehydration comes before insulin. Ketoacidosis would need ketones of at least 3 mmol/L and an acidosis.
+    fr: Une hyperglycémie majeure avec une osmolalité efficace à 344 mOsm/kg, sans acidose, définit le syndrome hyperosmolaire. La réhydratation progressive passe avant l’insuline. Une acidocétose supposerait une cétonémie d’au moins 3 mmol/L et une acidose.
 
 - slug: renal-endocrine-nose-lungs-and-kidneys
   premium: true
   text:
-    en: A 57-year-old man has had crusting, bloody nasal discharge for three months and now coughs up blood. CT shows cavitating lung nodules. His creatinine has risen from 90 to 380 µmol/L in three weeks, with proteinuria and red cell casts.
-    fr: Un homme de 57 ans a une rhinite croûteuse et sanglante depuis trois mois, et crache maintenant du sang. Le scanner montre des nodules pulmonaires excavés. Sa créatinine est passée de 90 à 380 µmol/L en trois semaines, avec protéinurie et cylindres hématiques.
+    en: A 57-year-old man has had crusting, bloody nasal discharge for three months and now coughs up blood. CT shows cavitating lung nodules. His creatinine has risen from 90 to 380 µmol/L in three weeks, with proteinuria and red cell casts.
+    fr: Un homme de 57 ans a une rhinite croûteuse et sanglante depuis trois mois, et crache maintenant du sang. Le scanner montre des nodules pulmonaires excavés. Sa créatinine est passée de 90 à 380 µmol/L en trois semaines, avec protéinurie et cylindres hématiques.
   choices:
     - en: IgA nephropathy
       fr: Néphropathie à IgA
@@ -217,8 +217,8 @@
 - slug: renal-endocrine-purple-stretch-marks
   premium: true
   text:
-    en: A 38-year-old woman has gained 12 kg in a year, on her face and trunk, while her thighs have wasted. She bruises easily and has wide purple stretch marks. She has developed hypertension and diabetes, and her periods are irregular. She takes no medicines.
-    fr: Une femme de 38 ans a pris 12 kg en un an, au visage et au tronc, tandis que ses cuisses ont fondu. Elle a des ecchymoses faciles et de larges vergetures pourpres. Une hypertension et un diabète sont apparus, et ses cycles sont irréguliers. Elle ne prend aucun médicament.
+    en: A 38-year-old woman has gained 12 kg in a year, on her face and trunk, while her thighs have wasted. She bruises easily and has wide purple stretch marks. She has developed hypertension and diabetes, and her periods are irregular. She takes no medicines.
+    fr: Une femme de 38 ans a pris 12 kg en un an, au visage et au tronc, tandis que ses cuisses ont fondu. Elle a des ecchymoses faciles et de larges vergetures pourpres. Une hypertension et un diabète sont apparus, et ses cycles sont irréguliers. Elle ne prend aucun médicament.
   choices:
     - en: Polycystic ovary syndrome
       fr: Syndrome des ovaires polykystiques

@@ -1,7 +1,7 @@
 - slug: respiratory-after-the-hip
   text:
-    en: Twelve days after a hip replacement, a 68-year-old woman suddenly becomes breathless, with right-sided pain on inspiration. Pulse is 114/min, saturation 90% and temperature 37.7 °C. Breath sounds and the chest X-ray are normal.
-    fr: Douze jours après la pose d’une prothèse de hanche, une femme de 68 ans présente une dyspnée brutale avec une douleur inspiratoire droite. Le pouls est à 114/min, la saturation à 90 % et la température à 37,7 °C. L’auscultation et la radiographie du thorax sont normales.
+    en: Twelve days after a hip replacement, a 68-year-old woman suddenly becomes breathless, with right-sided pain on inspiration. Pulse is 114/min, saturation 90% and temperature 37.7 °C. Breath sounds and the chest X-ray are normal.
+    fr: Douze jours après la pose d’une prothèse de hanche, une femme de 68 ans présente une dyspnée brutale avec une douleur inspiratoire droite. Le pouls est à 114/min, la saturation à 90 % et la température à 37,7 °C. L’auscultation et la radiographie du thorax sont normales.
   choices:
     - en: Pulmonary embolism
       fr: Embolie pulmonaire
@@ -20,8 +20,8 @@
 
 - slug: respiratory-tall-young-smoker
   text:
-    en: A tall, thin 21-year-old smoker feels a sudden stab in the left side of his chest while watching television. Blood pressure is 124/76 mmHg and saturation 96%. On the left, breath sounds and vocal fremitus are reduced and percussion is hyperresonant.
-    fr: Un fumeur de 21 ans, grand et mince, ressent un coup de poignard dans l’hémithorax gauche devant la télévision. La pression artérielle est à 124/76 mmHg et la saturation à 96 %. À gauche, le murmure vésiculaire et les vibrations vocales sont diminués, avec un tympanisme.
+    en: A tall, thin 21-year-old smoker feels a sudden stab in the left side of his chest while watching television. Blood pressure is 124/76 mmHg and saturation 96%. On the left, breath sounds and vocal fremitus are reduced and percussion is hyperresonant.
+    fr: Un fumeur de 21 ans, grand et mince, ressent un coup de poignard dans l’hémithorax gauche devant la télévision. La pression artérielle est à 124/76 mmHg et la saturation à 96 %. À gauche, le murmure vésiculaire et les vibrations vocales sont diminués, avec un tympanisme.
   choices:
     - en: Pulmonary embolism
       fr: Embolie pulmonaire
@@ -39,8 +39,8 @@
 
 - slug: respiratory-rusty-sputum
   text:
-    en: A 52-year-old man had a single violent rigor yesterday, followed by a fever of 39.8 °C, right-sided pleuritic pain and rust-coloured sputum. The right base is dull, with increased vocal fremitus, bronchial breathing and crackles.
-    fr: Un homme de 52 ans a eu hier un grand frisson, suivi d’une fièvre à 39,8 °C, d’un point de côté droit et de crachats rouillés. La base droite est mate, avec des vibrations vocales augmentées, un souffle tubaire et des crépitants.
+    en: A 52-year-old man had a single violent rigor yesterday, followed by a fever of 39.8 °C, right-sided pleuritic pain and rust-coloured sputum. The right base is dull, with increased vocal fremitus, bronchial breathing and crackles.
+    fr: Un homme de 52 ans a eu hier un grand frisson, suivi d’une fièvre à 39,8 °C, d’un point de côté droit et de crachats rouillés. La base droite est mate, avec des vibrations vocales augmentées, un souffle tubaire et des crépitants.
   choices:
     - en: Pleural empyema
       fr: Pleurésie purulente
@@ -98,8 +98,8 @@
 - slug: respiratory-three-months-of-cough
   premium: true
   text:
-    en: A 34-year-old man who lives in a hostel has coughed for three months, with night sweats, a 7 kg weight loss and, lately, streaks of blood. The chest X-ray shows nodular shadowing in both upper lobes, with a cavity on the right. His urine dipstick is normal.
-    fr: Un homme de 34 ans vivant en foyer tousse depuis trois mois, avec des sueurs nocturnes, une perte de 7 kg et, depuis peu, des crachats hémoptoïques. La radiographie montre des infiltrats nodulaires des deux sommets, excavés à droite. La bandelette urinaire est normale.
+    en: A 34-year-old man who lives in a hostel has coughed for three months, with night sweats, a 7 kg weight loss and, lately, streaks of blood. The chest X-ray shows nodular shadowing in both upper lobes, with a cavity on the right. His urine dipstick is normal.
+    fr: Un homme de 34 ans vivant en foyer tousse depuis trois mois, avec des sueurs nocturnes, une perte de 7 kg et, depuis peu, des crachats hémoptoïques. La radiographie montre des infiltrats nodulaires des deux sommets, excavés à droite. La bandelette urinaire est normale.
   choices:
     - en: Sarcoidosis
       fr: Sarcoïdose
@@ -118,8 +118,8 @@
 - slug: respiratory-shock-after-a-line
   premium: true
   text:
-    en: Ten minutes after a right subclavian line is inserted, a ventilated 58-year-old man becomes hard to ventilate. Blood pressure falls to 64/40 mmHg and saturation to 80%. His neck veins are distended. The right side of the chest is expanded, silent and hyperresonant.
-    fr: Dix minutes après la pose d’un cathéter sous-clavier droit, un homme de 58 ans intubé devient difficile à ventiler. La pression chute à 64/40 mmHg et la saturation à 80 %. Les jugulaires sont turgescentes. L’hémithorax droit est distendu, silencieux et tympanique.
+    en: Ten minutes after a right subclavian line is inserted, a ventilated 58-year-old man becomes hard to ventilate. Blood pressure falls to 64/40 mmHg and saturation to 80%. His neck veins are distended. The right side of the chest is expanded, silent and hyperresonant.
+    fr: Dix minutes après la pose d’un cathéter sous-clavier droit, un homme de 58 ans intubé devient difficile à ventiler. La pression chute à 64/40 mmHg et la saturation à 80 %. Les jugulaires sont turgescentes. L’hémithorax droit est distendu, silencieux et tympanique.
   choices:
     - en: Tension pneumothorax
       fr: Pneumothorax compressif
@@ -138,8 +138,8 @@
 - slug: respiratory-back-from-the-spa
   premium: true
   text:
-    en: Six days after a stay in a spa hotel, a 63-year-old smoker has a fever of 40 °C, diarrhoea and confusion. Two days of amoxicillin have not helped. The X-ray shows consolidation in two lobes. Sodium is 126 mmol/L and creatine kinase is raised.
-    fr: Six jours après un séjour dans un hôtel avec spa, un fumeur de 63 ans a 40 °C de fièvre, une diarrhée et une confusion. Deux jours d’amoxicilline sont restés sans effet. La radiographie montre une condensation bilobaire. La natrémie est à 126 mmol/L et les CPK sont élevées.
+    en: Six days after a stay in a spa hotel, a 63-year-old smoker has a fever of 40 °C, diarrhoea and confusion. Two days of amoxicillin have not helped. The X-ray shows consolidation in two lobes. Sodium is 126 mmol/L and creatine kinase is raised.
+    fr: Six jours après un séjour dans un hôtel avec spa, un fumeur de 63 ans a 40 °C de fièvre, une diarrhée et une confusion. Deux jours d’amoxicilline sont restés sans effet. La radiographie montre une condensation bilobaire. La natrémie est à 126 mmol/L et les CPK sont élevées.
   choices:
     - en: Pneumococcal pneumonia
       fr: Pneumonie à pneumocoque
@@ -178,8 +178,8 @@
 - slug: respiratory-shoulder-and-eyelid
   premium: true
   text:
-    en: A 61-year-old heavy smoker has had right shoulder pain for three months, worse at night and running down the inner arm to the little finger. He has lost 6 kg. His right eyelid droops and the right pupil is small. His neck and shoulder move freely.
-    fr: Un grand fumeur de 61 ans souffre depuis trois mois de l’épaule droite, surtout la nuit, avec une irradiation à la face interne du bras jusqu’à l’auriculaire. Il a perdu 6 kg. Il existe un ptosis et un myosis droits. Le cou et l’épaule sont bien mobiles.
+    en: A 61-year-old heavy smoker has had right shoulder pain for three months, worse at night and running down the inner arm to the little finger. He has lost 6 kg. His right eyelid droops and the right pupil is small. His neck and shoulder move freely.
+    fr: Un grand fumeur de 61 ans souffre depuis trois mois de l’épaule droite, surtout la nuit, avec une irradiation à la face interne du bras jusqu’à l’auriculaire. Il a perdu 6 kg. Il existe un ptosis et un myosis droits. Le cou et l’épaule sont bien mobiles.
   choices:
     - en: Rotator cuff tear
       fr: Rupture de la coiffe des rotateurs
