@@ -46,7 +46,7 @@ REQUEST_THREAD_COUNTS = {
     ("/admin/",): 2,
     ("/auth/login", "/auth/signup", "/auth/reset/confirm"): 2,
     ("/entitlements/receipt",): 2,
-    ("",): env.int("REQUEST_THREAD_COUNT", default=8),
+    ("",): env.int("REQUEST_THREAD_COUNT", default=4),
 }
 
 INSTALLED_APPS = [
