@@ -13,8 +13,10 @@ export function hasPremiumAccess(entitlements: readonly Entitlement[], now: Date
   );
 }
 
+export function isUnlockedPremiumItem(item: ContentItem): boolean {
+  return 'premium' in item && item.premium && !item.locked;
+}
+
 export function lockPremiumItems(items: readonly ContentItem[]): ContentItem[] {
-  return items.map((item) =>
-    'premium' in item && item.premium && !item.locked ? { ...item, locked: true } : item,
-  );
+  return items.map((item) => (isUnlockedPremiumItem(item) ? { ...item, locked: true } : item));
 }

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import type { LoadFailure } from '../domain/apiError';
 import type { ContentByKind, ContentKind } from '../domain/content';
-import { lockPremiumItems } from '../domain/premiumAccess';
+import { isUnlockedPremiumItem, lockPremiumItems } from '../domain/premiumAccess';
 import type { Language } from '../schemas/api';
 import { selectIsPremiumLocked } from '../store/entitlementStore';
 import { useLearnerSession } from './useAppRuntime';
@@ -28,7 +28,11 @@ export function useContentList<Kind extends ContentKind>(
   const language = requestedLanguage ?? preferences.language;
   const { list, failure } =
     useStore(contentListStore, (state) => state.lists[`${kind}/${language}`]) ?? {};
-  const isPremiumLocked = useStore(entitlementStore, selectIsPremiumLocked);
+  // Only a list that was cached during a subscription has items left to lock.
+  const shouldLock = useStore(
+    entitlementStore,
+    (state) => selectIsPremiumLocked(state) && (list?.items ?? []).some(isUnlockedPremiumItem),
+  );
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   useEffect(() => {
@@ -37,8 +41,8 @@ export function useContentList<Kind extends ContentKind>(
 
   const items = useMemo(() => {
     const cachedItems = list?.items ?? [];
-    return isPremiumLocked ? lockPremiumItems(cachedItems) : cachedItems;
-  }, [list, isPremiumLocked]);
+    return shouldLock ? lockPremiumItems(cachedItems) : cachedItems;
+  }, [list, shouldLock]);
 
   const refresh = useCallback(async () => {
     setIsRefreshing(true);
