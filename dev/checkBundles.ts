@@ -1,10 +1,11 @@
-/** Exports both production bundles, prints their sizes, and fails if one holds code from dev/. */
+/** Exports both production bundles, and fails if one is too large or holds code from dev/. */
 import { execFileSync } from 'node:child_process';
 import { mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 const PLATFORMS = ['ios', 'android'] as const;
+const MAX_BUNDLE_BYTES = 5_000_000;
 
 function exportBundles(outputDirectory: string): void {
   const platformArguments = PLATFORMS.flatMap((platform) => ['--platform', platform]);
@@ -41,6 +42,7 @@ function findProblems(outputDirectory: string, platform: string): string[] {
     .filter((source) => source.startsWith('/dev/'))
     .map((source) => `it includes ${source}`);
   if (!sources.includes('/App.tsx')) problems.push('its source map does not list /App.tsx');
+  if (byteCount > MAX_BUNDLE_BYTES) problems.push(`it exceeds ${MAX_BUNDLE_BYTES} bytes`);
   return problems.map((problem) => `The ${platform} bundle is refused: ${problem}.`);
 }
 
