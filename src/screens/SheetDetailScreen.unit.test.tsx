@@ -106,6 +106,31 @@ describe('private note', () => {
     expect(screen.getByLabelText('Private note')).toHaveDisplayValue('Wells sc');
   });
 
+  async function renderPulledNote() {
+    const app = await renderSheet({ notes: [buildSheetNote({ note: 'Wells' })] });
+    const record = buildSheetNote({ note: 'PERC rule' });
+    storeRow(app.server.account, { kind: 'notes', id: record.id, record });
+    act(() => app.network.sendLiveUpdate('records'));
+    await screen.findByDisplayValue('PERC rule');
+    return app;
+  }
+
+  it('keeps a pulled text when a keystroke on the earlier text arrives late', async () => {
+    const { server } = await renderPulledNote();
+
+    await fillField('Private note', 'Wells s');
+
+    await waitForStoredNote(server, { note: 'Wells s', conflictingNote: 'PERC rule' });
+  });
+
+  it('edits a pulled text without a conflict', async () => {
+    const { server } = await renderPulledNote();
+
+    await fillField('Private note', 'PERC score');
+
+    await waitForStoredNote(server, { note: 'PERC score', conflictingNote: null });
+  });
+
   it('says when the limit is reached', async () => {
     await renderSheet();
 

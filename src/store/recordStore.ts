@@ -4,8 +4,8 @@ import type { StoreApi } from 'zustand/vanilla';
 import { openRecordRepository } from '../db/recordRepository';
 import type { RecordRepository } from '../db/recordRepository';
 import type { RecordByKind } from '../domain/sync/recordEntry';
-import { queueChange, queueDeletion } from '../domain/sync/transitions';
-import type { RecordKind } from '../schemas/api';
+import { queueChange, queueDeletion, setBaseText } from '../domain/sync/transitions';
+import type { RecordKind, SheetNote } from '../schemas/api';
 import { createRecordApi } from '../services/api/recordApi';
 import { getPendingEntries, syncRecords } from '../services/sync/recordSync';
 import type { SessionContext } from './sessionContext';
@@ -13,6 +13,8 @@ import type { SessionContext } from './sessionContext';
 export interface RecordActions extends Pick<RecordRepository, 'getRecord' | 'getRecords'> {
   /** Stores the record with a new `updatedAt`, and sends it in the background. */
   saveRecord<Kind extends RecordKind>(kind: Kind, record: RecordByKind[Kind]): void;
+  /** Saves a note that was edited from `baseText`. The stored text becomes a conflict. */
+  saveConflictingNote(note: SheetNote, baseText: string): void;
   /** A note is deleted by saving it with empty text. */
   deleteRecord(kind: Exclude<RecordKind, 'notes'>, id: string): void;
 }
@@ -70,6 +72,12 @@ export async function openRecordStore(context: SessionContext): Promise<StoreApi
       saveRecord(kind, record) {
         const previous = repository.getEntry(kind, record.id);
         repository.setEntries([queueChange(kind, record, previous, services.getCurrentTime())]);
+        requestSync();
+      },
+      saveConflictingNote(note, baseText) {
+        const previous = repository.getEntry('notes', note.id);
+        const entry = queueChange('notes', note, previous, services.getCurrentTime());
+        repository.setEntries([setBaseText(entry, baseText)]);
         requestSync();
       },
       deleteRecord(kind, id) {

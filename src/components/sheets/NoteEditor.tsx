@@ -28,7 +28,7 @@ interface Props {
 export function NoteEditor({ sheetId, inputRef }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const { note, updateNote } = useSheetNote(sheetId);
+  const { note, updateNote, saveTypedText } = useSheetNote(sheetId);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const isAtLimit = note.length >= MAX_NOTE_LENGTH;
   const statusColor = isAtLimit ? 'warning' : 'textMuted';
@@ -47,7 +47,7 @@ export function NoteEditor({ sheetId, inputRef }: Props): ReactElement {
         placeholder={t('sheets.note.placeholder')}
         maxLength={MAX_NOTE_LENGTH}
         value={note}
-        onChangeText={(text) => updateNote({ note: text })}
+        onChangeText={saveTypedText}
         style={styles.input}
       />
       <Row style={styles.statusRow}>

@@ -36,6 +36,11 @@ export function queueChange(
   };
 }
 
+/** Names the text that a queued note's edit started from, so that the server keeps any other. */
+export function setBaseText(entry: RecordEntry, baseText: string): RecordEntry {
+  return { ...entry, noteBase: { conflictingNote: null, ...entry.noteBase, note: baseText } };
+}
+
 export function queueDeletion(kind: RecordKind, id: string): RecordEntry {
   return { kind, id, record: null, syncState: 'pending' };
 }
