@@ -51,6 +51,8 @@ sick-contacts:
   en:
     - Has she been in contact with anyone who is ill?
     - Is anyone else sick at home?
+    - Is her mother sick?
   fr:
     - Y a-t-il des personnes malades dans son entourage ?
     - A-t-elle été en contact avec quelqu’un de malade ?
+    - Sa maman est-elle malade ?

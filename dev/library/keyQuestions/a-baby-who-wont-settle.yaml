@@ -9,9 +9,11 @@ symptom-pattern:
   en:
     - Is it constant or does it come and go?
     - How long does each episode last?
+    - Does he cry all the time?
   fr:
     - Est-ce permanent ou par crises ?
     - Combien de temps dure chaque crise ?
+    - Est-ce qu’il pleure tout le temps ?
 fever:
   en:
     - Has he had a fever?

@@ -9,9 +9,11 @@ previous-episodes:
   en:
     - Have you ever had this pain before?
     - Has anything like this happened before?
+    - Do you get chest pain on exertion?
   fr:
     - Avez-vous déjà eu cette douleur ?
     - Est-ce la première fois que cela vous arrive ?
+    - Avez-vous des douleurs dans la poitrine à l’effort ?
 pain-character:
   en:
     - What does the pain feel like?
@@ -30,9 +32,11 @@ past-medical-history:
   en:
     - Do you have any medical conditions?
     - What is your past medical history?
+    - Any cardiovascular risk factors?
   fr:
     - Quels sont vos antécédents médicaux ?
     - Avez-vous des problèmes de santé ?
+    - Avez-vous des facteurs de risque cardiovasculaire ?
 medications:
   en:
     - What medication do you take?

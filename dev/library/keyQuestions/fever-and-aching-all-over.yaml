@@ -23,9 +23,11 @@ prophylaxis:
   en:
     - Did you take malaria tablets?
     - Were you on any prophylaxis?
+    - Did you take any tablets for the trip?
   fr:
     - Avez-vous pris un traitement contre le paludisme ?
     - Avez-vous suivi une chimioprophylaxie ?
+    - Avez-vous pris un traitement pour le voyage ?
 environmental-exposure:
   en:
     - Were you bitten by mosquitoes?

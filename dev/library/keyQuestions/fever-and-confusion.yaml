@@ -9,16 +9,20 @@ pain-radiation:
   en:
     - Does the pain spread anywhere?
     - Did the pain radiate?
+    - Does your mother’s pain spread anywhere?
   fr:
     - La douleur irradie-t-elle ?
     - Est-ce que la douleur se propage ailleurs ?
+    - La douleur de votre mère irradie-t-elle ?
 chills:
   en:
     - Has she had any chills?
     - Was she shivering?
+    - Has your mother had any chills?
   fr:
     - A-t-elle eu des frissons ?
     - Est-ce qu’elle frissonnait ?
+    - Votre mère a-t-elle eu des frissons ?
 urinary-symptoms:
   en:
     - Has she had any burning when passing urine?
@@ -51,6 +55,8 @@ living-situation:
   en:
     - Does she live alone?
     - Is she normally independent at home?
+    - Does your mother live alone?
   fr:
     - Est-ce qu’elle vit seule ?
     - Est-elle autonome à domicile ?
+    - Votre mère vit-elle seule ?

@@ -9,9 +9,11 @@ previous-episodes:
   en:
     - Has this ever happened before?
     - Have you had similar episodes in the past?
+    - Do you suffer from migraines?
   fr:
     - Est-ce que ça vous est déjà arrivé ?
     - Avez-vous déjà eu des épisodes similaires ?
+    - Êtes-vous migraineuse ?
 pain-character:
   en:
     - What does the pain feel like?

@@ -2,9 +2,11 @@ limb-weakness:
   en:
     - Do you have weakness in your arms or legs?
     - Is the weakness on one side or both sides?
+    - Where is the weakness?
   fr:
     - Avez-vous une perte de force dans un bras ou une jambe ?
     - La faiblesse est-elle d’un seul côté ?
+    - Où est la faiblesse ?
 bowel-habit:
   en:
     - Have you had any diarrhoea?

@@ -22,8 +22,8 @@ vital_signs:
   temperature: 37.8
 cost_budget: 2
 expert_summary:
-  en: "A previously well 11-month-old has a day of non-bilious vomiting followed by watery, bloodless diarrhoea, during an outbreak at her nursery. Two questions matter: could it be something else, and how dehydrated is she? She is alert, has no bouts of screaming and has a soft abdomen, so nothing suggests a surgical or neurological cause; she has lost under 4% of her weight and is well perfused, so dehydration is mild. Apart from a capillary glucose after a day of poor intake, she needs no tests or imaging. Once she has shown that she can drink oral rehydration solution, she goes home on her usual food, with written advice and a planned review."
-  fr: "Nourrisson de 11 mois sans antécédent, présentant depuis un jour des vomissements non bilieux puis une diarrhée aqueuse non sanglante, en pleine épidémie à la crèche. Deux questions se posent : est-ce autre chose, et quel est le degré de déshydratation ? Elle est éveillée, sans accès de cris, avec un ventre souple : rien n’évoque une cause chirurgicale ou neurologique ; la perte de poids est inférieure à 4 % et la perfusion normale : la déshydratation est légère. Hormis une glycémie capillaire après un jour d’apports réduits, ni bilan sanguin ni imagerie ne sont utiles. Après un essai de SRO réussi, elle rentre à domicile avec son alimentation habituelle, des consignes écrites et une réévaluation programmée."
+  en: "A previously well 11-month-old has a day of non-bilious vomiting followed by watery, bloodless diarrhoea, during an outbreak at her nursery. Two questions matter: could it be something else, and how dehydrated is she? She is alert, has no bouts of screaming and has a soft abdomen, so nothing suggests a surgical or neurological cause; she has lost under 4% of her weight and is well perfused, so dehydration is mild. She needs no laboratory tests or imaging. Once she has shown that she can drink oral rehydration solution, she goes home on her usual food, with written advice and a planned review."
+  fr: "Nourrisson de 11 mois sans antécédent, présentant depuis un jour des vomissements non bilieux puis une diarrhée aqueuse non sanglante, en pleine épidémie à la crèche. Deux questions se posent : est-ce autre chose, et quel est le degré de déshydratation ? Elle est éveillée, sans accès de cris, avec un ventre souple : rien n’évoque une cause chirurgicale ou neurologique ; la perte de poids est inférieure à 4 % et la perfusion normale : la déshydratation est légère. Ni bilan sanguin ni imagerie ne sont utiles. Après un essai de SRO réussi, elle rentre à domicile avec son alimentation habituelle, des consignes écrites et une réévaluation programmée."
 source_citation: "Guarino A et al. ESPGHAN/ESPID evidence-based guidelines for the management of acute gastroenteritis in children in Europe: update 2014. J Pediatr Gastroenterol Nutr 2014;59:132-152 (abstract)."
 related_sheets:
   - gastroenteritis-in-children
@@ -44,36 +44,26 @@ history:
     - sweats
     - palpable_masses
     - bleeding_bruising
-    - chest_pain
     - dyspnea
     - orthopnea
     - cough
     - sputum
     - hemoptysis
     - wheeze
-    - palpitations
     - syncope
     - leg_swelling
-    - leg_pain
-    - throat_symptoms
     - nasal_symptoms
-    - ear_symptoms
-    - eye_symptoms
     - limb_weakness
     - seizures
     - neck_symptoms
     - photophobia
     - hematemesis
     - dysphagia
-    - heartburn
     - bloating
     - jaundice
     - hematuria
     - genital_symptoms
-    - back_pain
     - joint_symptoms
-    - muscle_aches
-    - anxiety_stress
     - past_medical_history
     - past_surgical_history
     - hospitalizations
@@ -95,11 +85,21 @@ history:
         fr: Elle s’appelle Léonie Garnier. Moi, c’est Thomas, son père.
     - id: patient-age
       topic: patient_age
+      keywords:
+        en:
+          - your-daughter how-old|age
+        fr:
+          - votre-fille âge
       reply:
         en: She’s 11 months old.
         fr: Elle a 11 mois.
     - id: general-wellbeing
       topic: general_wellbeing
+      keywords:
+        en:
+          - "~how-is-your-daughter|how-is-your-baby"
+        fr:
+          - comment-va-votre-fille
       reply:
         en: She’s a bit washed out, but she’s still herself.
         fr: Elle est un peu à plat, mais elle reste elle-même.
@@ -145,6 +145,11 @@ history:
         fr: Elle vomit surtout quand elle avale un biberon d’un trait. Elle ne fait pas de crises de hurlements et ne devient pas toute pâle.
     - id: pain-presence
       topic: pain_presence
+      keywords:
+        en:
+          - your-daughter in-pain
+        fr:
+          - votre-fille a-mal|a-t-elle-mal -où|dormi|cœur|ventre|tête|gorge|oreilles|dos|jambes
       reply:
         en: She grizzles just before a dirty nappy, but she doesn’t seem to be in real pain.
         fr: Elle chouine juste avant une selle, mais elle n’a pas l’air de vraiment souffrir.
@@ -224,6 +229,11 @@ history:
         fr: "Sur son carnet de santé, il y a cinq jours : 9,2 kilos et 73 centimètres."
     - id: appetite
       topic: appetite
+      keywords:
+        en:
+          - your-daughter eat
+        fr:
+          - votre-fille mange
       reply:
         en: She only wants a few spoonfuls of purée.
         fr: Elle ne veut que quelques cuillères de purée.
@@ -441,6 +451,11 @@ history:
         fr: C’est notre seul enfant.
     - id: sick-contacts
       topic: sick_contacts
+      keywords:
+        en:
+          - her-mother|her-mum|her-mom ill|sick|unwell
+        fr:
+          - sa-mère|sa-maman malade
       reply:
         en: Four children in her nursery group are off with the same thing, and her mum started this morning.
         fr: Quatre enfants de sa section ont la même chose à la crèche, et sa maman s’y est mise ce matin.
@@ -451,13 +466,70 @@ history:
     - id: diet
       topic: diet
       reply:
-        en: She has formula morning and evening, with purées, yoghurt and fruit in the day.
-        fr: Elle prend un biberon matin et soir, avec des purées, des yaourts et des compotes dans la journée.
+        en: She normally has formula morning and evening, with purées, yoghurt and fruit in the day. Since yesterday she’s only managed a few spoonfuls of food.
+        fr: D’habitude, elle prend un biberon matin et soir, avec des purées, des yaourts et des compotes dans la journée. Depuis hier, elle ne mange que quelques cuillères.
     - id: physical-activity
       topic: physical_activity
       reply:
         en: She usually crawls all over the place.
         fr: D’habitude, elle file partout à quatre pattes.
+    - id: chest-pain
+      topic: chest_pain
+      reply:
+        en: She can’t tell me, but her chest doesn’t seem to bother her.
+        fr: Elle ne peut pas me le dire, mais sa poitrine n’a pas l’air de la gêner.
+    - id: palpitations
+      topic: palpitations
+      reply:
+        en: I haven’t noticed anything about her heartbeat.
+        fr: Je n’ai rien remarqué du côté de son cœur.
+    - id: leg-pain
+      topic: leg_pain
+      reply:
+        en: She stands on both legs, and they don’t seem to hurt.
+        fr: Elle prend appui sur ses deux jambes, et n’a pas l’air d’y avoir mal.
+    - id: throat-symptoms
+      topic: throat_symptoms
+      reply:
+        en: Swallowing doesn’t seem to hurt her, and she isn’t hoarse.
+        fr: Elle n’a pas l’air d’avoir mal en avalant, et elle n’est pas enrouée.
+    - id: ear-symptoms
+      topic: ear_symptoms
+      reply:
+        en: She isn’t pulling at her ears, and they aren’t running.
+        fr: Elle ne se touche pas les oreilles, et elles ne coulent pas.
+    - id: eye-symptoms
+      topic: eye_symptoms
+      keywords:
+        en:
+          - tears
+          - tears cry
+        fr:
+          - larmes
+          - larmes pleure
+      reply:
+        en: Her eyes don’t look sunken or red, and she has tears when she cries.
+        fr: Elle n’a les yeux ni creux ni rouges, et elle a des larmes quand elle pleure.
+    - id: heartburn
+      topic: heartburn
+      reply:
+        en: She doesn’t normally bring up her milk. This only began yesterday.
+        fr: D’habitude, elle ne régurgite pas. Ça n’a commencé qu’hier.
+    - id: back-pain
+      topic: back_pain
+      reply:
+        en: Her back doesn’t seem to hurt when I pick her up.
+        fr: Elle n’a pas l’air d’avoir mal au dos quand je la porte.
+    - id: muscle-aches
+      topic: muscle_aches
+      reply:
+        en: She doesn’t seem to ache. She lets me dress her as usual.
+        fr: Elle n’a pas l’air courbaturée. Elle se laisse habiller comme d’habitude.
+    - id: anxiety-stress
+      topic: anxiety_stress
+      reply:
+        en: She’s an easy-going baby. I’m the one who’s worried.
+        fr: C’est un bébé facile. C’est moi qui suis inquiet.
 exam:
   options:
     - id: hips
@@ -612,8 +684,8 @@ exam:
         fr: À cet âge, une infection extradigestive, comme une otite, peut aussi donner vomissements et selles molles.
 investigation:
   prompt:
-    en: She has been vomiting and feeding less for over a day. What do you need before you decide? Bedside checks count too.
-    fr: Elle vomit et s’alimente moins depuis plus d’un jour. Que vous faut-il avant de décider ? Les contrôles faits au lit de l’enfant comptent aussi.
+    en: She has been vomiting and feeding less for over a day. Her capillary glucose at triage was normal, at 4.4 mmol/L. What do you need before you decide? Bedside checks count too.
+    fr: Elle vomit et s’alimente moins depuis plus d’un jour. La glycémie capillaire faite à l’accueil est normale, à 4,4 mmol/L. Que vous faut-il avant de décider ? Les contrôles faits au lit de l’enfant comptent aussi.
   options:
     - id: electrolytes
       label:
@@ -735,18 +807,17 @@ investigation:
       explanation:
         en: It irradiates a baby with a soft, flat abdomen and no sign of obstruction.
         fr: Elle irradie un nourrisson au ventre souple et plat, sans aucun signe d’occlusion.
-    - id: capillary-glucose
+    - id: stool-parasites
       label:
-        en: Capillary blood glucose
-        fr: Glycémie capillaire
+        en: Stool examination for parasites
+        fr: Examen parasitologique des selles
       reply:
-        en: "Glucose: 4.4 mmol/L (normal 3.5–7.8)"
-        fr: "Glycémie : 4,4 mmol/L (N 3,5–7,8)"
+        en: No cysts, eggs or larvae
+        fr: Ni kyste, ni œuf, ni larve
       cost: 1
-      useful: true
       explanation:
-        en: Infants have small reserves. After more than a day of vomiting and reduced intake, one drop of blood excludes hypoglycaemia, and diabetes too.
-        fr: Le nourrisson a peu de réserves. Après plus d’un jour de vomissements et d’apports réduits, une goutte de sang écarte une hypoglycémie, ainsi qu’un diabète.
+        en: It is for diarrhoea that drags on or follows travel. Hers began yesterday, during an outbreak at her nursery.
+        fr: Il se justifie devant une diarrhée qui traîne ou au retour d’un voyage. La sienne date d’hier, en pleine épidémie à la crèche.
     - id: catheter-urine
       label:
         en: Urine culture by catheter
@@ -1044,8 +1115,8 @@ diagnosis:
           - cétoacidose
       plausibility: low
       rationale:
-        en: Her nappies would be heavy despite dehydration, and her breathing deep.
-        fr: Les couches seraient très lourdes malgré la déshydratation, et la respiration ample.
+        en: Her nappies would be heavy despite dehydration, her breathing deep and her glucose high.
+        fr: Les couches seraient très lourdes malgré la déshydratation, la respiration ample et la glycémie élevée.
     - id: pyloric-stenosis
       label:
         en: Pyloric stenosis

@@ -43,32 +43,21 @@ history:
     - chills
     - palpable_masses
     - bleeding_bruising
-    - chest_pain
     - dyspnea
     - orthopnea
     - cough
     - sputum
     - hemoptysis
     - wheeze
-    - palpitations
     - leg_swelling
-    - leg_pain
-    - throat_symptoms
-    - ear_symptoms
-    - eye_symptoms
     - neck_symptoms
     - photophobia
     - hematemesis
-    - dysphagia
-    - heartburn
     - bloating
     - jaundice
     - hematuria
     - genital_symptoms
-    - back_pain
     - joint_symptoms
-    - muscle_aches
-    - anxiety_stress
     - past_medical_history
     - past_surgical_history
     - hospitalizations
@@ -90,11 +79,21 @@ history:
         fr: Il s’appelle Sacha Benali. Je suis Nadia, sa maman.
     - id: patient-age
       topic: patient_age
+      keywords:
+        en:
+          - your-son how-old|age
+        fr:
+          - votre-fils âge
       reply:
         en: He’s 9 months old.
         fr: Il a 9 mois.
     - id: general-wellbeing
       topic: general_wellbeing
+      keywords:
+        en:
+          - "~how-is-your-son|how-is-your-baby"
+        fr:
+          - comment-va-votre-fils
       reply:
         en: He’s quiet right now, but he isn’t himself at all.
         fr: Là, il est calme, mais je ne le reconnais pas.
@@ -139,10 +138,13 @@ history:
           - draw his legs up
           - pull his legs up
           - knees up
+          - cry|scream all-the-time|constantly
         fr:
           - replie les jambes
           - remonte les jambes
           - intervalle libre
+          - pleure|hurle tout-le-temps|sans-arrêt
+          - "~crises"
       reply:
         en: It comes in attacks, every fifteen or twenty minutes. He screams for two or three minutes, goes white and pulls his legs up, then it stops dead.
         fr: Ça vient par crises, toutes les quinze ou vingt minutes. Il hurle deux ou trois minutes, devient tout blanc, replie les jambes, puis ça s’arrête net.
@@ -157,6 +159,11 @@ history:
         fr: Il n’a jamais fait ça. Il n’a même pas eu de coliques tout petit.
     - id: pain-presence
       topic: pain_presence
+      keywords:
+        en:
+          - your-son in-pain
+        fr:
+          - votre-fils a-mal|a-t-il-mal -où|dormi|cœur|ventre|tête|gorge|oreilles|dos|jambes
       reply:
         en: I’m sure he’s in pain when he screams. In between, he doesn’t seem to be.
         fr: Pendant les crises, je suis sûre qu’il a mal. Entre deux, on dirait que non.
@@ -241,6 +248,11 @@ history:
         fr: Il faisait 9 kilos et 72 centimètres la semaine dernière.
     - id: appetite
       topic: appetite
+      keywords:
+        en:
+          - your-son eat
+        fr:
+          - votre-fils mange
       reply:
         en: He’s refused everything since this morning, and he normally loves his food.
         fr: Il refuse tout depuis ce matin, lui qui est si gourmand.
@@ -503,19 +515,79 @@ history:
         fr: Il a une grande sœur de quatre ans.
     - id: sick-contacts
       topic: sick_contacts
+      keywords:
+        en:
+          - his-sister ill|sick|unwell|bug
+        fr:
+          - sa-sœur malade|gastro
       reply:
         en: His sister had a stomach bug a week ago. Nobody else has caught it.
         fr: Sa sœur a eu une gastro il y a une semaine. Personne d’autre ne l’a attrapée.
     - id: diet
       topic: diet
       reply:
-        en: He normally has three bottles of formula a day, plus purées and fruit.
-        fr: D’habitude, il prend trois biberons par jour, avec des purées et des compotes.
+        en: He normally has three bottles of formula a day, plus purées and fruit. He’s refused everything since this morning.
+        fr: D’habitude, il prend trois biberons par jour, avec des purées et des compotes. Depuis ce matin, il refuse tout.
     - id: physical-activity
       topic: physical_activity
       reply:
         en: He normally never keeps still.
         fr: D’habitude, il ne tient pas en place.
+    - id: chest-pain
+      topic: chest_pain
+      reply:
+        en: He can’t tell me, but I don’t think it’s his chest.
+        fr: Il ne peut pas me le dire, mais je ne crois pas que ça vienne de la poitrine.
+    - id: palpitations
+      topic: palpitations
+      reply:
+        en: I haven’t noticed anything about his heartbeat.
+        fr: Je n’ai rien remarqué du côté de son cœur.
+    - id: leg-pain
+      topic: leg_pain
+      reply:
+        en: He pulls his legs up when he screams, but he doesn’t mind me touching them.
+        fr: Il replie les jambes quand il hurle, mais il me laisse les toucher.
+    - id: throat-symptoms
+      topic: throat_symptoms
+      reply:
+        en: I haven’t seen anything in his mouth, and he isn’t hoarse.
+        fr: Je n’ai rien vu dans sa bouche, et il n’est pas enroué.
+    - id: ear-symptoms
+      topic: ear_symptoms
+      reply:
+        en: He isn’t pulling at his ears, and they aren’t running.
+        fr: Il ne se touche pas les oreilles, et elles ne coulent pas.
+    - id: eye-symptoms
+      topic: eye_symptoms
+      reply:
+        en: His eyes aren’t red, and he looks at me when he’s awake.
+        fr: Il n’a pas les yeux rouges, et il me regarde quand il est réveillé.
+    - id: dysphagia
+      topic: dysphagia
+      reply:
+        en: He’s never had trouble swallowing. Today he just won’t take anything.
+        fr: Il n’a jamais eu de mal à avaler. Aujourd’hui, il refuse tout, simplement.
+    - id: heartburn
+      topic: heartburn
+      reply:
+        en: He’s never had reflux. He was keeping everything down until this morning.
+        fr: Il n’a jamais eu de reflux. Il gardait tout jusqu’à ce matin.
+    - id: back-pain
+      topic: back_pain
+      reply:
+        en: I don’t think it’s his back. He curls up rather than arching.
+        fr: Je ne crois pas que ce soit le dos. Il se recroqueville, il ne se cambre pas.
+    - id: muscle-aches
+      topic: muscle_aches
+      reply:
+        en: He can’t tell me, but he doesn’t cry when I move his arms or legs.
+        fr: Il ne peut pas me le dire, mais il ne pleure pas quand je lui bouge les bras ou les jambes.
+    - id: anxiety-stress
+      topic: anxiety_stress
+      reply:
+        en: He’s normally a calm baby. It frightens me to see him like this.
+        fr: C’est un bébé calme d’habitude. Ça me fait peur de le voir comme ça.
 exam:
   options:
     - id: circulation

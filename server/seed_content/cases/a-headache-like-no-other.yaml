@@ -321,6 +321,11 @@ history:
         fr: Je fais 1,65 m et 68 kg.
     - id: past-medical-history
       topic: past_medical_history
+      keywords:
+        en:
+          - suffer-from|history migraine
+        fr:
+          - migraineuse
       reply:
         en: Migraines since my teens, about one a month, and high blood pressure.
         fr: Des migraines depuis l’adolescence, à peu près une par mois, et de la tension.

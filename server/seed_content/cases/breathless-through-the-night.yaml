@@ -1357,6 +1357,7 @@ events:
         reply:
           en: She gets worse, until the nurse sits her up and gives oxygen.
           fr: Elle s’aggrave, jusqu’à ce que l’infirmier l’assoie et la mette sous oxygène.
+        harmful: true
         points: -4
         explanation:
           en: That position is for hypotension. Here it sends yet more blood to the chest.
@@ -1398,6 +1399,7 @@ events:
         reply:
           en: She becomes hard to wake. The intensivist starts ventilation just in time, and she recovers.
           fr: Elle devient difficile à réveiller. Le réanimateur la ventile juste à temps, et elle récupère.
+        harmful: true
         points: -5
         explanation:
           en: This is carbon dioxide narcosis, not sleep. A saturation of 100% is the warning.
@@ -1438,6 +1440,7 @@ events:
         reply:
           en: She becomes drowsy and hypercapnic, and has to be intubated.
           fr: Elle devient somnolente et hypercapnique, et doit être intubée.
+        harmful: true
         points: -3
         explanation:
           en: Morphine does not treat the oedema and depresses breathing, all the more in COPD.

@@ -154,6 +154,14 @@ history:
         fr: C’est continu. Ça n’a pas lâché une seconde.
     - id: previous-episodes
       topic: previous_episodes
+      keywords:
+        en:
+          - angina
+          - chest @pain exertion|exercise|effort|uphill|stairs -worse
+        fr:
+          - angor
+          - angine-de-poitrine
+          - "@douleur poitrine effort -aggrave|augmente|pire"
       reply:
         en: For two weeks I’ve had the same tightness when I walk uphill, but milder. It always went after a couple of minutes’ rest.
         fr: Depuis quinze jours, ça me serre pareil quand je monte une côte, mais moins fort. Ça passait toujours en deux minutes quand je m’arrêtais.
@@ -301,6 +309,13 @@ history:
         fr: Il y a du travail, mais pas plus que d’habitude. C’est cette douleur qui m’inquiète.
     - id: past-medical-history
       topic: past_medical_history
+      keywords:
+        en:
+          - risk-factors
+          - cardiovascular|cardiac risk-factors
+        fr:
+          - facteurs-de-risque
+          - facteurs-de-risque cardiovasculaire
       reply:
         en: I’ve got diabetes, high blood pressure and cholesterol. I’ve never had a stroke, an ulcer or any bleeding.
         fr: J’ai du diabète, de la tension et du cholestérol. Je n’ai jamais eu d’AVC, d’ulcère ni d’hémorragie.

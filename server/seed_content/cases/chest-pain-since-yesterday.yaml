@@ -260,8 +260,8 @@ history:
     - id: sleep
       topic: sleep
       reply:
-        en: I normally sleep well. Last night the pain woke me whenever I lay down.
-        fr: D’habitude, je dors bien. Cette nuit, la douleur me réveillait dès que je m’allongeais.
+        en: I normally sleep well. Last night the pain came back whenever I lay down, so I hardly slept.
+        fr: D’habitude, je dors bien. Cette nuit, la douleur reprenait dès que je m’allongeais, alors je n’ai presque pas dormi.
     - id: dyspnea
       topic: dyspnea
       reply:
@@ -1272,6 +1272,7 @@ events:
         reply:
           en: He keeps getting worse until a colleague gives adrenaline. He then recovers under observation.
           fr: Il s’aggrave jusqu’à ce qu’un collègue injecte de l’adrénaline. Il récupère ensuite sous surveillance.
+        harmful: true
         points: -4
         explanation:
           en: Corticosteroids take hours to act and do not treat shock.
@@ -1283,6 +1284,7 @@ events:
         reply:
           en: The itch eases but his pressure falls. He recovers after adrenaline and a period of observation.
           fr: Le prurit diminue mais la pression chute. Il récupère après adrénaline et surveillance.
+        harmful: true
         points: -4
         explanation:
           en: Antihistamines treat the skin, not the airways or the circulation.

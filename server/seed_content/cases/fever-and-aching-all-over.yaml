@@ -255,6 +255,8 @@ history:
           - Malarone
           - atovaquone
           - preventive treatment
+          - tablets|pills|medication for-the-trip|for-the-holiday
+          - take anything prevent malaria
         fr:
           - paludisme
           - palu
@@ -266,6 +268,7 @@ history:
           - Malarone
           - atovaquone
           - traitement préventif
+          - traitement|comprimés|médicament pour-le-voyage|pour-le-séjour
       label:
         en: Malaria prophylaxis
         fr: Chimioprophylaxie
@@ -422,7 +425,7 @@ history:
     - id: alcohol
       topic: alcohol
       reply:
-        en: A couple of beers at the weekend.
+        en: Two or three beers at the weekend.
         fr: Deux ou trois bières le week-end.
     - id: occupation
       topic: occupation

@@ -39,14 +39,10 @@ history:
     - weight_change
     - palpable_masses
     - bleeding_bruising
-    - chest_pain
     - orthopnea
-    - cough
     - sputum
     - hemoptysis
     - wheeze
-    - palpitations
-    - syncope
     - leg_swelling
     - leg_pain
     - throat_symptoms
@@ -54,9 +50,6 @@ history:
     - ear_symptoms
     - smell_taste
     - eye_symptoms
-    - headache
-    - dizziness
-    - numbness_tingling
     - neck_symptoms
     - photophobia
     - hematemesis
@@ -73,18 +66,14 @@ history:
     - vaginal_bleeding
     - screening_history
     - breast_symptoms
-    - mood
     - anhedonia
     - anxiety_stress
-    - suicidal_ideation
     - self_harm_history
     - manic_symptoms
     - psychiatric_history
     - abuse_safety
     - cholesterol_history
-    - cardiovascular_history
     - respiratory_history
-    - thrombosis_risk
     - vaccinations
     - family_history
     - smoking
@@ -92,10 +81,14 @@ history:
     - travel
     - sick_contacts
     - environmental_exposure
-    - diet
   options:
     - id: patient-name
       topic: patient_name
+      keywords:
+        en:
+          - your-mother|your-mum|your-mom name
+        fr:
+          - votre-mère|votre-maman nom|prénom|appelle
       reply:
         en: Her name is Monique Garnier.
         fr: Elle s’appelle Monique Garnier.
@@ -111,6 +104,11 @@ history:
         fr: Elle a 79 ans.
     - id: general-wellbeing
       topic: general_wellbeing
+      keywords:
+        en:
+          - "~how-is-your-mother|how-is-your-mum|how-is-your-mom"
+        fr:
+          - comment-va-votre-mère|comment-va-votre-maman
       reply:
         en: She’s not herself at all. I’ve never seen her like this.
         fr: Elle n’est plus du tout elle-même. Je ne l’ai jamais vue comme ça.
@@ -126,6 +124,11 @@ history:
         fr: J’ai peur que ce soit une attaque, ou un début d’Alzheimer.
     - id: symptom-onset
       topic: symptom_onset
+      keywords:
+        en:
+          - your-mother|your-mum|your-mom when unwell|ill|sick
+        fr:
+          - votre-mère|votre-maman depuis-quand malade
       reply:
         en: She’s been off colour for two days. The fever began last night, and she’s only been muddled since this morning.
         fr: Elle n’est pas bien depuis deux jours. La fièvre a commencé hier soir, et elle n’est confuse que depuis ce matin.
@@ -170,6 +173,11 @@ history:
         fr: Une rupture brutale et fluctuante avec un état antérieur normal est une confusion, pas une démence. Au cours d’une infection, c’est une dysfonction d’organe.
     - id: pain-presence
       topic: pain_presence
+      keywords:
+        en:
+          - your-mother|your-mum|your-mom in-pain
+        fr:
+          - votre-mère|votre-maman a-mal|a-t-elle-mal -où|dormi|cœur|ventre|tête|gorge|poitrine|dos|jambes|nuque|cou|urinant
       reply:
         en: She’s been complaining of her right side for two days.
         fr: Elle se plaint du côté droit depuis deux jours.
@@ -180,6 +188,11 @@ history:
         fr: Elle se tient le côté droit, en arrière, juste sous les côtes.
     - id: back-pain
       topic: back_pain
+      keywords:
+        en:
+          - your-mother|your-mum|your-mom back|loin|flank @pain
+        fr:
+          - votre-mère|votre-maman @douleur dos|lombaire
       reply:
         en: For two days she’s had bad attacks of pain in the right side of her back, under the ribs. She couldn’t get comfortable.
         fr: Depuis deux jours, elle a de grosses crises de douleur dans le dos, à droite, sous les côtes. Elle ne savait plus comment se mettre.
@@ -285,6 +298,7 @@ history:
       keywords:
         en:
           - your-mother|your-mum|your-mom @vomit|nausea
+          - your-mother|your-mum|your-mom been-sick
         fr:
           - votre-mère|votre-maman @vomi|nausées
       reply:
@@ -307,16 +321,31 @@ history:
         fr: Elle est épuisée. Elle a du mal à garder les yeux ouverts.
     - id: appetite
       topic: appetite
+      keywords:
+        en:
+          - your-mother|your-mum|your-mom eat|appetite
+        fr:
+          - votre-mère|votre-maman mange|appétit
       reply:
         en: She’s barely eaten for two days.
         fr: Elle n’a presque rien mangé depuis deux jours.
     - id: thirst-fluid-intake
       topic: thirst_fluid_intake
+      keywords:
+        en:
+          - your-mother|your-mum|your-mom drinking|thirsty -alcohol|wine
+        fr:
+          - votre-mère|votre-maman boit|soif -alcool|vin
       reply:
         en: She’s hardly drunk anything. The glass by her bed was still full.
         fr: Elle n’a presque rien bu. Le verre sur sa table de nuit était encore plein.
     - id: sleep
       topic: sleep
+      keywords:
+        en:
+          - your-mother|your-mum|your-mom sleep -tablet|pill
+        fr:
+          - votre-mère|votre-maman dort|sommeil
       reply:
         en: The pain kept her up for two nights. Now she keeps nodding off.
         fr: La douleur l’a empêchée de dormir deux nuits de suite. Maintenant, elle somnole tout le temps.
@@ -357,6 +386,11 @@ history:
         fr: Ce matin, elle voyait un chat dans la chambre, alors qu’il n’y en a pas. Ça ne lui était jamais arrivé.
     - id: skin-symptoms
       topic: skin_symptoms
+      keywords:
+        en:
+          - your-mother|your-mum|your-mom rash
+        fr:
+          - votre-mère|votre-maman boutons|éruption
       reply:
         en: Her knees look blotchy. I haven’t seen any rash or sores.
         fr: Ses genoux sont un peu violacés. Je n’ai vu ni boutons ni plaie.
@@ -401,9 +435,14 @@ history:
         fr: Elle a un diabète de type 2 depuis douze ans, sous comprimés. Son médecin le trouve bien équilibré.
     - id: hypertension-history
       topic: hypertension_history
+      keywords:
+        en:
+          - your-mother|your-mum|your-mom blood-pressure|hypertension
+        fr:
+          - votre-mère|votre-maman tension|hypertension|hypertendue
       reply:
-        en: She’s treated for it. She’s usually around 140 over 80.
-        fr: Elle est traitée pour ça. D’habitude, elle a 14/8.
+        en: She takes a tablet for her blood pressure. It’s usually around 140 over 80.
+        fr: Elle prend un comprimé pour la tension. D’habitude, elle a 14/8.
     - id: medications
       topic: medications
       keywords:
@@ -481,8 +520,8 @@ history:
     - id: last-menstrual-period
       topic: last_menstrual_period
       reply:
-        en: That was nearly thirty years ago.
-        fr: Ça remonte à près de trente ans.
+        en: Her periods stopped nearly thirty years ago.
+        fr: Elle n’a plus ses règles depuis près de trente ans.
     - id: menstrual-history
       topic: menstrual_history
       reply:
@@ -519,9 +558,11 @@ history:
         en:
           - independent
           - autonomy
+          - your-mother|your-mum|your-mom live alone
         fr:
           - autonome
           - autonomie
+          - votre-mère|votre-maman vit seule
       reply:
         en: She lives alone in her own house and manages everything without help. I’m ten minutes away.
         fr: Elle vit seule dans sa maison et se débrouille sans aucune aide. J’habite à dix minutes.
@@ -539,6 +580,101 @@ history:
       reply:
         en: She walks every day and does her own garden.
         fr: Elle marche tous les jours et s’occupe de son jardin.
+    - id: headache
+      topic: headache
+      keywords:
+        en:
+          - your-mother|your-mum|your-mom headache
+        fr:
+          - votre-mère|votre-maman mal-à-la-tête|maux-de-tête
+      reply:
+        en: She hasn’t complained of her head, even yesterday when she was making sense.
+        fr: Elle ne s’est pas plainte de la tête, même hier quand elle était encore cohérente.
+    - id: chest-pain
+      topic: chest_pain
+      keywords:
+        en:
+          - your-mother|your-mum|your-mom chest @pain
+        fr:
+          - votre-mère|votre-maman @douleur poitrine|thoracique
+      reply:
+        en: She hasn’t complained of her chest.
+        fr: Elle ne s’est pas plainte de la poitrine.
+    - id: palpitations
+      topic: palpitations
+      reply:
+        en: She hasn’t mentioned her heart racing.
+        fr: Elle ne m’a pas parlé de palpitations.
+    - id: dizziness
+      topic: dizziness
+      reply:
+        en: She didn’t mention feeling dizzy, but this morning she couldn’t stay on her feet.
+        fr: Elle ne m’a pas parlé de vertiges, mais ce matin elle ne tenait pas sur ses jambes.
+    - id: syncope
+      topic: syncope
+      reply:
+        en: She hasn’t fainted, as far as I know. She’s drowsy, but I can wake her.
+        fr: Elle ne s’est pas évanouie, que je sache. Elle somnole, mais j’arrive à la réveiller.
+    - id: numbness-tingling
+      topic: numbness_tingling
+      reply:
+        en: She hasn’t mentioned any numbness or pins and needles.
+        fr: Elle ne m’a parlé ni d’engourdissement ni de fourmis.
+    - id: thrombosis-risk
+      topic: thrombosis_risk
+      reply:
+        en: She’s never had a clot. She was up and about until two days ago.
+        fr: Elle n’a jamais fait de phlébite. Elle allait et venait encore il y a deux jours.
+    - id: mood
+      topic: mood
+      reply:
+        en: She was her usual cheerful self until this began.
+        fr: Elle était gaie comme d’habitude jusqu’à ce que ça commence.
+    - id: suicidal-ideation
+      topic: suicidal_ideation
+      reply:
+        en: She’s never said anything of the kind.
+        fr: Elle n’a jamais rien dit de tel.
+    - id: diet
+      topic: diet
+      reply:
+        en: She normally eats a bit of everything and watches her sugar. She’s barely eaten for two days.
+        fr: D’habitude, elle mange de tout en faisant attention au sucre. Depuis deux jours, elle ne mange presque rien.
+    - id: cough
+      topic: cough
+      keywords:
+        en:
+          - your-mother|your-mum|your-mom cough -blood
+        fr:
+          - votre-mère|votre-maman tousse|toux -sang
+      reply:
+        en: I haven’t heard her cough.
+        fr: Je ne l’ai pas entendue tousser.
+    - id: cardiovascular-history
+      topic: cardiovascular_history
+      keywords:
+        en:
+          - your-mother|your-mum|your-mom heart problem|trouble|disease|condition
+          - your-mother|your-mum|your-mom stroke
+        fr:
+          - votre-mère|votre-maman cardiaque|avc
+      reply:
+        en: She’s never had any heart trouble, or a stroke.
+        fr: Elle n’a jamais eu de problème de cœur, ni d’AVC.
+    # Catches "your mother" in questions that no other item's keyword covers. The required context
+    # wins the tie with the dominant family_history keyword, so the other topics still match.
+    - id: speaking-for-her
+      keywords:
+        en:
+          - mother|mum|mom +mother|mum|mom -her-mother|her-mum|her-mom
+        fr:
+          - mère|maman +mère|maman -sa-mère|sa-maman
+      label:
+        en: Who is answering
+        fr: Qui répond
+      reply:
+        en: I can only tell you what I’ve seen, and what Mum told me.
+        fr: Je ne peux vous dire que ce que j’ai vu, et ce que maman m’a raconté.
 exam:
   options:
     - id: cognitive-test
@@ -1318,8 +1454,8 @@ management:
       priority: 8
     - disposition: operating_room
       label:
-        en: Operating theatre
-        fr: Bloc opératoire
+        en: Operating theatre, then critical care
+        fr: Bloc opératoire, puis soins critiques
       useful: true
       explanation:
         en: Emergency drainage is what saves her. Resuscitation continues on the way, and critical care follows.

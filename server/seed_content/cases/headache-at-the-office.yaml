@@ -177,9 +177,12 @@ history:
         en:
           - usual headache
           - different from usual
+          - suffer-from|ever|history|often migraine|headache -take|family
         fr:
           - céphalée|douleur inhabituelle
           - maux de tête habituels
+          - migraineuse
+          - souvent|déjà migraine|mal-à-la-tête|maux-de-tête -pris|prenez|famille
       reply:
         en: I’ve had the very same thing two or three times a year since I was 19, sometimes on the left, sometimes on the right. I sleep it off. I’ve never told a doctor.
         fr: J’ai exactement la même chose deux ou trois fois par an depuis mes 19 ans, tantôt à gauche, tantôt à droite. Je dors et ça passe. Je n’en ai jamais parlé à un médecin.
@@ -604,6 +607,9 @@ exam:
         en: In a young woman on oestrogen, papilloedema would have pointed to venous thrombosis or intracranial hypertension.
         fr: Chez une jeune femme sous œstrogènes, un œdème papillaire aurait orienté vers une thrombose veineuse ou une hypertension intracrânienne.
 investigation:
+  prompt:
+    en: Her capillary glucose at triage was normal, at 4.9 mmol/L. What else do you need before you treat her?
+    fr: La glycémie capillaire faite à l’accueil est normale, à 4,9 mmol/L. Que vous faut-il d’autre avant de la traiter ?
   options:
     - id: d-dimer
       label:
@@ -656,18 +662,17 @@ investigation:
       explanation:
         en: A familiar, gradual headache with a normal examination needs no scan. It only exposes her to radiation and incidental findings.
         fr: Une céphalée habituelle et progressive, avec un examen normal, ne justifie pas de scanner. Il l’expose seulement aux rayons et aux découvertes fortuites.
-    - id: capillary-glucose
+    - id: thrombophilia
       label:
-        en: Capillary glucose
-        fr: Glycémie capillaire
+        en: Inherited thrombophilia screen
+        fr: Bilan de thrombophilie constitutionnelle
       reply:
-        en: 'Glucose: 4.9 mmol/L (normal 3.9–7.8)'
-        fr: 'Glycémie : 4,9 mmol/L (normale 3,9–7,8)'
-      useful: true
-      cost: 1
+        en: Samples sent; results in ten days
+        fr: Prélèvements envoyés, résultats dans dix jours
+      cost: 3
       explanation:
-        en: 'She has not eaten and had transient neurological symptoms: this takes seconds and removes one mimic.'
-        fr: 'Elle est à jeun et a eu des symptômes neurologiques transitoires : quelques secondes suffisent pour écarter ce piège.'
+        en: Neither she nor her family has had a clot, and her oestrogen has to stop whatever the result.
+        fr: Ni elle ni sa famille n’ont fait de thrombose, et les œstrogènes sont à arrêter quel que soit le résultat.
     - id: carotid-ultrasound
       label:
         en: Carotid Doppler ultrasound

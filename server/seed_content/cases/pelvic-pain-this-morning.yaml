@@ -75,7 +75,6 @@ history:
     - hematuria
     - incontinence
     - back_pain
-    - muscle_aches
     - screening_history
     - mood
     - anhedonia
@@ -470,6 +469,11 @@ history:
       reply:
         en: My card from the maternity unit says A positive.
         fr: Sur ma carte de la maternité, c’est écrit A positif.
+    - id: muscle-aches
+      topic: muscle_aches
+      reply:
+        en: My muscles don’t ache. The pain in my belly is steady, not like period cramps.
+        fr: Je n’ai pas de courbatures. La douleur au ventre est continue, pas comme des crampes de règles.
 exam:
   options:
     - id: neurological-exam

@@ -411,6 +411,12 @@ history:
         fr: Douleur et HTA en fin de grossesse font craindre un hématome rétroplacentaire. L’absence de métrorragies le rend moins probable, sans l’éliminer.
     - id: pregnancy-status
       topic: pregnancy_status
+      keywords:
+        en:
+          - baby growing|growth
+        fr:
+          - bébé grandit|grossit|croissance
+          - à-combien-de-semaines
       reply:
         en: I’m 35 weeks, with one baby. It’s all gone well, though he was on the small side at the last scan.
         fr: Je suis à 35 semaines, d’un seul bébé. Tout s’est bien passé, même s’il était un peu petit à la dernière échographie.
@@ -1524,6 +1530,7 @@ events:
         reply:
           en: Her pressure does not move. The midwife calls the anaesthetist, who starts an infusion.
           fr: La pression ne bouge pas. La sage-femme appelle l’anesthésiste, qui débute un antihypertenseur.
+        harmful: true
         points: -4
         explanation:
           en: The headache is a result of the pressure, not its cause. Every minute at this level risks a cerebral haemorrhage.

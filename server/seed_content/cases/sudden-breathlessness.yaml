@@ -1267,6 +1267,7 @@ events:
         reply:
           en: Her saturation drops to 78%. The nurse puts her on oxygen and she slowly recovers.
           fr: La saturation tombe à 78 %. L’infirmière la met sous oxygène et elle récupère lentement.
+        harmful: true
         points: -4
         explanation:
           en: She hyperventilates because she lacks oxygen. Rebreathing deepens the hypoxaemia.
@@ -1370,6 +1371,7 @@ events:
         reply:
           en: She slips into a coma. CT shows a large brain haemorrhage.
           fr: Elle sombre dans le coma. Le scanner montre un volumineux hématome cérébral.
+        harmful: true
         points: -4
         explanation:
           en: A new headache or deficit during thrombolysis is a bleed until proved otherwise.

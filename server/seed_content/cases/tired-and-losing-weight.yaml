@@ -324,8 +324,18 @@ history:
     - id: obstetric-history
       topic: obstetric_history
       keywords:
-        en: [give-birth, gave-birth, breastfeeding, breastfeed]
-        fr: [accouché, accouchement, allaitez, allaitement]
+        en:
+          - give-birth
+          - gave-birth
+          - breastfeeding
+          - breastfeed
+          - how-old-is your-baby
+        fr:
+          - accouché
+          - accouchement
+          - allaitez
+          - allaitement
+          - votre-bébé âge
       reply:
         en: I’ve had one pregnancy. My son was born nine months ago with no problems, and I breastfed for three months.
         fr: J’ai eu une seule grossesse. Mon fils est né il y a neuf mois, sans problème, et je l’ai allaité trois mois.
@@ -365,8 +375,8 @@ history:
     - id: past-medical-history
       topic: past_medical_history
       reply:
-        en: I’ve always been well. I’ve never had asthma or any liver trouble.
-        fr: J’ai toujours été en bonne santé. Je n’ai jamais eu d’asthme ni de problème de foie.
+        en: I’ve always been well. I’ve never had asthma, or any liver or thyroid trouble.
+        fr: J’ai toujours été en bonne santé. Je n’ai jamais eu d’asthme, ni de problème de foie ou de thyroïde.
     - id: hospitalizations
       topic: hospitalizations
       reply:
@@ -1423,6 +1433,7 @@ events:
         reply:
           en: She collapses before the result arrives, and is taken to intensive care.
           fr: Elle fait un collapsus avant le résultat et part en réanimation.
+        harmful: true
         points: -4
         explanation:
           en: "The diagnosis is clinical: hormone levels do not distinguish a storm from simple thyrotoxicosis."

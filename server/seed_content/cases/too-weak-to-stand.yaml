@@ -38,8 +38,6 @@ history:
     - greeting
     - additional_concerns
     - previous_episodes
-    - pain_location
-    - pain_radiation
     - trauma
     - chills
     - sweats
@@ -54,7 +52,6 @@ history:
     - hemoptysis
     - wheeze
     - leg_swelling
-    - leg_pain
     - throat_symptoms
     - nasal_symptoms
     - ear_symptoms
@@ -247,8 +244,14 @@ history:
     - id: limb-weakness
       topic: limb_weakness
       keywords:
-        en: [weakness one-side, weakness both-sides]
-        fr: [faiblesse seul-côté, faiblesse deux-côtés]
+        en:
+          - weakness one-side
+          - weakness both-sides
+          - where weakness
+        fr:
+          - faiblesse seul-côté
+          - faiblesse deux-côtés
+          - où faiblesse
       reply:
         en: Both legs are equally weak, and now both arms. My face is all right.
         fr: Les deux jambes sont aussi faibles l’une que l’autre, et maintenant les deux bras. Le visage, ça va.
@@ -414,6 +417,21 @@ history:
       reply:
         en: I normally garden every day.
         fr: En temps normal, je jardine tous les jours.
+    - id: pain-location
+      topic: pain_location
+      reply:
+        en: Nothing hurts. It’s weakness, in both legs and now in my arms.
+        fr: Je n’ai mal nulle part. C’est une faiblesse, dans les deux jambes et maintenant dans les bras.
+    - id: pain-radiation
+      topic: pain_radiation
+      reply:
+        en: It isn’t a pain. The weakness began in my thighs and has reached my arms.
+        fr: Ce n’est pas une douleur. La faiblesse a commencé dans les cuisses et a gagné les bras.
+    - id: leg-pain
+      topic: leg_pain
+      reply:
+        en: My legs don’t hurt. They just won’t hold me.
+        fr: Mes jambes ne me font pas mal. Elles ne me portent plus, c’est tout.
 exam:
   options:
     - id: throat
@@ -1398,6 +1416,7 @@ events:
         reply:
           en: He has a brief cardiac arrest before emergency dialysis.
           fr: Il fait un bref arrêt cardiaque avant d’être dialysé en urgence.
+        harmful: true
         points: -4
         explanation:
           en: A resin takes many hours to act, and he has minutes.

@@ -62,8 +62,8 @@
     en: Breathlessness lying flat
     fr: Orthopnée
   default_reply:
-    en: Lying flat’s no problem, and breathing’s fine at night.
-    fr: Aucune gêne pour respirer à plat, ni la nuit.
+    en: Lying flat makes no difference to the breathing, and there’s no waking up gasping.
+    fr: S’allonger ne change rien à la respiration, et il n’y a pas de réveil en manquant d’air.
   keywords:
     en:
       - orthopnoea|pillows|pnd|paroxysmal-nocturnal|paroxysmal-nocturnal-dyspnoea|propped-up
@@ -183,7 +183,7 @@
     fr: Perte de connaissance
   default_reply:
     en: There’s been no fainting, and no blackouts.
-    fr: Pas de malaise, pas de perte de connaissance.
+    fr: Pas d’évanouissement, pas de perte de connaissance.
   keywords:
     en:
       - faint|syncope|presyncope|syncopal|pass-out|black-out|blackout|collapse|unconscious
@@ -222,8 +222,8 @@
     en: Leg pain
     fr: Douleur des jambes
   default_reply:
-    en: The legs are fine, and the calves don’t hurt.
-    fr: Pas mal aux jambes, ni aux mollets.
+    en: There’s no pain in the legs or calves.
+    fr: Aucune douleur dans les jambes, ni dans les mollets.
   keywords:
     en:
       - '@leg @pain|cramp|heavy|heaviness'

@@ -4,7 +4,7 @@
     fr: Douleur abdominale
   default_reply:
     en: There’s been no tummy ache.
-    fr: Pas mal au ventre.
+    fr: Aucune douleur au ventre.
   keywords:
     en:
       - '@abdomen @pain|cramp|colic|spasm -@detail'

@@ -159,7 +159,7 @@
     en: Screening
     fr: Dépistages
   default_reply:
-    en: All the routine checks are up to date.
+    en: All the usual screening tests are up to date.
     fr: Les dépistages habituels sont à jour.
   keywords:
     en:

@@ -4,7 +4,7 @@
     fr: Gorge
   default_reply:
     en: The throat isn’t sore, and the voice hasn’t changed.
-    fr: Pas mal à la gorge, et la voix n’a pas changé.
+    fr: Pas de mal de gorge, et la voix n’a pas changé.
   keywords:
     en:
       - throat|hoarse|hoarseness|tonsils|tonsillitis|pharyngitis|laryngitis|strep|croaky|drool -removed|out
@@ -60,7 +60,7 @@
     fr: Oreilles
   default_reply:
     en: The ears don’t hurt, and hearing’s the same as ever.
-    fr: Pas mal aux oreilles, et rien de changé pour entendre.
+    fr: Aucune douleur aux oreilles, et l’audition n’a pas changé.
   keywords:
     en:
       - ear|earache|otitis|otalgia|tinnitus|deaf|deafness|ringing|buzzing|earwax
@@ -126,7 +126,7 @@
     fr: Nuque
   default_reply:
     en: The neck isn’t stiff or sore.
-    fr: Pas mal à la nuque, et elle n’est pas raide.
+    fr: Le cou et la nuque ne sont ni raides ni douloureux.
   keywords:
     en:
       - neck @pain|stiff|stiffness|rigid|rigidity|move|bend|turn|@trouble

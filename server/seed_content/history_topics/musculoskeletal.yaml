@@ -3,8 +3,8 @@
     en: Back pain
     fr: Mal de dos
   default_reply:
-    en: The back’s fine, and nothing hurts in the sides.
-    fr: Pas mal au dos, ni sur les côtés.
+    en: There’s no pain in the back, or over the kidneys.
+    fr: Aucune douleur dans le dos, ni au niveau des reins.
   keywords:
     en:
       - back|flank|loin|spine|lumbar|kidney @pain -@detail|come-back|back-of-your-head|back-passage|go-back|get-back

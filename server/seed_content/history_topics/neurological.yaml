@@ -4,7 +4,7 @@
     fr: Maux de tête
   default_reply:
     en: There hasn’t been any headache.
-    fr: Pas mal à la tête.
+    fr: Pas de mal de tête.
   keywords:
     en:
       - headache|migraine|cephalalgia -@detail
@@ -186,8 +186,8 @@
     en: Walking and balance
     fr: Marche et équilibre
   default_reply:
-    en: Balance and getting about are the same as ever.
-    fr: Rien de changé pour l’équilibre, ni pour se déplacer.
+    en: There’s been no unsteadiness, and no loss of balance.
+    fr: Pas de perte d’équilibre, ni de démarche instable.
   keywords:
     en:
       - gait|unsteady|unsteadiness|coordination|clumsy|clumsiness|stumble|stagger|limp|wobbly

@@ -580,8 +580,8 @@
     en: Previous consultations
     fr: Consultations et examens
   default_reply:
-    en: You’re the first doctor I’ve seen about it, and there’ve been no tests.
-    fr: C’est la première fois que je consulte pour ça, et il n’y a pas eu d’examen.
+    en: You’re the first doctor to look into it, and there’ve been no tests.
+    fr: C’est la première consultation pour ça, et il n’y a pas eu d’examen.
   keywords:
     en:
       - seen|saw|see|consulted|visited|been-to|went-to|spoken|spoke|talked|contacted|called|go-to @doctor|anyone-about|anyone-for|anyone-else-about|anyone-else-for -@illness|i-am|i-see

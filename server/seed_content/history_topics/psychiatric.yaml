@@ -3,8 +3,8 @@
     en: Mood
     fr: Moral
   default_reply:
-    en: In good spirits, the same as usual.
-    fr: Le moral est bon, comme d’habitude.
+    en: Spirits are normally good, and there’s been no low mood.
+    fr: Le moral est bon en temps normal, pas de déprime.
   keywords:
     en:
       - mood|moody|depressed|sad|sadness|hopeless|hopelessness|worthless|tearful
@@ -30,8 +30,8 @@
     en: Interest and pleasure
     fr: Intérêt et plaisir
   default_reply:
-    en: Still enjoying all the usual things.
-    fr: Toujours les mêmes envies et les mêmes plaisirs.
+    en: There’s been no loss of interest or pleasure in things.
+    fr: Pas de perte d’envie ni de plaisir.
   keywords:
     en:
       - anhedonia|enjoyment|motivation|motivated|unmotivated|apathy|look-forward|joy
@@ -52,8 +52,8 @@
     en: Anxiety and stress
     fr: Anxiété et stress
   default_reply:
-    en: Not particularly stressed or anxious.
-    fr: Pas de stress ni d’angoisse en particulier.
+    en: Apart from all this, there’s been no particular stress or anxiety.
+    fr: À part ce qui arrive là, pas de stress ni d’angoisse en particulier.
   keywords:
     en:
       - anxiety|anxious|stress|stressful|stressors|panic|panicky|panic-attack|nervous
