@@ -54,3 +54,4 @@ course_of_action:
     4. Imagerie : **échographie** d’abord chez l’enfant, l’adulte jeune et mince et la femme enceinte ; **scanner** si elle ne conclut pas, ou chez le sujet âgé ou obèse (IRM pendant la grossesse). L’ASP est inutile.
     5. Appeler le chirurgien : **appendicectomie par cœlioscopie dans les 24 heures**, sans délai en cas de péritonite.
     6. Injecter une dose d’antibiotique avant l’incision. Ne poursuivre que dans les formes compliquées.
+source_citation: "Di Saverio S et al. WSES Jerusalem guidelines for diagnosis and treatment of acute appendicitis. World J Emerg Surg 2016;11:34 (tables)."

@@ -52,3 +52,4 @@ course_of_action:
     4. Sinon, fibrinolyse dans les 10 minutes en l’absence de contre-indication, avec énoxaparine et clopidogrel, puis transfert vers un centre d’angioplastie.
     5. **Sans sus-décalage :** anticoagulation et coronarographie pendant l’hospitalisation, si possible dans les 24 heures en cas d’infarctus confirmé, d’ECG évolutif ou de score GRACE supérieur à 140.
     6. Ensuite : double antiagrégation pendant 12 mois en règle, statine à forte dose (LDL < 0,55 g/L), sevrage tabagique et réadaptation. Bêtabloquant et IEC, surtout si la FEVG est ≤ 40 %.
+source_citation: "2023 ESC Guidelines for the management of acute coronary syndromes. Eur Heart J 44(38):3720."

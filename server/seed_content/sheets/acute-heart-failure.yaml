@@ -42,16 +42,17 @@ course_of_action:
   en: |-
     1. Sit the patient up and monitor. Obtain an ECG, chest imaging, a natriuretic peptide, troponin, electrolytes and creatinine, then echocardiography.
     2. Give oxygen if the saturation is below 90%. Start **non-invasive ventilation** early if distress persists.
-    3. Give **intravenous furosemide**: 20–40 mg, or one to two times the usual daily oral dose. Double it if urine output stays below 100–150 mL an hour.
+    3. Give **intravenous furosemide**: 40 mg, or twice the usual daily oral dose (older guidance allows half as much). Double it if urine output stays below 100 mL an hour over the first 6 hours.
     4. Consider an intravenous **nitrate** if systolic pressure is above 110 mmHg, except in severe aortic stenosis.
     5. Treat the trigger and prevent venous thrombosis. Avoid routine morphine, NSAIDs, verapamil and diltiazem; do not start a beta-blocker until the patient is stable.
     6. In shock: intensive care, urgent echocardiography and inotropic support.
-    7. Follow weight, urine output, potassium and creatinine daily. Discharge without congestion, on long-term treatment, with a review in 1 to 2 weeks.
+    7. Follow weight, urine output, potassium and creatinine daily. Discharge without congestion, on long-term treatment that includes an SGLT2 inhibitor, with a review in 1 to 2 weeks.
   fr: |-
     1. Asseoir et scoper le patient. ECG, imagerie thoracique, peptide natriurétique, troponine, ionogramme et créatinine, puis échocardiographie.
     2. Oxygène si la saturation est inférieure à 90 %. **Ventilation non invasive** précoce si la détresse persiste.
-    3. **Furosémide intraveineux** : 20 à 40 mg, ou une à deux fois la dose orale quotidienne habituelle. Doubler si la diurèse reste sous 100 à 150 mL par heure.
+    3. **Furosémide intraveineux** : 40 mg, ou le double de la dose orale quotidienne habituelle (les recommandations antérieures admettent la moitié). Doubler si la diurèse reste sous 100 mL par heure dans les 6 premières heures.
     4. Envisager un **dérivé nitré** intraveineux si la PAS dépasse 110 mmHg, sauf rétrécissement aortique serré.
     5. Traiter le facteur déclenchant et prévenir la thrombose veineuse. Éviter la morphine systématique, les AINS, le vérapamil et le diltiazem ; ne pas introduire de bêtabloquant avant stabilisation.
     6. En cas de choc : réanimation, échocardiographie urgente et inotropes.
-    7. Suivre chaque jour poids, diurèse, kaliémie et créatinine. Sortie sans congestion résiduelle, avec un traitement de fond et une consultation sous 1 à 2 semaines.
+    7. Suivre chaque jour poids, diurèse, kaliémie et créatinine. Sortie sans congestion résiduelle, avec un traitement de fond comprenant un inhibiteur de SGLT2, et une consultation sous 1 à 2 semaines.
+source_citation: "2021 ESC Guidelines for the diagnosis and treatment of acute and chronic heart failure. Eur Heart J 42(36):3599 (since replaced by a 2026 edition)."

@@ -57,3 +57,4 @@ course_of_action:
     5. **Arrêter** les AINS et les autres néphrotoxiques. Suspendre IEC, ARA II et metformine, et adapter tout médicament à élimination rénale.
     6. Suivre chaque jour diurèse, poids, kaliémie et créatinine.
     7. Avis néphrologique devant tout signe d’alerte, un stade 3 ou une cause incertaine. Contrôler créatinine et albuminurie à 3 mois.
+source_citation: "NICE NG148. Acute kidney injury: prevention, detection and management (recommendations)."

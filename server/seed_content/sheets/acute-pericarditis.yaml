@@ -14,14 +14,14 @@ pathophysiology:
     Un épanchement peut se former. Le sac péricardique se distendant lentement, la **vitesse** d’installation compte plus que le volume : un épanchement modeste mais rapide peut empêcher le remplissage du cœur droit.
 key_points:
   en: |-
-    - Four classic features, of which two make the diagnosis likely: typical pain, a **friction rub**, ECG changes and a new effusion. A raised CRP supports it.
+    - The diagnosis is definite with typical pain and two other signs, and possible with one: a **friction rub**, ECG changes, a raised CRP, or a new effusion or pericardial inflammation on imaging.
     - The pain is sharp, worse on inspiration and lying flat, and **eased by sitting forward**.
     - ECG: **widespread concave ST elevation and PR depression**, with no reciprocal change (except in aVR and V1) and no Q waves.
     - The rub comes and goes, and a normal echocardiogram does not exclude the diagnosis.
     - Work-up: ECG, echocardiography, troponin, CRP, blood count, creatinine and chest X-ray. Viral serology is not useful.
     - Other causes: tuberculosis, cancer, lupus, uraemia, recent infarction or heart surgery.
   fr: |-
-    - Quatre signes classiques, dont deux rendent le diagnostic probable : douleur typique, **frottement**, anomalies ECG et épanchement récent. Une CRP élevée le conforte.
+    - Le diagnostic est certain devant une douleur typique et deux autres signes, possible avec un seul : **frottement**, anomalies ECG, CRP élevée, épanchement récent ou inflammation péricardique à l’imagerie.
     - La douleur est vive, majorée par l’inspiration et le décubitus, **soulagée par l’antéflexion**.
     - ECG : **sus-décalage concave et diffus du ST, sous-décalage du PQ**, sans miroir (sauf en aVR et V1) ni onde Q.
     - Le frottement est fugace, et une échocardiographie normale n’élimine pas le diagnostic.
@@ -55,4 +55,4 @@ course_of_action:
     5. Pas de corticoïdes en première intention : ils favorisent les récidives.
     6. Pas de sport pendant **au moins un mois** ; reprise après réévaluation, si les symptômes ont disparu et si la CRP et l’ECG sont normaux.
     7. Revoir le patient à **une semaine**.
-source_citation: "European Society of Cardiology. Management of acute pericarditis: treatment and follow-up. E-Journal of Cardiology Practice, volume 15 (abstract)."
+source_citation: "2025 ESC Guidelines for the management of myocarditis and pericarditis. Eur Heart J 46(40):3952."

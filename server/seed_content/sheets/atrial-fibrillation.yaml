@@ -17,14 +17,14 @@ key_points:
     - It is paroxysmal if it stops within 7 days, persistent beyond that, and permanent once no further attempt to restore sinus rhythm is planned.
     - Look for a trigger: infection, alcohol, hyperthyroidism, hypokalaemia, pulmonary embolism, surgery.
     - First work-up: blood count, electrolytes, creatinine, liver tests, glucose, TSH and echocardiography.
-    - **CHA₂DS₂-VA:** heart failure 1, hypertension 1, age ≥ 75 years 2, diabetes 1, previous stroke or embolism 2, vascular disease 1, age 65–74 years 1.
+    - **CHA₂DS₂-VA:** heart failure 1, hypertension 1, age ≥ 75 years 2, diabetes 1, previous stroke, TIA or arterial embolism 2, vascular disease 1, age 65–74 years 1.
     - The decision to anticoagulate is the same for paroxysmal and permanent forms. **Aspirin is no substitute.**
   fr: |-
     - Le diagnostic exige un ECG : **QRS irrégulièrement irréguliers, sans onde P**.
     - Elle est paroxystique si elle cesse en 7 jours au plus, persistante au-delà, permanente lorsqu’on renonce à rétablir le rythme sinusal.
     - Chercher un facteur déclenchant : infection, alcool, hyperthyroïdie, hypokaliémie, embolie pulmonaire, chirurgie.
     - Bilan initial : NFS, ionogramme, créatinine, bilan hépatique, glycémie, TSH et échocardiographie.
-    - **CHA₂DS₂-VA :** insuffisance cardiaque 1, HTA 1, âge ≥ 75 ans 2, diabète 1, antécédent d’AVC ou d’embolie 2, maladie vasculaire 1, âge de 65 à 74 ans 1.
+    - **CHA₂DS₂-VA :** insuffisance cardiaque 1, HTA 1, âge ≥ 75 ans 2, diabète 1, antécédent d’AVC, d’AIT ou d’embolie artérielle 2, maladie vasculaire 1, âge de 65 à 74 ans 1.
     - L’indication d’anticoagulation est la même dans les formes paroxystiques et permanentes. **L’aspirine ne la remplace pas.**
 red_flags:
   en: |-
@@ -52,4 +52,4 @@ course_of_action:
     4. Avant une **cardioversion** programmée : 3 semaines d’anticoagulation efficace, ou échographie transœsophagienne sans thrombus. Seul un épisode datant avec certitude de moins de 24 heures (48 auparavant) dispense de ce délai. L’anticoagulation débute avant la cardioversion et se poursuit au moins 4 semaines après.
     5. Discuter un antiarythmique ou une ablation si les symptômes persistent ou si la fonction ventriculaire s’altère.
     6. Traiter ce qui l’entretient : HTA, insuffisance cardiaque, obésité, apnées du sommeil, diabète et alcool.
-source_citation: "Rienstra M et al. Spotlight on the 2024 ESC/EACTS management of atrial fibrillation guidelines: 10 novel key aspects. Europace 2024;26(12):euae298 (abstract)."
+source_citation: "2024 ESC Guidelines for the management of atrial fibrillation. Eur Heart J 45(36):3314."

@@ -29,7 +29,7 @@ key_points:
     - Le plus souvent, **aucun scanner n’est nécessaire avant la ponction lombaire**.
 red_flags:
   en: |-
-    **Purpura fulminans**: fever with spreading purpura, or one necrotic or bruise-like spot over 3 mm. Inject ceftriaxone or cefotaxime immediately, wherever you are.
+    **Purpura fulminans**: fever with spreading purpura, or one necrotic or bruise-like spot of 3 mm or more. Inject ceftriaxone or cefotaxime immediately, wherever you are.
 
     **Treat first and postpone the lumbar puncture** if there is:
 
@@ -39,7 +39,7 @@ red_flags:
     - shock or respiratory failure
     - a bleeding disorder or full anticoagulation
   fr: |-
-    **Purpura fulminans** : fièvre avec purpura extensif, ou un élément nécrotique ou ecchymotique de plus de 3 mm. Injecter ceftriaxone ou céfotaxime immédiatement, où que l’on soit.
+    **Purpura fulminans** : fièvre avec purpura extensif, ou un élément nécrotique ou ecchymotique d’au moins 3 mm. Injecter ceftriaxone ou céfotaxime immédiatement, où que l’on soit.
 
     **Traiter d’abord et différer la ponction lombaire** en cas de :
 

@@ -31,7 +31,7 @@ red_flags:
   en: |-
     - **Apnoea**, cyanosis, floppiness or drowsiness.
     - Respiratory rate of **60/min or more**, marked recession or grunting.
-    - Slow, shallow breathing with fading effort: **exhaustion**, not improvement.
+    - Slow (under 30/min) or shallow breathing with fading effort: **exhaustion**, not improvement.
     - Oxygen saturation persistently below 92%.
     - **Less than half the usual intake** over three feeds in a row.
     - Age under 6 weeks.
@@ -39,7 +39,7 @@ red_flags:
   fr: |-
     - **Apnées**, cyanose, hypotonie ou somnolence.
     - Fréquence respiratoire d’**au moins 60/min**, signes de lutte intenses ou geignement.
-    - Respiration lente et superficielle, signes de lutte qui s’effacent : c’est un **épuisement**, pas une amélioration.
+    - Respiration lente (moins de 30/min) ou superficielle, signes de lutte qui s’effacent : c’est un **épuisement**, pas une amélioration.
     - SpO₂ durablement inférieure à 92 %.
     - **Moins de la moitié des rations** sur trois prises consécutives.
     - Âge inférieur à 6 semaines.
@@ -49,13 +49,14 @@ course_of_action:
     1. **Mild, at home:** saline to clear a blocked nose, smaller and more frequent feeds, sleeping flat on the back, no tobacco smoke.
     2. Explain the warning signs and **review within 24 to 48 hours** if the illness is in its first two days.
     3. **Send to hospital** for any red flag, and more readily if the infant is vulnerable.
-    4. In hospital, give **oxygen** for a saturation persistently below 90 to 92%, and nasogastric feeds if intake is poor.
+    4. In hospital, give **oxygen** for a saturation persistently below 92% (British guidance: 90% from 6 weeks of age, without underlying disease), and nasogastric feeds if intake is poor.
     5. Apnoea, exhaustion or hypercapnia calls for **intensive care** and respiratory support, usually CPAP.
     6. **Do not prescribe** bronchodilators, corticosteroids, cough medicines or routine chest physiotherapy. Keep antibiotics for a bacterial co-infection.
   fr: |-
     1. **Forme légère, à domicile :** lavages de nez au sérum physiologique, repas fractionnés, couchage à plat sur le dos, éviction du tabac.
     2. Expliquer les signes d’alerte et **réévaluer sous 24 à 48 heures** si la gêne évolue depuis moins de deux jours.
     3. **Adresser à l’hôpital** au moindre signe de gravité, et plus largement en cas de vulnérabilité.
-    4. À l’hôpital, **oxygène** si la SpO₂ reste inférieure à 90 à 92 %, et nutrition entérale si les apports sont insuffisants.
+    4. À l’hôpital, **oxygène** si la SpO₂ reste inférieure à 92 % (90 % à partir de 6 semaines et sans comorbidité, selon les recommandations britanniques), et nutrition entérale si les apports sont insuffisants.
     5. Apnées, épuisement ou hypercapnie imposent **les soins critiques** et un support ventilatoire, en général une CPAP.
     6. **Ne pas prescrire** de bronchodilatateur, de corticoïde, d’antitussif ni de kinésithérapie respiratoire systématique. Réserver les antibiotiques aux surinfections bactériennes.
+source_citation: "NICE NG9. Bronchiolitis in children: diagnosis and management (recommendations). HAS. Prise en charge du premier épisode de bronchiolite aiguë chez le nourrisson de moins de 12 mois, 2019 (assessment checklist)."

@@ -43,7 +43,7 @@ course_of_action:
     1. Assess severity, choose where to treat and start antibiotics without delay: within an hour in shock.
     2. **Previously well, not severe:** amoxicillin 1 g three times daily; a macrolide if an atypical organism is strongly suspected.
     3. **Significant comorbidity, aspiration or recent influenza:** amoxicillin–clavulanate, following local guidance.
-    4. **Severe:** intravenous cefotaxime or ceftriaxone **plus a macrolide**.
+    4. **Severe:** intravenous cefotaxime or ceftriaxone **plus a macrolide**. Consider hydrocortisone.
     5. Give oxygen and fluids as needed. Avoid NSAIDs.
     6. **Reassess at 48 to 72 hours.** Five days of treatment is usually enough once the patient is stable, and some guidelines allow three; more than seven needs a reason.
     7. Offer vaccination and help to stop smoking. Arrange follow-up imaging if symptoms persist, or in a smoker over 50.
@@ -51,7 +51,8 @@ course_of_action:
     1. Évaluer la gravité, choisir le lieu de prise en charge et débuter l’antibiotique sans délai : dans l’heure en cas de choc.
     2. **Sujet sain, forme non grave :** amoxicilline 1 g trois fois par jour ; macrolide si un germe atypique est fortement suspecté.
     3. **Comorbidité notable, inhalation ou contexte grippal :** amoxicilline–acide clavulanique, selon les recommandations locales.
-    4. **Forme grave :** céfotaxime ou ceftriaxone par voie intraveineuse, **avec un macrolide**.
+    4. **Forme grave :** céfotaxime ou ceftriaxone par voie intraveineuse, **avec un macrolide**. Discuter l’hydrocortisone.
     5. Oxygène et hydratation selon les besoins. Pas d’AINS.
     6. **Réévaluer à 48–72 heures.** Cinq jours suffisent en général une fois le patient stable, trois selon certaines recommandations ; dépasser sept jours doit être justifié.
     7. Proposer vaccinations et sevrage tabagique. Prévoir une imagerie de contrôle si les symptômes persistent, ou chez un fumeur de plus de 50 ans.
+source_citation: "NICE NG250. Pneumonia: diagnosis and management, 2025 (recommendations, without the antibiotic tables)."

@@ -45,7 +45,7 @@ course_of_action:
     1. **Fluid first:** 0.9% saline or a balanced crystalloid, about 1 L in the first hour, then the remaining deficit over 24 to 48 hours.
     2. **Know the potassium before giving insulin.** Below 3.5 mmol/L, replace it first. Otherwise add it once it is below about 5 mmol/L, aiming for 4–5.
     3. Infuse soluble **insulin at 0.1 unit/kg/h**. Continue any usual long-acting insulin.
-    4. When glucose falls below **14 mmol/L**, add a glucose infusion and keep the insulin running: it is there to clear the ketones.
+    4. When glucose falls below **14 mmol/L**, add a glucose infusion and keep the insulin running, usually at half the rate: it is there to clear the ketones.
     5. Treat the trigger. Bicarbonate is not routine.
     6. Check glucose hourly, and ketones, potassium and pH every 2 to 4 hours.
     7. Once ketones are below 0.6 mmol/L, pH is at least 7.30 and the patient is eating, give subcutaneous insulin **before** stopping the infusion. Teach sick-day rules.
@@ -53,7 +53,7 @@ course_of_action:
     1. **Réhydrater d’abord :** NaCl 0,9 % ou cristalloïde balancé, environ 1 L la première heure, puis le reste du déficit en 24 à 48 heures.
     2. **Connaître la kaliémie avant l’insuline.** Sous 3,5 mmol/L, recharger d’abord. Sinon, apporter du potassium dès qu’elle passe sous 5 mmol/L environ, pour une cible de 4 à 5.
     3. **Insuline rapide à 0,1 UI/kg/h** à la seringue électrique. Maintenir l’insuline basale habituelle.
-    4. Quand la glycémie passe sous **2,5 g/L (14 mmol/L)**, ajouter du glucosé sans arrêter l’insuline : elle sert à éteindre la cétose.
+    4. Quand la glycémie passe sous **2,5 g/L (14 mmol/L)**, ajouter du glucosé sans arrêter l’insuline, en général à demi-débit : elle sert à éteindre la cétose.
     5. Traiter la cause. Pas de bicarbonate systématique.
     6. Glycémie toutes les heures ; cétonémie, kaliémie et pH toutes les 2 à 4 heures.
     7. Quand la cétonémie est inférieure à 0,6 mmol/L, le pH d’au moins 7,30 et l’alimentation reprise, injecter l’insuline sous-cutanée **avant** d’arrêter la perfusion. Enseigner la conduite à tenir en cas de maladie intercurrente.

@@ -43,14 +43,14 @@ course_of_action:
   en: |-
     1. **Rupture or instability:** two large-bore cannulas, blood count, group and crossmatch, nil by mouth. Call the gynaecologist and the anaesthetist for **immediate surgery**, usually salpingectomy. Do not wait for the serum hCG.
     2. **Stable:** transvaginal ultrasound and serum hCG. If no pregnancy is seen, repeat the hCG at **48 hours** and give written advice on when to return.
-    3. **Methotrexate** (1 mg/kg or 50 mg/m² IM) is an option with few symptoms, hCG below 5,000 IU/L, a mass under 35 mm, no heartbeat and reliable follow-up. First exclude an intrauterine pregnancy and check blood count, liver and kidney function.
+    3. **Methotrexate** (1 mg/kg or 50 mg/m² IM) is an option with few symptoms, hCG below 5,000 IU/L, a mass under 35 mm, no heartbeat and reliable follow-up. First exclude an intrauterine pregnancy and check blood count, liver and kidney function. With no pain and an hCG of 1,000 IU/L or less, close monitoring alone is an alternative.
     4. Otherwise, **laparoscopy**: salpingectomy or salpingotomy, according to the state of both tubes and her plans.
     5. After methotrexate or salpingotomy, follow the hCG until it is negative. If she is RhD-negative, apply the local anti-D protocol.
     6. Offer support for the loss and an **early scan** in the next pregnancy: about 1 in 10 recur.
   fr: |-
     1. **Rupture ou instabilité :** deux voies veineuses de bon calibre, NFS, groupe et RAI, patiente à jeun. Appeler le gynécologue et l’anesthésiste pour une **chirurgie immédiate**, en général une salpingectomie. Ne pas attendre les hCG plasmatiques.
     2. **Patiente stable :** échographie endovaginale et hCG plasmatiques. Si aucune grossesse n’est visible, contrôler les hCG à **48 heures** et remettre des consignes écrites.
-    3. Le **méthotrexate** (1 mg/kg ou 50 mg/m² IM) est possible si la GEU est peu symptomatique, avec des hCG inférieures à 5 000 UI/L, une masse de moins de 35 mm, sans activité cardiaque, et si le suivi est fiable. Éliminer d’abord une grossesse intra-utérine et vérifier NFS, bilan hépatique et créatinine.
+    3. Le **méthotrexate** (1 mg/kg ou 50 mg/m² IM) est possible si la GEU est peu symptomatique, avec des hCG inférieures à 5 000 UI/L, une masse de moins de 35 mm, sans activité cardiaque, et si le suivi est fiable. Éliminer d’abord une grossesse intra-utérine et vérifier NFS, bilan hépatique et créatinine. Sans douleur et avec des hCG d’au plus 1 000 UI/L, une simple surveillance rapprochée est une alternative.
     4. Sinon, **cœlioscopie** : salpingectomie ou salpingotomie, selon l’état des deux trompes et le désir de grossesse.
     5. Après méthotrexate ou salpingotomie, suivre les hCG jusqu’à négativation. Si la patiente est RhD négatif, appliquer le protocole local de prophylaxie anti-D.
     6. Proposer un soutien et une **échographie précoce** à la grossesse suivante : la récidive touche environ 1 femme sur 10.

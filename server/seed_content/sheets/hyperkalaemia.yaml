@@ -40,14 +40,14 @@ red_flags:
 course_of_action:
   en: |-
     1. Record an ECG at once, monitor, and confirm on a blood gas analyser.
-    2. **Protect the heart** if the ECG is abnormal: 30 mL of 10% calcium gluconate intravenously over 5 to 10 minutes, repeated if changes persist. It acts within minutes, lasts 30 to 60 minutes and does not lower potassium. Seek advice in digoxin toxicity.
+    2. **Protect the heart** if the ECG is abnormal: 30 mL of 10% calcium gluconate intravenously over 10 minutes, repeated if changes persist. It acts within minutes, lasts 30 to 60 minutes and does not lower potassium. Seek advice in digoxin toxicity.
     3. **Shift potassium into cells:** 10 units of soluble insulin with 25 g of glucose intravenously, and 10–20 mg of nebulised salbutamol. If glucose was below 7 mmol/L, follow with 10% glucose at 50 mL/h for 5 hours. Keep bicarbonate for marked metabolic acidosis.
     4. **Remove it:** restore urine flow, with fluid if depleted or a loop diuretic if overloaded. Dialyse if it is refractory or the patient is anuric. Binders are too slow to be used alone.
     5. Stop every drug and infusion that raises potassium.
     6. Check glucose regularly for at least 6 hours, and potassium at 1, 2, 4 and 6 hours: it **rebounds** as insulin wears off.
   fr: |-
     1. ECG immédiat, scope, et confirmation sur un gaz du sang.
-    2. **Protéger le cœur** si l’ECG est anormal : 30 mL de gluconate de calcium à 10 % IV en 5 à 10 minutes, à renouveler si les anomalies persistent. Il agit en quelques minutes, pendant 30 à 60 minutes, sans abaisser la kaliémie. Avis spécialisé en cas d’intoxication digitalique.
+    2. **Protéger le cœur** si l’ECG est anormal : 30 mL de gluconate de calcium à 10 % IV en 10 minutes, à renouveler si les anomalies persistent. Il agit en quelques minutes, pendant 30 à 60 minutes, sans abaisser la kaliémie. Avis spécialisé en cas d’intoxication digitalique.
     3. **Faire entrer le potassium dans les cellules :** 10 UI d’insuline rapide avec 25 g de glucose IV, et 10 à 20 mg de salbutamol en nébulisation. Si la glycémie initiale est inférieure à 1,26 g/L, prendre le relais par du glucosé à 10 %, 50 mL/h pendant 5 heures. Réserver le bicarbonate aux acidoses métaboliques marquées.
     4. **L’éliminer :** relancer la diurèse, par le remplissage en cas d’hypovolémie ou un diurétique de l’anse en cas de surcharge. Dialyser si elle est réfractaire ou si le patient est anurique. Les chélateurs sont trop lents pour suffire.
     5. Arrêter tout médicament et toute perfusion hyperkaliémiants.

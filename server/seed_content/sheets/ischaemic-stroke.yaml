@@ -70,4 +70,4 @@ course_of_action:
     6. Laisser à jeun jusqu’au test de déglutition. Traiter fièvre, hypoxémie et hyperglycémie.
     7. Donner 160 à 300 mg d’aspirine une fois l’hémorragie écartée ; attendre **24 heures** après une thrombolyse.
     8. Chercher la cause : troncs supra-aortiques, monitorage du rythme, échocardiographie.
-source_citation: "European Stroke Organisation guidelines on intravenous thrombolysis (2021) and blood pressure management (2021), and expedited recommendation on tenecteplase (abstracts)."
+source_citation: "European Stroke Organisation guidelines on intravenous thrombolysis (2021) and blood pressure management (2021), and expedited recommendation on tenecteplase (abstracts). NICE NG128. Stroke and transient ischaemic attack in over 16s (recommendations)."

@@ -13,14 +13,14 @@ pathophysiology:
     Les hématies parasitées par **P. falciparum** adhèrent aux capillaires du cerveau, des reins et des poumons : un accès simple peut devenir mortel en quelques heures. **P. vivax** et **P. ovale** laissent des formes hépatiques dormantes, sources de reviviscences des mois plus tard.
 key_points:
   en: |-
-    - **Fever after a stay in an endemic area is malaria until proved otherwise**, even after prophylaxis. Falciparum nearly always appears within 2 months of return.
+    - **Fever after a stay in an endemic area is malaria until proved otherwise**, even after prophylaxis. Falciparum usually appears within 2 months of return and rarely after 6; other species can take over a year.
     - It looks like influenza or gastroenteritis, and the examination is often normal. A rash or enlarged nodes suggest something else.
     - **Thrombocytopenia** with a normal white count is a strong clue.
     - Request **thick and thin films with a rapid test** (or rapid PCR), without waiting for a fever spike. Expect species and parasitaemia **within 2 hours**.
     - If they are negative and doubt remains, repeat after 12 to 24 hours. Serology has no place.
     - People who grew up in an endemic area lose their partial immunity after leaving.
   fr: |-
-    - **Toute fièvre au retour d’une zone d’endémie est un paludisme jusqu’à preuve du contraire**, même sous prophylaxie. P. falciparum se déclare presque toujours dans les 2 mois.
+    - **Toute fièvre au retour d’une zone d’endémie est un paludisme jusqu’à preuve du contraire**, même sous prophylaxie. P. falciparum se déclare en général dans les 2 mois, rarement après 6 ; les autres espèces, parfois après plus d’un an.
     - Le tableau mime une grippe ou une gastro-entérite, et l’examen est souvent normal. Une éruption ou des adénopathies orientent ailleurs.
     - Une **thrombopénie** sans hyperleucocytose est très évocatrice.
     - Demander **frottis, goutte épaisse et test rapide** (ou PCR rapide), sans attendre un pic fébrile. L’espèce et la parasitémie doivent être rendues **dans les 2 heures**.
@@ -36,7 +36,7 @@ red_flags:
     - Jaundice or bilirubin above 50 µmol/L
     - Haemoglobin below 7 g/dL
     - Glucose below 2.2 mmol/L
-    - Lactate above 2 mmol/L, or acidosis
+    - Lactate above 2 mmol/L (5 for the WHO), or acidosis
     - Creatinine above 265 µmol/L
     - **Parasitaemia above 4%**
 
@@ -50,7 +50,7 @@ red_flags:
     - Ictère ou bilirubine au-dessus de 50 µmol/L
     - Hémoglobine sous 7 g/dL
     - Glycémie sous 2,2 mmol/L
-    - Lactate au-dessus de 2 mmol/L, ou acidose
+    - Lactate au-dessus de 2 mmol/L (5 pour l’OMS), ou acidose
     - Créatinine au-dessus de 265 µmol/L
     - **Parasitémie au-dessus de 4 %**
 

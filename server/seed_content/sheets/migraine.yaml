@@ -36,7 +36,7 @@ key_points:
     **Abus médicamenteux** : depuis plus de 3 mois, paracétamol ou AINS au moins 15 jours par mois ; triptan, opioïde ou association au moins 10 jours par mois.
 red_flags:
   en: |-
-    - Pain that peaks **within a minute**: subarachnoid haemorrhage until proved otherwise
+    - Severe pain that peaks **within 5 minutes**: subarachnoid haemorrhage until proved otherwise
     - A headache that the patient calls **different from usual**
     - Fever, neck stiffness, a seizure, papilloedema or any abnormal neurological sign
     - A first aura, or one that is sudden, includes weakness or lasts over an hour
@@ -44,7 +44,7 @@ red_flags:
     - A new headache in pregnancy, after childbirth, or with cancer or immunosuppression
     - Several people unwell in the same place: carbon monoxide
   fr: |-
-    - Douleur maximale **en moins d’une minute** : hémorragie méningée jusqu’à preuve du contraire
+    - Douleur intense, maximale **en 5 minutes ou moins** : hémorragie méningée jusqu’à preuve du contraire
     - Céphalée que le patient dit **inhabituelle**
     - Fièvre, raideur de nuque, crise épileptique, œdème papillaire ou toute anomalie de l’examen neurologique
     - Première aura, ou aura brutale, motrice ou durant plus d’une heure

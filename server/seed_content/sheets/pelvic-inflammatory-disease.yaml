@@ -45,14 +45,14 @@ course_of_action:
     1. Obtain a pregnancy test, blood count, CRP and genital swabs for **nucleic acid tests** and culture. Arrange a pelvic ultrasound.
     2. **Treat without waiting for the results.**
     3. **Uncomplicated, as an outpatient:** ceftriaxone 1 g IM once, with doxycycline 100 mg and metronidazole 500 mg, each twice daily, for 10 days (France) to 14 days (European guidance).
-    4. **Complicated:** admit for ceftriaxone 1 to 2 g IV daily until she improves, with 14 days of doxycycline (100 mg twice daily) and metronidazole (500 mg three times daily). Drain an abscess larger than 3 to 4 cm; operate at once if it has ruptured.
+    4. **Complicated:** admit for ceftriaxone 1 to 2 g IV daily until she improves, with 14 days of doxycycline (100 mg twice daily) and metronidazole (500 mg three times daily). Drain an abscess larger than 3 cm; operate at once if it has ruptured.
     5. Review at about **3 days**. With an intrauterine device in place, consider removal if the infection is complicated or does not improve.
     6. Screen for HIV, syphilis and hepatitis B. **Test and treat partners**, advise no sex until both have completed treatment, and retest at 3 to 6 months.
   fr: |-
     1. Demander hCG, NFS, CRP et prélèvements génitaux pour **PCR** et culture. Programmer une échographie pelvienne.
     2. **Traiter sans attendre les résultats.**
     3. **Forme non compliquée, en ambulatoire :** ceftriaxone 1 g IM en dose unique, avec doxycycline 100 mg et métronidazole 500 mg, chacun 2 fois par jour, pendant 10 jours (France) à 14 jours (recommandations européennes).
-    4. **Forme compliquée :** hospitaliser pour ceftriaxone IV, 1 à 2 g par jour jusqu’à l’amélioration, avec 14 jours de doxycycline (100 mg 2 fois par jour) et de métronidazole (500 mg 3 fois par jour). Drainer tout abcès de plus de 3 à 4 cm ; opérer en urgence s’il est rompu.
+    4. **Forme compliquée :** hospitaliser pour ceftriaxone IV, 1 à 2 g par jour jusqu’à l’amélioration, avec 14 jours de doxycycline (100 mg 2 fois par jour) et de métronidazole (500 mg 3 fois par jour). Drainer tout abcès de plus de 3 cm ; opérer en urgence s’il est rompu.
     5. Réévaluer vers **3 jours**. En présence d’un dispositif intra-utérin, discuter son retrait si l’infection est compliquée ou ne s’améliore pas.
     6. Dépister VIH, syphilis et hépatite B. **Dépister et traiter les partenaires**, déconseiller les rapports jusqu’à la fin des traitements et refaire une PCR après 3 à 6 mois.
 source_citation: "Brun JL et al. Pelvic inflammatory diseases: updated French guidelines. J Gynecol Obstet Hum Reprod 2020;49:101714 (abstract)."

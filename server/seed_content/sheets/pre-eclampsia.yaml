@@ -45,7 +45,7 @@ red_flags:
 course_of_action:
   en: |-
     1. **Admit.** Obtain a blood count, liver tests, LDH, creatinine, coagulation, urine protein, fetal heart trace and ultrasound.
-    2. **Treat severe hypertension at once**, with IV labetalol (not in asthma) or a calcium-channel blocker such as nicardipine. Avoid an abrupt fall, which starves the placenta.
+    2. **Treat severe hypertension at once**, with IV labetalol (first choice in France, but not in asthma), a calcium-channel blocker such as nicardipine, or urapidil. Avoid an abrupt fall, which starves the placenta.
     3. **Magnesium sulfate** for eclampsia, or severe disease with warning signs: **4 g by slow IV loading, then 1 g/h**. Check reflexes, breathing and urine output hourly; the antidote is calcium gluconate, 1 g by slow IV injection.
     4. Limit fluids: routine volume loading causes pulmonary oedema.
     5. Before 34 weeks, give antenatal corticosteroids and arrange care in a unit suited to the gestation.
@@ -53,10 +53,10 @@ course_of_action:
     7. Check blood pressure and proteinuria after the birth. Her long-term cardiovascular risk is raised.
   fr: |-
     1. **Hospitaliser.** Demander NFS, bilan hépatique, LDH, créatinine, hémostase, protéinurie, rythme cardiaque fœtal et échographie.
-    2. **Traiter sans délai l’HTA sévère** par labétalol IV (sauf asthme) ou par un inhibiteur calcique comme la nicardipine. Éviter toute chute brutale, qui compromet la perfusion placentaire.
+    2. **Traiter sans délai l’HTA sévère** par labétalol IV (premier choix en France, sauf asthme), par un inhibiteur calcique comme la nicardipine ou par urapidil. Éviter toute chute brutale, qui compromet la perfusion placentaire.
     3. **Sulfate de magnésium** en cas d’éclampsie ou de forme sévère avec signes de gravité : **4 g en dose de charge IV lente, puis 1 g/h**. Surveiller chaque heure réflexes, respiration et diurèse ; l’antidote est le gluconate de calcium, 1 g en IV lente.
     4. Limiter les apports : le remplissage systématique expose à l’œdème pulmonaire.
     5. Avant 34 SA, débuter la corticothérapie anténatale et orienter vers une maternité adaptée au terme.
     6. **Faire naître** à 37 SA dans les formes non sévères, en règle dès 34 SA dans les formes sévères. Éclampsie, hématome rétroplacentaire, HTA incontrôlée, HELLP syndrome qui s’aggrave ou anomalies du rythme fœtal imposent la naissance quel que soit le terme, après stabilisation maternelle.
     7. Contrôler pression artérielle et protéinurie après l’accouchement. Le risque cardiovasculaire reste accru à long terme.
-source_citation: "La Revue du Praticien. Prise en charge d’une patiente atteinte de prééclampsie (introduction). The Magpie Trial. Lancet 2002;359:1877-1890 (abstract)."
+source_citation: "La Revue du Praticien. Prise en charge d’une patiente atteinte de prééclampsie (introduction). The Magpie Trial. Lancet 2002;359:1877-1890 (abstract). NICE NG133. Hypertension in pregnancy: diagnosis and management (recommendations)."

@@ -56,3 +56,4 @@ course_of_action:
     6. **Risque moindre :** apixaban (10 mg deux fois par jour pendant 7 jours, puis 5 mg deux fois par jour) ou rivaroxaban (15 mg deux fois par jour pendant 21 jours, puis 20 mg par jour). Pas en cas de grossesse, de syndrome des antiphospholipides ou d’insuffisance rénale sévère.
     7. Envisager l’ambulatoire si le PESI simplifié est nul, le ventricule droit normal et le suivi organisé.
     8. Traiter **au moins 3 mois**, puis réévaluer le risque de récidive et rechercher une dyspnée persistante.
+source_citation: "2019 ESC Guidelines for the diagnosis and management of acute pulmonary embolism. Eur Heart J 41(4):543."

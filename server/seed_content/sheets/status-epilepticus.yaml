@@ -63,4 +63,4 @@ course_of_action:
     5. Éviter le valproate en cas d’hépatopathie ou de grossesse possible, et la fosphénytoïne en cas de trouble de conduction.
     6. État de mal réfractaire : anesthésie générale, intubation et EEG en réanimation.
     7. Traiter la cause. Donner de la vitamine B1 en cas d’alcoolisme ou de dénutrition.
-source_citation: "SRLF and SFMU. Prise en charge des états de mal épileptiques en préhospitalier, en structure d’urgence et en réanimation dans les 48 premières heures. doi:10.37051/mir-00010 (abstract)."
+source_citation: "SRLF and SFMU. Prise en charge des états de mal épileptiques en préhospitalier, en structure d’urgence et en réanimation dans les 48 premières heures. doi:10.37051/mir-00010 (abstract). Herlin B. Prise en charge de l’état de mal épileptique : mise au point sur les recommandations actuelles. La Lettre du Neurologue (summary and dose table)."

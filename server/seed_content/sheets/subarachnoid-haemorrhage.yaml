@@ -14,14 +14,14 @@ pathophysiology:
     Le sang irrite ensuite les méninges, gêne l’écoulement du liquide cérébrospinal puis, après quelques jours, provoque un vasospasme. Le tabac, l’HTA, un antécédent au premier degré et la polykystose rénale augmentent le risque.
 key_points:
   en: |-
-    - A **thunderclap headache** peaks in **under a minute**. Speed matters more than severity.
+    - A **thunderclap headache** peaks in **under a minute**, but investigate any severe headache that peaks within 5. Speed matters more than severity.
     - The examination may be normal: neck stiffness takes hours to appear. Relief with painkillers excludes nothing.
     - **Unenhanced CT** finds nearly every bleed within **6 hours**, but only about half after a week.
     - If imaging finds no cause, do a **lumbar puncture**; xanthochromia is reliable from **12 hours**. Some guidelines omit it after a normal CT done within 6 hours and read by an experienced radiologist, if the neurological examination is normal.
     - **WFNS grade**: I, Glasgow 15; II, 13 to 14; III, 13 to 14 with a motor deficit; IV, 7 to 12; V, 3 to 6.
     - Other causes of thunderclap headache need vessel imaging: reversible cerebral vasoconstriction, cervical dissection, venous thrombosis.
   fr: |-
-    - Une **céphalée en coup de tonnerre** est maximale en **moins d’une minute**. La brutalité compte plus que l’intensité.
+    - Une **céphalée en coup de tonnerre** est maximale en **moins d’une minute**, mais toute céphalée intense maximale en 5 minutes doit être explorée. La brutalité compte plus que l’intensité.
     - L’examen peut être normal : la raideur de nuque met des heures à apparaître. Un soulagement sous antalgiques n’élimine rien.
     - Le **scanner sans injection** détecte presque tous les saignements dans les **6 heures**, mais environ la moitié après une semaine.
     - Si l’imagerie ne trouve pas de cause, faire une **ponction lombaire** ; la xanthochromie est fiable à partir de **12 heures**. Certaines recommandations en dispensent après un scanner normal réalisé dans les 6 heures et lu par un radiologue expérimenté, si l’examen neurologique est normal.
@@ -59,3 +59,4 @@ course_of_action:
     5. Abaisser progressivement une HTA sévère avec un produit titrable, sans provoquer d’hypotension.
     6. Faire **exclure l’anévrisme**, par embolisation ou par clip, au plus tôt et si possible dans les 24 heures.
     7. Prescrire la **nimodipine, 60 mg per os toutes les 4 heures pendant 21 jours**, et maintenir la volémie par un soluté isotonique.
+source_citation: "International Classification of Headache Disorders, 3rd edition (beta), 6.2.2 Headache attributed to non-traumatic subarachnoid haemorrhage. NICE NG228, 2022 (initial assessment)."

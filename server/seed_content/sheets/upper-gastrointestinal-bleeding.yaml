@@ -63,3 +63,4 @@ course_of_action:
     4. Si une cirrhose est possible, ajouter d’emblée **terlipressine ou octréotide** et **ceftriaxone**.
     5. Obtenir l’endoscopie dans les **24 heures**, ou les **12 heures** si l’on suspecte des varices. Si le saignement est abondant, 250 mg d’érythromycine IV vident l’estomac au préalable (vérifier le QT).
     6. Après un ulcère, éradiquer Helicobacter pylori s’il est présent et arrêter les AINS. Après des varices, associer ligatures et bêtabloquant non cardiosélectif.
+source_citation: "Gralnek IM et al. Diagnosis and management of nonvariceal upper gastrointestinal hemorrhage: ESGE Guideline. Endoscopy 2015;47:a1-a46 (main recommendations; since updated)."

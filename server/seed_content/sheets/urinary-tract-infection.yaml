@@ -45,13 +45,13 @@ red_flags:
 course_of_action:
   en: |-
     1. **Simple cystitis**: one 3 g dose of **fosfomycin trometamol**, or a short course of **pivmecillinam**. No fluoroquinolone.
-    2. **Simple pyelonephritis**: culture, then ciprofloxacin or levofloxacin if no quinolone was taken in the past 6 months, or else ceftriaxone. Adjust at 48 hours; 7 days is usually enough with these drugs.
+    2. **Simple pyelonephritis**: culture, then ciprofloxacin or levofloxacin if no quinolone was taken in the past 6 months, or else ceftriaxone. Adjust at 48 hours; 7 days is usually enough with these drugs, but most others need at least 10.
     3. Do not use oral fosfomycin or nitrofurantoin for a febrile infection: their levels in kidney tissue are too low.
     4. **Sepsis or suspected obstruction**: take blood and urine cultures, give **ceftriaxone or cefotaxime with amikacin** and image at once. Use a carbapenem instead of the cephalosporin after a recent ESBL, or in septic shock with a risk factor for one, such as a broad-spectrum antibiotic in the past 3 months.
     5. **Obstruction**: emergency drainage by **ureteric stent or nephrostomy**. The stone is removed later.
   fr: |-
     1. **Cystite simple** : **fosfomycine-trométamol**, 3 g en dose unique, ou **pivmécillinam** en cure courte. Pas de fluoroquinolone.
-    2. **Pyélonéphrite simple** : ECBU, puis ciprofloxacine ou lévofloxacine en l’absence de quinolone dans les 6 mois, sinon ceftriaxone. Adapter à 48 heures ; 7 jours suffisent en général avec ces molécules.
+    2. **Pyélonéphrite simple** : ECBU, puis ciprofloxacine ou lévofloxacine en l’absence de quinolone dans les 6 mois, sinon ceftriaxone. Adapter à 48 heures ; 7 jours suffisent en général avec ces molécules, mais il en faut au moins 10 avec la plupart des autres.
     3. Pas de fosfomycine orale ni de nitrofurantoïne dans une infection fébrile : leur diffusion dans le parenchyme rénal est insuffisante.
     4. **Sepsis ou suspicion d’obstacle** : hémocultures et ECBU, **ceftriaxone ou céfotaxime avec amikacine** et imagerie immédiate. Remplacer la céphalosporine par un carbapénème en cas de BLSE récente, ou de choc septique avec un facteur de risque de BLSE, tel un antibiotique à large spectre dans les 3 mois.
     5. **Obstacle** : dérivation en urgence par **sonde urétérale ou néphrostomie**. Le calcul est traité à distance.
