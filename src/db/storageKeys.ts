@@ -9,6 +9,8 @@ export interface UserKeys {
   contentPrefix: string;
   cursor: string;
   entitlements: string;
+  /** Under `contentPrefix`, so that it is evicted when storage is full. */
+  reviewSchedules: string;
 }
 
 export function getUserKeys(userId: string): UserKeys {
@@ -19,6 +21,7 @@ export function getUserKeys(userId: string): UserKeys {
     contentPrefix: `${prefix}content/`,
     cursor: `${prefix}cursor`,
     entitlements: `${prefix}entitlements`,
+    reviewSchedules: `${prefix}content/reviewSchedules`,
   };
 }
 

@@ -11,3 +11,8 @@ export function getLocalDayIndex(date: Date): number {
   const localTimeMs = date.getTime() - date.getTimezoneOffset() * millisecondsInMinute;
   return Math.floor(localTimeMs / millisecondsInDay);
 }
+
+/** Returns the IANA name of the phone's time zone. */
+export function getTimeZone(): string {
+  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
+}

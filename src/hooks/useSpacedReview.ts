@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import { findDueItemIds, planReviewRun } from '../domain/practice/review';
 import { getLocalDayIndex } from '../domain/timestamps';
+import { useLearnerSession } from './useAppRuntime';
 import { useCurrentHour } from './useCurrentHour';
 import type { PracticeModule } from './usePracticeModule';
 import { useRunLauncher } from './useRunLauncher';
@@ -12,8 +13,12 @@ interface SpacedReview {
   startReview: (() => void) | null;
 }
 
-function useDueItemIds({ answers, bank }: PracticeModule, dayIndex: number): string[] {
-  return useMemo(() => findDueItemIds(answers, bank, dayIndex), [answers, bank, dayIndex]);
+function useDueItemIds({ mode, runs, bank }: PracticeModule, dayIndex: number): string[] {
+  const { reviewScheduleCache } = useLearnerSession();
+  return useMemo(
+    () => findDueItemIds(reviewScheduleCache.getSchedule(mode, runs), bank, dayIndex),
+    [reviewScheduleCache, mode, runs, bank, dayIndex],
+  );
 }
 
 export function useSpacedReview(flash: PracticeModule, quiz: PracticeModule): SpacedReview {

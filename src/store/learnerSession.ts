@@ -30,6 +30,8 @@ import { createProfileStore } from './profileStore';
 import type { ProfileState } from './profileStore';
 import { openRecordStore } from './recordStore';
 import type { RecordState } from './recordStore';
+import { openReviewScheduleCache } from './reviewScheduleCache';
+import type { ReviewScheduleCache } from './reviewScheduleCache';
 import type { SessionContext } from './sessionContext';
 
 /** The state of one signed-in learner. Nothing in it outlives sign-out or reaches another user. */
@@ -44,6 +46,7 @@ export interface LearnerSession {
   caseDraftStore: StoreApi<CaseDraftState>;
   practiceStore: StoreApi<PracticeState>;
   offlineDownloadStore: StoreApi<OfflineDownloadState>;
+  reviewScheduleCache: ReviewScheduleCache;
   loadImage: ContentLoader['loadImage'];
   requestFullSync: () => void;
   /** Stops all network activity, and resolves once the records are written. */
@@ -83,9 +86,10 @@ export async function openLearnerSession(options: LearnerSessionOptions): Promis
   const profileStore = createProfileStore(context, account);
   const contentListStore = createContentListStore(context, contentLoader);
   const caseDetailStore = createCaseDetailStore(context, contentLoader);
-  const [recordStore, entitlementStore] = await Promise.all([
+  const [recordStore, entitlementStore, reviewScheduleCache] = await Promise.all([
     openRecordStore(context),
     openEntitlementStore(context, contentListStore.getState().refreshOpenLists),
+    openReviewScheduleCache(context),
   ]);
   const billingStore = createBillingStore(context, entitlementStore.getState().applyEntitlements);
   const syncedStores = {
@@ -140,6 +144,7 @@ export async function openLearnerSession(options: LearnerSessionOptions): Promis
     caseDraftStore: createCaseDraftStore(),
     practiceStore: createPracticeStore(),
     offlineDownloadStore: createOfflineDownloadStore(contentLoader, contentRepository),
+    reviewScheduleCache,
     loadImage: contentLoader.loadImage,
     requestFullSync,
     closeSession() {

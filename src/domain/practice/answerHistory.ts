@@ -1,9 +1,6 @@
 import { compareTimestamps } from '../timestamps';
 import type { PracticeAnswer } from './run';
 
-/** The answers to each item, by item id, from earliest to latest. */
-type AnswerHistory = ReadonlyMap<string, readonly PracticeAnswer[]>;
-
 /** A tie puts the wrong answer last, so that the order of the records changes nothing. */
 function compareAnswers(first: PracticeAnswer, second: PracticeAnswer): number {
   return (
@@ -25,8 +22,7 @@ export function groupAnswers<Field extends 'itemId' | 'specialty'>(
   return groups;
 }
 
-export function buildAnswerHistory(answers: readonly PracticeAnswer[]): AnswerHistory {
-  const history = groupAnswers(answers, 'itemId');
-  history.forEach((itemAnswers) => itemAnswers.sort(compareAnswers));
-  return history;
+/** Returns a copy of `answers`, from earliest to latest. */
+export function sortAnswers(answers: readonly PracticeAnswer[]): PracticeAnswer[] {
+  return [...answers].sort(compareAnswers);
 }
