@@ -183,3 +183,64 @@ test('republishing a case leaves an attempt in progress on its version', async (
 
   await expect(page.getByText(FIRST_FINDING)).toBeVisible();
 });
+
+test('a stale save is refused, and saving again keeps the edits of both tabs', async ({
+  otherPage: firstTab,
+  editor,
+}) => {
+  await editor.completeForm('Add case', {
+    englishText: { Title: 'Edited in two tabs' },
+    selections: { Specialty: 'Neurology' },
+  });
+  await editor.openTab('Overview');
+  const secondTab = await firstTab.context().newPage();
+  await secondTab.goto(firstTab.url());
+  await new CaseEditor(secondTab).saveForm({ englishText: { Summary: 'From the second tab.' } });
+  await expect(secondTab.getByText('is saved.')).toBeVisible();
+
+  await editor.saveForm({ englishText: { Setting: 'From the first tab' } });
+  await expect(firstTab.getByText('Not saved yet')).toBeVisible();
+  await editor.saveForm({ englishText: {} });
+
+  await expect(firstTab.getByText('is saved.')).toBeVisible();
+  await expect(firstTab.getByLabel('Setting (English)')).toHaveValue('From the first tab');
+  await expect(firstTab.getByLabel('Summary (English)', { exact: true })).toHaveValue(
+    'From the second tab.',
+  );
+});
+
+test('leaving a refused form asks for confirmation', async ({ otherPage, editor }) => {
+  await editor.completeForm('Add case', { englishText: { Title: 'No specialty' } });
+  await expect(otherPage.getByText('This field is required.')).toBeVisible();
+  await otherPage.waitForLoadState();
+  const dialogTypes: string[] = [];
+  otherPage.on('dialog', async (dialog) => {
+    dialogTypes.push(dialog.type());
+    await dialog.accept();
+  });
+
+  await otherPage.getByRole('link', { name: 'Dashboard' }).click();
+
+  await expect.poll(() => dialogTypes).toEqual(['beforeunload']);
+});
+
+test('an editor imports a spreadsheet after its preview', async ({ page, apiUrl }) => {
+  const lines = [
+    'specialty;stem_en;option_a_en;option_b_en;correct;explanation_en',
+    'cardiology;Which test comes first?;ECG;MRI;A;It is fast.',
+  ];
+  const file = {
+    name: 'questions.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(lines.join('\n')),
+  };
+  await new CaseEditor(page).logIn(apiUrl);
+  await page.getByRole('link', { name: 'Questions' }).first().click();
+  await page.getByRole('link', { name: 'Import a spreadsheet' }).click();
+  await page.waitForLoadState();
+  await page.getByLabel('XLSX or CSV file').setInputFiles(file);
+
+  await pressButton(page, 'Import 1 row');
+
+  await expect(page.getByRole('link', { name: 'Which test comes first?' })).toBeVisible();
+});

@@ -70,6 +70,7 @@ ADMIN_THEME = {
         {"rel": "icon", "type": "image/svg+xml", "href": lambda request: static("content/logo.svg")}
     ],
     "STYLES": [lambda request: static("content/admin.css")],
+    "SCRIPTS": [lambda request: static("content/admin.js")],
     "BORDER_RADIUS": "10px",
     "COLORS": {
         "base": {

@@ -10,9 +10,11 @@ from unfold.widgets import (
     UnfoldBooleanSwitchWidget,
 )
 
+from content.admin.conflicts import ConflictCheckedForm
+from content.digests import compute_digest
 from content.images import MAX_UPLOAD_MEGABYTES, EncodedImage, encode_image
 from content.languages import get_any_translation
-from content.models import Case, CaseNode, CaseOption, HistoryTopic
+from content.models import Case, CaseOption, HistoryTopic
 
 
 def limit_choices(form: forms.BaseForm, field_name: str, choices: QuerySet[Any]) -> None:
@@ -20,7 +22,7 @@ def limit_choices(form: forms.BaseForm, field_name: str, choices: QuerySet[Any])
         cast("forms.ModelChoiceField[Any]", form.fields[field_name]).queryset = choices
 
 
-class CaseForm(forms.ModelForm[Case]):
+class CaseForm(ConflictCheckedForm):
     def __init__(self, *args: Any, **kwargs: Any) -> None:
         super().__init__(*args, **kwargs)
         limit_choices(self, "similar_cases", Case.objects.exclude(pk=self.instance.pk))
@@ -32,7 +34,7 @@ class DefaultRepliesField(forms.ModelMultipleChoiceField[HistoryTopic]):
         return format_html("<span><strong>{}</strong> {}</span>", obj, reply)
 
 
-class HistoryStepForm(forms.ModelForm[CaseNode]):
+class HistoryStepForm(ConflictCheckedForm):
     default_topics = DefaultRepliesField(
         HistoryTopic.objects.none(),
         label="Default replies",
@@ -50,7 +52,7 @@ class HistoryStepForm(forms.ModelForm[CaseNode]):
         self.initial = {**self.initial, "default_topics": chosen_ids}
 
 
-class OptionForm(forms.ModelForm[CaseOption]):
+class OptionForm(ConflictCheckedForm):
     image_upload = forms.FileField(
         label="New image",
         required=False,
@@ -63,6 +65,24 @@ class OptionForm(forms.ModelForm[CaseOption]):
     def clean_image_upload(self) -> EncodedImage | None:
         upload = self.cleaned_data["image_upload"]
         return encode_image(upload) if upload else None
+
+    def compute_revision(self) -> dict[str, str]:
+        revision = super().compute_revision()
+        if revision:
+            revision["image_upload"] = compute_digest(self.instance.image_id)
+        return revision
+
+    def check_changed_field(self, name: str, stored_digest: str, opened_digest: str | None) -> None:
+        if name != "image_upload":
+            super().check_changed_field(name, stored_digest, opened_digest)
+        elif self.cleaned_data.get("image_upload") or self.cleaned_data["remove_image"]:
+            self.add_conflict(name, "The current image changed since you opened the page.")
+
+    def full_clean(self) -> None:
+        super().full_clean()
+        # A browser empties the file input of a form that is shown again.
+        if self.errors and self.cleaned_data.get("image_upload"):
+            self.add_error("image_upload", "The image is not saved yet. Choose it again.")
 
 
 class FindingField(forms.ModelChoiceField[CaseOption]):

@@ -8,15 +8,15 @@ from django.http import Http404, HttpRequest, HttpResponse, HttpResponseRedirect
 from django.shortcuts import get_object_or_404, redirect
 from django.urls import reverse
 from django.utils.html import format_html
-from unfold.admin import TabularInline
 
 from content.admin.base import ContentAdmin, Fieldset, build_fieldset, pair_translations
-from content.admin.case_forms import FindingField, HistoryStepForm, OptionForm
+from content.admin.case_forms import HistoryStepForm, OptionForm
 from content.admin.case_navigation import build_case_context, list_node_parts
+from content.admin.evidence import EvidenceInline, convert_deleted_rows_to_new
 from content.admin.layouts import OPTION_HELP_TEXTS, get_node_fieldsets, get_option_layout
 from content.admin.links import get_add_url, get_change_url
 from content.images import store_image
-from content.models import FINDING_STEPS, Case, CaseNode, CaseOption, Diagnosis, Evidence, Step
+from content.models import Case, CaseNode, CaseOption, Diagnosis, Step
 from content.services.drafts import mark_cases_edited
 
 Part = CaseNode | CaseOption | Diagnosis
@@ -89,6 +89,8 @@ class CasePartAdmin(ContentAdmin):
 
     def delete_view(self, request: HttpRequest, object_id: str, extra_context: Any = None) -> Any:
         part = self.get_object(request, object_id)
+        if part:
+            extra_context = build_case_context(get_node(part).case, get_node(part).step)
         response = super().delete_view(request, object_id, extra_context)
         if part is None or not isinstance(response, HttpResponseRedirect):
             return response
@@ -183,25 +185,6 @@ class CaseOptionAdmin(CasePartAdmin):
         super().save_model(request, obj, form, change)
 
 
-class EvidenceInline(TabularInline):
-    model = Evidence
-    extra = 0
-    hide_title = True
-    verbose_name = "finding"
-    verbose_name_plural = "evidence"
-
-    def get_formset(
-        self, request: HttpRequest, obj: Diagnosis | None = None, **options: Any
-    ) -> Any:
-        diagnosis = obj or self.admin_site.get_model_admin(Diagnosis).build_new_part(request)
-        findings = CaseOption.objects.filter(
-            node__case=diagnosis.node.case_id, node__step__in=FINDING_STEPS
-        )
-        formset_class = super().get_formset(request, obj, **options)
-        formset_class.form.base_fields["option"] = FindingField(findings)
-        return formset_class
-
-
 @admin.register(Diagnosis)
 class DiagnosisAdmin(CasePartAdmin):
     parents = CaseNode.objects.filter(step=Step.DIAGNOSIS)
@@ -221,3 +204,12 @@ class DiagnosisAdmin(CasePartAdmin):
 
     def describe_part(self, part: Diagnosis) -> dict[str, Any]:
         return {"part_noun": "diagnosis", "can_add_another": True}
+
+    def get_formset_kwargs(
+        self, request: HttpRequest, obj: Diagnosis, inline: Any, prefix: str
+    ) -> dict[str, Any]:
+        options: dict[str, Any] = super().get_formset_kwargs(request, obj, inline, prefix)
+        if "data" in options and obj.pk:
+            stored_ids = {str(evidence.pk) for evidence in obj.evidence.all()}
+            options["data"] = convert_deleted_rows_to_new(options["data"], prefix, stored_ids)
+        return options

@@ -76,13 +76,6 @@ class CaseAdmin(PublishableAdmin):
         actions.pop("delete_selected", None)
         return actions
 
-    def get_deleted_objects(self, objs: Any, request: HttpRequest) -> tuple[Any, ...]:
-        """Steps and dispositions, which cannot be deleted singly, go with their case."""
-        objects, counts, _missing_permissions, protected = super().get_deleted_objects(
-            objs, request
-        )
-        return objects, counts, set(), protected
-
     def save_model(self, request: HttpRequest, obj: Case, form: Any, change: bool) -> None:
         save_case(obj, is_edited=form.has_changed())
         if not change:

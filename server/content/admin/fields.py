@@ -4,7 +4,15 @@ from typing import Any
 from django import forms
 from django.contrib.postgres.fields import ArrayField
 from django.db import models
+from django.http import HttpRequest
+from unfold.mixins import BaseModelAdminMixin
 from unfold.widgets import INPUT_CLASSES, UnfoldAdminTextareaWidget
+
+TEXT_ERROR_MESSAGES = {
+    "max_length": "The text has %(show_value)d characters; the limit is %(limit_value)d.",
+    "null_characters_not_allowed": "The text has an unreadable character, shown as �."
+    " Type that word again.",
+}
 
 
 class MultilineField(forms.CharField):
@@ -40,3 +48,22 @@ FORMFIELD_OVERRIDES = {
         "widget": forms.DateInput({"type": "date", "class": " ".join(INPUT_CLASSES)}, "%Y-%m-%d")
     },
 }
+
+
+class FormfieldMixin(BaseModelAdminMixin):
+    """Adjusts the form fields that an admin or an inline builds from its model."""
+
+    def formfield_for_dbfield(self, db_field: Any, request: HttpRequest, **options: Any) -> Any:
+        if db_field.choices and not db_field.has_default():
+            # Without an empty choice, the browser selects the first one for the editor.
+            options["choices"] = db_field.get_choices(blank_choice=[("", "Choose")])
+        field = super().formfield_for_dbfield(db_field, request, **options)
+        if field is None:
+            return None
+        if db_field.is_relation:
+            # Related content is edited on its own page, never in a pop-up.
+            field.widget = field.widget.widget
+        # The browser would truncate pasted text silently. The server reports the excess instead.
+        field.widget.attrs.pop("maxlength", None)
+        field.error_messages |= TEXT_ERROR_MESSAGES
+        return field

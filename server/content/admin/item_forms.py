@@ -5,6 +5,8 @@ from django import forms
 from django.forms.models import construct_instance
 from unfold.widgets import UnfoldAdminCheckboxSelectMultipleWidget, UnfoldAdminTextInputWidget
 
+from content.admin.conflicts import ConflictCheckedForm
+from content.admin.fields import TEXT_ERROR_MESSAGES
 from content.languages import LANGUAGE_NAMES
 from content.models import ChoiceItem, Publishable
 from content.models.items import OPTION_LETTERS
@@ -13,7 +15,7 @@ from content.publication.item_checks import find_item_problems
 from content.services.topics import find_withdrawal_problems
 
 
-class ItemForm(forms.ModelForm[Any]):
+class ItemForm(ConflictCheckedForm):
     """Saves a draft in any state, and a published item only if it passes the checks."""
 
     def clean_slug(self) -> str:
@@ -51,6 +53,7 @@ def build_choice_item_form(model: type[ChoiceItem]) -> type[ChoiceItemForm]:
             label=f"Option {letter} ({language_name})",
             required=False,
             widget=UnfoldAdminTextInputWidget,
+            error_messages=TEXT_ERROR_MESSAGES,
         )
         for index, letter in letters
         for language, language_name in LANGUAGE_NAMES.items()

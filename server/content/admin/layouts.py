@@ -22,7 +22,7 @@ class OptionLayout:
 
 OPTION_HELP_TEXTS = {
     "is_key": "The history score is the share of key items asked.",
-    "is_useful": "The learner loses points by choosing any other option.",
+    "is_useful": "Useful options earn points. Choosing the others costs some.",
     "is_harmful": "The debrief flags it as unsafe.",
     "cost": f"From 0 to {MAX_COST}: bedside test 1, X-ray 2, CT 3 or 4, invasive test 5.",
     "points": f"0 for the best choice; down to {MIN_EVENT_POINTS} for a poor one.",
@@ -33,8 +33,8 @@ OPTION_HELP_TEXTS = {
 _RESULT = build_fieldset(
     "What the learner sees",
     *pair_translations("label", "reply"),
-    description="One finding a line. Put abnormal values between double asterisks:"
-    " Troponin T: **48 ng/L** (normal under 14).",
+    description="The reply is the result, one finding a line. Put abnormal values between double"
+    " asterisks: Troponin T: **48 ng/L** (normal under 14).",
 )
 _IMAGE = build_fieldset(
     "Image", ("image_upload", "show_image", "remove_image"), *pair_translations("alt_text")
@@ -120,7 +120,8 @@ _NODE_FIELDSETS: dict[str, tuple[Fieldset, ...]] = {
             "Event",
             *pair_translations("title", "time_label", "prompt"),
             description="It interrupts the case after the step that triggers it, then the case"
-            " resumes. Do not name the diagnosis.",
+            " resumes. The time is optional (“Two hours later”). Do not name the diagnosis."
+            " Once the event is saved, add its choices below.",
         ),
         build_fieldset("Vital signs", *VITAL_SIGN_ROWS, description="All six, or none."),
     ),

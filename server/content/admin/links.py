@@ -26,8 +26,13 @@ def get_add_url(model: type[models.Model], parent: models.Model) -> str:
 def link_problem(problem: Problem, *, names_case: bool = False) -> ProblemLink:
     """Name the problem's field as the editor sees it, and link to that field."""
     record, anchor = problem.record, f"id_{problem.field}"
+    if isinstance(record, Case) and problem.field == "published":
+        url = reverse("editing:case_publication", args=[record.pk])
+        return ProblemLink(url, f"{record} › Publication", problem.message)
     field_labels = [
-        str(field.verbose_name) for field in record._meta.fields if field.name == problem.field
+        str(field.verbose_name)
+        for field in (*record._meta.fields, *record._meta.many_to_many)
+        if field.name == problem.field
     ]
     if isinstance(record, Evidence):
         record, anchor = record.diagnosis, "evidence-group"

@@ -1,10 +1,12 @@
-from typing import Any
+from typing import Any, cast
 
 from django import forms
 from django.contrib import messages
+from django.core.files import File
 from django.db.models import QuerySet
 from django.http import HttpRequest, HttpResponse
-from django.shortcuts import redirect, render
+from django.shortcuts import render
+from django.urls import reverse
 from django.utils.http import content_disposition_header
 from unfold.widgets import UnfoldAdminFileFieldWidget
 
@@ -12,7 +14,7 @@ from content.admin.pages import AdminPage
 from content.models import ChoiceItem, Question
 from content.spreadsheets.exporting import COMMA_CSV, XLSX, FileFormat, export_items
 from content.spreadsheets.files import SpreadsheetError
-from content.spreadsheets.importing import import_spreadsheet, plan_import
+from content.spreadsheets.importing import StalePreviewError, import_spreadsheet, plan_import
 from content.spreadsheets.tables import MAX_ROW_COUNT
 
 TEMPLATE_FORMATS = {"xlsx": XLSX, "csv": COMMA_CSV}
@@ -63,17 +65,28 @@ class ImportPage(AdminPage):
         return super().get(request)
 
     def post(self, request: HttpRequest) -> HttpResponse:
-        is_preview = "preview" in request.GET
-        template_name = "content/parts/import_plan.html" if is_preview else self.template_name
+        """Answer htmx with the plan alone, so that the page keeps the chosen file."""
         try:
-            file = request.FILES.get("file")
-            if file is None:
+            if "file" not in request.FILES:
                 raise SpreadsheetError("Choose a file.")
-            plan = (plan_import if is_preview else import_spreadsheet)(self.model, file)
+            file = cast("File[bytes]", request.FILES["file"])
+            if "preview" in request.GET:
+                return self._render_plan(plan=plan_import(self.model, file))
+            previewed_digest = request.POST.get("previewed_digest", "")
+            plan = import_spreadsheet(self.model, file, previewed_digest=previewed_digest)
         except SpreadsheetError as error:
-            return render(request, template_name, self.get_context_data(file_error=error))
-        if is_preview or plan.errors:
-            return render(request, template_name, self.get_context_data(plan=plan))
+            return self._render_plan(file_error=error)
+        except StalePreviewError as error:
+            return self._render_plan(plan=error.plan, was_stale=True)
+        if plan.errors:
+            return self._render_plan(plan=plan)
         summary = "Imported: {new} new (as drafts), {updated} updated, {unchanged} unchanged."
         messages.success(request, summary.format_map(plan.counts))
-        return redirect(f"admin:content_{self.model._meta.model_name}_changelist")
+        list_url = reverse(f"admin:content_{self.model._meta.model_name}_changelist")
+        # New drafts would otherwise be scattered over the list's pages.
+        query = "?published__exact=0" if plan.counts["new"] else ""
+        return HttpResponse(headers={"HX-Redirect": list_url + query})
+
+    def _render_plan(self, **context: Any) -> HttpResponse:
+        template_name = "content/parts/import_plan.html"
+        return render(self.request, template_name, self.get_context_data(**context))

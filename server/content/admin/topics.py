@@ -4,11 +4,16 @@ from django.contrib import admin
 from django.db.models import Q, QuerySet
 from django.http import HttpRequest
 
-from content.admin.base import build_fieldset, build_search_fields, pair_translations
+from content.admin.base import (
+    build_fieldset,
+    build_search_fields,
+    pair_translations,
+    remove_nul_characters,
+)
 from content.admin.items import UnversionedAdmin
 from content.admin.layouts import KEYWORDS_HELP
 from content.models import HistoryTopic
-from content.services.topics import find_withdrawal_problems, mark_topic_cases_edited
+from content.services.topics import mark_topic_cases_edited
 
 
 @admin.register(HistoryTopic)
@@ -35,6 +40,7 @@ class HistoryTopicAdmin(UnversionedAdmin):
         self, request: HttpRequest, queryset: QuerySet[HistoryTopic], search_term: str
     ) -> tuple[QuerySet[HistoryTopic], bool]:
         """List matching labels first, since a topic's keywords can mention other topics."""
+        search_term = remove_nul_characters(search_term)
         topics, may_have_duplicates = super().get_search_results(request, queryset, search_term)
         if search_term:
             is_label_match = Q(label_en__folded__contains=search_term) | Q(
@@ -47,10 +53,6 @@ class HistoryTopicAdmin(UnversionedAdmin):
 
     def get_readonly_fields(self, request: HttpRequest, obj: Any = None) -> tuple[str, ...]:
         return ("id",) if obj else ()
-
-    def has_delete_permission(self, request: HttpRequest, obj: HistoryTopic | None = None) -> bool:
-        is_in_use = obj is not None and bool(find_withdrawal_problems(obj))
-        return not is_in_use and super().has_delete_permission(request, obj)
 
     def save_model(self, request: HttpRequest, obj: HistoryTopic, form: Any, change: bool) -> None:
         super().save_model(request, obj, form, change)

@@ -1,10 +1,11 @@
 from django.db import transaction
-from django.db.models import Q
+from django.db.models import QuerySet
 
-from content.languages import LANGUAGES, get_translation
+from content.languages import get_translation
 from content.models import Case, HistoryTopic, Publishable
 from content.publication.problems import Problem
 from content.services.drafts import mark_cases_edited
+from content.services.versions import find_cases_publishing
 from realtime.services import notify_all_users
 
 
@@ -24,15 +25,16 @@ def mark_topic_cases_edited(topic: HistoryTopic) -> None:
     mark_cases_edited(Case.objects.filter(nodes__options__topic=topic))
 
 
+def find_topic_cases(topic: HistoryTopic) -> QuerySet[Case]:
+    """Return the published cases whose current version has a reply to `topic`."""
+    return find_cases_publishing({"nodes": [{"options": [{"topicId": topic.pk}]}]})
+
+
 def find_withdrawal_problems(item: Publishable) -> list[Problem]:
     """A topic must stay published while a published case depends on its keywords."""
     if not isinstance(item, HistoryTopic):
         return []
-    nodes = {"nodes": [{"options": [{"topicId": item.pk}]}]}
-    uses_topic = Q()
-    for language in LANGUAGES:
-        uses_topic |= Q(latest_version__body__contains={language: nodes})
     return [
         Problem(item, "published", f"The published case “{case}” uses this topic.")
-        for case in Case.objects.filter(uses_topic, published=True)[:1]
+        for case in find_topic_cases(item)[:1]
     ]

@@ -1,10 +1,12 @@
 from datetime import timedelta
+from typing import Any
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import Exists, OuterRef, QuerySet
+from django.db.models import Exists, OuterRef, Q, QuerySet
 from django.utils import timezone
 
+from content.languages import LANGUAGES
 from content.models import Case, CaseImage, CaseVersion
 from content.publication.case_checks import find_case_problems
 from content.publication.case_text import list_case_languages
@@ -48,6 +50,14 @@ def publish_cases(cases: QuerySet[Case]) -> None:
             problems += error.problems
     if problems:
         raise PublicationError(problems)
+
+
+def find_cases_publishing(body_fragment: dict[str, Any]) -> QuerySet[Case]:
+    """Return the published cases whose current body contains `body_fragment` in any language."""
+    has_fragment = Q()
+    for language in LANGUAGES:
+        has_fragment |= Q(latest_version__body__contains={language: body_fragment})
+    return Case.objects.filter(has_fragment, published=True)
 
 
 def _freeze_draft(draft: CaseDraft) -> CaseVersion:

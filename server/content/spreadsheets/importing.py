@@ -4,11 +4,13 @@ from collections import Counter
 from collections.abc import Iterator
 from copy import copy
 from dataclasses import dataclass, field
+from typing import Any
 
 from django.core.exceptions import ValidationError
 from django.core.files import File
 from django.db import connection, transaction
 
+from content.digests import compute_digest
 from content.languages import LANGUAGES, get_translation
 from content.models import ChoiceItem
 from content.option_fields import read_option_fields, write_option_fields
@@ -29,11 +31,18 @@ class CellError:
 
 
 @dataclass(frozen=True)
+class CellChange:
+    column: str
+    stored_text: str
+    new_text: str
+
+
+@dataclass(frozen=True)
 class RowChange:
     row_number: int
     item: ChoiceItem
     is_new: bool
-    changed_columns: list[str]
+    changed_cells: list[CellChange]
 
 
 @dataclass
@@ -45,6 +54,19 @@ class ImportPlan:
     changes: list[RowChange] = field(default_factory=list)
     counts: Counter[str] = field(default_factory=Counter)
 
+    @property
+    def digest(self) -> str:
+        """Differs between two plans of one file if they would replace different values."""
+        return compute_digest([(row.row_number, row.changed_cells) for row in self.changes])
+
+
+class StalePreviewError(Exception):
+    """The stored items changed after the preview. `plan` is the current plan."""
+
+    def __init__(self, plan: ImportPlan) -> None:
+        super().__init__("previewed_digest does not match the digest of the current plan.")
+        self.plan = plan
+
 
 def plan_import(model: type[ChoiceItem], file: "File[bytes]") -> ImportPlan:
     """Compare `file` with the stored items, or raise `SpreadsheetError`. Writes nothing."""
@@ -55,14 +77,21 @@ def plan_import(model: type[ChoiceItem], file: "File[bytes]") -> ImportPlan:
 
 
 @transaction.atomic
-def import_spreadsheet(model: type[ChoiceItem], file: "File[bytes]") -> ImportPlan:
+def import_spreadsheet(
+    model: type[ChoiceItem], file: "File[bytes]", *, previewed_digest: str | None = None
+) -> ImportPlan:
+    """Apply `file`, or raise `StalePreviewError` if its plan does not have `previewed_digest`."""
     # Holds back other writers. A second submission of the file would also find its rows new, and
     # an edit made while the plan is computed would be overwritten. The ORM has no table lock.
+    # A weaker mode would admit `SELECT FOR UPDATE`, and then deadlock with that edit's write.
     with connection.cursor() as cursor:
-        cursor.execute(f"LOCK TABLE {model._meta.db_table} IN SHARE ROW EXCLUSIVE MODE")
+        cursor.execute(f"LOCK TABLE {model._meta.db_table} IN EXCLUSIVE MODE")
     plan = plan_import(model, file)
-    if not plan.errors:
-        save_items(model, [change.item for change in plan.changes])
+    if plan.errors:
+        return plan
+    if previewed_digest not in (None, plan.digest):
+        raise StalePreviewError(plan)
+    save_items(model, [change.item for change in plan.changes])
     return plan
 
 
@@ -100,20 +129,18 @@ class ImportPlanner:
         slug = values.pop("slug", "").lower()
         item = self._apply_values(self.model(slug=slug) if slug else self.model(), values)
         stored_item = self.items_by_slug.get(slug) if slug else self._find_by_wording(item)
-        changed_fields = []
+        changed_cells = []
         if stored_item:
             item = self._apply_values(copy(stored_item), values)
-            stored_values = read_values(stored_item, self.table.columns)
-            changed_fields = [name for name in values if values[name] != stored_values[name]]
+            changed_cells = self._list_changed_cells(stored_item, values)
         self._check_repetition(row_number, item, has_reference=bool(slug))
-        if stored_item and not changed_fields:
+        if stored_item and not changed_cells:
             self.plan.counts["unchanged"] += 1
             return
         for problem in find_item_problems(item):
             if problem.field not in invalid_fields:
                 self._add_error(row_number, problem.field, problem.message)
-        changed_columns = [self.column_names[name] for name in changed_fields]
-        self.plan.changes.append(RowChange(row_number, item, not stored_item, changed_columns))
+        self.plan.changes.append(RowChange(row_number, item, not stored_item, changed_cells))
         self.plan.counts["updated" if stored_item else "new"] += 1
 
     def _apply_values(self, item: ChoiceItem, values: dict[str, str]) -> ChoiceItem:
@@ -121,6 +148,18 @@ class ImportPlanner:
         for name in values.keys() - self.option_fields:
             setattr(item, name, values[name])
         return item
+
+    def _list_changed_cells(self, item: ChoiceItem, values: dict[str, Any]) -> list[CellChange]:
+        stored_values = read_values(item, self.table.columns)
+        return [
+            CellChange(
+                column.name,
+                column.format_value(stored_values[column.field]),
+                column.format_value(values[column.field]),
+            )
+            for column in self.table.columns
+            if column.field in values and values[column.field] != stored_values[column.field]
+        ]
 
     def _find_by_wording(self, item: ChoiceItem) -> ChoiceItem | None:
         return next(filter(None, map(self.items_by_wording.get, list_wordings(item))), None)

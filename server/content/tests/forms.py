@@ -5,15 +5,26 @@ def get_form(client, url):
     return client.get(url).context["adminform"].form
 
 
+def open_form(client, url):
+    """Return the values that a browser would post for the admin form at `url`."""
+    return read_form_values(client.get(url))
+
+
+def read_form_values(response):
+    forms = [response.context["adminform"].form]
+    for inline in response.context["inline_admin_formsets"]:
+        forms += [inline.formset.management_form, *inline.formset]
+    return {field.html_name: field.value() for form in forms for field in form}
+
+
+def post_form(client, url, values, **changes):
+    values = values | changes
+    return client.post(url, {name: value for name, value in values.items() if value is not None})
+
+
 def submit_form(client, url, **changes):
     """Open an admin form and post it as a browser would, with `changes` to its fields."""
-    context = client.get(url).context
-    management_forms = [
-        inline.formset.management_form for inline in context["inline_admin_formsets"]
-    ]
-    fields = [field for form in (context["adminform"].form, *management_forms) for field in form]
-    values = {field.html_name: field.value() for field in fields} | changes
-    return client.post(url, {name: value for name, value in values.items() if value is not None})
+    return post_form(client, url, open_form(client, url), **changes)
 
 
 def get_errors(response):

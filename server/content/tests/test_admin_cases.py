@@ -113,6 +113,14 @@ def test_unsupported_image_is_refused_beside_its_field(editor_client, case):
     assert list(get_errors(response)) == ["image_upload"]
 
 
+def test_refused_form_asks_for_its_image_again(editor_client, case):
+    upload = factories.build_image_file()
+
+    response = submit_form(editor_client, get_option_url(case, "ecg"), image_upload=upload, cost=9)
+
+    assert "Choose it again" in get_errors(response)["image_upload"][0]
+
+
 @pytest.mark.parametrize("remove_image", [True, False])
 def test_image_is_removed_only_on_request(editor_client, case, remove_image):
     factories.attach_image(case)
@@ -189,44 +197,3 @@ def test_preview_shows_markup_in_a_reply_as_text(editor_client, case):
     assert (
         "<strong>&lt;script&gt;</strong>" in editor_client.get(get_page_url("preview", case)).text
     )
-
-
-def delete_record(client, record):
-    return client.post(get_change_url(record).replace("change", "delete"), {"post": "yes"})
-
-
-def test_deleting_an_option_returns_to_its_step(editor_client, case):
-    option = get_option(case, "ecg")
-
-    response = delete_record(editor_client, option)
-
-    assert (response.url, option.node.options.count()) == (get_change_url(option.node), 0)
-
-
-def test_step_cannot_be_deleted(editor_client, case):
-    assert delete_record(editor_client, case.nodes.first()).status_code == 403
-
-
-def test_disposition_cannot_be_deleted(editor_client, case):
-    assert delete_record(editor_client, get_option(case, "disposition-icu")).status_code == 403
-
-
-def test_event_cannot_be_deleted_while_an_option_leads_to_it(editor_client, case):
-    event = create_event(case, "collapse")
-    update_option(case, "ecg", event=event)
-
-    delete_record(editor_client, event)
-
-    assert get_option(case, "ecg").event == event
-
-
-def test_case_that_was_never_published_can_be_deleted(editor_client, case):
-    update_option(case, "ecg", event=create_event(case, "collapse"))
-
-    delete_record(editor_client, case)
-
-    assert not Case.objects.exists()
-
-
-def test_case_with_a_version_cannot_be_deleted(editor_client):
-    assert delete_record(editor_client, factories.create_published_case()).status_code == 403

@@ -6,7 +6,7 @@ from content.models import Case, Question
 from content.services.versions import publish_case
 from content.tests import factories
 from content.tests.factories import QuestionFactory
-from content.tests.forms import get_errors, get_message, submit_form
+from content.tests.forms import get_errors, get_form, get_message, submit_form
 
 LIST_URL = "/admin/content/question/"
 IMPORT_URL = f"{LIST_URL}import/"
@@ -21,6 +21,18 @@ def build_upload(correct="A"):
     header = "specialty,stem_en,option_a_en,option_b_en,correct,explanation_en"
     content = f"{header}\ncardiology,First test?,ECG,MRI,{correct},It is fast."
     return {"file": SimpleUploadedFile("questions.csv", content.encode())}
+
+
+def preview_import(client, correct="A"):
+    """Return the fields that the preview's Import button posts."""
+    plan = client.post(f"{IMPORT_URL}?preview", build_upload(correct)).context["plan"]
+    return {**build_upload(correct), "previewed_digest": plan.digest}
+
+
+def create_imported_question(**values):
+    return QuestionFactory(
+        stem_en="First test?", options_en=["ECG", "MRI"], options_fr=[], **values
+    )
 
 
 def publish_case_with_default_topic():
@@ -53,6 +65,24 @@ def test_published_item_cannot_be_saved_into_an_invalid_state(editor_client, fac
     response = submit_form(editor_client, get_change_url(factory()), **{field: value})
 
     assert list(get_errors(response)) == [field]
+
+
+@pytest.mark.parametrize("model_name", ["case", "question", "sheet", "vignette"])
+def test_specialty_of_new_content_is_not_preselected(editor_client, model_name):
+    form = get_form(editor_client, f"/admin/content/{model_name}/add/")
+
+    assert '<option value="" selected>' in str(form["specialty"])
+
+
+def test_browser_is_not_asked_to_truncate_long_text(editor_client):
+    assert "maxlength" not in editor_client.get("/admin/content/vignette/add/").text
+
+
+@pytest.mark.parametrize("field", ["stem_en", "option_a_en"])
+def test_nul_character_is_refused_beside_its_field(editor_client, field):
+    response = submit_form(editor_client, get_change_url(QuestionFactory()), **{field: "\0brin"})
+
+    assert "unreadable character" in get_errors(response)[field][0]
 
 
 def test_draft_can_be_saved_unfinished(editor_client):
@@ -141,6 +171,15 @@ def test_topic_picker_offers_a_matching_label_before_a_matching_keyword(editor_c
     assert [topic["text"] for topic in response.json()["results"]] == ["Smoking", "Family history"]
 
 
+def test_topic_picker_ignores_a_nul_character(editor_client):
+    factories.TopicFactory()
+    field = {"app_label": "content", "model_name": "caseoption", "field_name": "topic"}
+
+    response = editor_client.get("/admin/autocomplete/", {**field, "term": "ta\0bac"})
+
+    assert len(response.json()["results"]) == 1
+
+
 def test_topic_in_use_cannot_be_unpublished_from_its_form(editor_client):
     url = get_change_url(publish_case_with_default_topic())
 
@@ -182,10 +221,41 @@ def test_import_preview_writes_nothing(editor_client):
 
 
 def test_confirmed_import_reports_what_it_saved(editor_client):
-    response = editor_client.post(IMPORT_URL, build_upload())
+    response = editor_client.post(IMPORT_URL, preview_import(editor_client))
 
     assert get_message(response) == "Imported: 1 new (as drafts), 0 updated, 0 unchanged."
     assert Question.objects.count() == 1
+
+
+def test_import_preview_shows_the_text_that_it_would_replace(editor_client):
+    create_imported_question(explanation_en="Old.")
+
+    assert "<del>Old.</del>" in editor_client.post(f"{IMPORT_URL}?preview", build_upload()).text
+
+
+@pytest.mark.parametrize("previewed_explanation", ["Old.", "It is fast."])
+def test_import_is_refused_if_an_item_was_edited_after_the_preview(
+    editor_client, previewed_explanation
+):
+    create_imported_question(explanation_en=previewed_explanation)
+    confirmation = preview_import(editor_client)
+    Question.objects.update(explanation_en="Edited.")
+
+    response = editor_client.post(IMPORT_URL, confirmation)
+
+    assert "changed since your preview" in response.text
+    assert Question.objects.get().explanation_en == "Edited."
+
+
+def test_import_keeps_a_later_edit_outside_the_columns_of_the_file(editor_client):
+    create_imported_question()
+    confirmation = preview_import(editor_client)
+    Question.objects.update(explanation_fr="Modifié.")
+
+    editor_client.post(IMPORT_URL, confirmation)
+
+    explanations = Question.objects.values_list("explanation_en", "explanation_fr").get()
+    assert explanations == ("It is fast.", "Modifié.")
 
 
 def test_refused_import_shows_the_row_and_column(editor_client):

@@ -62,6 +62,16 @@
   columns: 22rem;
   line-height: 1.9;
 }
+.outline-list > li {
+  color: var(--strong-color);
+  font-weight: 600;
+}
+.outline-list ul {
+  padding-left: 20px;
+  color: var(--muted-color);
+  font-weight: 400;
+  list-style: disc;
+}
 .page-heading {
   margin-bottom: 20px;
   color: var(--strong-color);
@@ -72,6 +82,10 @@
   padding-left: 10px;
   border-left: 2px solid var(--color-primary-400);
   color: var(--muted-color);
+}
+.explanation ins {
+  color: var(--strong-color);
+  text-decoration: none;
 }
 .notice {
   margin-bottom: 16px;
@@ -247,6 +261,9 @@ a.entry:hover,
 .report td {
   padding: 11px 16px;
 }
+.report td:first-child {
+  overflow-wrap: anywhere;
+}
 .report .number {
   font-variant-numeric: tabular-nums;
   text-align: right;
@@ -274,6 +291,10 @@ a.entry:hover,
   min-height: 4.5rem;
   max-height: 32rem;
   field-sizing: content;
+}
+/* A conflict quotes the stored text, which the editor may copy. */
+#content .errorlist li {
+  white-space: pre-line;
 }
 #evidence-group select {
   min-width: 7rem;

@@ -33,13 +33,7 @@
           {% endif %}
         </div>
       </header>
-      {% for problem in problems %}
-        <a class="entry problem" href="{{ problem.url }}">
-          <span class="material-symbols-outlined" aria-hidden="true">error</span>
-          <strong>{{ problem.location }}</strong>
-          <span>{{ problem.message }}</span>
-        </a>
-      {% endfor %}
+      {% for problem in problems %}{% include "content/parts/problem.html" %}{% endfor %}
     </section>
 
     {% for language_name, gaps in missing_text.items %}
@@ -48,7 +42,7 @@
           <header>
             <div>
               <h2>{{ language_name }} is incomplete</h2>
-              <p class="muted">You can publish. Until these are written, every learner gets the other language.</p>
+              <p class="muted">This does not prevent publishing. Until these are written, every learner gets the other language.</p>
             </div>
           </header>
           <ul class="panel-body link-columns">

@@ -1,4 +1,7 @@
 {% load unfold %}
+{% if was_stale %}
+  <p class="notice">Not imported yet: some of these {{ opts.verbose_name_plural }} changed since your preview. Check the new preview below, then import again.</p>
+{% endif %}
 {% if plan.ignored_headings %}
   <p class="notice">These columns are not in the template and are ignored: {{ plan.ignored_headings|join:", " }}.</p>
 {% endif %}
@@ -34,6 +37,7 @@
         </p>
       </div>
       {% if plan.changes %}
+        <input type="hidden" name="previewed_digest" value="{{ plan.digest }}">
         {% component "unfold/components/button.html" with submit=1 %}Import {{ plan.changes|length }} row{{ plan.changes|pluralize }}{% endcomponent %}
       {% endif %}
     </header>
@@ -46,7 +50,9 @@
               <li>{% if forloop.counter0 in change.item.correct_indexes %}<strong>{{ option }} (correct)</strong>{% else %}{{ option }}{% endif %}</li>
             {% endfor %}
           </ul>
-          {% if change.changed_columns %}<p class="explanation">Changes: {{ change.changed_columns|join:", " }}</p>{% endif %}
+          {% for cell in change.changed_cells %}
+            <p class="explanation"><strong>{{ cell.column }}</strong><br><del>{{ cell.stored_text }}</del>{% if cell.stored_text %}<br>{% endif %}<ins>{{ cell.new_text|default:"(emptied)" }}</ins></p>
+          {% endfor %}
         </div>
         <span class="badges">{% include "content/parts/badge.html" with text=change.is_new|yesno:"New draft,Update" tone=change.is_new|yesno:"success,warning" %}</span>
       </div>

@@ -1,0 +1,61 @@
+"""What prevents deleting a piece of content, and what is deleted with it."""
+
+from collections.abc import Iterator
+
+from django.db import models
+
+from content.models import Case, CaseNode, CaseOption, HistoryTopic, Question, Sheet, Vignette
+from content.publication.problems import Problem
+from content.services.topics import find_topic_cases
+from content.services.versions import find_cases_publishing
+
+
+def find_deletion_problems(record: models.Model) -> list[Problem]:
+    """Return one problem for each use of `record`, located at the field that refers to it."""
+    if isinstance(record, CaseNode):
+        message = f"It leads to “{record}”. Choose another consequence."
+        return [Problem(option, "event", message) for option in record.triggers.all()]
+    if isinstance(record, HistoryTopic):
+        return list(_find_topic_uses(record))
+    if isinstance(record, Sheet):
+        return list(_find_sheet_uses(record))
+    return []
+
+
+def list_dependents(record: models.Model) -> list[str]:
+    """Describe what deleting `record` also removes."""
+    if isinstance(record, Case):
+        return ["Everything in its steps and events"]
+    if isinstance(record, CaseNode):
+        return [f"Its choice “{option}”" for option in record.options.all()]
+    if isinstance(record, CaseOption):
+        return [f"The evidence “{row}” of “{row.diagnosis}”" for row in record.evidence.all()]
+    if isinstance(record, Sheet):
+        return [
+            f"The link from the {model._meta.verbose_name} “{item}”"
+            for model in (Question, Vignette)
+            for item in model.objects.filter(related_sheet=record)
+        ]
+    return []
+
+
+def _find_topic_uses(topic: HistoryTopic) -> Iterator[Problem]:
+    for option in topic.options.select_related("node__case"):
+        yield Problem(option, "topic", f"It answers “{topic}”. Remove the topic.")
+    for case in topic.default_cases.all():
+        yield Problem(case, "default_topics", f"It has the default reply to “{topic}”. Untick it.")
+    for case in find_topic_cases(topic).exclude(default_topics=topic):
+        if not topic.options.filter(node__case=case).exists():
+            yield _describe_published_use(case, topic)
+
+
+def _find_sheet_uses(sheet: Sheet) -> Iterator[Problem]:
+    for case in Case.objects.filter(related_sheets=sheet):
+        yield Problem(case, "related_sheets", f"It offers “{sheet}”. Remove the sheet.")
+    published_cases = find_cases_publishing({"relatedSheetIds": [str(sheet.pk)]})
+    for case in published_cases.exclude(related_sheets=sheet):
+        yield _describe_published_use(case, sheet)
+
+
+def _describe_published_use(case: Case, record: models.Model) -> Problem:
+    return Problem(case, "published", f"Its published version uses “{record}”. Publish it again.")
