@@ -4,10 +4,11 @@ import calendar
 import re
 import unicodedata
 from contextlib import suppress
-from datetime import date, datetime
+from datetime import date, datetime, timedelta
 
 from django.core.exceptions import ValidationError
 from django.utils.text import slugify
+from openpyxl.utils.datetime import WINDOWS_EPOCH
 
 from common.choices import Specialty
 from content.models.items import OPTION_LETTERS
@@ -18,6 +19,8 @@ TRUE_WORDS = {"yes", "y", "true", "oui", "o", "vrai", "1", "x"}
 FALSE_WORDS = {"no", "n", "false", "non", "faux", "0", ""}
 DATE_FORMATS = ("%Y %m %d", "%d %m %Y", "%m %d %Y", "%d %m %y", "%m %d %y")
 NAMED_MONTH_FORMATS = ("%d %b %Y", "%d %B %Y", "%b %d %Y", "%B %d %Y", "%d %b %y")
+# A date cell that has lost its format shows its day count. These fall between 2009 and 2064.
+SERIAL_DATE_PATTERN = r"[45]\d{4}"
 FRENCH_MONTH_PREFIXES = (
     *("janv", "fev", "mars", "avr", "mai", "juin"),
     *("juil", "aou", "sept", "oct", "nov", "dec"),
@@ -89,6 +92,8 @@ def parse_date(cell: Cell) -> date | None:
     text = parse_text(cell)
     if not text:
         return None
+    if re.fullmatch(SERIAL_DATE_PATTERN, text):
+        return WINDOWS_EPOCH.date() + timedelta(days=int(text))
     without_time = re.sub(r"[ T]\d\d?:\d\d.*", "", text)
     words = " ".join(map(_translate_month, re.findall(r"\w+", without_time)))
     readings = set()

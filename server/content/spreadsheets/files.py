@@ -19,6 +19,7 @@ from openpyxl.utils import get_column_letter
 
 MAX_FILE_MEGABYTES = 25
 MAX_UNCOMPRESSED_MEGABYTES = 100
+FORMAT_ADVICE = "Open it in a spreadsheet program and save it as XLSX or as CSV UTF-8."
 CSV_DELIMITERS = ",;\t|"
 # Excel evaluates a CSV cell that starts with one of these, unless an apostrophe precedes it.
 FORMULA_START = r"'*[=+\-@]"
@@ -57,9 +58,16 @@ def read_candidate_tables(content: bytes) -> dict[str, Rows]:
     match = charset_normalizer.from_bytes(
         content, cp_isolation=["utf_8", "utf_16", _choose_legacy_encoding(content)], threshold=0.9
     ).best()
-    if match is None or "\0" in str(match):
-        raise SpreadsheetError("The file is not readable. Save it as XLSX or as CSV UTF-8.")
-    return {delimiter: _read_csv_rows(str(match), delimiter) for delimiter in CSV_DELIMITERS}
+    if match is None:
+        raise SpreadsheetError(f"The file is not readable. {FORMAT_ADVICE}")
+    text = str(match)
+    if "\0" in text:
+        line_number = len(text[: text.index("\0") + 1].splitlines())
+        raise SpreadsheetError(
+            f"The file is not readable: line {line_number} has a character that is not text."
+            f" {FORMAT_ADVICE}"
+        )
+    return {delimiter: _read_csv_rows(text, delimiter) for delimiter in CSV_DELIMITERS}
 
 
 def write_csv(rows: Iterable[list[str]], delimiter: str) -> bytes:
@@ -168,4 +176,6 @@ def _translate_workbook_errors() -> Iterator[None]:
         yield
     # openpyxl has no base exception: a damaged file raises whatever its parsers meet.
     except Exception as error:
-        raise SpreadsheetError("The file is not a readable XLSX workbook.") from error
+        raise SpreadsheetError(
+            f"The file is not a readable XLSX workbook. {FORMAT_ADVICE}"
+        ) from error

@@ -35,6 +35,8 @@ class Table:
 
 
 def read_table(file: "File[bytes]", known_columns: list[Column]) -> Table:
+    if file.size == 0:
+        raise SpreadsheetError("The file is empty.")
     if file.size > MAX_FILE_MEGABYTES * 1024**2:
         raise SpreadsheetError(f"The file is larger than {MAX_FILE_MEGABYTES} MB.")
     columns_by_name = {fold_name(column.name): column for column in known_columns}

@@ -30,7 +30,7 @@ def test_flag_is_read_in_either_language(cell, expected):
 
 
 @pytest.mark.parametrize(
-    "text", ["2026-03-31", "31/03/2026", "3/31/26", "31 Mar 2026", "2026-03-31 00:00:00"]
+    "text", ["2026-03-31", "31/03/2026", "3/31/26", "31 Mar 2026", "2026-03-31 00:00:00", "46112"]
 )
 def test_unambiguous_date_is_read_in_any_usual_spelling(text):
     assert cells.parse_date(text) == date(2026, 3, 31)

@@ -94,14 +94,18 @@ def test_second_import_of_a_file_without_references_creates_no_duplicate():
     assert (plan.counts, Question.objects.count()) == ({"unchanged": 1}, 1)
 
 
-def test_edit_waits_for_an_uncommitted_import():
+@pytest.mark.parametrize(
+    "statement",
+    ["UPDATE content_question SET published = false", "SELECT FROM content_question FOR UPDATE"],
+)
+def test_edit_waits_for_an_uncommitted_import(statement):
     import_lines(HEADER, ROW)
 
     with (
         psycopg.connect(get_connection_string(), options="-c lock_timeout=1") as other_connection,
         pytest.raises(psycopg.errors.LockNotAvailable),
     ):
-        other_connection.execute("UPDATE content_question SET published = false")
+        other_connection.execute(statement)
 
 
 def test_rows_that_share_only_their_stem_are_separate_items():
@@ -147,13 +151,14 @@ def test_unknown_column_is_listed_as_ignored():
 @pytest.mark.parametrize(
     ("lines", "expected_message"),
     [
-        ([], "No header was found"),
+        ([], "The file is empty"),
+        ([ROW], "No header was found"),
         ([HEADER], "no rows under its header"),
         ([HEADER.replace(";correct", ""), ROW], "no column “correct”"),
         ([f"{HEADER};correct", ROW], "“correct” more than once"),
         ([HEADER, f"{ROW};extra"], "Row 2 has a value in column G"),
         ([HEADER, ROW.replace("C’est", '"C’est'), ROW], "quotation mark"),
-        ([HEADER, f"{ROW}\0"], "not readable"),
+        ([HEADER, f"{ROW}\0"], "not readable: line 2"),
         ([HEADER, *[ROW] * (MAX_ROW_COUNT + 1)], "more than 10,000 rows"),
     ],
 )
