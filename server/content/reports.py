@@ -10,7 +10,7 @@ from django.db.models.functions import Lower
 from content.models import Case, Question
 from progress.models import CaseAttempt, QuizAttempt
 
-UNMATCHED_TEXT_PATH = "$[*] ? (@.freeText != null && @.optionIds.size() == 0).freeText"
+UNMATCHED_TEXT_PATH = '$[*] ? (@.freeText like_regex "[^ ?!.]" && @.optionIds.size() == 0).freeText'
 ANSWERED_ID_PATH = "$[*].questionId"
 CORRECT_ID_PATH = "$[*] ? (@.correct == true).questionId"
 

@@ -41,6 +41,12 @@ def test_matched_questions_and_step_confirmations_are_not_reported(case):
     assert list(count_unmatched_questions()) == []
 
 
+def test_message_of_punctuation_alone_is_not_reported(case):
+    create_attempt(case, "???")
+
+    assert list(count_unmatched_questions()) == []
+
+
 def test_unmatched_report_filters_by_case(editor_client, case):
     create_attempt(case, "puffers")
     create_attempt(create_draft_case(), "puffers", "fags")
