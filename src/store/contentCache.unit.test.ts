@@ -189,6 +189,18 @@ describe('downloading everything', () => {
     expect(getCaseCopies(phone)).toEqual(server.library.cases);
   });
 
+  it('includes the history topics of a case that exists only in the other language', async () => {
+    const server = createServer();
+    server.library.cases = [{ ...clinicalCase, language: 'fr' }];
+    const phone = await startSyncedPhone(server);
+    await phone.session.offlineDownloadStore.getState().downloadLibrary('en', []);
+    const { contentListStore } = (await restartOffline(phone)).session;
+
+    await contentListStore.getState().openList('historyTopics', 'fr');
+
+    expect(contentListStore.getState().lists['historyTopics/fr']?.list).toBeDefined();
+  });
+
   it('fails when storage is full', async () => {
     const phone = await startSyncedPhone(createServer());
     const { offlineDownloadStore } = phone.session;

@@ -143,7 +143,11 @@ export async function openLearnerSession(options: LearnerSessionOptions): Promis
     connectivityStore,
     caseDraftStore: createCaseDraftStore(),
     practiceStore: createPracticeStore(),
-    offlineDownloadStore: createOfflineDownloadStore(contentLoader, contentRepository),
+    offlineDownloadStore: createOfflineDownloadStore(
+      contentLoader,
+      contentRepository,
+      () => entitlementStore.getState().hasPremium,
+    ),
     reviewScheduleCache,
     loadImage: contentLoader.loadImage,
     requestFullSync,

@@ -16,18 +16,30 @@ export interface OfflineDownloadProgress {
 }
 
 export interface OfflineDownloadState extends OfflineDownloadProgress {
-  /** Caches every list and unlocked case in `language`, and what `openAttempts` need to resume. */
-  downloadLibrary: (language: Language, openAttempts: readonly CaseAttempt[]) => Promise<void>;
+  /** What the last download was started for. */
+  scope?: { language: Language; hasPremium: boolean };
+  /** Caches every list and unlocked case in `language`, and what `inProgressAttempts` need. */
+  downloadLibrary: (
+    language: Language,
+    inProgressAttempts: readonly CaseAttempt[],
+  ) => Promise<void>;
 }
 
 export function createOfflineDownloadStore(
   loader: ContentLoader,
   repository: ContentRepository,
+  getHasPremium: () => boolean,
 ): StoreApi<OfflineDownloadState> {
-  async function downloadCaseWithImages(query: CaseQuery): Promise<void> {
+  /** `topicLanguages` holds the languages whose history topics this download already has. */
+  async function downloadCase(query: CaseQuery, topicLanguages: Set<Language>): Promise<void> {
     try {
       const fetched = await loader.downloadCase(query);
-      if (!fetched.locked) await loader.downloadMissingImages(fetched);
+      if (fetched.locked) return;
+      await loader.downloadMissingImages(fetched);
+      // The server falls back to the case's other language, whose topics the patient then needs.
+      if (topicLanguages.has(fetched.language)) return;
+      await loader.downloadList('historyTopics', fetched.language);
+      topicLanguages.add(fetched.language);
     } catch (error) {
       // An attempt outlives its case, and a deleted case must not stop the other downloads.
       if (!hasErrorCode(error, 'not_found')) throw error;
@@ -36,21 +48,22 @@ export function createOfflineDownloadStore(
 
   async function listDownloads(
     language: Language,
-    openAttempts: readonly CaseAttempt[],
+    inProgressAttempts: readonly CaseAttempt[],
   ): Promise<(() => Promise<unknown>)[]> {
     const { items: cases } = await loader.downloadList('cases', language);
     const unlockedCases = cases.filter((item) => 'locked' in item && !item.locked);
+    const caseQueries: CaseQuery[] = [
+      ...unlockedCases.map((item) => ({ caseId: item.id, language })),
+      ...inProgressAttempts.map((attempt) => ({
+        caseId: attempt.caseId,
+        language: attempt.language,
+        version: attempt.caseVersion,
+      })),
+    ];
+    const topicLanguages = new Set([language]);
     return [
       ...CONTENT_KINDS.map((kind) => () => loader.downloadList(kind, language)),
-      ...unlockedCases.map((item) => () => downloadCaseWithImages({ caseId: item.id, language })),
-      ...openAttempts.map((attempt) => async () => {
-        await loader.downloadList('historyTopics', attempt.language);
-        await downloadCaseWithImages({
-          caseId: attempt.caseId,
-          language: attempt.language,
-          version: attempt.caseVersion,
-        });
-      }),
+      ...caseQueries.map((query) => () => downloadCase(query, topicLanguages)),
     ];
   }
 
@@ -58,12 +71,13 @@ export function createOfflineDownloadStore(
     status: 'idle',
     completedCount: 0,
     totalCount: 0,
-    async downloadLibrary(language, openAttempts) {
+    async downloadLibrary(language, inProgressAttempts) {
       if (get().status === 'running') return;
-      set({ status: 'running', completedCount: 0, totalCount: 0 });
+      const scope = { language, hasPremium: getHasPremium() };
+      set({ status: 'running', completedCount: 0, totalCount: 0, scope });
       const initialFailedWriteCount = repository.getFailedWriteCount();
       try {
-        const downloads = await listDownloads(language, openAttempts);
+        const downloads = await listDownloads(language, inProgressAttempts);
         set({ totalCount: downloads.length });
         for (const runDownload of downloads) {
           await runDownload();
