@@ -38,9 +38,7 @@ def encode_image(file: "File[bytes]") -> EncodedImage:
     side_pixels = min(max(image.size), MAX_SIDE_PIXELS)
     while True:
         image.thumbnail((side_pixels, side_pixels))
-        # A palette is lossless up to 256 colours, and much smaller.
-        lossless_image = image.quantize() if image.getcolors() else image
-        for extension, candidate in (("png", lossless_image), ("jpeg", image)):
+        for extension, candidate in (("png", _reduce_losslessly(image)), ("jpeg", image)):
             buffer = BytesIO()
             candidate.save(buffer, extension, quality=82)
             if buffer.tell() <= MAX_STORED_BYTES:
@@ -58,6 +56,14 @@ def store_image(encoded: EncodedImage) -> CaseImage:
         },
     )
     return image
+
+
+def _reduce_losslessly(image: Image.Image) -> Image.Image:
+    """Return `image` with a palette, which is much smaller, if it has at most 256 colours."""
+    if not image.getcolors():
+        return image
+    # The default method merges similar colours, and leaves a radiograph 16 grey levels.
+    return image.quantize(method=Image.Quantize.MAXCOVERAGE)
 
 
 def _decode_image(file: "File[bytes]") -> Image.Image:

@@ -38,6 +38,14 @@ def test_orientation_is_applied_before_metadata_is_removed():
     assert (encoded.width, encoded.height) == (20, 40)
 
 
+def test_greyscale_image_keeps_every_level():
+    gradient = Image.linear_gradient("L")
+
+    encoded = encode_image(save_as_png(gradient))
+
+    assert Image.open(BytesIO(encoded.content)).convert("L").tobytes() == gradient.tobytes()
+
+
 def test_wide_image_is_resized_in_proportion():
     encoded = encode_image(build_image_file((MAX_SIDE_PIXELS * 2, 200)))
 
