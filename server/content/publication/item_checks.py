@@ -19,7 +19,7 @@ from content.publication.problems import (
 def find_item_problems(item: Publishable) -> list[Problem]:
     problems = find_language_problems(partial(find_missing_item_text, item))
     if isinstance(item, ChoiceItem):
-        problems += _check_options(item)
+        problems += [*_check_options(item), *_check_option_counts(item)]
     if isinstance(item, Vignette):
         problems += _check_vignette(item)
     return problems
@@ -58,6 +58,16 @@ def _check_options(item: ChoiceItem) -> Iterator[Problem]:
         yield Problem(item, "correct_indexes", "No option is marked as correct.")
     elif max(item.correct_indexes) >= _count_options(item):
         yield Problem(item, "correct_indexes", "An empty option is marked as correct.")
+
+
+def _check_option_counts(item: ChoiceItem) -> Iterator[Problem]:
+    """`correct_indexes` is shared, so an option removed in one language would shift the answer."""
+    counts = {language: len(get_translation(item, "options", language)) for language in LANGUAGES}
+    for language, count in counts.items():
+        has_text = not any(find_empty_fields(item, (item.PROMPT_FIELD, "explanation"), language))
+        if has_text and 0 < count < max(counts.values()):
+            message = "The other language has more options. Both need the same, in the same order."
+            yield Problem(item, get_option_field(count, language), message)
 
 
 def _check_vignette(vignette: Vignette) -> Iterator[Problem]:

@@ -22,6 +22,7 @@ pytestmark = pytest.mark.django_db
         (QuestionFactory, {"correct_indexes": []}, "correct_indexes"),
         (QuestionFactory, {"correct_indexes": [3]}, "correct_indexes"),
         (QuestionFactory, {"stem_en": "", "stem_fr": ""}, "stem_en"),
+        (QuestionFactory, {"options_en": ["Fever", "Oedema"]}, "option_c_en"),
         (VignetteFactory, {"correct_indexes": [0, 1]}, "correct_indexes"),
         (VignetteFactory, {"options_en": ["A", "B", "C"]}, "option_d_en"),
         (VignetteFactory, {"options_en": ["A", "", "C", "D"]}, "option_b_en"),
