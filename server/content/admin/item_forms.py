@@ -12,7 +12,7 @@ from content.models import ChoiceItem, Publishable
 from content.models.items import OPTION_LETTERS
 from content.option_fields import get_option_field, read_option_fields, write_option_fields
 from content.publication.item_checks import find_item_problems
-from content.services.topics import find_withdrawal_problems
+from content.services.topics import find_keyword_removal_problems, find_withdrawal_problems
 
 
 class ItemForm(ConflictCheckedForm):
@@ -26,7 +26,7 @@ class ItemForm(ConflictCheckedForm):
         super().clean()
         item: Publishable = construct_instance(self, copy(self.instance))
         problems = find_item_problems(item) if item.published else find_withdrawal_problems(item)
-        for problem in problems:
+        for problem in [*problems, *find_keyword_removal_problems(item)]:
             if not self.has_error(problem.field):
                 self.add_error(problem.field, problem.message)
         return self.cleaned_data

@@ -55,6 +55,5 @@ class HistoryTopicAdmin(UnversionedAdmin):
         return ("id",) if obj else ()
 
     def save_model(self, request: HttpRequest, obj: HistoryTopic, form: Any, change: bool) -> None:
+        mark_topic_cases_edited([obj])
         super().save_model(request, obj, form, change)
-        if any(field.startswith(("label", "default_reply")) for field in form.changed_data):
-            mark_topic_cases_edited(obj)

@@ -29,7 +29,9 @@ def serialize_case_summary(version: CaseVersion, language: str, has_premium: boo
 
 def serialize_topic(topic: HistoryTopic, language: str, has_premium: bool) -> JsonObject:
     get_text = partial(get_translation, topic, language=choose_item_language(topic, language))
-    return {"id": topic.pk, "label": get_text("label"), "keywords": get_text("keywords")}
+    # A case can rely on a language's keywords while it has its own label for the topic.
+    keywords = get_translation(topic, "keywords", language) or get_text("keywords")
+    return {"id": topic.pk, "label": get_text("label"), "keywords": keywords}
 
 
 def serialize_sheet(sheet: Sheet, language: str, has_premium: bool) -> JsonObject:

@@ -22,12 +22,13 @@ from content.library.documents import (
     validate_document,
 )
 from content.library.references import References
-from content.models import Case, ChoiceItem, Publishable
+from content.models import Case, ChoiceItem, HistoryTopic, Publishable
 from content.publication.case_checks import find_case_problems
 from content.publication.drafts import load_case_draft
 from content.publication.item_checks import find_item_problems
 from content.services.drafts import create_case_steps
 from content.services.items import save_items
+from content.services.topics import find_keyword_removal_problems, mark_topic_cases_edited
 from content.services.versions import publish_case
 
 KEYS_BY_MODEL_FIELD = {
@@ -130,11 +131,13 @@ class LibraryImport:
         for document, values in self._validate_documents(kind):
             item = self._build_item(document, values)
             item.published = self.publish or item.pk in published_ids
-            for problem in find_item_problems(item) if item.published else []:
+            problems = find_item_problems(item) if item.published else []
+            for problem in [*problems, *find_keyword_removal_problems(item)]:
                 key = get_yaml_key(problem.field)
                 is_choice_list = kind is VIGNETTES and key == "options"
                 document.report_problem("choices" if is_choice_list else key, problem.message)
             items.append(item)
+        mark_topic_cases_edited([item for item in items if isinstance(item, HistoryTopic)])
         return save_items(kind.model, items)
 
     def _build_item(self, document: Document, values: dict[str, Any]) -> Publishable:

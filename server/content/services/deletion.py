@@ -6,7 +6,7 @@ from django.db import models
 
 from content.models import Case, CaseNode, CaseOption, HistoryTopic, Question, Sheet, Vignette
 from content.publication.problems import Problem
-from content.services.topics import find_topic_cases
+from content.services.topics import find_topic_versions
 from content.services.versions import find_cases_publishing
 
 
@@ -44,9 +44,13 @@ def _find_topic_uses(topic: HistoryTopic) -> Iterator[Problem]:
         yield Problem(option, "topic", f"It answers “{topic}”. Remove the topic.")
     for case in topic.default_cases.all():
         yield Problem(case, "default_topics", f"It has the default reply to “{topic}”. Untick it.")
-    for case in find_topic_cases(topic).exclude(default_topics=topic):
-        if not topic.options.filter(node__case=case).exists():
-            yield _describe_published_use(case, topic)
+    versions = find_topic_versions(topic).exclude(case__default_topics=topic)
+    for version in versions.exclude(case__nodes__options__topic=topic):
+        if version.case.published and version.superseded_at is None:
+            yield _describe_published_use(version.case, topic)
+        else:
+            message = f"Learners have not finished version {version.number}, which uses “{topic}”."
+            yield Problem(version.case, "published", message)
 
 
 def _find_sheet_uses(sheet: Sheet) -> Iterator[Problem]:

@@ -1,3 +1,4 @@
+from collections.abc import Iterable
 from datetime import timedelta
 from typing import Any
 from uuid import UUID
@@ -13,7 +14,7 @@ from content.publication.case_text import list_case_languages
 from content.publication.drafts import CaseDraft, load_case_draft
 from content.publication.problems import PublicationError
 from content.publication.snapshots import serialize_case_body, serialize_case_metadata
-from progress.models import CaseAttempt
+from progress.models import AttemptStatus, CaseAttempt
 from realtime.services import notify_all_users
 
 # An attempt that was started offline may reach the server long after its version was superseded.
@@ -54,10 +55,30 @@ def publish_cases(cases: QuerySet[Case]) -> None:
 
 def find_cases_publishing(body_fragment: dict[str, Any]) -> QuerySet[Case]:
     """Return the published cases whose current body contains `body_fragment` in any language."""
+    versions = _find_versions_containing(body_fragment, LANGUAGES)
+    return Case.objects.filter(published=True, latest_version__in=versions)
+
+
+def find_playable_versions(
+    body_fragment: dict[str, Any], languages: Iterable[str] = LANGUAGES
+) -> QuerySet[CaseVersion]:
+    """Return the versions with `body_fragment` that are published or still being played."""
+    is_published = Q(case__published=True, superseded_at=None)
+    is_in_progress = Exists(_find_outer_version_attempts().filter(status=AttemptStatus.IN_PROGRESS))
+    return _find_versions_containing(body_fragment, languages).filter(is_published | is_in_progress)
+
+
+def _find_versions_containing(
+    body_fragment: dict[str, Any], languages: Iterable[str]
+) -> QuerySet[CaseVersion]:
     has_fragment = Q()
-    for language in LANGUAGES:
-        has_fragment |= Q(latest_version__body__contains={language: body_fragment})
-    return Case.objects.filter(has_fragment, published=True)
+    for language in languages:
+        has_fragment |= Q(body__contains={language: body_fragment})
+    return CaseVersion.objects.filter(has_fragment)
+
+
+def _find_outer_version_attempts() -> QuerySet[CaseAttempt]:
+    return CaseAttempt.objects.filter(case_id=OuterRef("case_id"), case_version=OuterRef("number"))
 
 
 def _freeze_draft(draft: CaseDraft) -> CaseVersion:
@@ -80,11 +101,9 @@ def _freeze_draft(draft: CaseDraft) -> CaseVersion:
 
 def delete_unused_versions() -> None:
     """Delete old versions that no attempt refers to, then the images that nothing shows."""
-    attempts = CaseAttempt.objects.filter(
-        case_id=OuterRef("case_id"), case_version=OuterRef("number")
-    )
     CaseVersion.objects.filter(
-        ~Exists(attempts), superseded_at__lt=timezone.now() - VERSION_RETENTION
+        ~Exists(_find_outer_version_attempts()),
+        superseded_at__lt=timezone.now() - VERSION_RETENTION,
     ).only("pk").delete()
     for image in CaseImage.objects.filter(versions=None, options=None):
         image.delete()

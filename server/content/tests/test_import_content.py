@@ -120,6 +120,15 @@ def test_update_without_publish_changes_only_the_draft_of_a_case(library_path):
     assert (case.title_en, case.published, case.latest_version.number) == ("Sharp pain", True, 1)
 
 
+def test_update_of_a_topic_marks_its_cases_edited(library_path):
+    call_command("import_content", library_path, "--publish")
+    HistoryTopic.objects.update(label_en="Earlier label")
+
+    call_command("import_content", library_path / "history_topics", "--update")
+
+    assert Case.objects.get().has_unpublished_changes
+
+
 def test_update_from_unchanged_files_changes_nothing_for_learners(library_path):
     call_command("import_content", library_path, "--publish")
     updated_at = Question.objects.get().updated_at
