@@ -8,4 +8,9 @@ config.cacheVersion = [
   process.env.EXPO_PUBLIC_SUPPORT_EMAIL,
 ].join();
 
+// Babel converts the ES modules, because Expo's own conversion adds a getter for every export.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: false, inlineRequires: false },
+});
+
 module.exports = config;
