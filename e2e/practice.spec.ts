@@ -14,7 +14,7 @@ async function startRun(page: Page, tabName: 'Flash' | 'MCQ') {
 
 async function answerQuestion(page: Page, ...optionLabels: string[]) {
   for (const name of optionLabels) await page.getByRole('checkbox', { name }).click();
-  await pressButton(page, 'Validate');
+  await pressButton(page, 'Check answer');
 }
 
 test('a new account is offered its first case and has every count at 0', async ({
@@ -61,12 +61,12 @@ test('an expired timer counts as wrong in a summary of ten vignettes', async ({
     ]);
 });
 
-test('a double tap on Validate leaves the explanation on screen', async ({ page, learner }) => {
+test('a double tap on Check answer leaves the explanation on screen', async ({ page, learner }) => {
   await openSignedIn(page, learner);
   await startRun(page, 'MCQ');
   await page.getByRole('checkbox', { name: 'Fever' }).click();
 
-  await page.getByRole('button', { name: 'Validate' }).dblclick();
+  await page.getByRole('button', { name: 'Check answer' }).dblclick();
 
   await expect(page.getByText('Both suggest a secondary headache.')).toBeVisible();
 });

@@ -26,5 +26,5 @@ export async function renderAppWithClock(options: RenderAppOptions = {}) {
 
 export async function answerQuestion(...optionLabels: string[]) {
   for (const label of optionLabels) await pressGuardedControl(label, 'checkbox');
-  await pressGuardedControl('Validate');
+  await pressGuardedControl('Check answer');
 }

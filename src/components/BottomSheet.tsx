@@ -94,11 +94,11 @@ function SlidingPanel({
       <ScrollView
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.section}
+        contentContainerStyle={[styles.section, !!footer && styles.aboveFooter]}
       >
         {children}
       </ScrollView>
-      {!!footer && <View style={styles.section}>{footer}</View>}
+      {!!footer && <View style={[styles.section, styles.footer]}>{footer}</View>}
     </Animated.View>
   );
 }
@@ -123,4 +123,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   closeButton: { marginTop: -spacing.sm, marginBottom: -spacing.xs },
   section: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  aboveFooter: { paddingBottom: spacing.xs },
+  footer: { paddingTop: spacing.md },
 }));

@@ -1,15 +1,24 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { spacing } from '../constants/theme';
+import { isTabletSize, spacing } from '../constants/theme';
+import { useScaledWindow } from '../hooks/useScaledWindow';
 
 interface Props {
   ref?: Ref<ScrollView>;
   children: ReactNode;
 }
 
-/** A horizontally scrolling row of chips that extends over the page margins. */
+/**
+ * A row of chips that scrolls over the page margins. On a tablet it wraps instead, because the
+ * centred column would clip it away from the screen's edge.
+ */
 export function ChipBar({ ref, children }: Props): ReactElement {
+  const isTablet = isTabletSize(useScaledWindow());
+
+  if (isTablet) {
+    return <View style={styles.wrappedChips}>{children}</View>;
+  }
   return (
     <ScrollView
       ref={ref}
@@ -27,4 +36,10 @@ export function ChipBar({ ref, children }: Props): ReactElement {
 const styles = StyleSheet.create({
   bar: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg, marginVertical: -spacing.xs },
   chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  wrappedChips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    marginVertical: -spacing.xs,
+  },
 });

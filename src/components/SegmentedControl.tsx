@@ -51,7 +51,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
   track: {
     flexDirection: 'row',
     padding: spacing.xs,
+    borderWidth: 1,
     borderRadius: radii.card,
+    borderColor: colors.border,
     backgroundColor: colors.surface,
   },
   segment: {

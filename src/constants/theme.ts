@@ -141,8 +141,16 @@ export const sizes = {
   button: 52,
   bar: 6,
   maxContentWidth: 720,
+  maxFormWidth: 440,
   /** Height of the centre tab's part that overlaps the screen above the tab bar. */
   raisedTabOverlap: 22,
+} as const;
+
+export const breakpoints = {
+  /** In a narrower window, a long word would split beside a ring or a badge. */
+  sideBySideWidth: 360,
+  /** The least length of a tablet's shorter side. */
+  tabletSide: 600,
 } as const;
 
 export const durationsMs = { short: 150, medium: 220, long: 300 } as const;
@@ -155,6 +163,11 @@ export const centeredColumn = {
   maxWidth: sizes.maxContentWidth,
   alignSelf: 'center',
 } as const;
+
+/** False for a phone in either orientation. */
+export function isTabletSize({ width, height }: { width: number; height: number }): boolean {
+  return Math.min(width, height) >= breakpoints.tabletSide;
+}
 
 /** Returns the tone of a score or an accuracy, given as a `ratio` from 0 to 1. */
 export function getScoreTone(ratio: number): Tone {

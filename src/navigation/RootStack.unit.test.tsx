@@ -33,7 +33,7 @@ describe('the Android back button', () => {
     await pressControl('MCQ', 'tab');
     await pressControl('Start quiz');
     await pressGuardedControl(/Fever/, 'checkbox');
-    await pressControl('Validate');
+    await pressControl('Check answer');
 
     await pressBackButton();
 

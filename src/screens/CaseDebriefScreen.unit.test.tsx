@@ -39,10 +39,10 @@ describe('scores', () => {
   });
 
   it.each([
-    ['Includes the cost over budget', '−3', { investigation: ['angiogram', 'brain-mri'] }],
+    ['Includes going over budget', '−3', { investigation: ['angiogram', 'brain-mri'] }],
     ['Includes 2 wrong actions', '−2', { actions: ['antibiotics', 'sedative'] }],
     [
-      'Decisions in events',
+      'Wrong decisions in events',
       '−4',
       { disposition: 'disposition-ward', decisionByEventId: { collapse: 'furosemide' } },
     ],
@@ -51,6 +51,13 @@ describe('scores', () => {
 
     expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
     expect(screen.getByText(expectedPoints)).toBeOnTheScreen();
+  });
+
+  it('shows no event line after a right decision', async () => {
+    await renderDebrief({ disposition: 'disposition-ward' });
+
+    expect(screen.getByText(/^Event: /)).toBeOnTheScreen();
+    expect(screen.queryByText('Wrong decisions in events')).toBeNull();
   });
 
   it('flags a harmful action beside a full score', async () => {
@@ -80,7 +87,7 @@ describe('reasoning', () => {
   it('praises the best path without a remark', async () => {
     await renderDebrief();
 
-    expect(screen.getByText('You spent 5 of a budget of 6.')).toBeOnTheScreen();
+    expect(screen.getByText('You spent 5 of your budget of 6.')).toBeOnTheScreen();
     expect(screen.queryByText('Your reasoning')).toBeNull();
   });
 

@@ -121,7 +121,7 @@ it('shows a skeleton while the first list loads', async () => {
 it('explains that an uncached list needs a connection', async () => {
   await renderLibrary({ isOnline: false });
 
-  expect(await screen.findByText('Not on this phone yet')).toBeOnTheScreen();
+  expect(await screen.findByText('Not on this device yet')).toBeOnTheScreen();
 });
 
 it('loads the list on Retry after a server error', async () => {

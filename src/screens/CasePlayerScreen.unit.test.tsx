@@ -131,7 +131,7 @@ describe('when the case is unavailable', () => {
   });
 
   it.each([
-    ['a lost connection', interceptPath('/cases/', dropRequest), 'Not on this phone yet'],
+    ['a lost connection', interceptPath('/cases/', dropRequest), 'Not on this device yet'],
     ['a server error', answerCaseWith({ code: 'server_error' }, 500), 'That didn’t load'],
   ])('recovers from %s with Retry', async (_description, options, expectedTitle) => {
     const { network } = await renderPlayer(options);

@@ -69,7 +69,7 @@ describe('starting', () => {
   it('says offline that the vignettes were never downloaded', async () => {
     await renderFlashTab(undefined, { isOnline: false });
 
-    expect(await screen.findByText('Not on this phone yet')).toBeOnTheScreen();
+    expect(await screen.findByText('Not on this device yet')).toBeOnTheScreen();
   });
 
   it('resumes an interrupted session with a full countdown', async () => {
@@ -132,7 +132,7 @@ describe('answering', () => {
 
   it.each([
     ['Haemorrhage', 'Correct', 'success'],
-    ['Migraine', 'Incorrect. Expected: Haemorrhage', 'error'],
+    ['Migraine', 'Incorrect. Answer: Haemorrhage', 'error'],
   ])('speaks and plays the verdict on %s', async (choice, expectedText, expectedHaptic) => {
     await startSession();
 

@@ -123,7 +123,7 @@ describe('on a new phone', () => {
 
     await act(async () => network.setOnline(false));
 
-    expect(await screen.findByText(/has not reached this phone yet/)).toBeOnTheScreen();
+    expect(await screen.findByText(/will appear on this device/)).toBeOnTheScreen();
   });
 });
 

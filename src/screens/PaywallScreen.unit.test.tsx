@@ -111,6 +111,19 @@ describe('Subscribe', () => {
     expect(await screen.findByText(expected)).toBeOnTheScreen();
   });
 
+  test('gives way to a restore after the server refused the payment', async () => {
+    const { storeClient } = await openPaywall();
+    jest.spyOn(storeClient, 'requestPurchase').mockResolvedValue({
+      status: 'accepted',
+      purchase: { id: 'purchase', receipt: 'invalid', state: 'unfinished', accountId: '' },
+    });
+
+    await pressSubscribe();
+
+    expect(await screen.findByRole('button', { name: 'Restore my purchase' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^Subscribe for/ })).toBeNull();
+  });
+
   test('leaves no paywall under the opened case', async () => {
     await openPaywall();
     await pressSubscribe();

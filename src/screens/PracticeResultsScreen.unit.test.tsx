@@ -84,7 +84,7 @@ it.each([
 it('shows the score offline when the questions were never downloaded', async () => {
   await reopenQuiz([buildQuestion()], undefined, { isOnline: false });
 
-  expect(await screen.findByText('Not on this phone yet')).toBeOnTheScreen();
+  expect(await screen.findByText('Not on this device yet')).toBeOnTheScreen();
   expect(screen.getByLabelText('0 correct of 1')).toBeOnTheScreen();
 });
 

@@ -76,11 +76,12 @@ export function ProgressScreen({ navigation }: ScreenProps<'Progress'>): ReactEl
         ListHeaderComponent={
           <View style={styles.figures}>
             <OfflineBanner />
-            {hasHistory ? <ProgressFigures overview={overview} /> : <PendingRecordsView />}
+            {hasHistory && <ProgressFigures overview={overview} />}
+            {!hasHistory && entries.length > 0 && <PendingRecordsView inline />}
             {entries.length > 0 && <SectionLabel>{t('progress.history.title')}</SectionLabel>}
           </View>
         }
-        ListEmptyComponent={hasHistory ? emptyState : null}
+        ListEmptyComponent={hasHistory ? emptyState : <PendingRecordsView />}
         refreshing={overview.isRefreshing}
         onRefresh={overview.refresh}
       />

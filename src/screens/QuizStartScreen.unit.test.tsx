@@ -70,7 +70,7 @@ describe('answering', () => {
   it('needs a selection before validating', async () => {
     await startQuiz();
 
-    expect(await screen.findByRole('button', { name: 'Validate' })).toBeDisabled();
+    expect(await screen.findByRole('button', { name: 'Check answer' })).toBeDisabled();
   });
 
   it('tells a wrong choice from a missed one in words', async () => {
@@ -82,12 +82,12 @@ describe('answering', () => {
     expect(getOption('Seizure').getByText('Missed')).toBeOnTheScreen();
   });
 
-  it('keeps the explanation on screen when Validate is tapped twice', async () => {
+  it('keeps the explanation on screen when Check answer is tapped twice', async () => {
     await startQuiz();
     await pressGuardedControl('Fever', 'checkbox');
 
     // The second tap lands on the button that replaces Validate.
-    fireEvent.press(screen.getByText('Validate'));
+    fireEvent.press(screen.getByText('Check answer'));
     fireEvent.press(screen.getByText('Next question'));
 
     expect(screen.getByText(EXPLANATION)).toBeOnTheScreen();

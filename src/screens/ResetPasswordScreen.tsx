@@ -17,7 +17,7 @@ export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>): Re
 
 function ResetPasswordForm({ email, code }: MailLink): ReactElement {
   const { t } = useTranslation();
-  const { confirmPasswordReset, requestPasswordReset } = useAccount();
+  const { user, confirmPasswordReset, requestPasswordReset } = useAccount();
   const [isSaved, setIsSaved] = useState(false);
   const form = useApiForm({
     schema: passwordResetFormSchema,
@@ -41,7 +41,7 @@ function ResetPasswordForm({ email, code }: MailLink): ReactElement {
   return (
     <FormScreen
       title={t('account.reset.title')}
-      message={t('account.reset.message', { email })}
+      message={t(user ? 'account.reset.signedInMessage' : 'account.reset.message', { email })}
       submitLabel={t('account.reset.submit')}
       form={form}
     >

@@ -6,6 +6,10 @@ import { renderApp } from '../../dev/testing/renderApp';
 import { buildSheet } from '../../dev/testing/sheetBuilders';
 import { TEST_LOGIN } from '../../dev/testing/testDevice';
 
+function removeZeroWidthSpaces(text: string) {
+  return text.replaceAll('\u200B', '');
+}
+
 async function renderSettings(options?) {
   const app = await renderApp(options);
   await openSettings();
@@ -22,13 +26,16 @@ async function renderSettingsAfterFailedWrite(status) {
   await pressControl('Bookmark this sheet');
   await pressControl('Home', 'tab');
   await openSettings();
+  return { network };
 }
 
 it('shows the address and the sync status', async () => {
   await renderSettings();
 
   expect(await screen.findByText('Everything is synced')).toBeOnTheScreen();
-  expect(screen.getByText(TEST_LOGIN.email)).toBeOnTheScreen();
+  expect(
+    screen.getByText(TEST_LOGIN.email, { normalizer: removeZeroWidthSpaces }),
+  ).toBeOnTheScreen();
 });
 
 it('saves the level to the account', async () => {
@@ -103,14 +110,26 @@ it('sets a new password without signing out', async () => {
   await pressControl('Save password');
   await pressControl('Continue');
 
-  expect(screen.getByText(TEST_LOGIN.email)).toBeOnTheScreen();
+  expect(
+    screen.getByText(TEST_LOGIN.email, { normalizer: removeZeroWidthSpaces }),
+  ).toBeOnTheScreen();
   expect(server.account.password).toBe('another long password');
+});
+
+it('sends a rejected change again on Retry', async () => {
+  const { network } = await renderSettingsAfterFailedWrite(400);
+  await screen.findByText(/1 change could not be saved/);
+  network.interceptor = undefined;
+
+  await pressControl('Retry');
+
+  expect(await screen.findByText('Everything is synced')).toBeOnTheScreen();
 });
 
 it('shows a change that the server rejected', async () => {
   await renderSettingsAfterFailedWrite(400);
 
-  expect(await screen.findByText(/The server refused 1 change/)).toBeOnTheScreen();
+  expect(await screen.findByText(/1 change could not be saved/)).toBeOnTheScreen();
 });
 
 it('warns about unsynced changes before signing out', async () => {
@@ -125,7 +144,7 @@ it('returns to sign-in after signing out', async () => {
   await renderSettings();
 
   await pressControl(/Sign out/);
-  await pressControl('Sign out of this phone');
+  await pressControl('Sign out of this device');
 
   expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { FormField } from '../components/account/FormField';
 import { SignInHeader } from '../components/account/SignInHeader';
@@ -11,15 +11,19 @@ import { Notice } from '../components/Notice';
 import { Row } from '../components/Row';
 import { Screen } from '../components/Screen';
 import { SegmentedControl } from '../components/SegmentedControl';
-import { spacing } from '../constants/theme';
+import { centeredColumn, isTabletSize, sizes, spacing } from '../constants/theme';
 import { useAccount } from '../hooks/useAccount';
 import { useApiForm } from '../hooks/useApiForm';
+import { useScaledWindow } from '../hooks/useScaledWindow';
 import type { ScreenProps } from '../navigation/types';
 import { signInFormSchema } from '../schemas/accountForms';
+
+const TABLET_TOP_OFFSET = 160;
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation();
   const { notice, dismissNotice, signIn, requestMagicLink } = useAccount();
+  const isTablet = isTabletSize(useScaledWindow());
   const form = useApiForm({
     schema: signInFormSchema,
     defaultValues: { method: 'password', email: '', password: '' },
@@ -37,41 +41,45 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
 
   return (
     <Screen>
-      <SignInHeader />
-      {notice && notice !== 'passwordRemoved' && (
-        <Notice tone="info" message={t(`account.notices.${notice}`)} onDismiss={dismissNotice} />
-      )}
-      <SegmentedControl
-        label={t('account.signIn.method')}
-        options={[
-          { value: 'link', label: t('account.signIn.linkMethod') },
-          { value: 'password', label: t('account.fields.password') },
-        ]}
-        value={method}
-        onChange={setMethod}
-      />
-      <FormField
-        form={form}
-        name="email"
-        kind="email"
-        hint={usesPassword ? undefined : t('account.signIn.linkHint')}
-        nextName={usesPassword ? 'password' : undefined}
-      />
-      {usesPassword && <FormField form={form} name="password" kind="password" />}
-      {!!form.errorMessage && <Notice tone="danger" message={form.errorMessage} />}
-      <Button
-        label={t(usesPassword ? 'account.signIn.submit' : 'account.signIn.sendLink')}
-        loading={form.isSubmitting}
-        onPress={form.submitForm}
-        style={styles.submit}
-      />
-      {usesPassword && (
-        <Button
-          variant="text"
-          label={t('account.signIn.forgotPassword')}
-          onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
+      <View style={[styles.form, isTablet && styles.tabletForm]}>
+        <SignInHeader />
+        {notice && notice !== 'passwordRemoved' && (
+          <Notice tone="info" message={t(`account.notices.${notice}`)} onDismiss={dismissNotice} />
+        )}
+        <SegmentedControl
+          label={t('account.signIn.method')}
+          options={[
+            { value: 'link', label: t('account.signIn.linkMethod') },
+            { value: 'password', label: t('account.fields.password') },
+          ]}
+          value={method}
+          onChange={setMethod}
         />
-      )}
+        <FormField
+          form={form}
+          name="email"
+          kind="email"
+          hint={usesPassword ? undefined : t('account.signIn.linkHint')}
+          nextName={usesPassword ? 'password' : undefined}
+        />
+        {usesPassword && <FormField form={form} name="password" kind="password" />}
+        {!!form.errorMessage && <Notice tone="danger" message={form.errorMessage} />}
+        <Button
+          label={t(usesPassword ? 'account.signIn.submit' : 'account.signIn.sendLink')}
+          loading={form.isSubmitting}
+          onPress={form.submitForm}
+          style={styles.submit}
+        />
+        {usesPassword && (
+          <Button
+            variant="text"
+            label={t('account.signIn.forgotPassword')}
+            onPress={() =>
+              navigation.navigate('ForgotPassword', { email: form.getValues('email') })
+            }
+          />
+        )}
+      </View>
       <Row wrap gap="xs" style={styles.signUp}>
         <AppText color="textSecondary">{t('account.signIn.newHere')}</AppText>
         <Button
@@ -85,6 +93,9 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
 }
 
 const styles = StyleSheet.create({
+  form: { ...centeredColumn, flexGrow: 1, maxWidth: sizes.maxFormWidth, gap: spacing.md },
+  // A fixed offset, because centring would move the controls whenever the form's height changes.
+  tabletForm: { paddingTop: TABLET_TOP_OFFSET },
   submit: { marginTop: spacing.xs },
-  signUp: { marginTop: 'auto', justifyContent: 'center' },
+  signUp: { justifyContent: 'center' },
 });

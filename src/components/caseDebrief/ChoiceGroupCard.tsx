@@ -49,7 +49,8 @@ export function ChoiceGroupCard({ group: { kind, node, choices } }: Props): Reac
       >
         {VERDICTS.map((verdict) => {
           const count = choices.filter((choice) => choice.verdict === verdict).length;
-          const label = `${t(`debrief.choices.verdicts.${verdict}`)} · ${count}`;
+          const verdictName = t(`debrief.choices.verdicts.${verdict}`);
+          const label = choices.length === 1 ? verdictName : `${verdictName} · ${count}`;
           return (
             count > 0 && <Badge key={verdict} tone={verdictIcons[verdict].tone} label={label} />
           );

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { AppText } from '../AppText';
@@ -12,7 +12,7 @@ interface Props {
   isExpanded: boolean;
   /** Omit when the card has nothing more to show. */
   onToggle?: () => void;
-  /** Badges, shown under the title. */
+  /** Badges, shown beside the title if they fit, and under it otherwise. */
   children: ReactNode;
 }
 
@@ -20,23 +20,28 @@ interface Props {
 export function DisclosureHeader({ title, isExpanded, onToggle, children }: Props): ReactElement {
   const header = (
     <Row>
-      <View style={styles.titles}>
-        <AppText variant="heading">{title}</AppText>
-        <Row wrap gap="xs">
+      <Row wrap spaceBetween style={styles.titles}>
+        <AppText variant="heading" style={styles.shrinkable}>
+          {title}
+        </AppText>
+        <Row wrap gap="xs" style={styles.shrinkable}>
           {children}
         </Row>
-      </View>
+      </Row>
       {onToggle && <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="textMuted" />}
     </Row>
   );
   if (!onToggle) return header;
   return (
-    <Touchable aria-expanded={isExpanded} onPress={onToggle}>
+    <Touchable aria-expanded={isExpanded} onPress={onToggle} style={styles.touchTarget}>
       {header}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  titles: { flex: 1, gap: spacing.sm },
+  // Extends into the card's padding, so that a one-line header is still 44 points high.
+  touchTarget: { paddingVertical: spacing.md, marginVertical: -spacing.md },
+  titles: { flex: 1 },
+  shrinkable: { flexShrink: 1 },
 });

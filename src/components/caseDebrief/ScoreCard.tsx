@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../constants/theme';
+import { breakpoints, spacing } from '../../constants/theme';
 import { findWrongDiagnosis, getCorrectDiagnosis } from '../../domain/cases/evidence';
-import { findChosenDisposition, type AttemptState } from '../../domain/cases/flow';
-import { getHarmfulActions } from '../../domain/cases/remarks';
+import type { AttemptState } from '../../domain/cases/flow';
 import { getPenalties, MAX_TOTAL_SCORE } from '../../domain/cases/scoring';
 import { useScaledWindow } from '../../hooks/useScaledWindow';
 import type { CaseAttempt } from '../../schemas/api';
@@ -13,10 +12,8 @@ import { AppText } from '../AppText';
 import { Badge } from '../Badge';
 import { Card } from '../Card';
 import { ScoreRing } from '../ScoreRing';
+import { SafetyWarning } from './SafetyWarning';
 import { StepScores } from './StepScores';
-
-// In a narrower window, a long word would split beside the ring.
-const MIN_SIDE_BY_SIDE_WIDTH = 360;
 
 interface Props {
   attempt: CaseAttempt;
@@ -27,7 +24,7 @@ interface Props {
 export function ScoreCard({ attempt, state }: Props): ReactElement {
   const { t } = useTranslation();
   const { width } = useScaledWindow();
-  const isStacked = width < MIN_SIDE_BY_SIDE_WIDTH;
+  const isStacked = width < breakpoints.sideBySideWidth;
   const score = attempt.totalScore ?? 0;
   const max = MAX_TOTAL_SCORE;
   const spokenTotal = t('debrief.score.spoken', { label: t('debrief.score.total'), score, max });
@@ -38,6 +35,7 @@ export function ScoreCard({ attempt, state }: Props): ReactElement {
         <ScoreRing score={score} maxScore={max} label={spokenTotal} />
         {state && <DiagnosisVerdict state={state} centered={isStacked} />}
       </View>
+      {state && <SafetyWarning state={state} />}
       <StepScores
         scoreByStep={attempt.scoreByStep}
         penalties={state && getPenalties(state.clinicalCase, state.chosenIds)}
@@ -55,7 +53,6 @@ function DiagnosisVerdict({
 }): ReactElement {
   const { t } = useTranslation();
   const wrongDiagnosis = findWrongDiagnosis(state);
-  const harmfulCount = getHarmfulActions(state).length;
   const { confidence } = state.attempt;
   return (
     <View style={centered ? styles.centeredVerdict : styles.verdict}>
@@ -76,16 +73,6 @@ function DiagnosisVerdict({
         <AppText variant="caption" color="textSecondary" centered={centered}>
           {t('debrief.score.confidence', { level: t(`player.diagnosis.confidence.${confidence}`) })}
         </AppText>
-      )}
-      {harmfulCount > 0 && (
-        <Badge
-          tone="danger"
-          icon="warning"
-          label={t('debrief.score.harmful', { count: harmfulCount })}
-        />
-      )}
-      {findChosenDisposition(state)?.isHarmful && (
-        <Badge tone="danger" icon="warning" label={t('debrief.score.unsafeDisposition')} />
       )}
     </View>
   );

@@ -51,7 +51,7 @@ export function StepScores({ scoreByStep, penalties }: Props): ReactElement {
           )}
         </Fragment>
       ))}
-      {scoreByStep.event !== undefined && (
+      {!!scoreByStep.event && (
         <PenaltyRow label={t('debrief.score.events')} points={scoreByStep.event} />
       )}
       {sum !== total && (
@@ -121,7 +121,7 @@ function PenaltyRow({ label, points, indented }: PenaltyRowProps): ReactElement 
       >
         {label}
       </AppText>
-      <AppText tabular variant="captionStrong" color={points < 0 ? 'danger' : 'text'}>
+      <AppText tabular variant="captionStrong" color="danger">
         {formatPoints(points)}
       </AppText>
     </Row>
@@ -130,7 +130,6 @@ function PenaltyRow({ label, points, indented }: PenaltyRowProps): ReactElement 
 
 const styles = StyleSheet.create({
   step: { marginTop: spacing.xs },
-
   bar: { flexGrow: 1, minWidth: spacing.xxl },
   points: { textAlign: 'right' },
   includedPenalty: { marginTop: -spacing.xs, paddingLeft: spacing.md },

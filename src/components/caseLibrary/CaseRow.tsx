@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { specialtyIcons } from '../../constants/specialties';
-import { fontScaleLimits, getScoreTone } from '../../constants/theme';
+import { breakpoints, fontScaleLimits, getScoreTone } from '../../constants/theme';
 import type { CaseEntry } from '../../domain/caseLibrary';
+import { useScaledWindow } from '../../hooks/useScaledWindow';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
 import { ListRow } from '../ListRow';
@@ -21,29 +22,29 @@ export function CaseRow({ entry, onPress }: Props): ReactElement {
   const { t } = useTranslation();
   const { summary, status, completedAttempt } = entry;
   const { title, patientSummary, specialty, difficulty, locked } = summary;
+  const isBadgeTrailing = useScaledWindow().width >= breakpoints.sideBySideWidth;
+
+  const badge = !locked && status !== 'done' && (
+    <Badge tone={status === 'new' ? 'info' : 'brand'} label={t(`caseLibrary.statuses.${status}`)} />
+  );
+
+  function renderTrailing(): ReactNode {
+    if (locked) return <LockIcon />;
+    if (status === 'done') return <LatestScore score={completedAttempt?.totalScore ?? 0} />;
+    return isBadgeTrailing && badge;
+  }
 
   return (
     <ListRow
       {...specialtyIcons[specialty]}
       title={title}
       subtitle={`${patientSummary} · ${t(`common.specialties.${specialty}`)}`}
-      trailing={
-        locked ? (
-          <LockIcon />
-        ) : (
-          status === 'done' && <LatestScore score={completedAttempt?.totalScore ?? 0} />
-        )
-      }
+      trailing={renderTrailing()}
       onPress={onPress}
     >
       <Row wrap spaceBetween>
         <DifficultyMeter difficulty={difficulty} />
-        {!locked && status !== 'done' && (
-          <Badge
-            tone={status === 'new' ? 'info' : 'brand'}
-            label={t(`caseLibrary.statuses.${status}`)}
-          />
-        )}
+        {!isBadgeTrailing && badge}
       </Row>
     </ListRow>
   );

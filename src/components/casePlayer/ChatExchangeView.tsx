@@ -12,17 +12,18 @@ import { TypingIndicator } from './TypingIndicator';
 
 interface Props {
   exchange: ChatExchange;
+  /** Set while no answer can arrive, so that the patient does not appear to be typing. */
+  isBlocked: boolean;
 }
 
-export function ChatExchangeView({ exchange }: Props): ReactElement {
+export function ChatExchangeView({ exchange, isBlocked }: Props): ReactElement {
   return (
     <View style={styles.exchange}>
       <ChatBubble speaker="learner">
         <AppText color="onBrand">{exchange.question}</AppText>
       </ChatBubble>
-      {exchange.isAnswered ? (
-        <PatientAnswer exchange={exchange} />
-      ) : (
+      {exchange.isAnswered && <PatientAnswer exchange={exchange} />}
+      {!exchange.isAnswered && !isBlocked && (
         <ChatBubble speaker="patient">
           <TypingIndicator />
         </ChatBubble>
@@ -31,7 +32,7 @@ export function ChatExchangeView({ exchange }: Props): ReactElement {
   );
 }
 
-function PatientAnswer({ exchange }: Props): ReactElement {
+function PatientAnswer({ exchange }: Pick<Props, 'exchange'>): ReactElement {
   const { t } = useTranslation();
   return (
     <>

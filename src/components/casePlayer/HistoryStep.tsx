@@ -89,7 +89,9 @@ export function HistoryStep({ player }: Props): ReactElement {
         inverted
         data={[...chat.exchanges].reverse()}
         keyExtractor={({ index }) => String(index)}
-        renderItem={({ item }) => <ChatExchangeView exchange={item} />}
+        renderItem={({ item }) => (
+          <ChatExchangeView exchange={item} isBlocked={chat.haveTopicsFailed} />
+        )}
         ListHeaderComponent={chat.haveTopicsFailed ? topicsFailure : phrasingHelp}
         ListFooterComponent={opening}
         keyboardDismissMode="interactive"

@@ -142,12 +142,21 @@ describe('a question sent before the topics are available', () => {
   it('waits through a failed download instead of becoming a miss', async () => {
     const app = await renderPlayer({ library, ...interceptPath('/history-topics', dropRequest) });
     await askQuestion('Any cigarettes?');
-    await screen.findByText(/Your questions will wait/);
+    await screen.findByText(/Your questions are kept/);
 
     app.network.interceptor = undefined;
     await pressControl('Retry');
 
     await expectStoredAttempts(app, [{ actions: [{ optionIds: ['smoking'] }] }]);
+  });
+
+  it('shows no typing indicator after a failed download', async () => {
+    await renderPlayer({ library, ...interceptPath('/history-topics', dropRequest) });
+
+    await askQuestion('Any cigarettes?');
+    await screen.findByText(/Your questions are kept/);
+
+    expect(screen.queryByLabelText('The patient is answering')).toBeNull();
   });
 });
 

@@ -1,13 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '../../constants/theme';
 import { findDiagnosis } from '../../domain/cases/evidence';
 import { filterChosen, getNode, type AttemptState, type MainStep } from '../../domain/cases/flow';
 import { sortByLabel } from '../../domain/cases/optionOrder';
 import { getTranscript } from '../../domain/cases/transcript';
 import type { CaseOption } from '../../schemas/api';
 import { AppText } from '../AppText';
+import { Card } from '../Card';
 import { Notice } from '../Notice';
 import { Section } from '../Section';
 import { describePatient } from './describePatient';
@@ -40,9 +42,13 @@ export function PatientRecord({ state }: Props): ReactElement {
       </Section>
       {chosenIds.size === 0 && <Notice tone="info" message={t('player.record.empty')} />}
       <Section title={t('player.steps.history')}>
-        {historyReplies.map(({ id, label, reply }) => (
-          <RecordEntry key={id} label={label} text={reply} />
-        ))}
+        {historyReplies.length > 0 && (
+          <Card style={styles.entries}>
+            {historyReplies.map(({ id, label, reply }) => (
+              <RecordEntry key={id} label={label} text={reply} />
+            ))}
+          </Card>
+        )}
       </Section>
       {(['exam', 'investigation'] as const).map((step) => (
         <Section key={step} title={t(`player.steps.${step}`)}>
@@ -52,15 +58,21 @@ export function PatientRecord({ state }: Props): ReactElement {
         </Section>
       ))}
       <Section title={t('player.record.events')}>
-        {events.flatMap((event) => [
-          <RecordEntry key={`event/${event.id}`} label={event.title} text={event.prompt} />,
-          ...filterChosen(event.options, chosenIds).map((decision) => (
-            <RecordEntry key={decision.id} label={decision.label} text={decision.reply} />
-          )),
-        ])}
+        {events.map((event) => (
+          <Card key={event.id} style={styles.entries}>
+            <RecordEntry label={event.title} text={event.prompt} />
+            {filterChosen(event.options, chosenIds).map((decision) => (
+              <RecordEntry key={decision.id} label={decision.label} text={decision.reply} />
+            ))}
+          </Card>
+        ))}
       </Section>
       <Section title={t('player.steps.diagnosis')}>
-        {finalDiagnosis && <AppText variant="bodyStrong">{finalDiagnosis.label}</AppText>}
+        {finalDiagnosis && (
+          <Card>
+            <AppText variant="bodyStrong">{finalDiagnosis.label}</AppText>
+          </Card>
+        )}
       </Section>
     </>
   );
@@ -74,3 +86,7 @@ function RecordEntry({ label, text }: { label: string; text: string }): ReactEle
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  entries: { gap: spacing.md },
+});

@@ -20,7 +20,7 @@ export function FeaturedCase({ cases, attempts, hasHistory }: Props): ReactEleme
 
   const attempt = findLatestAttemptInProgress(attempts);
   if (attempt) return <ContinueCard attempt={attempt} cases={cases} />;
-  if (!hasHistory) return <PendingRecordsView rowCount={2} />;
+  if (!hasHistory) return <PendingRecordsView inline />;
 
   const stage = attempts.length === 0 ? 'first' : 'next';
   const suggestedCase = findSuggestedCase(cases, attempts);

@@ -77,8 +77,12 @@ export function PremiumOffer({ paywall, lockedItem, onClose }: Props): ReactElem
 
 function PurchaseButton({ paywall }: Pick<Props, 'paywall'>): ReactElement {
   const { t } = useTranslation();
-  const { products, selectedProduct, runningAction } = paywall;
+  const { products, selectedProduct, runningAction, outcome } = paywall;
 
+  // The learner has paid, so the main action must not read as a second payment.
+  if (outcome === 'refused') {
+    return <Button label={t('paywall.restoreRefused')} onPress={paywall.restorePurchases} />;
+  }
   if (!selectedProduct) {
     return (
       <Button

@@ -6,6 +6,7 @@ import { spacing } from '../../constants/theme';
 import { getYearlySavingRatio } from '../../domain/subscriptions';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { Paywall } from '../../hooks/usePaywall';
+import { useSubscription } from '../../hooks/useSubscription';
 import { AppText } from '../AppText';
 import { ChoiceRow } from '../ChoiceRow';
 import { ListRow } from '../ListRow';
@@ -18,6 +19,7 @@ interface Props {
 export function ProductList({ paywall }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatPercent } = useFormatters();
+  const { store } = useSubscription();
   const { products, selectedProduct, selectProduct, runningAction, isOnline } = paywall;
 
   if (!products) return <Skeleton rowCount={2} />;
@@ -27,7 +29,7 @@ export function ProductList({ paywall }: Props): ReactElement {
         icon="pricetags-outline"
         tone="warning"
         title={t('paywall.unavailable.title')}
-        subtitle={t(isOnline ? 'paywall.unavailable.message' : 'paywall.unavailable.offline')}
+        subtitle={t(`paywall.unavailable.${isOnline ? store : 'offline'}`)}
       />
     );
   }

@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { moduleIcons } from '../../constants/icons';
 import { spacing } from '../../constants/theme';
 import { FLASH_TIMEOUT_SECONDS, FLASH_VIGNETTE_COUNT } from '../../domain/practice/run';
+import { useScaledWindow } from '../../hooks/useScaledWindow';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
 import { Card } from '../Card';
@@ -19,14 +20,17 @@ export function FlashIntroduction(): ReactElement {
   const { t } = useTranslation();
   const { icon, tone } = moduleIcons.flash;
   const { fontScale } = useWindowDimensions();
+  const { isShort } = useScaledWindow();
   const timeLimit = t('practice.secondsEach', { seconds: FLASH_TIMEOUT_SECONDS });
   return (
     <Card prominent style={[styles.card, { maxHeight: MAX_CARD_HEIGHT * fontScale }]}>
-      <View aria-hidden>
-        <ProgressRing progress={0.75} tone={tone} label={timeLimit} size={96} strokeWidth={8}>
-          <Icon name={icon} size={40} color={tone} />
-        </ProgressRing>
-      </View>
+      {!isShort && (
+        <View aria-hidden>
+          <ProgressRing progress={0.75} tone={tone} label={timeLimit} size={96} strokeWidth={8}>
+            <Icon name={icon} size={40} color={tone} />
+          </ProgressRing>
+        </View>
+      )}
       <AppText role="heading" variant="title" centered>
         {t('practice.flash.introTitle')}
       </AppText>

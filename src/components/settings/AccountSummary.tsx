@@ -11,6 +11,9 @@ import { IconButton } from '../IconButton';
 import { ListRow } from '../ListRow';
 import { Row } from '../Row';
 
+/** Makes a long address wrap before its domain, and not inside a word. */
+const ZERO_WIDTH_SPACE = '\u200B';
+
 interface Props {
   user: User;
 }
@@ -23,7 +26,7 @@ export function AccountSummary({ user }: Props): ReactElement {
     <ListRow
       icon="person"
       tone="brand"
-      title={user.email}
+      title={user.email.replace('@', `${ZERO_WIDTH_SPACE}@`)}
       trailing={
         <IconButton
           variant="plain"

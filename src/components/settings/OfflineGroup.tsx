@@ -21,7 +21,13 @@ export function OfflineGroup(): ReactElement {
         description={hasFailed ? undefined : statusMessage}
         error={hasFailed ? statusMessage : null}
         loading={status === 'running'}
-        trailing={status === 'done' ? <Icon name="checkmark-circle" color="success" /> : undefined}
+        trailing={
+          status === 'done' ? (
+            <Icon name="checkmark-circle" color="success" />
+          ) : (
+            <Icon name={hasFailed ? 'refresh' : 'arrow-down-circle'} color="brand" />
+          )
+        }
         onPress={startDownload}
       >
         {status === 'running' && (

@@ -34,7 +34,9 @@ export function NoteConflictCard({ sheetId }: Props): ReactElement | null {
       <AppText variant="caption" color="textSecondary">
         {t('sheets.conflict.message')}
       </AppText>
-      <AppText selectable>{conflictingNote}</AppText>
+      <Card>
+        <AppText selectable>{conflictingNote}</AppText>
+      </Card>
       {mergedNote.length <= MAX_NOTE_LENGTH ? (
         <Button
           icon="add"

@@ -1,13 +1,14 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { NativeScrollEvent, TextInput } from 'react-native';
+import { useWindowDimensions, type NativeScrollEvent, type TextInput } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import type { TonedIcon } from '../../constants/icons';
-import { spacing } from '../../constants/theme';
+import { fontScaleLimits, spacing } from '../../constants/theme';
 import { sheetSectionNames, type SheetSectionName } from '../../domain/sheets';
 import type { Sheet } from '../../schemas/api';
+import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { MarkdownText } from '../MarkdownText';
 import { ProvenanceFooter } from '../ProvenanceFooter';
@@ -20,6 +21,8 @@ import { SheetSection } from './SheetSection';
 import { SheetTitle } from './SheetTitle';
 
 const JUMP_BAR_CHILD_INDEX = 1;
+/** The scroll offset at which the first line of the title has left the view. */
+const TITLE_SCROLL_DISTANCE = 52;
 
 const sectionIcons: Record<SheetSectionName, TonedIcon> = {
   pathophysiology: { icon: 'bulb', tone: 'info' },
@@ -36,11 +39,13 @@ interface Props {
 export function SheetReader({ sheet, onBack }: Props): ReactElement {
   const { t } = useTranslation();
   const animated = !useReducedMotion();
+  const { fontScale } = useWindowDimensions();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const noteInputRef = useRef<TextInput>(null);
   const sectionTopsRef = useRef(new Map<SheetSectionName, number>());
   const [jumpBarHeight, setJumpBarHeight] = useState(0);
   const [activeSection, setActiveSection] = useState<SheetSectionName>('pathophysiology');
+  const [isTitleHidden, setIsTitleHidden] = useState(false);
 
   function getScrollOffset(name: SheetSectionName): number {
     return (sectionTopsRef.current.get(name) ?? 0) - jumpBarHeight;
@@ -51,18 +56,19 @@ export function SheetReader({ sheet, onBack }: Props): ReactElement {
     noteInputRef.current?.focus();
   }
 
-  function updateActiveSection({ contentOffset }: NativeScrollEvent): void {
+  function handleScroll({ contentOffset }: NativeScrollEvent): void {
     const reachedSection = sheetSectionNames.findLast(
       (name) => getScrollOffset(name) <= contentOffset.y + spacing.xxl,
     );
     setActiveSection(reachedSection ?? 'pathophysiology');
+    setIsTitleHidden(contentOffset.y > TITLE_SCROLL_DISTANCE);
   }
 
   return (
     <Screen
       scrollRef={scrollRef}
       stickyHeaderIndices={[JUMP_BAR_CHILD_INDEX]}
-      onScroll={(event) => updateActiveSection(event.nativeEvent)}
+      onScroll={(event) => handleScroll(event.nativeEvent)}
       header={
         <TitleBar
           onBack={onBack}
@@ -76,7 +82,18 @@ export function SheetReader({ sheet, onBack }: Props): ReactElement {
               <BookmarkButton sheetId={sheet.id} />
             </>
           }
-        />
+        >
+          {isTitleHidden && (
+            <AppText
+              aria-hidden
+              variant="bodyStrong"
+              numberOfLines={fontScale > 1 ? 1 : 2}
+              maxFontSizeMultiplier={fontScaleLimits.fixedArea}
+            >
+              {sheet.title}
+            </AppText>
+          )}
+        </TitleBar>
       }
     >
       <SheetTitle sheet={sheet} />

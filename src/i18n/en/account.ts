@@ -24,7 +24,7 @@ export const account = {
   },
   signUp: {
     title: 'Create an account',
-    message: 'Your cases, notes and progress follow you from phone to phone.',
+    message: 'Your cases, notes and progress follow you on every device.',
     submit: 'Create account',
   },
   forgotPassword: {
@@ -48,6 +48,7 @@ export const account = {
     title: 'Set a new password',
     explanation: 'We’ll mail a code to {{email}}. A new password signs out your other devices.',
     message: 'If {{email}} has an account, we’ve sent it a code that lasts 15 minutes.',
+    signedInMessage: 'We’ve sent a code to {{email}}. It lasts 15 minutes.',
     submit: 'Save password',
     savedTitle: 'Password saved',
     savedMessage: 'Your other devices have been signed out.',

@@ -49,7 +49,7 @@ export const common = {
   },
   states: {
     offline: {
-      title: 'Not on this phone yet',
+      title: 'Not on this device yet',
       message:
         'Connect once to download it. In Settings, you can download everything ahead of time.',
     },

@@ -47,13 +47,15 @@ export const paywall = {
     google: 'Renews automatically until you cancel in Google Play.',
   },
   restore: 'Restore',
+  restoreRefused: 'Restore my purchase',
   leave: 'Keep studying meanwhile',
   terms: 'Terms',
   privacy: 'Privacy',
   loading: 'Loading prices…',
   unavailable: {
     title: 'Prices are unavailable',
-    message: 'Check that this phone is signed in to its store, then try again.',
+    apple: 'Check that you are signed in to the App Store, then try again.',
+    google: 'Check that you are signed in to Google Play, then try again.',
     offline: 'They appear as soon as you reconnect.',
   },
   outcomes: {
@@ -61,7 +63,7 @@ export const paywall = {
     unconfirmed:
       'Your payment went through. Premium opens as soon as we can confirm it, with nothing more to pay.',
     cancelled: 'Purchase cancelled. You were not charged.',
-    refused: 'We could not confirm this purchase. Try Restore, or write to {{email}}.',
+    refused: 'We could not confirm this purchase. Try restoring it, or write to {{email}}.',
     purchaseFailed: 'The purchase did not go through. Please try again.',
     nothingToRestore: 'This store account has no active subscription to restore.',
     restoreFailed: 'We could not restore your purchases. Please try again.',

@@ -52,10 +52,9 @@ export const player = {
     topicCount_zero: 'No topics asked',
     topicCount_one: '{{count}} topic asked',
     topicCount_other: '{{count}} topics asked',
-    lengthLimit: 'A question holds up to {{limit}} characters.',
+    lengthLimit: 'Keep your question within {{limit}} characters.',
     questionLimit: 'You have reached the limit of {{limit}} questions. Go on to the examination.',
-    topicsFailed:
-      'The patient needs a connection once to understand you. Your questions will wait.',
+    topicsFailed: 'Go online once so that the patient can answer. Your questions are kept.',
     finish: 'Go to examination',
     unsent: {
       title: 'Leave your question unasked?',
@@ -67,12 +66,12 @@ export const player = {
     title: 'Leading hypothesis',
     history: 'Your hypothesis after the history',
     exam: 'Your hypothesis after the examination',
-    optional: 'Optional, and not scored',
+    optional: 'Optional, not scored',
     skip: 'No hypothesis yet',
   },
   exam: {
     title: 'What do you examine?',
-    hint: 'Choose only what is relevant. You confirm once.',
+    hint: 'Choose only what is relevant. You cannot add more afterwards.',
     confirm: 'Examine ({{count}})',
     skip: 'Skip the examination',
     skipTitle: 'Go on without examining?',
@@ -82,7 +81,7 @@ export const player = {
   },
   investigation: {
     title: 'Which tests do you order?',
-    hint: 'You can order more after the results. Each unit over budget costs a point.',
+    hint: 'You can order more after the results. You lose a point per unit over budget.',
     confirm: 'Order ({{count}})',
     skip: 'Order no tests',
     skipTitle: 'Go on without any test?',

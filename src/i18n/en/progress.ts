@@ -1,7 +1,9 @@
 export const progress = {
   title: 'Progress',
-  pending: 'Your progress has not reached this phone yet.',
-  fetchNow: 'Fetch it now',
+  pending: {
+    title: 'Waiting for your progress',
+    message: 'Your progress will appear on this device after the next sync.',
+  },
   counts: { cases: 'Cases', flash: 'Flash', sheets: 'Bookmarks', quiz: 'MCQ' },
   scores: {
     title: 'Case scores',
@@ -13,8 +15,10 @@ export const progress = {
   accuracy: { title: 'MCQ accuracy', overall: 'Overall' },
   calibration: {
     title: 'Confidence and accuracy',
-    pending_one: 'Say how sure you are in {{count}} more new case to compare the two.',
-    pending_other: 'Say how sure you are in {{count}} more new cases to compare the two.',
+    pending_one:
+      'Rate your confidence in {{count}} more new case to see how it matches your results.',
+    pending_other:
+      'Rate your confidence in {{count}} more new cases to see how it matches your results.',
     overconfident: 'You are right less often than you think.',
     underconfident: 'You are right more often than you think.',
     calibrated: 'Your confidence matches your results.',

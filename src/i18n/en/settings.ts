@@ -19,10 +19,11 @@ export const settings = {
     running: 'Syncing…',
     done: 'Everything is synced',
     incomplete: 'Some changes are not synced',
-    rejected_one: 'The server refused {{count}} change. It stays on this phone only.',
-    rejected_other: 'The server refused {{count}} changes. They stay on this phone only.',
+    rejected_one: '{{count}} change could not be saved to your account. It is only on this device.',
+    rejected_other:
+      '{{count}} changes could not be saved to your account. They are only on this device.',
     storageFailure:
-      'This phone could not save your latest changes. Free up some space, and keep the app open until they have synced.',
+      'This device could not save your latest changes. Free up some space, and keep the app open until they have synced.',
   },
   download: {
     label: 'Download everything for offline use',
@@ -44,12 +45,13 @@ export const settings = {
   signOut: {
     label: 'Sign out',
     title: 'Sign out?',
-    message: 'Your progress is safe in your account. It leaves this phone until you sign in again.',
+    message:
+      'Your progress is safe in your account. It leaves this device until you sign in again.',
     unsynced_one:
-      '{{count}} change has not synced yet. It stays on this phone until you sign in here again.',
+      '{{count}} change has not synced yet. It stays on this device until you sign in here again.',
     unsynced_other:
-      '{{count}} changes have not synced yet. They stay on this phone until you sign in here again.',
-    confirm: 'Sign out of this phone',
+      '{{count}} changes have not synced yet. They stay on this device until you sign in here again.',
+    confirm: 'Sign out of this device',
   },
   deletion: {
     label: 'Delete account',

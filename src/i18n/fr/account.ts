@@ -27,7 +27,7 @@ export const account: Translation<typeof english> = {
   },
   signUp: {
     title: 'Créer un compte',
-    message: 'Vos cas, vos notes et votre progression vous suivent d’un téléphone à l’autre.',
+    message: 'Vos cas, vos notes et votre progression vous suivent sur tous vos appareils.',
     submit: 'Créer mon compte',
   },
   forgotPassword: {
@@ -42,7 +42,7 @@ export const account: Translation<typeof english> = {
   },
   verify: {
     signInTitle: 'Consultez votre messagerie',
-    confirmTitle: 'Confirmer votre e-mail',
+    confirmTitle: 'Confirmer votre adresse',
     confirm: 'Confirmer l’adresse',
     confirmedTitle: 'Adresse confirmée',
     confirmedMessage: 'Vous pourrez toujours retrouver votre compte avec {{email}}.',
@@ -52,6 +52,7 @@ export const account: Translation<typeof english> = {
     explanation:
       'Un code sera envoyé à {{email}}. Un nouveau mot de passe déconnecte vos autres appareils.',
     message: 'Si un compte existe pour {{email}}, un code valable 15 minutes y a été envoyé.',
+    signedInMessage: 'Un code valable 15 minutes a été envoyé à {{email}}.',
     submit: 'Enregistrer',
     savedTitle: 'Mot de passe enregistré',
     savedMessage: 'Vos autres appareils ont été déconnectés.',

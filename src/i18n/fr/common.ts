@@ -52,7 +52,7 @@ export const common: Translation<typeof english> = {
   },
   states: {
     offline: {
-      title: 'Pas encore sur ce téléphone',
+      title: 'Pas encore sur cet appareil',
       message:
         'Une connexion suffit pour l’obtenir. Dans les réglages, vous pouvez tout télécharger à l’avance.',
     },

@@ -20,7 +20,7 @@ export const debrief: Translation<typeof english> = {
     overBudget: 'Dont dépassement du budget',
     wrongActions_one: 'Dont {{count}} mesure inadaptée',
     wrongActions_other: 'Dont {{count}} mesures inadaptées',
-    events: 'Décisions lors des événements',
+    events: 'Erreurs lors des événements',
     capped: 'Vos étapes totalisent {{sum}}. Le total est plafonné à {{total}}.',
     floored: 'Vos étapes totalisent {{sum}}. Le total ne descend pas sous {{total}}.',
   },
@@ -100,7 +100,7 @@ export const debrief: Translation<typeof english> = {
     quote: '« {{text}} »',
   },
   readNext: 'Pour aller plus loin',
-  similarCase: 'Un cas au tableau proche',
+  similarCase: 'Un tableau clinique voisin',
   unplayedCase: 'Un cas à découvrir',
   states: {
     attemptMissing: {

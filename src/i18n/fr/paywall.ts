@@ -50,13 +50,15 @@ export const paywall: Translation<typeof english> = {
     google: 'Renouvellement automatique jusqu’à résiliation dans Google Play.',
   },
   restore: 'Restaurer',
+  restoreRefused: 'Restaurer mon achat',
   leave: 'Réviser en attendant',
   terms: 'Conditions',
   privacy: 'Confidentialité',
   loading: 'Chargement des tarifs…',
   unavailable: {
     title: 'Tarifs indisponibles',
-    message: 'Vérifiez que ce téléphone est connecté à sa boutique, puis réessayez.',
+    apple: 'Vérifiez votre connexion à l’App Store, puis réessayez.',
+    google: 'Vérifiez votre connexion à Google Play, puis réessayez.',
     offline: 'Ils s’afficheront dès le retour du réseau.',
   },
   outcomes: {
@@ -64,9 +66,9 @@ export const paywall: Translation<typeof english> = {
     unconfirmed:
       'Votre paiement a abouti. Premium s’activera dès que nous l’aurons confirmé, sans nouveau débit.',
     cancelled: 'Achat annulé. Rien n’a été débité.',
-    refused: 'Nous n’avons pas pu confirmer cet achat. Touchez Restaurer ou écrivez à {{email}}.',
+    refused: 'Nous n’avons pas pu confirmer cet achat. Restaurez-le ou écrivez à {{email}}.',
     purchaseFailed: 'L’achat n’a pas abouti. Veuillez réessayer.',
-    nothingToRestore: 'Aucun abonnement actif à restaurer sur ce compte de boutique.',
+    nothingToRestore: 'Aucun abonnement actif à restaurer.',
     restoreFailed: 'Nous n’avons pas pu restaurer vos achats. Veuillez réessayer.',
     offline: 'Vous êtes hors ligne.',
   },

@@ -10,7 +10,7 @@ export const player: Translation<typeof english> = {
     management: 'Prise en charge',
   },
   stepCounter: '{{number}} sur {{total}}',
-  stepProgress: '{{step}}, étape {{number}} sur {{total}}',
+  stepProgress: '{{step}}, étape {{number}} sur {{total}}',
   restart: {
     action: 'Recommencer',
     title: 'Recommencer ce cas ?',
@@ -26,7 +26,7 @@ export const player: Translation<typeof english> = {
     versionMissing: {
       title: 'Ce cas a été modifié',
       message:
-        'La version que vous aviez commencée n’est plus disponible. Vous pouvez commencer la version actuelle.',
+        'La version que vous aviez commencée n’est plus disponible. Recommencez avec la nouvelle.',
       action: 'Recommencer',
     },
     attemptEnded: {
@@ -59,7 +59,7 @@ export const player: Translation<typeof english> = {
     questionLimit:
       'Vous avez atteint la limite de {{limit}} questions. Passez à l’examen clinique.',
     topicsFailed:
-      'Une première connexion est nécessaire pour que le patient vous comprenne. Vos questions restent en attente.',
+      'Connectez-vous une fois à Internet pour que le patient réponde. Vos questions sont conservées.',
     finish: 'Passer à l’examen',
     unsent: {
       title: 'Abandonner votre question ?',

@@ -64,12 +64,12 @@ export const practice: Translation<typeof english> = {
   options: { correct: 'Juste', expected: 'Attendu', wrong: 'Faux', missed: 'Oublié' },
   verdicts: {
     correct: 'Bonne réponse',
-    wrong: 'Réponse fausse',
+    wrong: 'Mauvaise réponse',
     timeout: 'Temps écoulé',
     incomplete_one: 'Il manque une réponse',
     incomplete_other: 'Il manque {{count}} réponses',
   },
-  solution: 'Attendu : {{solution}}',
+  solution: 'Réponse attendue : {{solution}}',
   results: {
     score_one: '{{count}} bonne réponse sur {{total}}',
     score_other: '{{count}} bonnes réponses sur {{total}}',

@@ -3,8 +3,10 @@ import type { Translation } from '../translation';
 
 export const progress: Translation<typeof english> = {
   title: 'Progression',
-  pending: 'Votre progression n’est pas encore arrivée sur ce téléphone.',
-  fetchNow: 'La récupérer maintenant',
+  pending: {
+    title: 'Progression en attente',
+    message: 'Votre progression s’affichera sur cet appareil après la prochaine synchronisation.',
+  },
   counts: { cases: 'Cas', flash: 'Flash', sheets: 'Favoris', quiz: 'QCM' },
   scores: {
     title: 'Scores des cas',

@@ -23,11 +23,11 @@ export const settings: Translation<typeof english> = {
     done: 'Tout est synchronisé',
     incomplete: 'Synchronisation incomplète',
     rejected_one:
-      'Le serveur a refusé {{count}} modification. Elle reste sur ce téléphone uniquement.',
+      '{{count}} modification n’a pas pu être enregistrée dans votre compte. Elle reste sur cet appareil.',
     rejected_other:
-      'Le serveur a refusé {{count}} modifications. Elles restent sur ce téléphone uniquement.',
+      '{{count}} modifications n’ont pas pu être enregistrées dans votre compte. Elles restent sur cet appareil.',
     storageFailure:
-      'Ce téléphone n’a pas pu enregistrer vos dernières modifications. Libérez de l’espace et gardez l’application ouverte jusqu’à leur synchronisation.',
+      'Cet appareil n’a pas pu enregistrer vos dernières modifications. Libérez de l’espace et gardez l’application ouverte jusqu’à leur synchronisation.',
   },
   download: {
     label: 'Tout télécharger pour un usage hors ligne',
@@ -49,12 +49,12 @@ export const settings: Translation<typeof english> = {
     label: 'Se déconnecter',
     title: 'Se déconnecter ?',
     message:
-      'Votre progression reste dans votre compte. Elle quitte ce téléphone jusqu’à votre prochaine connexion.',
+      'Votre progression reste dans votre compte. Elle quitte cet appareil jusqu’à votre prochaine connexion.',
     unsynced_one:
-      '{{count}} modification n’est pas encore synchronisée. Elle reste sur ce téléphone jusqu’à votre prochaine connexion.',
+      '{{count}} modification n’est pas encore synchronisée. Elle reste sur cet appareil jusqu’à votre prochaine connexion.',
     unsynced_other:
-      '{{count}} modifications ne sont pas encore synchronisées. Elles restent sur ce téléphone jusqu’à votre prochaine connexion.',
-    confirm: 'Déconnecter ce téléphone',
+      '{{count}} modifications ne sont pas encore synchronisées. Elles restent sur cet appareil jusqu’à votre prochaine connexion.',
+    confirm: 'Déconnecter cet appareil',
   },
   deletion: {
     label: 'Supprimer le compte',
