@@ -8,12 +8,15 @@ import type { AppServices } from '../../src/services/appServices';
 import { createFakeReceipt } from './fakeReceipt';
 
 const STORAGE_KEY = 'fakeStorePurchases';
+/** Holds a `ProductOutage` while the store must not return its products. */
+export const PRODUCT_OUTAGE_KEY = 'fakeStoreProductOutage';
 const PRODUCTS = [
   { id: 'premium_monthly', price: 6.99 },
   { id: 'premium_yearly', price: 49.99 },
 ];
 
 export type PaymentChoice = 'success' | 'pending' | 'failure' | 'cancellation';
+export type ProductOutage = 'loading' | 'unavailable';
 
 type FakeStoreOptions = Pick<AppServices, 'storage' | 'deviceLanguage' | 'createId'>;
 
@@ -30,7 +33,11 @@ export class FakeStoreClient implements StoreClient {
   }
 
   async fetchProducts(productIds: string[]): Promise<StoreProduct[]> {
-    const { deviceLanguage } = this.options;
+    const { deviceLanguage, storage } = this.options;
+    const [pair] = await storage.multiGet([PRODUCT_OUTAGE_KEY]);
+    if (pair?.[1] === 'loading') return new Promise(() => {});
+    if (pair?.[1] === 'unavailable') throw new Error('The fake store is unavailable.');
+
     return PRODUCTS.filter(({ id }) => productIds.includes(id)).map(({ id, price }) => ({
       id,
       price,

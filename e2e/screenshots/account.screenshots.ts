@@ -55,6 +55,33 @@ test('password reset', async ({ page, app, app: { t }, learner }) => {
   await app.pressButton(t('account.code.send'));
   await app.waitForText(t('account.fields.code'));
   await app.saveFullScreenshot('password-reset');
+  await app.fillField(t('account.fields.code'), 'AAAAA-AAAAA');
+  await app.fillField(t('account.fields.newPassword'), 'a longer passphrase');
+  await app.pressButton(t('account.reset.submit'));
+  await app.waitForText(t('errors.api.invalid_code'));
+  await app.saveScreenshot('password-reset-error');
+});
+
+test('password change', async ({ page, app, app: { t }, learner }) => {
+  await takeMail(learner.email);
+  await openSignedIn(page, learner);
+  await app.pressButton(t('settings.title'));
+  await app.pressRow(t('account.reset.title'));
+  await app.pressButton(t('account.code.send'));
+  await app.fillField(t('account.fields.code'), (await takeMail(learner.email)).code);
+  await app.fillField(t('account.fields.newPassword'), 'a longer passphrase');
+  await app.pressButton(t('account.reset.submit'));
+  await app.waitForText(t('account.reset.savedTitle'));
+  await app.saveScreenshot('password-saved');
+});
+
+test('e-mail confirmation', async ({ page, app, app: { t }, learner }) => {
+  await openSignedIn(page, learner);
+  await app.pressRow(t('account.verify.confirmTitle'));
+  await app.saveScreenshot('email-confirmation');
+  await app.pressButton(t('account.code.resend'));
+  await app.waitForText(t('account.code.resent'));
+  await app.saveScreenshot('email-confirmation-resent');
 });
 
 test('mail links', async ({ page, app, app: { t }, learner }) => {

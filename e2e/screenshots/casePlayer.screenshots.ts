@@ -76,9 +76,13 @@ test('each step of a case @tablet', async ({ page, app, app: { t }, learner, sam
 
   await test.step('diagnosis', async () => {
     await app.saveScreenshot('player-4-search');
+    await app.fillField(t('player.diagnosis.search'), 'zzzz');
+    await app.saveScreenshot('player-4-no-match');
+    await app.pressButton(t('common.actions.clearSearch'));
     await tickOptions('pulmonary-embolism', 'pneumothorax', 'pericarditis', 'panic-attack');
     await app.saveScreenshot('player-4-selection');
     await app.pressButton(t('player.diagnosis.rank', { count: 4, limit: 5 }));
+    await app.saveScreenshot('player-4-ranking-without-final');
     await chooseOption('pulmonary-embolism');
     await app.pressRadio(t('player.diagnosis.confidence.fairly_sure'));
     await app.saveFullScreenshot('player-4-ranking');

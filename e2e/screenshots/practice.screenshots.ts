@@ -58,3 +58,27 @@ test('results @tablet', async ({ page, app, app: { t }, learner }) => {
   await app.waitForText(t('practice.deleted.title'));
   await app.saveScreenshot('quiz-deleted');
 });
+
+test('results without a mistake', async ({ page, app, app: { t }, learner }) => {
+  await storeRun(learner, 'flash', { mistakeInterval: 1 });
+  await openSignedIn(page, learner);
+  await app.pressButton(t('progress.title'));
+  await app.pressRow(t('progress.history.flashSession'));
+  await app.waitForText(t('practice.results.noMistake'));
+  await app.saveScreenshot('flash-summary-no-mistake');
+});
+
+test('results whose items have changed', async ({ page, app, app: { t }, learner }) => {
+  await storeRun(learner, 'flash', {
+    editItems: ([first, second, ...others]) => [
+      { ...first!, id: crypto.randomUUID() },
+      { ...second!, updatedAt: new Date(0).toISOString() },
+      ...others,
+    ],
+  });
+  await openSignedIn(page, learner);
+  await app.pressButton(t('progress.title'));
+  await app.pressRow(t('progress.history.flashSession'));
+  await app.waitForText(t('practice.results.changed'));
+  await app.saveFullScreenshot('flash-summary-changed');
+});

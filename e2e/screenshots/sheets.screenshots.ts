@@ -1,3 +1,4 @@
+import { MAX_NOTE_LENGTH } from '../../src/domain/sheets';
 import { openSignedIn } from '../support/fixtures';
 import { fetchItems } from '../support/learners';
 import { test } from './support/fixtures';
@@ -62,4 +63,17 @@ test('a sheet that cannot be read', async ({ page, context, app, app: { t }, lea
   await context.setOffline(false);
   await app.waitForText(t('sheets.states.missing.title'));
   await app.saveScreenshot('sheet-withdrawn');
+});
+
+test('a note at its length limit', async ({ page, app, app: { t }, learner }) => {
+  const sheet = (await fetchItems(learner, 'sheets', app.language)).find(({ locked }) => !locked)!;
+  const note = ''.padEnd(MAX_NOTE_LENGTH, 'Wells → PERC → YEARS. ');
+  await storeNote(learner, sheet.id, { note: 'sPESI 0 → Hestia' });
+  await storeNote(learner, sheet.id, { note, bookmarked: true });
+  await openSignedIn(page, learner);
+  await app.openTab('sheets');
+  await app.pressRadio(t('sheets.bookmarked'));
+  await app.pressRow(sheet.title);
+  await page.getByText(t('sheets.conflict.tooLong')).scrollIntoViewIfNeeded();
+  await app.saveScreenshot('sheet-note-limit');
 });

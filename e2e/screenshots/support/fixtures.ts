@@ -22,18 +22,22 @@ export const test = base.extend<Fixtures>({
     const email = `ines.${crypto.randomUUID().slice(0, 6)}@example.org`;
     await provide(await signUpLearner(apiUrl, { ...createLogin(), email }));
   },
-  app: async ({ page, locale, colorScheme }, provide, { project }) => {
-    const language = locale === 'fr-FR' ? 'fr' : 'en';
-    const appearance = colorScheme === 'light' ? 'light' : 'dark';
-    const storage = new MemoryStorage();
-    await writePreferences(createLocalDatabase(storage), { language, appearance });
-    await page.addInitScript(
-      (entries) => entries.forEach(([key, text]) => localStorage.setItem(key, text)),
-      [...storage.values],
-    );
-    const outputDirectory = path.resolve(process.env.SCREENSHOT_DIRECTORY!, project.name);
-    await provide(createAppDriver(page, language, outputDirectory));
-  },
+  // Automatic, because it writes the preferences that the app reads when a hook opens it.
+  app: [
+    async ({ page, locale, colorScheme }, provide, { project }) => {
+      const language = locale === 'fr-FR' ? 'fr' : 'en';
+      const appearance = colorScheme === 'light' ? 'light' : 'dark';
+      const storage = new MemoryStorage();
+      await writePreferences(createLocalDatabase(storage), { language, appearance });
+      await page.addInitScript(
+        (entries) => entries.forEach(([key, text]) => localStorage.setItem(key, text)),
+        [...storage.values],
+      );
+      const outputDirectory = path.resolve(process.env.SCREENSHOT_DIRECTORY!, project.name);
+      await provide(createAppDriver(page, language, outputDirectory));
+    },
+    { auto: true },
+  ],
   sampleCase: async ({ learner, app: { language } }, provide) => {
     const summaries = await fetchItems(learner, 'cases');
     const caseId = summaries.find(({ title }) => title === 'Sudden breathlessness')!.id;

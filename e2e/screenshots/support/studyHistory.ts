@@ -4,6 +4,7 @@ import { playCase } from '../../../dev/testing/playCase';
 import type { PlayPlan } from '../../../dev/testing/playCase';
 import { getNode } from '../../../src/domain/cases/flow';
 import { buildItemBank } from '../../../src/domain/practice/items';
+import type { PracticeItem } from '../../../src/domain/practice/items';
 import { applySubmission, createRun } from '../../../src/domain/practice/run';
 import type { PracticeMode } from '../../../src/domain/practice/run';
 import {
@@ -36,17 +37,26 @@ export async function storeAttempt(
   return id;
 }
 
-/** Stores a finished run in which one answer in `mistakeInterval` is wrong. */
+interface RunOptions {
+  ageHours?: number;
+  /** One answer in this many is wrong. 1 makes every answer correct. */
+  mistakeInterval?: number;
+  /** Applied to the items before they are answered, to make them differ from the library. */
+  editItems?: (items: PracticeItem[]) => PracticeItem[];
+}
+
+/** Stores a finished run. */
 export async function storeRun(
   learner: Learner,
   mode: PracticeMode,
-  { ageHours = 0, mistakeInterval = 3 } = {},
+  { ageHours = 0, mistakeInterval = 3, editItems = (items) => items }: RunOptions = {},
 ) {
   const { contentKind, recordKind } = KINDS_BY_MODE[mode];
   const bank = buildItemBank(await fetchItems(learner, contentKind));
   const id = crypto.randomUUID();
   const time = subHours(new Date(), ageHours);
-  const items = shuffleItems([...bank.itemsById.values()], id).slice(0, mode === 'flash' ? 10 : 20);
+  const shuffledItems = shuffleItems([...bank.itemsById.values()], id);
+  const items = editItems(shuffledItems.slice(0, mode === 'flash' ? 10 : 20));
   let run = createRun({ id, mode, itemIds: items.map((item) => item.id) }, time);
   for (const [index, item] of items.entries()) {
     const wrongIndexes = [(item.correctIndexes[0]! + 1) % item.options.length];
