@@ -6,10 +6,7 @@ from common.database import find_row
 from realtime.services import notify_tokens_revoked
 
 # Runs in every request, to which a queryset adds 10 to 20% of CPU time.
-TOKEN_USER_SQL = """
-    SELECT * FROM accounts_user
-    WHERE is_active AND id = (SELECT user_id FROM accounts_devicetoken WHERE key = %s)
-"""
+TOKEN_USER_SQL = "is_active AND id = (SELECT user_id FROM accounts_devicetoken WHERE key = %s)"
 
 
 def hash_token(token: str) -> str:

@@ -1,12 +1,13 @@
-from django.db.models import Q
 from django.utils import timezone
 
 from accounts.models import User
 from billing.models import Entitlement, EntitlementStatus
 
+ACTIVE_EXPIRY_TIMES = Entitlement.objects.filter(status=EntitlementStatus.ACTIVE).values_list(
+    "expires_at", flat=True
+)
+
 
 def has_premium_access(user: User) -> bool:
-    is_unexpired = Q(expires_at__isnull=True) | Q(expires_at__gt=timezone.now())
-    return Entitlement.objects.filter(
-        is_unexpired, user=user, status=EntitlementStatus.ACTIVE
-    ).exists()
+    expiry_times = ACTIVE_EXPIRY_TIMES.filter(user_id=user.pk)
+    return any(expires_at is None or expires_at > timezone.now() for expires_at in expiry_times)

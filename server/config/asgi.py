@@ -1,5 +1,6 @@
 """The application that daphne serves."""
 
+import gc
 import os
 
 import django
@@ -10,6 +11,10 @@ from config.handlers import ThreadPoolHandler
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 django.setup()
+
+# At the default of 700 allocations, the objects of queued requests reach the oldest generation
+# and trigger full collections. That doubles the collector's share of CPU time, to 8%.
+gc.set_threshold(10_000)
 
 from realtime.routing import websocket_urlpatterns  # noqa: E402 (needs the loaded apps)
 

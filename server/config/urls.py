@@ -3,13 +3,14 @@ from django.urls import include, path
 
 from common.views import HealthView
 
+# Django tries the patterns in order, so the most frequent requests come first.
 urlpatterns = [
+    path("", include("progress.urls")),
+    path("", include("content.urls")),
     path("health", HealthView.as_view()),
     path("", include("accounts.urls")),
     path("", include("billing.urls")),
     path("", include("legal.urls")),
-    path("", include("progress.urls")),
-    path("", include("content.urls")),
     path("admin/", include("content.admin.urls")),
     path("admin/", admin.site.urls),
 ]

@@ -8,17 +8,15 @@ process five times as much.
 from typing import Any, NamedTuple
 
 import orjson
-from django.db import connection
 from rest_framework import serializers, status
 
 from accounts.models import User
-from common.database import find_row
+from common.database import fetch_rows
 from common.errors import ApiError
 from common.serializers import TimestampField
 from progress.cursors import Cursor
 from progress.models import (
     CaseAttempt,
-    ChangeCounter,
     ChangeRow,
     Deletion,
     FlashSession,
@@ -61,7 +59,7 @@ def build_json_sql(serializer: serializers.Serializer[Any]) -> str:
     return f"json_build_object({arguments})::text"
 
 
-COUNTER_SQL = "SELECT * FROM progress_changecounter WHERE user_id = %s"
+COUNTER_SQL = "SELECT epoch, sequence FROM progress_changecounter WHERE user_id = %s"
 ORDER_CLAUSES = f"ORDER BY sequence LIMIT {CHANGE_PAGE_SIZE}"
 ALL_TABLES_SQL = " UNION ALL ".join(
     f"""(
@@ -85,18 +83,19 @@ class Change(NamedTuple):
     json_text: str
 
 
-def get_counter(user: User) -> ChangeCounter:
-    counter = find_row(ChangeCounter, COUNTER_SQL, [user.pk])
-    return counter or create_counter(user)
+def get_latest_cursor(user: User) -> Cursor:
+    if rows := fetch_rows(COUNTER_SQL, [user.pk]):
+        return Cursor(*rows[0])
+    counter = create_counter(user)
+    return Cursor(counter.epoch, counter.sequence)
 
 
 def list_changes(user: User, start: int, end: int) -> list[Change]:
     """Return the first page of the changes with a sequence number after `start`, up to `end`."""
     if start == end:
         return []
-    with connection.cursor() as cursor:
-        cursor.execute(CHANGE_LIST_SQL, {"user_id": user.pk, "start": start, "end": end})
-        return [Change(*row) for row in cursor.fetchall()]
+    rows = fetch_rows(CHANGE_LIST_SQL, {"user_id": user.pk, "start": start, "end": end})
+    return [Change(*row) for row in rows]
 
 
 def get_change_page(user: User, cursor: Cursor | None) -> dict[str, object]:
@@ -105,14 +104,14 @@ def get_change_page(user: User, cursor: Cursor | None) -> dict[str, object]:
     The counter is read first. A row that changes before the second query gets a higher sequence
     number than the returned cursor, so the next pull reports it.
     """
-    counter = get_counter(user)
-    epoch, start = cursor or Cursor(counter.epoch, 0)
-    if epoch != counter.epoch or start > counter.sequence:
+    latest = get_latest_cursor(user)
+    epoch, start = cursor or Cursor(latest.epoch, 0)
+    if epoch != latest.epoch or start > latest.sequence:
         raise CursorExpiredError
 
-    changes = list_changes(user, start, counter.sequence)
-    end = changes[-1].sequence if len(changes) == CHANGE_PAGE_SIZE else counter.sequence
+    changes = list_changes(user, start, latest.sequence)
+    end = changes[-1].sequence if len(changes) == CHANGE_PAGE_SIZE else latest.sequence
     rows_by_field: dict[str, list[orjson.Fragment]] = {name: [] for name in SOURCES_BY_PAGE_FIELD}
     for change in changes:
         rows_by_field[change.page_field].append(orjson.Fragment(change.json_text))
-    return {**rows_by_field, "cursor": str(Cursor(epoch, end)), "hasMore": end < counter.sequence}
+    return {**rows_by_field, "cursor": str(Cursor(epoch, end)), "hasMore": end < latest.sequence}

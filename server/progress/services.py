@@ -4,14 +4,14 @@ import time
 from typing import TypeVar
 from uuid import UUID
 
-from django.db import connection, transaction
+from django.db import transaction
 from django.db.models import F
 from django.db.models.functions import Greatest
 from rest_framework import status
 
 from accounts.models import User
 from accounts.services import lock_user
-from common.database import find_row
+from common.database import fetch_rows, find_row
 from common.errors import ApiError
 from progress.merging import Exercise, becomes_in_progress, merge_note, should_replace
 from progress.models import (
@@ -24,15 +24,21 @@ from progress.models import (
     RecordKind,
     SheetNote,
 )
-from realtime.services import notify_all_users, notify_user
+from realtime.services import (
+    build_notify_arguments,
+    build_topic_event,
+    get_user_group,
+    notify_all_users,
+)
 
 RecordT = TypeVar("RecordT", bound=Record)
 
-# The ORM's upsert cannot compute the new row from the stored one.
+# The ORM's upsert cannot compute the new row from the stored one. Notifying in the same
+# statement saves a round trip.
 INCREMENT_COUNTER_SQL = """
     INSERT INTO progress_changecounter AS counter (user_id, epoch, sequence) VALUES (%s, %s, 1)
     ON CONFLICT (user_id) DO UPDATE SET sequence = counter.sequence + 1
-    RETURNING sequence
+    RETURNING sequence, pg_notify(%s, %s)
 """
 
 
@@ -61,20 +67,30 @@ def raise_epochs() -> int:
 
 
 def find_stored_copy(record: RecordT) -> RecordT | None:
-    query = f"SELECT * FROM {record._meta.db_table} WHERE user_id = %s AND record_id = %s"
-    return find_row(type(record), query, [record.user_id, record.record_id])
+    condition = "user_id = %s AND record_id = %s"
+    return find_row(type(record), condition, [record.user_id, record.record_id])
 
 
 def is_deleted(kind: RecordKind, user_id: UUID, record_id: UUID) -> bool:
     return Deletion.objects.filter(kind=kind, user_id=user_id, record_id=record_id).exists()
 
 
-def save_change(row: ChangeRow) -> None:
-    with connection.cursor() as cursor:
-        cursor.execute(INCREMENT_COUNTER_SQL, [row.user_id, generate_epoch()])
-        (row.sequence,) = cursor.fetchone()
-    row.save()
-    notify_user(row.user_id, "records")
+def announce_change(user_id: UUID) -> int:
+    """Return the user's next sequence number. On commit, their devices are told to pull."""
+    arguments = build_notify_arguments(get_user_group(user_id), build_topic_event("records"))
+    [(sequence, _)] = fetch_rows(INCREMENT_COUNTER_SQL, [user_id, generate_epoch(), *arguments])
+    return int(sequence)
+
+
+def list_changed_fields(stored: ChangeRow, row: ChangeRow) -> list[str]:
+    names = (field.attname for field in row._meta.concrete_fields)
+    return [name for name in names if getattr(row, name) != getattr(stored, name)]
+
+
+def save_change(row: ChangeRow, stored: ChangeRow | None = None) -> None:
+    """Save `row` under the next sequence number. Skip the fields that equal those of `stored`."""
+    row.sequence = announce_change(row.user_id)
+    row.save(update_fields=list_changed_fields(stored, row) if stored else None)
 
 
 def abandon_older_attempt(incoming: CaseAttempt) -> None:
@@ -109,7 +125,7 @@ def save_exercise(incoming: Exercise) -> Exercise:
 
     if isinstance(incoming, CaseAttempt) and becomes_in_progress(stored, incoming):
         abandon_older_attempt(incoming)
-    save_change(incoming)
+    save_change(incoming, stored)
     return incoming
 
 

@@ -24,10 +24,14 @@ def build_topic_event(topic: Topic) -> dict[str, str]:
     return {"type": "send.topic", "topic": topic}
 
 
+def build_notify_arguments(group: str, event: dict[str, str]) -> list[str]:
+    """Return the channel and the payload for `pg_notify`."""
+    return [NOTIFY_CHANNEL, json.dumps({"group": group, "event": event})]
+
+
 def publish_event(group: str, event: dict[str, str]) -> None:
-    payload = json.dumps({"group": group, "event": event})
     with connection.cursor() as cursor:
-        cursor.execute("SELECT pg_notify(%s, %s)", [NOTIFY_CHANNEL, payload])
+        cursor.execute("SELECT pg_notify(%s, %s)", build_notify_arguments(group, event))
 
 
 def notify_user(user_id: UUID, topic: Topic) -> None:

@@ -17,6 +17,10 @@ from progress.models import CaseAttempt
 
 CACHED_CASE_COUNT = 512
 
+LATEST_VERSIONS = Case.objects.filter(latest_version__isnull=False).values_list(
+    "published", "latest_version", "latest_version__number", "latest_version__premium"
+)
+
 
 @dataclass(frozen=True)
 class CaseAccess:
@@ -31,11 +35,8 @@ def get_case_access(user: User, case_id: UUID, version_number: int | None) -> Ca
     The latest version's premium flag applies to every version, and is checked before the attempt
     because any learner can create an attempt.
     """
-    cases = Case.objects.filter(latest_version__isnull=False).values_list(
-        "published", "latest_version", "latest_version__number", "latest_version__premium"
-    )
     try:
-        is_published, version_id, latest_number, is_premium = cases.get(pk=case_id)
+        is_published, version_id, latest_number, is_premium = LATEST_VERSIONS.get(pk=case_id)
     except Case.DoesNotExist:
         raise Http404 from None
     if not is_published and version_number is None:

@@ -6,10 +6,11 @@ process caches the encoded page, so the cache needs no invalidation.
 
 from collections.abc import Callable
 from dataclasses import dataclass
-from functools import lru_cache
+from functools import cached_property, lru_cache
 from typing import Any
 
-from django.db.models import QuerySet
+from django.db.models import QuerySet, TextField
+from django.db.models.functions import Cast
 
 from content.api import representations
 from content.api.responses import EncodedJson, encode_json
@@ -19,11 +20,19 @@ from content.publication.snapshots import JsonObject
 PAGE_SIZE = 100
 CACHED_PAGE_COUNT = 256
 
+# An item's id and change time, as text: parsing them would cost more than the query.
+Revision = tuple[str, str]
+
 
 @dataclass(frozen=True, eq=False)
 class Collection:
     items: QuerySet[Any]
     serialize_item: Callable[[Any, str, bool], JsonObject]
+
+    @cached_property
+    def revisions(self) -> QuerySet[Any, Revision]:
+        published_items = self.items.filter(published=True).order_by("pk")
+        return published_items.values_list(Cast("pk", TextField()), Cast("updated_at", TextField()))
 
 
 def _serialize_case(case: Case, language: str, has_premium: bool) -> JsonObject:
@@ -44,22 +53,19 @@ def get_page(
     collection: Collection, *, language: str, has_premium: bool, cursor: object = None
 ) -> EncodedJson:
     """Return the page that starts at the id `cursor`. Items are in the order of their ids."""
-    items = collection.items.filter(published=True).order_by("pk")
-    if cursor:
-        items = items.filter(pk__gte=cursor)
-    revisions = tuple(items.values_list("pk", "updated_at")[: PAGE_SIZE + 1])
-    return _encode_page(collection, revisions, language, has_premium)
+    revisions = collection.revisions.filter(pk__gte=cursor) if cursor else collection.revisions
+    return _encode_page(collection, tuple(revisions[: PAGE_SIZE + 1]), language, has_premium)
 
 
 @lru_cache(maxsize=CACHED_PAGE_COUNT)
 def _encode_page(
-    collection: Collection, revisions: tuple[tuple[Any, Any], ...], language: str, has_premium: bool
+    collection: Collection, revisions: tuple[Revision, ...], language: str, has_premium: bool
 ) -> EncodedJson:
     ids = [item_id for item_id, _ in revisions]
     items = collection.items.filter(published=True, pk__in=ids[:PAGE_SIZE]).order_by("pk")
     return encode_json(
         {
             "results": [collection.serialize_item(item, language, has_premium) for item in items],
-            "next": str(ids[PAGE_SIZE]) if len(ids) > PAGE_SIZE else None,
+            "next": ids[PAGE_SIZE] if len(ids) > PAGE_SIZE else None,
         }
     )

@@ -1,3 +1,5 @@
+"""Content routes. As in `progress.views`, requests share each view's serializer instance."""
+
 import mimetypes
 from typing import Any
 from uuid import UUID
@@ -11,7 +13,6 @@ from rest_framework.views import APIView
 
 from accounts.types import AuthenticatedRequest
 from billing.selectors import has_premium_access
-from common.serializers import validate_input
 from content.api import pages, serializers
 from content.api.case_access import encode_case, get_case_access
 from content.api.responses import build_json_response, make_conditional
@@ -29,11 +30,11 @@ def document_list(
 
 class ContentListView(APIView):
     collection: pages.Collection
-    query_serializer: type[serializers.LanguageQuerySerializer] = serializers.PageQuerySerializer
+    query_serializer: serializers.LanguageQuerySerializer = serializers.PageQuerySerializer()
 
     def get(self, request: AuthenticatedRequest) -> HttpResponse:
         """A page of published items. A locked item has metadata only."""
-        query = validate_input(self.query_serializer, request.query_params)
+        query = self.query_serializer.run_validation(request.query_params)
         page = pages.get_page(
             self.collection, has_premium=has_premium_access(request.user), **query
         )
@@ -48,7 +49,7 @@ class CaseListView(ContentListView):
 @document_list("history_topics_list", serializers.TOPIC_PAGE, serializers.TopicPageQuerySerializer)
 class TopicListView(ContentListView):
     collection = pages.TOPICS
-    query_serializer = serializers.TopicPageQuerySerializer
+    query_serializer = serializers.TopicPageQuerySerializer()
 
 
 @document_list("sheets_list", serializers.SHEET_PAGE)
@@ -67,18 +68,22 @@ class QuestionListView(ContentListView):
 
 
 class CaseDetailView(APIView):
+    query_serializer = serializers.CaseQuerySerializer()
+
     @extend_schema(
         parameters=[serializers.CaseQuerySerializer],
         responses={200: serializers.CASE_RESPONSE, 304: NOT_MODIFIED},
     )
     def get(self, request: AuthenticatedRequest, id: UUID) -> HttpResponse:
         """The whole case, or its metadata when it is locked."""
-        query = validate_input(serializers.CaseQuerySerializer, request.query_params)
+        query = self.query_serializer.run_validation(request.query_params)
         access = get_case_access(request.user, id, query.get("version"))
         return build_json_response(request, encode_case(access, query["language"]))
 
 
 class CaseImageView(APIView):
+    query_serializer = serializers.VersionQuerySerializer()
+
     def perform_content_negotiation(self, request: Request, force: bool = False) -> Any:
         # The JSON renderer only serves errors here, so `Accept: image/*` is acceptable.
         return super().perform_content_negotiation(request, force=True)
@@ -89,7 +94,7 @@ class CaseImageView(APIView):
     )
     def get(self, request: AuthenticatedRequest, case_id: UUID, id: str) -> HttpResponse:
         """An image of the case. Not found when the case is locked."""
-        query = validate_input(serializers.VersionQuerySerializer, request.query_params)
+        query = self.query_serializer.run_validation(request.query_params)
         access = get_case_access(request.user, case_id, query.get("version"))
         if access.is_locked:
             raise Http404

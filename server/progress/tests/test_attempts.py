@@ -64,5 +64,5 @@ def test_put_query_count_is_constant(user, user_client, django_assert_num_querie
     user_client.put(f"/attempts/{RECORD_ID}", build_attempt(minute=1))
     attempt = build_attempt(minute=2, actions=[build_action()] * action_count)
 
-    with django_assert_num_queries(8):
+    with django_assert_num_queries(7):
         user_client.put(f"/attempts/{RECORD_ID}", attempt)

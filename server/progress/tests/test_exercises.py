@@ -26,6 +26,15 @@ def test_later_update_wins(user_client, path, build_record):
     assert user_client.put(path, build_record(minute=2)).json() == add_id(build_record(minute=2))
 
 
+def test_update_stores_every_changed_field(user_client, path, build_record):
+    finished = build_record(minute=2, is_finished=True, startedAt=build_timestamp(1))
+    user_client.put(path, build_record(minute=1))
+
+    user_client.put(path, finished)
+
+    assert [add_id(finished)] in user_client.get("/changes").json().values()
+
+
 def test_stale_update_gets_the_stored_record(user_client, path, build_record):
     user_client.put(path, build_record(minute=2))
 
