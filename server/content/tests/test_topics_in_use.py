@@ -10,8 +10,8 @@ from content.tests.factories import TopicFactory, update_option
 from progress.tests.builders import RECORD_ID, build_attempt
 
 
-@pytest.fixture
-def topic(case):
+@pytest.fixture(name="topic")
+def create_used_topic(case):
     """A topic that version 1 of `case` uses."""
     topic = TopicFactory()
     update_option(case, "onset", topic=topic)
