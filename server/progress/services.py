@@ -11,7 +11,7 @@ from rest_framework import status
 
 from accounts.models import User
 from accounts.services import lock_user
-from common.database import fetch_rows, find_row
+from common.database import fetch_rows, find_row, update_row
 from common.errors import ApiError
 from progress.merging import Exercise, becomes_in_progress, merge_note, should_replace
 from progress.models import (
@@ -82,15 +82,13 @@ def announce_change(user_id: UUID) -> int:
     return int(sequence)
 
 
-def list_changed_fields(stored: ChangeRow, row: ChangeRow) -> list[str]:
-    names = (field.attname for field in row._meta.concrete_fields)
-    return [name for name in names if getattr(row, name) != getattr(stored, name)]
-
-
 def save_change(row: ChangeRow, stored: ChangeRow | None = None) -> None:
-    """Save `row` under the next sequence number. Skip the fields that equal those of `stored`."""
+    """Save `row` under the next sequence number. `stored` is the copy that it replaces."""
     row.sequence = announce_change(row.user_id)
-    row.save(update_fields=list_changed_fields(stored, row) if stored else None)
+    if stored is None:
+        row.save()
+    else:
+        update_row(stored, row)
 
 
 def abandon_older_attempt(incoming: CaseAttempt) -> None:
