@@ -35,6 +35,10 @@ test('a rejected change', async ({ page, app, app: { t }, learner }) => {
   await app.openTab('home');
   await app.waitForText(t('settings.sync.rejected', { count: 1 }));
   await app.saveScreenshot('rejected-change-home');
+  await app.pressButton(t('progress.title'));
+  await app.waitForText(t('progress.history.rejected'));
+  await app.saveScreenshot('rejected-change-progress');
+  await app.pressButton(t('common.actions.back'));
   await app.pressButton(t('settings.title'));
   await app.saveScreenshot('rejected-change-settings');
   await app.pressRow(t('settings.signOut.label'));

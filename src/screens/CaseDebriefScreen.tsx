@@ -49,7 +49,7 @@ function CompletedDebrief({
   attempt,
 }: Pick<Props, 'navigation'> & { attempt: CaseAttempt }): ReactElement {
   const { t } = useTranslation();
-  const { status, retry, caseTitle, state, nextCase } = useCaseDebrief(attempt);
+  const { status, retryLoading, caseTitle, state, nextCase } = useCaseDebrief(attempt);
 
   function openCase({ id, locked }: CaseSummary): void {
     if (locked) navigation.navigate('Paywall', { lockedItem: { kind: 'case', id } });
@@ -87,7 +87,7 @@ function CompletedDebrief({
       footer={footer}
     >
       <ScoreCard attempt={attempt} state={state} />
-      {status !== 'ready' && <UnavailableExplanations status={status} onRetry={retry} />}
+      {status !== 'ready' && <UnavailableExplanations status={status} onRetry={retryLoading} />}
       {state && (
         <>
           <DebriefSections state={state} />

@@ -23,7 +23,7 @@ import type { ScreenProps } from '../navigation/types';
 
 export function CaseLibraryScreen({ navigation }: ScreenProps<'CaseLibrary'>): ReactElement {
   const { t } = useTranslation();
-  const { items, status, isRefreshing, refresh } = useContentList('cases');
+  const { items, status, isRefreshing, refreshContent } = useContentList('cases');
   const attempts = useFocusedRecords('attempts');
   const entries = useMemo(() => buildCaseEntries(items, attempts), [items, attempts]);
   const [filters, setFilters] = useState(emptyCaseFilters);
@@ -40,14 +40,14 @@ export function CaseLibraryScreen({ navigation }: ScreenProps<'CaseLibrary'>): R
   }
 
   function renderEmptyState(): ReactElement {
-    if (status !== 'ready') return <ContentStatusView status={status} onRetry={refresh} />;
+    if (status !== 'ready') return <ContentStatusView status={status} onRetry={refreshContent} />;
     if (entries.length === 0) {
       return (
         <StateView
           {...moduleIcons.cases}
           title={t('caseLibrary.empty.title')}
           message={t('caseLibrary.empty.message')}
-          action={{ label: t('common.actions.refresh'), onPress: refresh }}
+          action={{ label: t('common.actions.refresh'), onPress: refreshContent }}
         />
       );
     }
@@ -86,7 +86,7 @@ export function CaseLibraryScreen({ navigation }: ScreenProps<'CaseLibrary'>): R
         renderItem={({ item }) => <CaseRow entry={item} onPress={() => openCase(item)} />}
         ListEmptyComponent={renderEmptyState()}
         refreshing={isRefreshing}
-        onRefresh={refresh}
+        onRefresh={refreshContent}
       />
       {finishedEntry?.completedAttempt && (
         <FinishedCaseSheet

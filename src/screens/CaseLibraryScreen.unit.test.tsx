@@ -134,6 +134,8 @@ it('loads the list on Retry after a server error', async () => {
   network.interceptor = undefined;
   await pressControl('Retry');
 
+  // The automatic retry would also load the list, but not at once.
+  expect(screen.queryByText('That didn’t load')).toBeNull();
   expect(await findTitles()).toHaveLength(2);
 });
 

@@ -140,6 +140,7 @@ describe('when the case is unavailable', () => {
     network.interceptor = undefined;
     await pressControl('Retry');
 
+    expect(screen.queryByText(expectedTitle)).toBeNull();
     expect(await screen.findByText(OPENING_WORDS)).toBeOnTheScreen();
   });
 

@@ -19,7 +19,7 @@ import type { ScreenProps } from '../navigation/types';
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const { t } = useTranslation();
   const overview = useStudyOverview();
-  const { cases, attempts, flash, quiz, hasHistory, isRefreshing, refresh } = overview;
+  const { cases, attempts, flash, quiz, hasHistory, isRefreshing, refreshContent } = overview;
   const weakSpecialty = useMemo(() => findWeakSpecialty(quiz.answers), [quiz.answers]);
 
   return (
@@ -30,7 +30,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
           onOpenSettings={() => navigation.navigate('Settings')}
         />
       }
-      refreshControl={<PullToRefresh refreshing={isRefreshing} onRefresh={refresh} />}
+      refreshControl={<PullToRefresh refreshing={isRefreshing} onRefresh={refreshContent} />}
     >
       <OfflineBanner />
       <SaveFailureNotices />

@@ -169,13 +169,23 @@ describe('Subscribe', () => {
 });
 
 describe('Restore', () => {
-  test('confirms a subscription, then opens the locked case', async () => {
+  test('confirms a subscription', async () => {
+    const { device } = await renderApp();
+    await openSettings();
+    await pressControl(/Not active/);
+    await device.storeClient.requestPurchase('premium_yearly', 'deleted-user');
+
+    await pressControl('Restore');
+
+    expect(await screen.findByText('Premium is restored')).toBeOnTheScreen();
+  });
+
+  test('opens the locked case', async () => {
     const { storeClient } = await openPaywall();
     await storeClient.requestPurchase('premium_yearly', 'deleted-user');
 
     await pressControl('Restore');
 
-    expect(await screen.findByText('Premium is restored')).toBeOnTheScreen();
     expect(await findCasePlayer()).toBeOnTheScreen();
   });
 

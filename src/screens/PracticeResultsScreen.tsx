@@ -26,7 +26,7 @@ export function PracticeResultsScreen({
   const { t } = useTranslation();
   const { mode, runId, isReview = false } = route.params;
   const { run } = usePracticeRun(mode, runId);
-  const { bank, status, refresh } = useItemBank(mode);
+  const { bank, status, refreshContent } = useItemBank(mode);
   const [filter, setFilter] = useState(mode === 'quiz' ? 'mistakes' : 'all');
   const [expansionsByItemId, setExpansionsByItemId] = useState<Record<string, boolean>>({});
 
@@ -85,7 +85,7 @@ export function PracticeResultsScreen({
           </View>
         }
         ListEmptyComponent={
-          status === 'ready' ? null : <ContentStatusView status={status} onRetry={refresh} />
+          status === 'ready' ? null : <ContentStatusView status={status} onRetry={refreshContent} />
         }
       />
     </Screen>

@@ -28,7 +28,7 @@ function RunPlayer({ navigation, route: { params } }: ScreenProps<'PracticeRun'>
   return (
     <Screen header={<TitleBar onClose={navigation.goBack} />}>
       {player.status !== 'ended' && (
-        <ContentStatusView status={player.status} onRetry={player.retry} />
+        <ContentStatusView status={player.status} onRetry={player.retryLoading} />
       )}
     </Screen>
   );

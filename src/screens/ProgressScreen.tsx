@@ -83,7 +83,7 @@ export function ProgressScreen({ navigation }: ScreenProps<'Progress'>): ReactEl
         }
         ListEmptyComponent={hasHistory ? emptyState : <PendingRecordsView />}
         refreshing={overview.isRefreshing}
-        onRefresh={overview.refresh}
+        onRefresh={overview.refreshContent}
       />
       <ConfirmationSheet
         destructive

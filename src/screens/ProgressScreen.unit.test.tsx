@@ -1,7 +1,8 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { LineChart } from 'react-native-chart-kit/v2';
 
-import { buildCaseDetail } from '../../dev/testing/caseBuilders';
+import { buildCaseAttempt, buildCaseDetail } from '../../dev/testing/caseBuilders';
+import { askQuestion, interceptPath, renderPlayer } from '../../dev/testing/caseInteractions';
 import { pressControl } from '../../dev/testing/interactions';
 import { playCase } from '../../dev/testing/playCase';
 import {
@@ -112,6 +113,26 @@ describe('history', () => {
     await pressControl('Today, 12:00 · 0 of 3 · 21 s each');
 
     expect(await screen.findByText('Flash summary')).toBeOnTheScreen();
+  });
+
+  it('offers nothing to reopen for an abandoned attempt', async () => {
+    await renderProgress({ attempts: [buildCaseAttempt({ status: 'abandoned' })] });
+    await screen.findByText('Sudden breathlessness');
+
+    expect(screen.queryByRole('button', { name: /Abandoned/ })).toBeNull();
+  });
+
+  it('marks an entry that the server refused', async () => {
+    const { restartApp } = await renderPlayer(
+      interceptPath('/attempts/', async () => new Response(null, { status: 400 })),
+    );
+    await askQuestion('Do you smoke?');
+    await screen.findByText(/rephrase/);
+    await restartApp();
+
+    await pressControl('Progress');
+
+    expect(await screen.findByText('Only on this device')).toBeOnTheScreen();
   });
 
   it('deletes an entry from the figures and the server after confirmation', async () => {

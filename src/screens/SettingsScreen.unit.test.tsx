@@ -1,5 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { grantPremium } from '../../dev/fakeApi/state';
 import { buildCaseDetail } from '../../dev/testing/caseBuilders';
 import { fillField, openSettings, pressControl } from '../../dev/testing/interactions';
 import { renderApp } from '../../dev/testing/renderApp';
@@ -81,6 +82,17 @@ it('opts out of crash reports', async () => {
   await pressControl(/Send crash reports/, 'switch');
 
   await waitFor(() => expect(server.account.user.diagnosticsOptIn).toBe(false));
+});
+
+it('stops calling the download complete after a purchase', async () => {
+  const { server, network } = await renderSettings();
+  await pressControl(/Download everything/);
+  await screen.findByText('Ready to use offline');
+
+  grantPremium(server.account);
+  act(() => network.sendLiveUpdate('entitlements'));
+
+  await waitFor(() => expect(screen.queryByText('Ready to use offline')).toBeNull());
 });
 
 it('downloads the cases for offline use', async () => {

@@ -16,7 +16,7 @@ import type { ScreenProps } from '../navigation/types';
 
 export function SheetDetailScreen({ navigation, route }: ScreenProps<'SheetDetail'>): ReactElement {
   const { t } = useTranslation();
-  const { items, status, refresh } = useContentList('sheets');
+  const { items, status, refreshContent } = useContentList('sheets');
   const { sheetId } = route.params;
   const sheet = items.find(({ id }) => id === sheetId);
   const header = (
@@ -26,7 +26,7 @@ export function SheetDetailScreen({ navigation, route }: ScreenProps<'SheetDetai
   if (status !== 'ready') {
     return (
       <Screen header={header}>
-        <ContentStatusView status={status} onRetry={refresh} />
+        <ContentStatusView status={status} onRetry={refreshContent} />
       </Screen>
     );
   }

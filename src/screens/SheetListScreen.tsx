@@ -21,7 +21,7 @@ import { useSheetSearch } from '../hooks/useSheetSearch';
 
 export function SheetListScreen(): ReactElement {
   const { t } = useTranslation();
-  const { items, status, isRefreshing, refresh } = useContentList('sheets');
+  const { items, status, isRefreshing, refreshContent } = useContentList('sheets');
   const notes = useFocusedRecords('notes');
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<SheetFilter>('all');
@@ -38,7 +38,7 @@ export function SheetListScreen(): ReactElement {
   }
 
   function renderEmptyState(): ReactElement {
-    if (status !== 'ready') return <ContentStatusView status={status} onRetry={refresh} />;
+    if (status !== 'ready') return <ContentStatusView status={status} onRetry={refreshContent} />;
     if (isIndexing) return <Skeleton />;
     if (items.length === 0) {
       return (
@@ -46,7 +46,7 @@ export function SheetListScreen(): ReactElement {
           {...moduleIcons.sheets}
           title={t('sheets.states.empty.title')}
           message={t('sheets.states.empty.message')}
-          action={{ label: t('common.actions.refresh'), onPress: refresh }}
+          action={{ label: t('common.actions.refresh'), onPress: refreshContent }}
         />
       );
     }
@@ -87,7 +87,7 @@ export function SheetListScreen(): ReactElement {
         )}
         ListEmptyComponent={renderEmptyState()}
         refreshing={isRefreshing}
-        onRefresh={refresh}
+        onRefresh={refreshContent}
       />
     </Screen>
   );

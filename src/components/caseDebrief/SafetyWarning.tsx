@@ -10,17 +10,18 @@ import { Row } from '../Row';
 
 interface Props {
   state: AttemptState;
+  centered: boolean;
 }
 
 /** Flags the choices that endangered the patient, which a high score can hide. */
-export function SafetyWarning({ state }: Props): ReactElement | null {
+export function SafetyWarning({ state, centered }: Props): ReactElement | null {
   const { t } = useTranslation();
   const harmfulCount = getHarmfulActions(state).length;
   const isDispositionUnsafe = findChosenDisposition(state)?.isHarmful;
 
   if (harmfulCount === 0 && !isDispositionUnsafe) return null;
   return (
-    <Row wrap gap="xs" style={styles.badges}>
+    <Row wrap gap="xs" style={[styles.badges, centered && styles.centered]}>
       {harmfulCount > 0 && (
         <Badge
           tone="danger"
@@ -37,4 +38,5 @@ export function SafetyWarning({ state }: Props): ReactElement | null {
 
 const styles = StyleSheet.create({
   badges: { marginTop: spacing.xs },
+  centered: { justifyContent: 'center' },
 });

@@ -35,7 +35,7 @@ export function ScoreCard({ attempt, state }: Props): ReactElement {
         <ScoreRing score={score} maxScore={max} label={spokenTotal} />
         {state && <DiagnosisVerdict state={state} centered={isStacked} />}
       </View>
-      {state && <SafetyWarning state={state} />}
+      {state && <SafetyWarning state={state} centered={isStacked} />}
       <StepScores
         scoreByStep={attempt.scoreByStep}
         penalties={state && getPenalties(state.clinicalCase, state.chosenIds)}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { specialtyIcons } from '../../constants/specialties';
 import { breakpoints, fontScaleLimits, getScoreTone } from '../../constants/theme';
 import type { CaseEntry } from '../../domain/caseLibrary';
+import { MAX_TOTAL_SCORE } from '../../domain/cases/scoring';
 import { useScaledWindow } from '../../hooks/useScaledWindow';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
@@ -52,7 +53,7 @@ export function CaseRow({ entry, onPress }: Props): ReactElement {
 
 function LatestScore({ score }: { score: number }): ReactElement {
   const { t } = useTranslation();
-  const ratio = score / 100;
+  const ratio = score / MAX_TOTAL_SCORE;
   return (
     <ProgressRing
       progress={ratio}

@@ -147,6 +147,7 @@ describe('a question sent before the topics are available', () => {
     app.network.interceptor = undefined;
     await pressControl('Retry');
 
+    expect(screen.queryByText(/Your questions are kept/)).toBeNull();
     await expectStoredAttempts(app, [{ actions: [{ optionIds: ['smoking'] }] }]);
   });
 

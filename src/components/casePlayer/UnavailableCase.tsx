@@ -36,7 +36,7 @@ export function UnavailableCase({ caseId, player }: Props): ReactElement | null 
     case 'loading':
     case 'offline':
     case 'error':
-      return <ContentStatusView status={player.status} onRetry={player.retry} />;
+      return <ContentStatusView status={player.status} onRetry={player.retryLoading} />;
     case 'caseMissing':
     case 'versionMissing':
     case 'attemptEnded':

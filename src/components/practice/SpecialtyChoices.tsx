@@ -36,7 +36,7 @@ export function SpecialtyChoices({
     () =>
       [null, ...specialties].map((specialty) => ({
         specialty,
-        openCount: filterBySpecialty(bank.itemsById.values(), specialty).length,
+        unlockedCount: filterBySpecialty(bank.itemsById.values(), specialty).length,
         lockedCount: filterBySpecialty(bank.lockedItems, specialty).length,
         accuracy: getAccuracy(filterBySpecialty(answers, specialty)),
       })),
@@ -45,10 +45,10 @@ export function SpecialtyChoices({
 
   return (
     <View role="radiogroup" aria-label={t('practice.quiz.specialty')} style={styles.choices}>
-      {choices.map(({ specialty, openCount, lockedCount, accuracy }) => {
-        if (openCount + lockedCount === 0) return null;
+      {choices.map(({ specialty, unlockedCount, lockedCount, accuracy }) => {
+        if (unlockedCount + lockedCount === 0) return null;
         const details: string[] = [
-          t('practice.quiz.questionCount', { count: openCount || lockedCount }),
+          t('practice.quiz.questionCount', { count: unlockedCount || lockedCount }),
         ];
         if (accuracy.answerCount > 0) {
           details.push(t('practice.percentCorrect', { percent: formatPercent(accuracy.ratio) }));
@@ -64,7 +64,11 @@ export function SpecialtyChoices({
             description={details.join(' · ')}
             checked={specialty === value}
             trailing={
-              openCount === 0 ? <LockIcon /> : !isNarrow && <IconTile {...tonedIcon} size={36} />
+              unlockedCount === 0 ? (
+                <LockIcon />
+              ) : (
+                !isNarrow && <IconTile {...tonedIcon} size={36} />
+              )
             }
             onPress={() => onChange(specialty)}
           />

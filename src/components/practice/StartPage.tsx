@@ -39,7 +39,7 @@ export function StartPage({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { startDrawnRun } = useRunLauncher();
-  const { mode, bank, runs, status, isRefreshing, refresh } = practice;
+  const { mode, bank, runs, status, isRefreshing, refreshContent } = practice;
   const header = (
     <>
       <TitleBar title={t(`common.tabs.${mode}`)} subtitle={t(`practice.${mode}.subtitle`)} />
@@ -55,17 +55,17 @@ export function StartPage({
             {...moduleIcons[mode]}
             title={t(`practice.${mode}.emptyTitle`)}
             message={t('practice.emptyMessage')}
-            action={{ label: t('common.actions.refresh'), onPress: refresh }}
+            action={{ label: t('common.actions.refresh'), onPress: refreshContent }}
           />
         ) : (
-          <ContentStatusView status={status} onRetry={refresh} />
+          <ContentStatusView status={status} onRetry={refreshContent} />
         )}
       </Screen>
     );
   }
 
   const resumableRun = findResumableRun(runs, bank);
-  const openCount = filterBySpecialty(bank.itemsById.values(), specialty).length;
+  const unlockedCount = filterBySpecialty(bank.itemsById.values(), specialty).length;
   const lockedCount = filterBySpecialty(bank.lockedItems, specialty).length;
 
   function openPaywall(): void {
@@ -74,25 +74,25 @@ export function StartPage({
 
   const footer = (
     <>
-      {openCount < requestedCount && (
+      {unlockedCount < requestedCount && (
         <AppText
           variant="captionStrong"
           color="warning"
           centered
           maxFontSizeMultiplier={fontScaleLimits.fixedArea}
         >
-          {openCount === 0
+          {unlockedCount === 0
             ? t(`practice.${mode}.noneAvailable`)
-            : t(`practice.${mode}.fewerAvailable`, { count: openCount })}
+            : t(`practice.${mode}.fewerAvailable`, { count: unlockedCount })}
         </AppText>
       )}
-      {openCount === 0 && lockedCount > 0 ? (
+      {unlockedCount === 0 && lockedCount > 0 ? (
         <Button label={t('common.actions.unlock')} onPress={openPaywall} />
       ) : (
         <Button
           variant={resumableRun ? 'secondary' : 'primary'}
           label={t(`practice.${mode}.${resumableRun ? 'startNew' : 'start'}`)}
-          disabled={openCount === 0}
+          disabled={unlockedCount === 0}
           onPress={() => startDrawnRun(practice, requestedCount, specialty)}
         />
       )}
@@ -103,7 +103,7 @@ export function StartPage({
     <Screen
       header={header}
       footer={footer}
-      refreshControl={<PullToRefresh refreshing={isRefreshing} onRefresh={refresh} />}
+      refreshControl={<PullToRefresh refreshing={isRefreshing} onRefresh={refreshContent} />}
     >
       {resumableRun && <ResumeCard run={resumableRun} />}
       {children}

@@ -10,9 +10,12 @@ import { getMeanDurationSeconds, type PracticeRun } from '../../domain/practice/
 import type { ActivityEntry } from '../../domain/progress/activity';
 import { getAccuracy } from '../../domain/progress/answerStatistics';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsRecordRejected } from '../../hooks/useRecords';
 import type { CaseAttempt, CaseSummary } from '../../schemas/api';
+import { Badge } from '../Badge';
 import { IconButton } from '../IconButton';
 import { ListRow } from '../ListRow';
+import { Row } from '../Row';
 
 interface Props {
   entry: ActivityEntry;
@@ -65,6 +68,8 @@ export function ActivityRow({ entry, cases, currentTime, onOpen, onDelete }: Pro
   const { t } = useTranslation();
   const { formatRelativeTime } = useFormatters();
   const isCase = entry.recordKind === 'attempts';
+  const isAbandoned = isCase && entry.attempt.status === 'abandoned';
+  const isRejected = useIsRecordRejected(entry.recordKind, entry.id);
   const { title, outcome } = isCase
     ? describeAttempt(t, entry.attempt, cases)
     : describeRun(t, entry.run);
@@ -77,8 +82,14 @@ export function ActivityRow({ entry, cases, currentTime, onOpen, onDelete }: Pro
         title={title}
         subtitle={`${time} · ${outcome}`}
         trailing={<View style={styles.buttonSpacer} />}
-        onPress={onOpen}
-      />
+        onPress={isAbandoned ? undefined : onOpen}
+      >
+        {isRejected && (
+          <Row>
+            <Badge tone="warning" label={t('progress.history.rejected')} />
+          </Row>
+        )}
+      </ListRow>
       <View style={styles.deleteButton}>
         <IconButton
           variant="plain"

@@ -1,6 +1,6 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, type NativeScrollEvent, type TextInput } from 'react-native';
+import { useWindowDimensions, View, type NativeScrollEvent, type TextInput } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -42,6 +42,7 @@ export function SheetReader({ sheet, onBack }: Props): ReactElement {
   const { fontScale } = useWindowDimensions();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const noteInputRef = useRef<TextInput>(null);
+  const noteTopRef = useRef(0);
   const sectionTopsRef = useRef(new Map<SheetSectionName, number>());
   const [jumpBarHeight, setJumpBarHeight] = useState(0);
   const [activeSection, setActiveSection] = useState<SheetSectionName>('pathophysiology');
@@ -52,7 +53,7 @@ export function SheetReader({ sheet, onBack }: Props): ReactElement {
   }
 
   function focusNote(): void {
-    scrollRef.current?.scrollToEnd({ animated: false });
+    scrollRef.current?.scrollTo({ y: noteTopRef.current - jumpBarHeight, animated: false });
     noteInputRef.current?.focus();
   }
 
@@ -112,7 +113,9 @@ export function SheetReader({ sheet, onBack }: Props): ReactElement {
           <MarkdownText>{sheet[name]}</MarkdownText>
         </SheetSection>
       ))}
-      <NoteEditor sheetId={sheet.id} inputRef={noteInputRef} />
+      <View onLayout={(event) => (noteTopRef.current = event.nativeEvent.layout.y)}>
+        <NoteEditor sheetId={sheet.id} inputRef={noteInputRef} />
+      </View>
       <ProvenanceFooter item={sheet} title={sheet.title} />
     </Screen>
   );

@@ -30,6 +30,7 @@ export const progress = {
     flashSession: 'Flash session',
     mixedQuiz: 'Mixed MCQ',
     statuses: { in_progress: 'In progress', abandoned: 'Abandoned' },
+    rejected: 'Only on this device',
     deleteEntry: 'Delete {{title}}, {{time}}',
   },
   deletion: {

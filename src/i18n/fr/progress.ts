@@ -36,6 +36,7 @@ export const progress: Translation<typeof english> = {
     flashSession: 'Série Flash',
     mixedQuiz: 'QCM transversal',
     statuses: { in_progress: 'En cours', abandoned: 'Abandonné' },
+    rejected: 'Sur cet appareil',
     deleteEntry: 'Supprimer {{title}}, {{time}}',
   },
   deletion: {
