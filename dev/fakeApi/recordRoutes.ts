@@ -21,11 +21,11 @@ function replacesStored(incoming: LearnerRecord, stored: LearnerRecord): boolean
 }
 
 function abandonSupersededAttempts(account: FakeAccount): void {
-  const openAttempts = selectRecords(account.rows, 'attempts')
+  const inProgressAttempts = selectRecords(account.rows, 'attempts')
     .filter(({ status }) => status === 'in_progress')
     .sort((first, second) => second.updatedAt.localeCompare(first.updatedAt));
-  for (const attempt of openAttempts) {
-    if (attempt === openAttempts.find(({ caseId }) => caseId === attempt.caseId)) continue;
+  for (const attempt of inProgressAttempts) {
+    if (attempt === inProgressAttempts.find(({ caseId }) => caseId === attempt.caseId)) continue;
     const record = { ...attempt, status: 'abandoned' } as const;
     storeRow(account, { kind: 'attempts', id: attempt.id, record });
   }

@@ -7,7 +7,7 @@ import type { CaseDetailResult } from './useCaseDetail';
 import { useContentList } from './useContentList';
 import { useRecords } from './useRecords';
 
-interface CaseDebrief extends Pick<CaseDetailResult, 'status' | 'retry'> {
+interface CaseDebrief extends Pick<CaseDetailResult, 'status' | 'retryLoading'> {
   caseTitle: string | undefined;
   /** Undefined while the attempt's case version is unavailable. */
   state: AttemptState | undefined;
@@ -16,12 +16,12 @@ interface CaseDebrief extends Pick<CaseDetailResult, 'status' | 'retry'> {
 
 export function useCaseDebrief(attempt: CaseAttempt): CaseDebrief {
   const { caseId, language, caseVersion: version } = attempt;
-  const { status, retry, clinicalCase } = useCaseDetail({ caseId, language, version });
+  const { status, retryLoading, clinicalCase } = useCaseDetail({ caseId, language, version });
   const cases = useContentList('cases').items;
   const attempts = useRecords('attempts');
   return {
     status,
-    retry,
+    retryLoading,
     caseTitle: (clinicalCase ?? cases.find(({ id }) => id === caseId))?.title,
     state: clinicalCase && getAttemptState(clinicalCase, attempt),
     nextCase: clinicalCase && findNextCase(clinicalCase, cases, attempts),

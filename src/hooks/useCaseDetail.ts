@@ -9,7 +9,7 @@ import type { CaseFailure } from '../store/caseDetailStore';
 import { selectIsPremiumLocked } from '../store/entitlementStore';
 import { useLearnerSession } from './useAppRuntime';
 
-export type CaseDetailResult = { retry: () => void } & (
+export type CaseDetailResult = { retryLoading: () => void } & (
   | { status: 'ready'; clinicalCase: CaseDetail }
   | { status: 'loading' | CaseFailure; clinicalCase?: undefined }
 );
@@ -27,16 +27,16 @@ export function useCaseDetail(query: CaseQuery): CaseDetailResult {
     (state) => state.failuresByQueryKey[getQueryKey(query)],
   );
 
-  const retry = useCallback(() => {
+  const retryLoading = useCallback(() => {
     void caseDetailStore.getState().openCase({ caseId, language, version });
   }, [caseDetailStore, caseId, language, version]);
 
   // A purchase changes the server's answer, so the case is requested again.
-  useEffect(() => retry(), [retry, isPremiumLocked]);
+  useEffect(() => retryLoading(), [retryLoading, isPremiumLocked]);
 
-  if (!clinicalCase) return { status: failure ?? 'loading', retry };
-  if (clinicalCase.premium && isPremiumLocked) return { status: 'locked', retry };
+  if (!clinicalCase) return { status: failure ?? 'loading', retryLoading };
+  if (clinicalCase.premium && isPremiumLocked) return { status: 'locked', retryLoading };
   // A withdrawn case takes no new attempt, but an attempt on it keeps its cached version.
-  if (failure === 'missing' && version === undefined) return { status: 'missing', retry };
-  return { status: 'ready', clinicalCase, retry };
+  if (failure === 'missing' && version === undefined) return { status: 'missing', retryLoading };
+  return { status: 'ready', clinicalCase, retryLoading };
 }

@@ -24,7 +24,7 @@ export interface CasePlayer extends AttemptState {
 }
 
 export type UnavailablePlayer =
-  | { status: 'loading' | 'offline' | 'error'; retry: () => void }
+  | { status: 'loading' | 'offline' | 'error'; retryLoading: () => void }
   | { status: 'locked' }
   | { status: 'caseMissing' }
   /** The attempt's version is no longer served. */
@@ -70,7 +70,8 @@ export function useCasePlayer(caseId: string): CasePlayer | UnavailablePlayer {
       : { status: 'caseMissing' };
   }
   if (detail.status === 'locked') return { status: 'locked' };
-  if (detail.status !== 'ready') return { status: detail.status, retry: detail.retry };
+  if (detail.status !== 'ready')
+    return { status: detail.status, retryLoading: detail.retryLoading };
 
   const { clinicalCase } = detail;
 

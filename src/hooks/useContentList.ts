@@ -16,7 +16,7 @@ export interface ContentListResult<Item> {
   /** 'ready' whenever there is a cached list, even if its revalidation failed. */
   status: ContentStatus;
   isRefreshing: boolean;
-  refresh: () => void;
+  refreshContent: () => void;
 }
 
 export function useContentList<Kind extends ContentKind>(
@@ -44,7 +44,7 @@ export function useContentList<Kind extends ContentKind>(
     return shouldLock ? lockPremiumItems(cachedItems) : cachedItems;
   }, [list, shouldLock]);
 
-  const refresh = useCallback(async () => {
+  const refreshContent = useCallback(async () => {
     setIsRefreshing(true);
     entitlementStore.getState().requestSync();
     await contentListStore.getState().refreshList(kind, language);
@@ -55,6 +55,6 @@ export function useContentList<Kind extends ContentKind>(
     items: items as readonly ContentByKind[Kind][],
     status: list ? 'ready' : (failure ?? 'loading'),
     isRefreshing,
-    refresh,
+    refreshContent,
   };
 }

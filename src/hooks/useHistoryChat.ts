@@ -40,7 +40,7 @@ function useVisibleReplyCount(replyCount: number): number {
 
 export function useHistoryChat(player: CasePlayer): HistoryChat {
   const { clinicalCase, attempt, currentNode, runCommand } = player;
-  const { topicIndex, hasFailed, retry } = useTopicIndex(clinicalCase.language);
+  const { topicIndex, hasFailed, retryLoading } = useTopicIndex(clinicalCase.language);
   const { getDraft, updateDraft } = useCaseDraftActions(clinicalCase.id);
   const queuedQuestions = useCaseDraftField(clinicalCase.id, 'queuedQuestions');
 
@@ -79,7 +79,7 @@ export function useHistoryChat(player: CasePlayer): HistoryChat {
     exchanges,
     isAtQuestionLimit: exchanges.length >= getQuestionLimit(clinicalCase),
     haveTopicsFailed: hasFailed,
-    retryTopics: retry,
+    retryTopics: retryLoading,
     sendQuestion,
   };
 }

@@ -1,4 +1,5 @@
 import { filterChosen } from '../domain/cases/flow';
+import { toggleSelection } from '../domain/selection';
 import type { CaseOption } from '../schemas/api';
 import { useCaseDraftActions, useCaseDraftField } from './useCaseDraft';
 import type { CasePlayer } from './useCasePlayer';
@@ -22,17 +23,12 @@ export function useOptionSelection(
   // Another device may have advanced the attempt since the draft was written.
   const selectedIds = filterChosen(options, new Set(draftIds)).map(({ id }) => id);
 
-  function getToggledIds(optionId: string): string[] {
-    if (isSingle) return [optionId];
-    if (selectedIds.includes(optionId)) return selectedIds.filter((id) => id !== optionId);
-    return [...selectedIds, optionId];
-  }
-
   return {
     options,
     isSingle,
     selectedIds,
-    toggleOption: (optionId) => updateDraft({ selectedIds: getToggledIds(optionId) }),
+    toggleOption: (optionId) =>
+      updateDraft({ selectedIds: toggleSelection(selectedIds, optionId, { isSingle }) }),
     confirmSelection() {
       runCommand({ type: 'chooseOptions', optionIds: selectedIds });
       updateDraft({ selectedIds: [] });

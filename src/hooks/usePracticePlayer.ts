@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
-import { toggleOptionIndex } from '../domain/practice/feedback';
 import type { PracticeItem } from '../domain/practice/items';
 import { applySubmission, findAnswer, getRemainingItems } from '../domain/practice/run';
 import type { PracticeAnswer, PracticeMode, PracticeRun } from '../domain/practice/run';
+import { toggleSelection } from '../domain/selection';
 import { useAppServices } from './useAppServices';
 import { useItemBank } from './useItemBank';
 import { usePracticeRun } from './usePracticeRun';
@@ -30,7 +30,7 @@ export interface PracticePlayer extends OpenItem {
 }
 
 type InactivePlayer =
-  | { status: 'loading' | 'offline' | 'error'; retry: () => void }
+  | { status: 'loading' | 'offline' | 'error'; retryLoading: () => void }
   | { status: 'deleted' }
   | { status: 'ended' };
 
@@ -39,38 +39,40 @@ export function usePracticePlayer(
   runId: string,
 ): PracticePlayer | InactivePlayer {
   const { getCurrentTime } = useAppServices();
-  const { bank, status, refresh } = useItemBank(mode);
+  const { bank, status, refreshContent } = useItemBank(mode);
   const { run, updateRun } = usePracticeRun(mode, runId);
   // Holding the item keeps it on screen after its answer, and unchanged by a content update.
   const [heldItem, setHeldItem] = useState<OpenItem>();
 
   if (!run) return { status: 'deleted' };
-  if (status !== 'ready') return { status, retry: refresh };
+  if (status !== 'ready') return { status, retryLoading: refreshContent };
 
   const remainingItems = getRemainingItems(run, bank);
-  let openItem = heldItem;
-  if (!openItem && remainingItems[0]) {
-    openItem = {
+  let currentItem = heldItem;
+  if (!currentItem && remainingItems[0]) {
+    currentItem = {
       item: remainingItems[0],
       shownAtMs: getCurrentTime().getTime(),
       selectedIndexes: [],
     };
-    setHeldItem(openItem);
+    setHeldItem(currentItem);
   }
-  const answer = openItem && findAnswer(run, openItem.item.id);
-  if (!openItem || (!answer && run.finishedAt !== null)) return { status: 'ended' };
+  const answer = currentItem && findAnswer(run, currentItem.item.id);
+  if (!currentItem || (!answer && run.finishedAt !== null)) return { status: 'ended' };
 
-  const { item, shownAtMs, selectedIndexes } = openItem;
+  const { item, shownAtMs, selectedIndexes } = currentItem;
   const itemNumber = run.answers.length + (answer ? 0 : 1);
   return {
-    ...openItem,
+    ...currentItem,
     status: 'playing',
     run,
     answer,
     itemNumber,
     itemCount: itemNumber + remainingItems.filter(({ id }) => id !== item.id).length,
     toggleOption(authoredIndex) {
-      const nextIndexes = toggleOptionIndex(item, selectedIndexes, authoredIndex);
+      const nextIndexes = toggleSelection(selectedIndexes, authoredIndex, {
+        isSingle: !item.multi,
+      });
       setHeldItem({ item, shownAtMs, selectedIndexes: nextIndexes });
     },
     submitAnswer(chosenIndexes) {

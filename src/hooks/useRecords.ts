@@ -19,6 +19,11 @@ export function useRecord<Kind extends RecordKind>(
   );
 }
 
+/** True while the server has refused the record, which is then only on this phone. */
+export function useIsRecordRejected(kind: RecordKind, id: string): boolean {
+  return useStore(useLearnerSession().recordStore, ({ actions }) => actions.isRejected(kind, id));
+}
+
 export function useRecordActions(): RecordActions {
   return useStore(useLearnerSession().recordStore, (state) => state.actions);
 }

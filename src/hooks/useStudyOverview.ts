@@ -16,7 +16,7 @@ export interface StudyOverview {
   /** False on a new phone until the first pull has arrived. */
   hasHistory: boolean;
   isRefreshing: boolean;
-  refresh: () => void;
+  refreshContent: () => void;
 }
 
 export function useStudyOverview(): StudyOverview {
@@ -30,8 +30,8 @@ export function useStudyOverview(): StudyOverview {
     bookmarkCount: useFocusedRecords('notes').filter(({ bookmarked }) => bookmarked).length,
     hasHistory: useStore(recordStore, (state) => state.hasHistory),
     isRefreshing: caseList.isRefreshing,
-    refresh() {
-      caseList.refresh();
+    refreshContent() {
+      caseList.refreshContent();
       requestFullSync();
     },
   };

@@ -9,12 +9,12 @@ export interface TopicIndexResult {
   /** Null until the topics are read from the cache or downloaded. */
   topicIndex: TopicIndex | null;
   hasFailed: boolean;
-  retry: () => void;
+  retryLoading: () => void;
 }
 
 /** Indexes the history topics in short slices, so that rendering and input stay responsive. */
 export function useTopicIndex(language: Language): TopicIndexResult {
-  const { items, status, refresh } = useContentList('historyTopics', language);
+  const { items, status, refreshContent } = useContentList('historyTopics', language);
   const topicIndex = useMemo(
     () => (status === 'ready' ? buildTopicIndex(items, language) : null),
     [items, language, status],
@@ -31,5 +31,9 @@ export function useTopicIndex(language: Language): TopicIndexResult {
     return () => clearTimeout(timer);
   }, [topicIndex]);
 
-  return { topicIndex, hasFailed: status === 'offline' || status === 'error', retry: refresh };
+  return {
+    topicIndex,
+    hasFailed: status === 'offline' || status === 'error',
+    retryLoading: refreshContent,
+  };
 }

@@ -123,11 +123,11 @@ describe('history', () => {
   });
 
   it('marks an entry that the server refused', async () => {
-    const { restartApp } = await renderPlayer(
+    const { network, restartApp } = await renderPlayer(
       interceptPath('/attempts/', async () => new Response(null, { status: 400 })),
     );
     await askQuestion('Do you smoke?');
-    await screen.findByText(/rephrase/);
+    await waitFor(() => expect(network.requestLog.join()).toContain('PUT /attempts/'));
     await restartApp();
 
     await pressControl('Progress');

@@ -11,6 +11,7 @@ import { getPendingEntries, syncRecords } from '../services/sync/recordSync';
 import type { SessionContext } from './sessionContext';
 
 export interface RecordActions extends Pick<RecordRepository, 'getRecord' | 'getRecords'> {
+  isRejected(kind: RecordKind, id: string): boolean;
   /** Stores the record with a new `updatedAt`, and sends it in the background. */
   saveRecord<Kind extends RecordKind>(kind: Kind, record: RecordByKind[Kind]): void;
   /** Saves a note that was edited from `baseText`. The stored text becomes a conflict. */
@@ -69,6 +70,7 @@ export async function openRecordStore(context: SessionContext): Promise<StoreApi
     const actions: RecordActions = {
       getRecord: repository.getRecord,
       getRecords: repository.getRecords,
+      isRejected: (kind, id) => repository.getEntry(kind, id)?.syncState === 'rejected',
       saveRecord(kind, record) {
         const previous = repository.getEntry(kind, record.id);
         repository.setEntries([queueChange(kind, record, previous, services.getCurrentTime())]);

@@ -89,13 +89,15 @@ export function getDiscriminatingFindings(
 ): { forCorrect: Finding[]; againstWrong: Finding[] } {
   const correctDiagnosis = getCorrectDiagnosis(state.clinicalCase);
 
-  function contrastFindings(findings: Finding[], rival: DiagnosisOption): Finding[] {
-    const rivalDirections = new Map(rival.evidence.map((item) => [item.optionId, item.direction]));
+  function contrastFindings(findings: Finding[], otherDiagnosis: DiagnosisOption): Finding[] {
+    const otherDirections = new Map(
+      otherDiagnosis.evidence.map((item) => [item.optionId, item.direction]),
+    );
     const opposed = findings.filter(
       ({ optionId, direction }) =>
-        rivalDirections.has(optionId) && rivalDirections.get(optionId) !== direction,
+        otherDirections.has(optionId) && otherDirections.get(optionId) !== direction,
     );
-    return [...opposed, ...findings.filter(({ optionId }) => !rivalDirections.has(optionId))];
+    return [...opposed, ...findings.filter(({ optionId }) => !otherDirections.has(optionId))];
   }
 
   const supporting = getFindings(state, correctDiagnosis, 'for');

@@ -13,8 +13,8 @@ export function findNextCase(
     attempts.filter(({ status }) => status !== 'abandoned').map(({ caseId }) => caseId),
   );
   const unplayedCases = cases.filter(({ id }) => id !== finishedCase.id && !playedIds.has(id));
-  const openCases = unplayedCases.filter(({ locked }) => !locked);
-  const candidates = openCases.length > 0 ? openCases : unplayedCases;
+  const unlockedCases = unplayedCases.filter(({ locked }) => !locked);
+  const candidates = unlockedCases.length > 0 ? unlockedCases : unplayedCases;
   return (
     candidates.find(({ id }) => finishedCase.similarCaseIds.includes(id)) ??
     candidates.find(({ specialty }) => specialty === finishedCase.specialty) ??

@@ -54,11 +54,11 @@ function joinsSeparateItems(match: Match, candidates: readonly Match[]): boolean
 
 /** Two topics may share a word only across a list, as in "blood in the urine or stool". */
 function hasConflict(match: Match, selected: readonly Match[]): boolean {
-  const rivals = selected.filter(
+  const overlappingMatches = selected.filter(
     (other) => other.keyword.ownerId !== match.keyword.ownerId && sharesToken(match, other),
   );
   return (
-    rivals.some((rival) => !crossesClauses(rival) && !crossesClauses(match)) ||
+    overlappingMatches.some((other) => !crossesClauses(other) && !crossesClauses(match)) ||
     match.tokenIndexes.every((index) =>
       selected.some((other) => other.tokenIndexes.includes(index)),
     )

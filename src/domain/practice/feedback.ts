@@ -46,15 +46,3 @@ export function getAnswerOutcome(item: PracticeItem, answer: PracticeAnswer): An
   const hasWrongChoice = answer.chosenIndexes.some((index) => !item.correctIndexes.includes(index));
   return verdict === 'wrong' && !hasWrongChoice ? 'incomplete' : verdict;
 }
-
-/** Returns the selection after a tap on the option at `authoredIndex`. */
-export function toggleOptionIndex(
-  item: PracticeItem,
-  selectedIndexes: readonly number[],
-  authoredIndex: number,
-): number[] {
-  if (!item.multi) return [authoredIndex];
-  return selectedIndexes.includes(authoredIndex)
-    ? selectedIndexes.filter((index) => index !== authoredIndex)
-    : [...selectedIndexes, authoredIndex];
-}

@@ -27,9 +27,9 @@ export function convertToPracticeItem(source: Vignette | Question): PracticeItem
 export function buildItemBank(
   contentItems: readonly ContentByKind['vignettes' | 'questions'][],
 ): ItemBank {
-  const openItems = contentItems.filter((item) => !item.locked);
+  const unlockedItems = contentItems.filter((item) => !item.locked);
   return {
-    itemsById: new Map(openItems.map((item) => [item.id, convertToPracticeItem(item)])),
+    itemsById: new Map(unlockedItems.map((item) => [item.id, convertToPracticeItem(item)])),
     lockedItems: contentItems.filter((item) => item.locked),
   };
 }
