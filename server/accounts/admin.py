@@ -5,7 +5,7 @@ from django.contrib.auth import admin as auth_admin
 from django.contrib.auth.models import Group
 from django.core.exceptions import ValidationError
 from django.db.models import ManyToManyField, QuerySet
-from django.http import HttpRequest
+from django.http import HttpRequest, HttpResponse, HttpResponseRedirect
 from rest_framework.exceptions import Throttled
 from unfold import forms as unfold_forms
 from unfold.admin import ModelAdmin
@@ -49,6 +49,14 @@ class AccountChangeForm(unfold_forms.UserChangeForm):
                 " Its owner must first confirm it in the app."
             )
         return is_staff
+
+
+def change_own_password(request: HttpRequest) -> HttpResponse:
+    """Wrap the admin's view, whose form Unfold does not let a project replace."""
+    response = admin.site.password_change(request)
+    if isinstance(response, HttpResponseRedirect) and isinstance(request.user, User):
+        revoke_all_tokens(request.user)
+    return response
 
 
 admin.site.login_form = ThrottledLoginForm

@@ -1,6 +1,7 @@
 from django.contrib import admin
 from django.urls import include, path
 
+from accounts.admin import change_own_password
 from common.views import HealthView
 
 # Django tries the patterns in order, so the most frequent requests come first.
@@ -11,6 +12,7 @@ urlpatterns = [
     path("", include("accounts.urls")),
     path("", include("billing.urls")),
     path("", include("legal.urls")),
+    path("admin/password_change/", admin.site.admin_view(change_own_password)),
     path("admin/", include("content.admin.urls")),
     path("admin/", admin.site.urls),
 ]

@@ -2,7 +2,8 @@ import pytest
 
 from accounts.models import User
 from accounts.tests.api import EMAIL, NEW_PASSWORD, log_in, request_magic_link, verify_code
-from accounts.tests.factories import UserFactory
+from accounts.tests.factories import PASSWORD, UserFactory
+from common.tests.clients import create_api_client
 
 PASSWORD_FIELDS = {"password1": NEW_PASSWORD, "password2": NEW_PASSWORD}
 
@@ -26,6 +27,19 @@ def test_password_change_revokes_the_users_tokens(admin_client, user, user_clien
     admin_client.post(f"/admin/accounts/user/{user.pk}/password/", PASSWORD_FIELDS)
 
     assert user_client.get("/me").status_code == 401
+
+
+@pytest.mark.django_db
+@pytest.mark.parametrize(("old_password", "expected_status"), [(PASSWORD, 401), ("wrong", 200)])
+def test_own_password_change_revokes_the_editors_tokens(client, old_password, expected_status):
+    editor = UserFactory(is_staff=True)
+    phone_client = create_api_client(editor)
+    client.force_login(editor)
+    new_passwords = {"new_password1": NEW_PASSWORD, "new_password2": NEW_PASSWORD}
+
+    client.post("/admin/password_change/", {"old_password": old_password, **new_passwords})
+
+    assert phone_client.get("/me").status_code == expected_status
 
 
 @pytest.mark.parametrize("email_confirmed", [True, False])
