@@ -158,6 +158,16 @@ describe('private note', () => {
     await waitForStoredNote(server, { note: 'Wells score\n\nPERC rule', conflictingNote: null });
   });
 
+  it('clears an appended text without a new conflict', async () => {
+    const { server } = await renderSheet({ notes: [conflictedNote] });
+    await pressControl('Add to my note');
+    await waitForStoredNote(server, { conflictingNote: null });
+
+    await fillField('Private note', '');
+
+    await waitForStoredNote(server, { note: '', conflictingNote: null });
+  });
+
   it('discards the conflicting text after confirmation', async () => {
     const { server } = await renderSheet({ notes: [conflictedNote] });
 

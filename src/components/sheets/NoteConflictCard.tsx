@@ -2,20 +2,21 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MAX_NOTE_LENGTH } from '../../domain/sheets';
-import { useSheetNote } from '../../hooks/useSheetNote';
+import type { SheetNoteState } from '../../hooks/useSheetNote';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { ConfirmationSheet } from '../ConfirmationSheet';
 
-interface Props {
-  sheetId: string;
-}
+type Props = Pick<SheetNoteState, 'note' | 'conflictingNote' | 'updateNote'>;
 
 /** Shows the other text after two devices changed the note. Renders nothing without a conflict. */
-export function NoteConflictCard({ sheetId }: Props): ReactElement | null {
+export function NoteConflictCard({
+  note,
+  conflictingNote,
+  updateNote,
+}: Props): ReactElement | null {
   const { t } = useTranslation();
-  const { note, conflictingNote, updateNote } = useSheetNote(sheetId);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   if (!conflictingNote) return null;

@@ -5,7 +5,7 @@ import { StyleSheet, type TextInput } from 'react-native';
 import { sizes } from '../../constants/theme';
 import { MAX_NOTE_LENGTH } from '../../domain/sheets';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useSheetNote } from '../../hooks/useSheetNote';
+import { useNoteEditor } from '../../hooks/useNoteEditor';
 import { AppText } from '../AppText';
 import { ConfirmationSheet } from '../ConfirmationSheet';
 import { IconButton } from '../IconButton';
@@ -28,7 +28,7 @@ interface Props {
 export function NoteEditor({ sheetId, inputRef }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const { note, updateNote, saveTypedText } = useSheetNote(sheetId);
+  const { note, conflictingNote, updateNote, saveTypedText } = useNoteEditor(sheetId);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const isAtLimit = note.length >= MAX_NOTE_LENGTH;
   const statusColor = isAtLimit ? 'warning' : 'textMuted';
@@ -70,7 +70,7 @@ export function NoteEditor({ sheetId, inputRef }: Props): ReactElement {
       </Row>
       <SaveFailureNotices />
       <OfflineBanner />
-      <NoteConflictCard sheetId={sheetId} />
+      <NoteConflictCard note={note} conflictingNote={conflictingNote} updateNote={updateNote} />
       <ConfirmationSheet
         visible={isConfirmingDeletion}
         destructive
