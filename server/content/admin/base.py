@@ -104,12 +104,12 @@ class ContentAdmin(FormfieldMixin, ModelAdmin):
         return record is not None and rows.filter(pk=record.pk).exists()
 
     def _render_submitted_text(self, request: HttpRequest) -> HttpResponse:
-        language_suffixes = tuple(f"_{language}" for language in LANGUAGES)
+        text_suffixes = ("source_citation", *(f"_{language}" for language in LANGUAGES))
         labels = {field.name: field.verbose_name for field in self.opts.fields}
         texts = [
             (labels.get(name, pretty_name(name)), text)
             for name, text in request.POST.items()
-            if text and name.endswith(language_suffixes) and not name.startswith("initial-")
+            if text and name.endswith(text_suffixes) and not name.startswith("initial-")
         ]
         context = {**self.admin_site.each_context(request), "title": "Not saved", "texts": texts}
         return render(request, "content/deleted_record.html", context)

@@ -49,7 +49,8 @@ class HistoryStepForm(ConflictCheckedForm):
         is_answered = Q(pk__in=self.instance.options.exclude(topic=None).values("topic"))
         topics = HistoryTopic.objects.filter(Q(pk__in=chosen_ids) | has_reply, ~is_answered)
         limit_choices(self, "default_topics", topics)
-        self.initial = {**self.initial, "default_topics": chosen_ids}
+        shown_chosen_ids = list(topics.filter(pk__in=chosen_ids).values_list("pk", flat=True))
+        self.initial = {**self.initial, "default_topics": shown_chosen_ids}
 
 
 class OptionForm(ConflictCheckedForm):

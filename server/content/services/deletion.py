@@ -4,10 +4,19 @@ from collections.abc import Iterator
 
 from django.db import models
 
-from content.models import Case, CaseNode, CaseOption, HistoryTopic, Question, Sheet, Vignette
+from content.models import (
+    Case,
+    CaseNode,
+    CaseOption,
+    Diagnosis,
+    HistoryTopic,
+    Question,
+    Sheet,
+    Vignette,
+)
 from content.publication.problems import Problem
 from content.services.topics import find_topic_versions
-from content.services.versions import find_cases_publishing
+from content.services.versions import IS_PUBLISHED_VERSION, find_cases_publishing
 
 
 def find_deletion_problems(record: models.Model) -> list[Problem]:
@@ -28,7 +37,7 @@ def list_dependents(record: models.Model) -> list[str]:
         return ["Everything in its steps and events"]
     if isinstance(record, CaseNode):
         return [f"Its choice “{option}”" for option in record.options.all()]
-    if isinstance(record, CaseOption):
+    if isinstance(record, CaseOption | Diagnosis):
         return [f"The evidence “{row}” of “{row.diagnosis}”" for row in record.evidence.all()]
     if isinstance(record, Sheet):
         return [
@@ -45,12 +54,12 @@ def _find_topic_uses(topic: HistoryTopic) -> Iterator[Problem]:
     for case in topic.default_cases.all():
         yield Problem(case, "default_topics", f"It has the default reply to “{topic}”. Untick it.")
     versions = find_topic_versions(topic).exclude(case__default_topics=topic)
-    for version in versions.exclude(case__nodes__options__topic=topic):
-        if version.case.published and version.superseded_at is None:
-            yield _describe_published_use(version.case, topic)
-        else:
-            message = f"Learners have not finished version {version.number}, which uses “{topic}”."
-            yield Problem(version.case, "published", message)
+    versions = versions.exclude(case__nodes__options__topic=topic)
+    for version in versions.filter(IS_PUBLISHED_VERSION):
+        yield _describe_published_use(version.case, topic)
+    for version in versions.exclude(IS_PUBLISHED_VERSION):
+        message = f"Learners have not finished version {version.number}, which uses “{topic}”."
+        yield Problem(version.case, "published", message)
 
 
 def _find_sheet_uses(sheet: Sheet) -> Iterator[Problem]:

@@ -19,6 +19,7 @@ from realtime.services import notify_all_users
 
 # An attempt that was started offline may reach the server long after its version was superseded.
 VERSION_RETENTION = timedelta(days=90)
+IS_PUBLISHED_VERSION = Q(case__published=True, superseded_at=None)
 
 
 @transaction.atomic
@@ -56,16 +57,16 @@ def publish_cases(cases: QuerySet[Case]) -> None:
 def find_cases_publishing(body_fragment: dict[str, Any]) -> QuerySet[Case]:
     """Return the published cases whose current body contains `body_fragment` in any language."""
     versions = _find_versions_containing(body_fragment, LANGUAGES)
-    return Case.objects.filter(published=True, latest_version__in=versions)
+    return Case.objects.filter(latest_version__in=versions.filter(IS_PUBLISHED_VERSION))
 
 
 def find_playable_versions(
     body_fragment: dict[str, Any], languages: Iterable[str] = LANGUAGES
 ) -> QuerySet[CaseVersion]:
     """Return the versions with `body_fragment` that are published or still being played."""
-    is_published = Q(case__published=True, superseded_at=None)
     is_in_progress = Exists(_find_outer_version_attempts().filter(status=AttemptStatus.IN_PROGRESS))
-    return _find_versions_containing(body_fragment, languages).filter(is_published | is_in_progress)
+    versions = _find_versions_containing(body_fragment, languages)
+    return versions.filter(IS_PUBLISHED_VERSION | is_in_progress)
 
 
 def _find_versions_containing(

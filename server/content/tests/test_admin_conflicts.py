@@ -146,6 +146,22 @@ def test_saving_again_keeps_the_default_replies_of_the_other_editor(editor_clien
     assert list(case.default_topics.all()) == [topic]
 
 
+def test_default_reply_that_an_item_hides_is_no_edit_of_the_second_editor(editor_client, case):
+    hidden_topic, topic = factories.TopicFactory.create_batch(2)
+    case.default_topics.add(hidden_topic)
+    factories.update_option(case, "onset", topic=hidden_topic)
+    refusal = submit_stale_form(
+        editor_client,
+        case.nodes.get(step="history"),
+        first_changes={"default_topics": [topic.pk]},
+        second_changes={"prompt_en": "Second"},
+    )
+
+    submit_again(editor_client, refusal)
+
+    assert list(case.default_topics.all()) == [topic]
+
+
 def test_repeated_submission_is_no_conflict(editor_client, question):
     changes = {"stem_en": "Two\r\nlines "}
 
