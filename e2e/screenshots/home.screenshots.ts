@@ -3,7 +3,7 @@ import { openSignedIn } from '../support/fixtures';
 import { fetchItems } from '../support/learners';
 import { test } from './support/fixtures';
 import { stubResponses } from './support/responses';
-import { fetchOpenCases, storeAttempt, storeStudyHistory } from './support/studyHistory';
+import { fetchUnlockedCases, storeAttempt, storeStudyHistory } from './support/studyHistory';
 
 test('a new learner', async ({ page, app, app: { t }, learner }) => {
   await openSignedIn(page, learner);
@@ -45,7 +45,7 @@ test('records that have not arrived', async ({ page, context, app, app: { t }, l
 test('every case done', async ({ page, app, app: { t }, learner }) => {
   const receipt = createFakeReceipt('premium_yearly', crypto.randomUUID());
   await learner.api.client.post('/entitlements/receipt', { store: 'apple', receipt });
-  for (const clinicalCase of await fetchOpenCases(learner, app.language)) {
+  for (const clinicalCase of await fetchUnlockedCases(learner, app.language)) {
     await storeAttempt(learner, clinicalCase, {}, { confidence: 'unsure' });
   }
   await openSignedIn(page, learner);

@@ -12,7 +12,7 @@ import type { Learner } from '../support/learners';
 import { test } from './support/fixtures';
 import { storeRun } from './support/studyHistory';
 
-async function fetchOpenItems(
+async function fetchUnlockedItems(
   learner: Learner,
   kind: 'vignettes' | 'questions',
   language: Language,
@@ -29,7 +29,7 @@ async function answerVignette(page: Page, vignettes: PracticeItem[], isCorrect: 
 }
 
 test('a flash session @tablet', async ({ page, app, app: { t }, learner }) => {
-  const vignettes = await fetchOpenItems(learner, 'vignettes', app.language);
+  const vignettes = await fetchUnlockedItems(learner, 'vignettes', app.language);
   await openSignedIn(page, learner);
   await app.openTab('flash');
   await app.waitForText(t('practice.flash.introTitle'));
@@ -72,7 +72,7 @@ test('a quiz @tablet', async ({ page, app, app: { t }, learner }) => {
 });
 
 test('an incomplete answer', async ({ page, app, app: { t }, learner }) => {
-  const questions = await fetchOpenItems(learner, 'questions', app.language);
+  const questions = await fetchUnlockedItems(learner, 'questions', app.language);
   const { id, options, correctIndexes } = questions.find((item) => item.correctIndexes.length > 1)!;
   const run = createRun({ id: crypto.randomUUID(), mode: 'quiz', itemIds: [id] }, new Date());
   await learner.api.putRecord('quizAttempts', run.id, convertToQuizAttempt(run));

@@ -6,7 +6,9 @@ from common.database import find_row
 from realtime.services import notify_tokens_revoked
 
 # Runs in every request, to which a queryset adds 10 to 20% of CPU time.
-TOKEN_USER_SQL = "is_active AND id = (SELECT user_id FROM accounts_devicetoken WHERE key = %s)"
+TOKEN_USER_CONDITION = (
+    "is_active AND id = (SELECT user_id FROM accounts_devicetoken WHERE key = %s)"
+)
 
 
 def hash_token(token: str) -> str:
@@ -21,7 +23,7 @@ def issue_token(user: User) -> str:
 
 
 def find_token_user(token: str) -> User | None:
-    return find_row(User, TOKEN_USER_SQL, [hash_token(token)])
+    return find_row(User, TOKEN_USER_CONDITION, [hash_token(token)])
 
 
 def revoke_token(user: User, token: str) -> None:

@@ -75,7 +75,7 @@ def is_deleted(kind: RecordKind, user_id: UUID, record_id: UUID) -> bool:
     return Deletion.objects.filter(kind=kind, user_id=user_id, record_id=record_id).exists()
 
 
-def announce_change(user_id: UUID) -> int:
+def increment_sequence_and_notify(user_id: UUID) -> int:
     """Return the user's next sequence number. On commit, their devices are told to pull."""
     arguments = build_notify_arguments(get_user_group(user_id), build_topic_event("records"))
     [(sequence, _)] = fetch_rows(INCREMENT_COUNTER_SQL, [user_id, generate_epoch(), *arguments])
@@ -84,7 +84,7 @@ def announce_change(user_id: UUID) -> int:
 
 def save_change(row: ChangeRow, stored: ChangeRow | None = None) -> None:
     """Save `row` under the next sequence number. `stored` is the copy that it replaces."""
-    row.sequence = announce_change(row.user_id)
+    row.sequence = increment_sequence_and_notify(row.user_id)
     if stored is None:
         row.save()
     else:

@@ -8,14 +8,14 @@ import { useAppServices } from './useAppServices';
 import { useItemBank } from './useItemBank';
 import { usePracticeRun } from './usePracticeRun';
 
-interface OpenItem {
+interface CurrentItem {
   item: PracticeItem;
   shownAtMs: number;
   /** The authored indexes that are selected and not yet validated. */
   selectedIndexes: number[];
 }
 
-export interface PracticePlayer extends OpenItem {
+export interface PracticePlayer extends CurrentItem {
   status: 'playing';
   run: PracticeRun;
   /** Set once `item` is answered. */
@@ -42,7 +42,7 @@ export function usePracticePlayer(
   const { bank, status, refreshContent } = useItemBank(mode);
   const { run, updateRun } = usePracticeRun(mode, runId);
   // Holding the item keeps it on screen after its answer, and unchanged by a content update.
-  const [heldItem, setHeldItem] = useState<OpenItem>();
+  const [heldItem, setHeldItem] = useState<CurrentItem>();
 
   if (!run) return { status: 'deleted' };
   if (status !== 'ready') return { status, retryLoading: refreshContent };

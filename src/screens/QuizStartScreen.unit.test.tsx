@@ -86,7 +86,7 @@ describe('answering', () => {
     await startQuiz();
     await pressGuardedControl('Fever', 'checkbox');
 
-    // The second tap lands on the button that replaces Validate.
+    // The second tap lands on the button that replaces "Check answer".
     fireEvent.press(screen.getByText('Check answer'));
     fireEvent.press(screen.getByText('Next question'));
 

@@ -17,7 +17,7 @@ import type { CaseAttempt, CaseDetail, Language, SheetNote } from '../../../src/
 import { fetchItems } from '../../support/learners';
 import type { Learner } from '../../support/learners';
 
-export async function fetchOpenCases(learner: Learner, language: Language) {
+export async function fetchUnlockedCases(learner: Learner, language: Language) {
   const summaries = (await fetchItems(learner, 'cases')).filter(({ locked }) => !locked);
   const requests = summaries.map(({ id }) => learner.api.fetchCase({ caseId: id, language }));
   return (await Promise.all(requests)) as CaseDetail[];
@@ -99,8 +99,8 @@ function planPartialPath(clinicalCase: CaseDetail, ratio: number): PlayPlan {
 /** Stores a week of improving results, with `currentCase` left in progress. */
 export async function storeStudyHistory(learner: Learner, currentCase: CaseDetail) {
   await learner.api.updateUser({ displayName: 'Inès' });
-  const openCases = await fetchOpenCases(learner, currentCase.language);
-  const finishedCases = openCases.filter(({ id }) => id !== currentCase.id);
+  const unlockedCases = await fetchUnlockedCases(learner, currentCase.language);
+  const finishedCases = unlockedCases.filter(({ id }) => id !== currentCase.id);
   for (const [index, ratio] of [0.1, 0.4, 0.3, 0.7].entries()) {
     const ageHours = (3 - index) * 27;
     const clinicalCase = finishedCases[index]!;

@@ -8,7 +8,7 @@ const MAX_REVIEW_ITEM_COUNTS: Record<PracticeMode, number> = {
   quiz: 20,
 };
 
-/** Returns the ids of the open items that are due on `dayIndex`, the longest overdue first. */
+/** Returns the ids of the unlocked items that are due on `dayIndex`, the longest overdue first. */
 export function findDueItemIds(
   schedule: ReviewSchedule,
   { itemsById }: ItemBank,
