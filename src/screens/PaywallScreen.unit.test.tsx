@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { AccessibilityInfo, Linking } from 'react-native';
 
 import { grantPremium } from '../../dev/fakeApi/state';
 import { buildCaseDetail } from '../../dev/testing/caseBuilders';
@@ -187,6 +187,17 @@ describe('Restore', () => {
     await pressControl('Restore');
 
     expect(await findCasePlayer()).toBeOnTheScreen();
+  });
+
+  test('announces the subscription on the way to the locked case', async () => {
+    const { storeClient } = await openPaywall();
+    await storeClient.requestPurchase('premium_yearly', 'deleted-user');
+    jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+    await pressControl('Restore');
+    await findCasePlayer();
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Premium is restored');
   });
 
   test('says when it finds nothing', async () => {
